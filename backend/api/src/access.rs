@@ -1,0 +1,189 @@
+//! Who may open a patient's records. Record queries take a [`PatientAccess`], which only
+//! [`authorize_patient_access`] constructs, so no handler can skip the check or its audit entry.
+
+use uuid::Uuid;
+
+use crate::{
+    ApiError, ApiResult, RecordType,
+    audit::{AuditAction, NewAuditEntry, write_audit_entry},
+    database::{Context, Transaction},
+    events::Audience,
+    identity::{CurrentUser, Role},
+};
+
+#[derive(Clone, Copy, Debug, PartialEq, Eq)]
+pub enum Relationship {
+    /// The account that manages the patient.
+    Owner,
+    /// The patient's creator, or a doctor with a confirmed appointment.
+    TreatingDoctor,
+    /// A doctor without an active appointment, who keeps only the records that they authored.
+    Author,
+    /// A pharmacist with an order for the patient, who sees only what was shared.
+    Pharmacy,
+}
+
+/// Proof that a user may access one patient's records.
+#[derive(Clone, Copy, Debug)]
+pub struct PatientAccess {
+    patient_id: Uuid,
+    user_id: Uuid,
+    relationship: Relationship,
+}
+
+impl PatientAccess {
+    pub fn patient_id(&self) -> Uuid {
+        self.patient_id
+    }
+
+    pub fn user_id(&self) -> Uuid {
+        self.user_id
+    }
+
+    pub fn relationship(&self) -> Relationship {
+        self.relationship
+    }
+
+    /// When set, a query returns only rows that this doctor authored.
+    pub fn author_filter(&self) -> Option<Uuid> {
+        (self.relationship == Relationship::Author).then_some(self.user_id)
+    }
+}
+
+/// Audits every attempt by anyone but a patient account, allowed or denied. Call it before the
+/// transaction that uses the result: a rollback would erase the entry of a denied attempt.
+pub async fn authorize_patient_access(
+    context: &mut Context,
+    user: &CurrentUser,
+    patient_id: Uuid,
+    action: AuditAction,
+    record_type: RecordType,
+) -> ApiResult<PatientAccess> {
+    let patient = sqlx::query!(
+        "SELECT owner_user_id, created_by_doctor_id FROM patients WHERE id = ?",
+        patient_id
+    )
+    .fetch_optional(context.connection())
+    .await?
+    .ok_or_else(|| ApiError::not_found(RecordType::Patient, patient_id))?;
+
+    let relationship = match user.role {
+        Role::Patient if patient.owner_user_id == Some(user.id) => Some(Relationship::Owner),
+        Role::Doctor if patient.created_by_doctor_id == Some(user.id) => {
+            Some(Relationship::TreatingDoctor)
+        }
+        Role::Doctor => {
+            find_doctor_relationship(context, user.id, patient_id, action, record_type).await?
+        }
+        Role::Pharmacist if record_type == RecordType::Order => {
+            find_pharmacy_relationship(context, user.id, patient_id).await?
+        }
+        _ => None,
+    };
+
+    if user.role != Role::Patient {
+        let entry = NewAuditEntry {
+            patient_id: Some(patient_id),
+            is_denied: relationship.is_none(),
+            ..NewAuditEntry::new(user.id, action, record_type, patient_id)
+        };
+        write_audit_entry(context, entry).await?;
+    }
+
+    let relationship = relationship.ok_or_else(|| build_access_denied_error(record_type))?;
+    Ok(PatientAccess {
+        patient_id,
+        user_id: user.id,
+        relationship,
+    })
+}
+
+/// The 403 for a user whose role fits the operation but who has no claim on the record.
+pub fn build_access_denied_error(record_type: RecordType) -> ApiError {
+    ApiError::forbidden(
+        "access_denied",
+        format!("the user has no access to this {record_type:?} record"),
+    )
+}
+
+/// Publishes a change to the patient's account and treating doctors.
+pub async fn publish_patient_change(
+    transaction: &mut Transaction<'_>,
+    patient_id: Uuid,
+    record_type: RecordType,
+    record_id: Uuid,
+) -> ApiResult<()> {
+    let user_ids = sqlx::query_scalar!(
+        "SELECT owner_user_id AS `user_id?: Uuid` FROM patients WHERE id = ?
+         UNION SELECT created_by_doctor_id FROM patients WHERE id = ?
+         UNION SELECT doctor_id FROM appointments WHERE patient_id = ? AND status = 'confirmed'",
+        patient_id,
+        patient_id,
+        patient_id,
+    )
+    .fetch_all(transaction.connection())
+    .await?;
+    for user_id in user_ids.into_iter().flatten() {
+        transaction.publish_change(Audience::User(user_id), record_type, record_id);
+    }
+    Ok(())
+}
+
+async fn find_doctor_relationship(
+    context: &mut Context,
+    doctor_id: Uuid,
+    patient_id: Uuid,
+    action: AuditAction,
+    record_type: RecordType,
+) -> ApiResult<Option<Relationship>> {
+    let appointment = sqlx::query!(
+        "SELECT id FROM appointments
+         WHERE patient_id = ? AND doctor_id = ? AND status = 'confirmed' LIMIT 1",
+        patient_id,
+        doctor_id,
+    )
+    .fetch_optional(context.connection())
+    .await?;
+    if appointment.is_some() {
+        return Ok(Some(Relationship::TreatingDoctor));
+    }
+
+    use RecordType::{LabOrder, Prescription, SafetyCheck, Timeline, VisitNote};
+    let is_authored_type = matches!(
+        record_type,
+        LabOrder | Prescription | SafetyCheck | Timeline | VisitNote
+    );
+    if !is_authored_type || action == AuditAction::Create {
+        return Ok(None);
+    }
+    let authored_record = sqlx::query!(
+        "SELECT id FROM visit_notes WHERE patient_id = ? AND doctor_id = ?
+         UNION ALL SELECT id FROM prescriptions WHERE patient_id = ? AND doctor_id = ?
+         UNION ALL SELECT id FROM lab_orders WHERE patient_id = ? AND doctor_id = ?
+         LIMIT 1",
+        patient_id,
+        doctor_id,
+        patient_id,
+        doctor_id,
+        patient_id,
+        doctor_id,
+    )
+    .fetch_optional(context.connection())
+    .await?;
+    Ok(authored_record.map(|_| Relationship::Author))
+}
+
+async fn find_pharmacy_relationship(
+    context: &mut Context,
+    pharmacy_id: Uuid,
+    patient_id: Uuid,
+) -> ApiResult<Option<Relationship>> {
+    let order = sqlx::query!(
+        "SELECT id FROM orders WHERE patient_id = ? AND pharmacy_id = ? LIMIT 1",
+        patient_id,
+        pharmacy_id
+    )
+    .fetch_optional(context.connection())
+    .await?;
+    Ok(order.map(|_| Relationship::Pharmacy))
+}

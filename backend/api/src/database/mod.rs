@@ -1,0 +1,49 @@
+//! The MySQL pool, the per-request [`Context`] and the [`Transaction`] helper.
+
+mod context;
+mod idempotency;
+mod transaction;
+
+use std::time::Duration;
+
+use sqlx::{Executor, MySqlPool, migrate::Migrator, mysql::MySqlPoolOptions};
+
+pub use context::Context;
+pub use idempotency::{IdempotencyKey, delete_expired_idempotency_keys};
+pub use transaction::Transaction;
+
+pub static MIGRATOR: Migrator = sqlx::migrate!("../migrations");
+
+const MAX_CONNECTIONS: u32 = 32;
+const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(5);
+const MAX_IDLE_WITHOUT_PING: Duration = Duration::from_secs(1);
+
+pub async fn connect_pool(database_url: &str) -> sqlx::Result<MySqlPool> {
+    MySqlPoolOptions::new()
+        .max_connections(MAX_CONNECTIONS)
+        .acquire_timeout(ACQUIRE_TIMEOUT)
+        // The pool pings on release, so a recently used connection needs no second ping.
+        .test_before_acquire(false)
+        .before_acquire(|connection, metadata| {
+            Box::pin(async move {
+                if metadata.idle_for > MAX_IDLE_WITHOUT_PING {
+                    sqlx::Connection::ping(connection).await?;
+                }
+                Ok(true)
+            })
+        })
+        .after_connect(|connection, _| {
+            Box::pin(async move {
+                // Under REPEATABLE READ, a read before a row lock hides a competing commit.
+                connection
+                    .execute("SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED")
+                    .await?;
+                connection
+                    .execute("SET SESSION innodb_lock_wait_timeout = 10")
+                    .await?;
+                Ok(())
+            })
+        })
+        .connect(database_url)
+        .await
+}

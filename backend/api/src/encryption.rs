@@ -1,0 +1,106 @@
+//! AES-256-GCM for everything clinical or identifying.
+//!
+//! A ciphertext is `key id (1 byte) | nonce (12) | encrypted bytes | tag (16)`. Its table and row
+//! id are the associated data, so it cannot be moved to another row. Key rotation finds
+//! ciphertexts by convention: the column's name ends in `ciphertext`, and the row id is `id`.
+
+use std::{collections::BTreeMap, str::FromStr};
+
+use aes_gcm::{
+    Aes256Gcm,
+    aead::{Aead, KeyInit, Payload},
+};
+use anyhow::{Context, Result, anyhow, ensure};
+use base64::{Engine, prelude::BASE64_STANDARD};
+use serde::{Serialize, de::DeserializeOwned};
+use uuid::Uuid;
+
+const NONCE_LENGTH: usize = 12;
+
+/// Encrypts with the key that has the highest id, and decrypts with any key.
+#[derive(Clone)]
+pub struct Keyring {
+    ciphers: BTreeMap<u8, Aes256Gcm>,
+}
+
+impl Keyring {
+    pub fn encrypt_bytes(&self, table: &str, id: Uuid, plaintext: &[u8]) -> Result<Vec<u8>> {
+        let (&key_id, cipher) = self
+            .ciphers
+            .last_key_value()
+            .context("the keyring is empty")?;
+        let nonce: [u8; NONCE_LENGTH] = rand::random();
+        let payload = Payload {
+            msg: plaintext,
+            aad: &build_associated_data(table, id),
+        };
+        let encrypted = cipher
+            .encrypt(&nonce.into(), payload)
+            .map_err(|_| anyhow!("cannot encrypt {table} {id}"))?;
+        Ok([&[key_id], &nonce[..], &encrypted].concat())
+    }
+
+    pub fn decrypt_bytes(&self, table: &str, id: Uuid, ciphertext: &[u8]) -> Result<Vec<u8>> {
+        let (&[key_id, ref nonce @ ..], encrypted) = ciphertext
+            .split_first_chunk::<{ 1 + NONCE_LENGTH }>()
+            .with_context(|| format!("the ciphertext of {table} {id} is truncated"))?;
+        let cipher = self
+            .ciphers
+            .get(&key_id)
+            .with_context(|| format!("{table} {id} needs key {key_id}, which is not configured"))?;
+        let payload = Payload {
+            msg: encrypted,
+            aad: &build_associated_data(table, id),
+        };
+        cipher
+            .decrypt(nonce.into(), payload)
+            .map_err(|_| anyhow!("the ciphertext of {table} {id} failed authentication"))
+    }
+
+    pub fn encrypt_json(&self, table: &str, id: Uuid, value: &impl Serialize) -> Result<Vec<u8>> {
+        self.encrypt_bytes(table, id, &serde_json::to_vec(value)?)
+    }
+
+    pub fn decrypt_json<T: DeserializeOwned>(
+        &self,
+        table: &str,
+        id: Uuid,
+        ciphertext: &[u8],
+    ) -> Result<T> {
+        // serde's message can quote the plaintext, so it must not reach the log.
+        serde_json::from_slice(&self.decrypt_bytes(table, id, ciphertext)?)
+            .map_err(|_| anyhow!("the plaintext of {table} {id} does not match its type"))
+    }
+}
+
+/// Parses comma-separated `id:base64` entries, each holding a 32-byte key.
+impl FromStr for Keyring {
+    type Err = anyhow::Error;
+
+    fn from_str(entries: &str) -> Result<Self> {
+        let mut ciphers = BTreeMap::new();
+        for entry in entries.split(',') {
+            let (key_id, key) = entry
+                .trim()
+                .split_once(':')
+                .context("an entry is not id:base64")?;
+            let key_id: u8 = key_id
+                .parse()
+                .context("a key id is not a number from 0 to 255")?;
+            let key = BASE64_STANDARD
+                .decode(key)
+                .map_err(|_| anyhow!("key {key_id} is not base64"))?;
+            let cipher = Aes256Gcm::new_from_slice(&key)
+                .map_err(|_| anyhow!("key {key_id} has {} bytes, not 32", key.len()))?;
+            ensure!(
+                ciphers.insert(key_id, cipher).is_none(),
+                "key id {key_id} is repeated"
+            );
+        }
+        Ok(Self { ciphers })
+    }
+}
+
+fn build_associated_data(table: &str, id: Uuid) -> Vec<u8> {
+    [table.as_bytes(), id.as_bytes()].concat()
+}

@@ -1,0 +1,32 @@
+use garde::Validate;
+use serde::{Deserialize, Serialize};
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
+#[serde(rename_all = "snake_case")]
+pub enum AllergySeverity {
+    Mild,
+    Moderate,
+    Severe,
+}
+
+/// What a client writes, and the encrypted part of the row.
+#[derive(Clone, Serialize, Deserialize, ToSchema, Validate)]
+pub struct AllergyDetails {
+    #[garde(length(chars, min = 1, max = 100))]
+    pub substance: String,
+    #[garde(length(chars, max = 500))]
+    pub reaction: String,
+    #[garde(skip)]
+    pub severity: AllergySeverity,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct Allergy {
+    pub id: Uuid,
+    pub patient_id: Uuid,
+    #[serde(flatten)]
+    pub details: AllergyDetails,
+}

@@ -1,0 +1,108 @@
+use uuid::Uuid;
+
+use super::models::{Demographics, Patient};
+use crate::{
+    ApiResult,
+    access::PatientAccess,
+    database::{Context, Transaction},
+    encryption::Keyring,
+    http::{Page, PageQuery},
+};
+
+const TABLE: &str = "patients";
+
+struct PatientRow {
+    id: Uuid,
+    owner_user_id: Option<Uuid>,
+    created_by_doctor_id: Option<Uuid>,
+    is_account_holder: bool,
+    ciphertext: Vec<u8>,
+}
+
+impl PatientRow {
+    fn decrypt(self, keyring: &Keyring) -> ApiResult<Patient> {
+        Ok(Patient {
+            id: self.id,
+            owner_user_id: self.owner_user_id,
+            created_by_doctor_id: self.created_by_doctor_id,
+            is_account_holder: self.is_account_holder,
+            demographics: decrypt_demographics(keyring, self.id, &self.ciphertext)?,
+        })
+    }
+}
+
+/// Also for a module that joins `patients.ciphertext` into a list that it has authorized.
+pub fn decrypt_demographics(
+    keyring: &Keyring,
+    patient_id: Uuid,
+    ciphertext: &[u8],
+) -> ApiResult<Demographics> {
+    Ok(keyring.decrypt_json(TABLE, patient_id, ciphertext)?)
+}
+
+pub async fn get_patient(context: &mut Context, access: &PatientAccess) -> ApiResult<Patient> {
+    sqlx::query_as!(
+        PatientRow,
+        "SELECT id, owner_user_id, created_by_doctor_id, is_account_holder, ciphertext
+         FROM patients WHERE id = ?",
+        access.patient_id(),
+    )
+    .fetch_one(context.connection())
+    .await?
+    .decrypt(context.keyring())
+}
+
+pub async fn list_owned_patients(
+    context: &mut Context,
+    owner_user_id: Uuid,
+    page: &PageQuery,
+) -> ApiResult<Page<Patient>> {
+    let rows = sqlx::query_as!(
+        PatientRow,
+        "SELECT id, owner_user_id, created_by_doctor_id, is_account_holder, ciphertext
+         FROM patients WHERE owner_user_id = ? AND id > ? ORDER BY id LIMIT ?",
+        owner_user_id,
+        page.decode_cursor()?.unwrap_or(Uuid::nil()),
+        page.fetch_limit(),
+    )
+    .fetch_all(context.connection())
+    .await?;
+    Page::from_rows(rows, page, |row| row.id).try_map(|row| row.decrypt(context.keyring()))
+}
+
+/// Locks the user's row, so that concurrent requests cannot both create the account holder.
+pub async fn count_owned_patients_locked(
+    transaction: &mut Transaction<'_>,
+    owner_user_id: Uuid,
+) -> ApiResult<i64> {
+    sqlx::query!(
+        "SELECT id FROM users WHERE id = ? FOR UPDATE",
+        owner_user_id
+    )
+    .fetch_one(transaction.connection())
+    .await?;
+    let query = sqlx::query_scalar!(
+        "SELECT COUNT(*) FROM patients WHERE owner_user_id = ?",
+        owner_user_id
+    );
+    Ok(query.fetch_one(transaction.connection()).await?)
+}
+
+pub async fn insert_patient(context: &mut Context, patient: &Patient) -> ApiResult<()> {
+    sqlx::query!(
+        "INSERT INTO patients
+            (id, owner_user_id, is_account_holder, created_by_doctor_id, ciphertext, created_at)
+         VALUES (?, ?, ?, ?, ?, ?)",
+        patient.id,
+        patient.owner_user_id,
+        patient.is_account_holder,
+        patient.created_by_doctor_id,
+        context
+            .keyring()
+            .encrypt_json(TABLE, patient.id, &patient.demographics)?,
+        context.now(),
+    )
+    .execute(context.connection())
+    .await?;
+    Ok(())
+}

@@ -1,0 +1,44 @@
+use utoipa_axum::{router::OpenApiRouter, routes};
+use uuid::Uuid;
+
+use super::{models::Patient, repository};
+use crate::{
+    ApiResult, AppState, RecordType,
+    access::authorize_patient_access,
+    audit::AuditAction::Read,
+    http::{DOCTOR, Json, PATIENT, Page, PageQuery, Path, Query, Session},
+};
+
+pub fn create_router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+        .routes(routes!(list_patients))
+        .routes(routes!(get_patient))
+}
+
+/// The account holder and their family members.
+#[utoipa::path(
+    get,
+    path = "/patients",
+    params(PageQuery),
+    responses((status = OK, body = Page<Patient>)),
+)]
+async fn list_patients(
+    Session { user, mut context }: Session<PATIENT>,
+    Query(page): Query<PageQuery>,
+) -> ApiResult<Json<Page<Patient>>> {
+    repository::list_owned_patients(&mut context, user.id, &page)
+        .await
+        .map(Json)
+}
+
+#[utoipa::path(get, path = "/patients/{id}", responses((status = OK, body = Patient)))]
+async fn get_patient(
+    Session { user, mut context }: Session<{ PATIENT | DOCTOR }>,
+    Path(id): Path<Uuid>,
+) -> ApiResult<Json<Patient>> {
+    let access =
+        authorize_patient_access(&mut context, &user, id, Read, RecordType::Patient).await?;
+    repository::get_patient(&mut context, &access)
+        .await
+        .map(Json)
+}

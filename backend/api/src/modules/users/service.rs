@@ -1,0 +1,72 @@
+use uuid::Uuid;
+
+use super::{
+    contact::{normalize_email, normalize_mobile_number, normalize_name},
+    models::{NewUser, UpdateUserRequest},
+    repository,
+};
+use crate::{
+    ApiError, ApiResult, RecordType,
+    database::Transaction,
+    events::Audience,
+    identity::{CurrentUser, Role, UserStatus},
+};
+
+/// A professional starts as pending, and everyone else as active.
+pub async fn create_user(
+    transaction: &mut Transaction<'_>,
+    user_id: Uuid,
+    user: &NewUser,
+) -> ApiResult<()> {
+    let status = match user.role {
+        Role::Doctor | Role::Pharmacist => UserStatus::Pending,
+        Role::Patient | Role::Admin => UserStatus::Active,
+    };
+    let normalized = NewUser {
+        name: normalize_name(&user.name, user.role),
+        email: normalize_email(&user.email),
+        phone: normalize_mobile_number(&user.phone)?,
+        password_hash: user.password_hash.clone(),
+        ..*user
+    };
+    match repository::insert_user(transaction, user_id, &normalized, status).await {
+        Err(error) if error.is_unique_violation() => Err(ApiError::conflict(
+            "email_taken",
+            "email already has an account",
+        )),
+        result => result,
+    }
+}
+
+pub async fn update_user(
+    transaction: &mut Transaction<'_>,
+    user: &CurrentUser,
+    changes: &UpdateUserRequest,
+) -> ApiResult<()> {
+    let normalized = UpdateUserRequest {
+        name: changes
+            .name
+            .as_deref()
+            .map(|name| normalize_name(name, user.role)),
+        phone: changes
+            .phone
+            .as_deref()
+            .map(normalize_mobile_number)
+            .transpose()?,
+        language: changes.language,
+    };
+    repository::update_user(transaction, user.id, &normalized).await?;
+    transaction.publish_change(Audience::User(user.id), RecordType::User, user.id);
+    Ok(())
+}
+
+pub async fn set_user_status(
+    transaction: &mut Transaction<'_>,
+    user_id: Uuid,
+    status: UserStatus,
+) -> ApiResult<()> {
+    repository::update_status(transaction, user_id, status).await?;
+    transaction.publish_change(Audience::User(user_id), RecordType::User, user_id);
+    transaction.publish_change(Audience::Role(Role::Admin), RecordType::User, user_id);
+    Ok(())
+}

@@ -1,0 +1,7 @@
+//! Rate limits, per account and per IP address.
+
+mod attempts;
+mod limiters;
+
+pub use attempts::{AttemptLimit, delete_expired_attempt_counters};
+pub use limiters::{RateLimiter, RateLimiters};

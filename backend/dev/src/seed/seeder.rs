@@ -1,0 +1,76 @@
+use anyhow::Result;
+use chrono::{NaiveDate, TimeDelta, Utc};
+use nabz_api::{
+    AppState,
+    identity::{Role, UserStatus},
+    time::to_pakistan_date,
+};
+
+use crate::{
+    accounts::{Account, AccountDetails, create_account},
+    fakes::Fakes,
+};
+
+/// The seed's server and the accounts created so far. Each feature sets the clock that it needs.
+pub struct Seeder {
+    pub state: AppState,
+    pub fakes: Fakes,
+    pub accounts: Vec<Account>,
+}
+
+impl Seeder {
+    pub fn new(state: AppState, fakes: Fakes) -> Self {
+        Self {
+            state,
+            fakes,
+            accounts: Vec::new(),
+        }
+    }
+
+    pub fn set_clock_days_ago(&self, day_count: i64) {
+        self.fakes.clock.set_offset(-TimeDelta::days(day_count));
+    }
+
+    /// Relative to the real date, wherever the clock is set.
+    pub fn get_date_days_ago(&self, day_count: i64) -> NaiveDate {
+        to_pakistan_date(Utc::now()) - TimeDelta::days(day_count)
+    }
+
+    pub async fn add_account(&mut self, details: AccountDetails) -> Result<Account> {
+        let account = create_account(&self.state, details).await?;
+        // The session must stay valid wherever the seed moves the clock.
+        sqlx::query("UPDATE sessions SET expires_at = '2200-01-01' WHERE user_id = ?")
+            .bind(account.id)
+            .execute(&self.state.pool)
+            .await?;
+        self.accounts.push(account.clone());
+        Ok(account)
+    }
+
+    /// Adds `first.last@example.com`, with the password of the accounts in `accounts.json`.
+    pub async fn add_named_account(
+        &mut self,
+        role: Role,
+        status: UserStatus,
+        name: &str,
+    ) -> Result<Account> {
+        let details = AccountDetails {
+            role,
+            status,
+            email: format!("{}@example.com", name.to_lowercase().replace(' ', ".")),
+            password: self.accounts[0].details.password.clone(),
+            name: name.to_owned(),
+        };
+        self.add_account(details).await
+    }
+
+    pub fn get_account(&self, name: &str) -> Account {
+        let account = self
+            .accounts
+            .iter()
+            .find(|account| account.details.name == name);
+        account
+            .unwrap_or_else(|| panic!("no seeded account is named {name}"))
+            .clone()
+    }
+}

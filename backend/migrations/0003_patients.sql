@@ -1,0 +1,11 @@
+CREATE TABLE patients (
+    id BINARY(16) NOT NULL PRIMARY KEY,
+    owner_user_id BINARY(16),
+    -- False for a family member, and for a patient that no account has claimed.
+    is_account_holder BOOLEAN NOT NULL,
+    created_by_doctor_id BINARY(16),
+    ciphertext BLOB NOT NULL,
+    created_at DATETIME(6) NOT NULL,
+    FOREIGN KEY (owner_user_id) REFERENCES users (id),
+    FOREIGN KEY (created_by_doctor_id) REFERENCES users (id)
+) CHARACTER SET utf8mb4 COLLATE utf8mb4_unicode_ci;

@@ -1,0 +1,15 @@
+CREATE TABLE prescriptions (
+    id BINARY(16) NOT NULL PRIMARY KEY,
+    patient_id BINARY(16) NOT NULL,
+    doctor_id BINARY(16) NOT NULL,
+    appointment_id BINARY(16),
+    version INT UNSIGNED NOT NULL,
+    refill_count INT UNSIGNED NOT NULL,
+    created_at DATETIME(6) NOT NULL,
+    updated_at DATETIME(6) NOT NULL,
+    deleted_at DATETIME(6),
+    KEY prescriptions_patient (patient_id, created_at),
+    FOREIGN KEY (patient_id) REFERENCES patients (id),
+    FOREIGN KEY (doctor_id) REFERENCES users (id),
+    FOREIGN KEY (appointment_id) REFERENCES appointments (id)
+) CHARACTER SET utf8mb4 COLLATE utf8mb4_unicode_ci;

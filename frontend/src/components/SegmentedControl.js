@@ -1,0 +1,49 @@
+import { createStyles, radius, spacing } from '@/theme';
+
+import { Icon } from './Icon';
+import { Row } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** One choice among two to four `options` (`{ value, label, icon? }`). */
+export function SegmentedControl({ label, options, value, onChange }) {
+  const styles = useStyles();
+  return (
+    <Row role="radiogroup" aria-label={label} gap="none" align="stretch" style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const color = isSelected ? 'onPrimary' : 'secondary';
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={isSelected}
+            hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && styles.selectedSegment]}
+          >
+            {option.icon && <Icon icon={option.icon} size={18} color={color} />}
+            <Text variant="smallStrong" color={color} isCentered>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  track: { padding: spacing.xs, borderRadius: radius.control, backgroundColor: colors.inset },
+  segment: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minHeight: 38,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.control - 3,
+  },
+  selectedSegment: { backgroundColor: colors.primary },
+}));

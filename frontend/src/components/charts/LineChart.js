@@ -1,0 +1,97 @@
+import { scaleLinear } from 'd3-scale';
+import { line } from 'd3-shape';
+import { Circle, G, Path } from 'react-native-svg';
+
+import { useTheme } from '@/theme';
+
+import { ChartFrame, ChartLabel } from './ChartFrame';
+
+const MAX_MARKED_POINTS = 24;
+const X_PADDING = 8;
+
+function getExtent(values) {
+  if (values.length === 0) return [0, 1];
+  const [min, max] = [Math.min(...values), Math.max(...values)];
+  return min === max ? [min - 1, max + 1] : [min, max];
+}
+
+function getTickAnchor(index, tickCount) {
+  if (index === 0) return 'start';
+  return index === tickCount - 1 ? 'end' : 'middle';
+}
+
+/**
+ * It also takes the props of `ChartFrame`.
+ * @param {object} props
+ * @param {{ points: { x: number, y: number }[], color?: string, label?: string, isReference?: boolean }[]} props.series
+ *   A reference series, such as a percentile curve, is thin and has no point marks.
+ * @param {number[]} [props.xTicks] By default, both ends and the middle of `xDomain`.
+ */
+export function LineChart({ series, xDomain, xTicks, formatX, ...frameProps }) {
+  const points = series.flatMap((entry) => entry.points);
+  const [minX, maxX] = xDomain ?? getExtent(points.map((point) => point.x));
+  const ticks = xTicks ?? [minX, (minX + maxX) / 2, maxX];
+
+  return (
+    <ChartFrame yDomain={getExtent(points.map((point) => point.y))} {...frameProps}>
+      {({ left, right, labelY, scaleY }) => {
+        const scaleX = scaleLinear([minX, maxX], [left + X_PADDING, right - X_PADDING]);
+        return (
+          <G>
+            {ticks.map((tick, index) => (
+              <ChartLabel
+                key={index}
+                x={scaleX(tick)}
+                y={labelY}
+                text={formatX(tick)}
+                textAnchor={getTickAnchor(index, ticks.length)}
+              />
+            ))}
+            {series.map((entry, index) => (
+              <Series key={index} scaleX={scaleX} scaleY={scaleY} {...entry} />
+            ))}
+          </G>
+        );
+      }}
+    </ChartFrame>
+  );
+}
+
+function Series({ points, color = 'primary', label, isReference, scaleX, scaleY }) {
+  const { colors } = useTheme();
+  if (points.length === 0) return null;
+  const positions = points.map((point) => [scaleX(point.x), scaleY(point.y)]);
+  const [lastX, lastY] = positions[positions.length - 1];
+  const markedPositions = isReference || points.length > MAX_MARKED_POINTS ? [] : positions;
+  return (
+    <G>
+      <Path
+        d={line()(positions)}
+        fill="none"
+        stroke={colors[color]}
+        strokeWidth={isReference ? 1 : 2.5}
+        strokeLinejoin="round"
+        strokeLinecap="round"
+      />
+      {markedPositions.map(([x, y], index) => (
+        <Circle
+          key={index}
+          cx={x}
+          cy={y}
+          r={3.5}
+          fill={colors.card}
+          stroke={colors[color]}
+          strokeWidth={2}
+        />
+      ))}
+      {Boolean(label) && (
+        <ChartLabel
+          x={lastX + X_PADDING}
+          y={Math.max(10, lastY - (isReference ? 3 : 10))}
+          text={label}
+          textAnchor="end"
+        />
+      )}
+    </G>
+  );
+}

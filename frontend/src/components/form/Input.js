@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { TextInput, View } from 'react-native';
+
+import { createStyles, getTextStyle, spacing, useTheme } from '@/theme';
+
+import { Icon } from '../Icon';
+import { useControlStyle } from './useControlStyle';
+
+/** A controlled text box without a label. A form uses `TextField`. */
+export function Input({
+  label,
+  icon,
+  trailing,
+  hasError,
+  onBlur,
+  onFocus,
+  style,
+  inputStyle,
+  ...inputProps
+}) {
+  const { colors, isDark } = useTheme();
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  const controlStyle = useControlStyle({ isFocused, hasError });
+  // A line height would push the text of a one-line iOS input off centre.
+  const { fontFamily, fontSize } = getTextStyle('body', inputProps.value || inputProps.placeholder);
+
+  return (
+    <View style={[controlStyle, style]}>
+      {icon && <Icon icon={icon} color="secondary" />}
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors.secondary}
+        cursorColor={colors.primary}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        maxFontSizeMultiplier={2}
+        onFocus={() => {
+          setIsFocused(true);
+          onFocus?.();
+        }}
+        onBlur={() => {
+          setIsFocused(false);
+          onBlur?.();
+        }}
+        style={[
+          styles.input,
+          { fontFamily, fontSize },
+          inputProps.multiline && styles.multiline,
+          inputStyle,
+        ]}
+        {...inputProps}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, isRtl }) => ({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    padding: 0,
+    color: colors.text,
+    // Unlike Text, a TextInput does not mirror its alignment.
+    textAlign: isRtl ? 'right' : 'left',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 96, paddingVertical: spacing.md, textAlignVertical: 'top' },
+}));

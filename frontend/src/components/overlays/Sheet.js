@@ -1,0 +1,147 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles, radius, spacing } from '@/theme';
+
+import { IconButton } from '../IconButton';
+import { Row, Stack } from '../Stack';
+import { Text } from '../Text';
+import { ToastHost } from './ToastHost';
+
+const SLIDE_TIMING = { duration: 280, easing: Easing.out(Easing.cubic) };
+const CLOSING_DRAG_DISTANCE = 80;
+
+/**
+ * A bottom sheet. Its children are mounted only while it shows.
+ * @param {object} props
+ * @param {() => void} props.onClose The user asked to close it.
+ * @param {() => void} [props.onClosed] It has left the screen. Open a sibling sheet or a system
+ *   picker from here: iOS ignores a presentation that starts during a dismissal.
+ */
+export function Sheet({ isOpen, onClose, onClosed, ...panelProps }) {
+  const [isMounted, setIsMounted] = useState(isOpen);
+  if (isOpen && !isMounted) setIsMounted(true);
+
+  const finishClosing = useEffectEvent(() => {
+    setIsMounted(false);
+    // Android's Modal has no onDismiss.
+    if (Platform.OS === 'android') onClosed?.();
+  });
+
+  useEffect(() => {
+    if (isOpen || !isMounted) return undefined;
+    const timeout = setTimeout(finishClosing, SLIDE_TIMING.duration);
+    return () => clearTimeout(timeout);
+  }, [isOpen, isMounted]);
+
+  return (
+    <Modal
+      aria-label={panelProps.title}
+      visible={isMounted}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+      onDismiss={onClosed}
+    >
+      <GestureHandlerRootView>
+        <SheetPanel isOpen={isOpen} onClose={onClose} {...panelProps} />
+        {isOpen && <ToastHost />}
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+function SheetPanel({ isOpen, onClose, title, footer, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const openProgress = useSharedValue(0);
+  const dragDistance = useSharedValue(0);
+
+  useEffect(() => {
+    openProgress.set(withTiming(isOpen ? 1 : 0, SLIDE_TIMING));
+  }, [isOpen, openProgress]);
+
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .onChange((event) => dragDistance.set(Math.max(0, event.translationY)))
+    .onEnd((event) => {
+      dragDistance.set(withTiming(0, SLIDE_TIMING));
+      if (event.translationY > CLOSING_DRAG_DISTANCE) onClose();
+    });
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: openProgress.get() }));
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: (1 - openProgress.get()) * height + dragDistance.get() }],
+  }));
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.container, { paddingTop: insets.top + spacing.xl }, !isOpen && styles.closing]}
+    >
+      <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => onClose()}
+          style={StyleSheet.absoluteFill}
+        />
+      </Animated.View>
+      <Animated.View
+        onAccessibilityEscape={onClose}
+        style={[styles.panel, { paddingBottom: insets.bottom }, slideStyle]}
+      >
+        <GestureDetector gesture={dragGesture}>
+          <Row collapsable={false} style={styles.header}>
+            <Text role="heading" variant="heading" fill>
+              {title}
+            </Text>
+            <IconButton icon={X} label={t('actions.close')} onPress={onClose} />
+          </Row>
+        </GestureDetector>
+        <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+          <Stack style={styles.section}>{children}</Stack>
+        </ScrollView>
+        {Boolean(footer) && (
+          <Stack gap="sm" style={styles.section}>
+            {footer}
+          </Stack>
+        )}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  container: { flex: 1, justifyContent: 'flex-end' },
+  closing: { pointerEvents: 'none' },
+  scrim: { backgroundColor: colors.scrim },
+  panel: {
+    flexShrink: 1,
+    borderTopStartRadius: radius.sheet,
+    borderTopEndRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  header: { padding: spacing.lg, paddingBottom: spacing.xs },
+  section: { padding: spacing.lg, paddingTop: spacing.sm },
+}));

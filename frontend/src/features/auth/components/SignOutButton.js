@@ -1,0 +1,28 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ConfirmSheet } from '@/components';
+import { useDisclosure } from '@/hooks/useDisclosure';
+
+import { signOut } from '../api/authQueries';
+
+export function SignOutButton({ variant = 'danger' }) {
+  const { t } = useTranslation('auth');
+  const sheet = useDisclosure();
+  const [isConfirmed, setIsConfirmed] = useState(false);
+  return (
+    <>
+      <Button variant={variant} icon={LogOut} label={t('signOut.action')} onPress={sheet.open} />
+      <ConfirmSheet
+        isOpen={sheet.isOpen && !isConfirmed}
+        title={t('signOut.title')}
+        message={t('signOut.message')}
+        confirmLabel={t('signOut.action')}
+        onConfirm={() => setIsConfirmed(true)}
+        onClose={sheet.close}
+        onClosed={() => isConfirmed && signOut()}
+      />
+    </>
+  );
+}

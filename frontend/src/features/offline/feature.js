@@ -1,0 +1,3 @@
+import { OfflineBanner } from './components/OfflineBanner';
+
+export default { ScreenBanner: OfflineBanner };

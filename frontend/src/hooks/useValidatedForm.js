@@ -1,0 +1,55 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useRef } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { ApiError, findErrorKey } from '@/services/apiError';
+
+/**
+ * react-hook-form with a yup `schema`. `submit` validates, awaits `onSubmit` with the parsed
+ * values, and shows the field errors of a rejected request under their fields.
+ * `fieldByErrorCode` places a whole request's error, such as `email_taken`, under a field.
+ */
+export function useValidatedForm({
+  schema,
+  onSubmit,
+  onInvalid,
+  fieldByErrorCode = {},
+  ...formOptions
+}) {
+  const form = useForm({ resolver: yupResolver(schema), ...formOptions });
+  // The return key and a second tap can both arrive before the next render.
+  const isSubmitInFlight = useRef(false);
+
+  async function submitValues(values) {
+    try {
+      await onSubmit(values);
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      form.setError(fieldByErrorCode[error.code] ?? 'root.request', {
+        message: findErrorKey(error.code, 'invalid'),
+      });
+      for (const { field, code } of error.fieldErrors) {
+        const fieldName = field.replace(/\[(\d+)\]/g, '.$1');
+        form.setError(fieldName, { message: findErrorKey(code, 'invalid') });
+      }
+    }
+  }
+
+  async function submit() {
+    if (isSubmitInFlight.current) return;
+    isSubmitInFlight.current = true;
+    try {
+      await form.handleSubmit(submitValues, onInvalid)();
+    } finally {
+      isSubmitInFlight.current = false;
+    }
+  }
+
+  const { isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
+  return {
+    ...form,
+    submit,
+    isSubmitting,
+    hasUnsavedChanges: isDirty && !isSubmitting && !isSubmitSuccessful,
+  };
+}

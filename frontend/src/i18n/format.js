@@ -1,0 +1,121 @@
+/**
+ * Values in the user's words. An instant is a Date or an RFC 3339 string, a date is `YYYY-MM-DD`
+ * and a time is `HH:mm`. A component that calls these also calls `useTranslation`, so that it
+ * renders again when the language changes.
+ */
+import {
+  calculateAge,
+  countDaysBetween,
+  getToday,
+  getWeekday,
+  toPakistanDate,
+  toPakistanTime,
+} from '@/utils/dates';
+
+import { i18n, isolateText } from './index';
+
+const RELATIVE_DAY_KEYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
+
+/** `1,500` or `72.5`. */
+export function formatNumber(value, maximumFractionDigits = 2) {
+  return value.toLocaleString('en-US', { maximumFractionDigits });
+}
+
+/** `Rs 2,000` or `Rs 275.50`. */
+export function formatMoney(rupees) {
+  const digitCount = Number.isInteger(rupees) ? 0 : 2;
+  const amount = rupees.toLocaleString('en-US', {
+    minimumFractionDigits: digitCount,
+    maximumFractionDigits: digitCount,
+  });
+  return i18n.t('format.money', { amount });
+}
+
+/** `January` or `Jan`. */
+export function formatMonth(date, length = 'long') {
+  return i18n.t(`format.months.${length}.${Number(date.slice(5, 7)) - 1}`);
+}
+
+/** `Monday` or `Mon`. Weekday 0 is Sunday. */
+export function formatWeekday(weekday, length = 'long') {
+  return i18n.t(`format.weekdays.${length}.${weekday}`);
+}
+
+/** `11 Jan` or `11 January`. */
+export function formatDayAndMonth(date, length = 'short') {
+  return `${Number(date.slice(8, 10))} ${formatMonth(date, length)}`;
+}
+
+/** `11 Jan 2027`. */
+export function formatDate(date) {
+  return `${formatDayAndMonth(date)} ${date.slice(0, 4)}`;
+}
+
+/** `Mon 11 Jan` or `Monday 11 January`. */
+export function formatDateWithWeekday(date, length = 'short') {
+  return `${formatWeekday(getWeekday(date), length)} ${formatDayAndMonth(date, length)}`;
+}
+
+/** `Today`, `Tomorrow`, `Yesterday`, `Mon 11 Jan`, or the full date in another year. */
+export function formatRelativeDate(date) {
+  const today = getToday();
+  const relativeDayKey = RELATIVE_DAY_KEYS[countDaysBetween(today, date)];
+  if (relativeDayKey) return i18n.t(`format.${relativeDayKey}`);
+  return date.slice(0, 4) === today.slice(0, 4) ? formatDateWithWeekday(date) : formatDate(date);
+}
+
+function getDayPeriod(hour) {
+  if (hour < 4) return 'lateNight';
+  if (hour < 12) return 'morning';
+  if (hour < 16) return 'afternoon';
+  return hour < 20 ? 'evening' : 'night';
+}
+
+/** `17:30` becomes `5:30 pm`. */
+export function formatClockTime(time) {
+  const hour = Number(time.slice(0, 2)) % 24;
+  return i18n.t(`format.time.${getDayPeriod(hour)}`, {
+    time: `${hour % 12 || 12}:${time.slice(3, 5)}`,
+  });
+}
+
+/** `5:30 pm`, in Pakistan time. */
+export function formatTime(instant) {
+  return formatClockTime(toPakistanTime(instant));
+}
+
+/** `Today, 5:30 pm`, in Pakistan time. */
+export function formatDateTime(instant) {
+  return i18n.t('format.dateTime', {
+    date: formatRelativeDate(toPakistanDate(instant)),
+    time: formatTime(instant),
+  });
+}
+
+/** `46 years`, or `18 months` under the age of two. */
+export function formatAge(dob) {
+  const { years, months } = calculateAge(dob);
+  return years >= 2
+    ? i18n.t('format.years', { count: years })
+    : i18n.t('format.monthCount', { count: months });
+}
+
+/** `Dr. Mehwish Anwar`. */
+export function formatDoctorName(name) {
+  return i18n.t('format.doctorName', { name });
+}
+
+/** `+923001234567` becomes `0300 1234567`. */
+export function formatPhone(phone) {
+  return isolateText(phone.replace(/^\+92(\d{3})/, '0$1 '));
+}
+
+/** `Cardiologist · 12 years`. Empty parts are left out. */
+export function joinDetails(...parts) {
+  return parts.filter(Boolean).map(isolateText).join(' · ');
+}
+
+/** `Urdu, English`. */
+export function joinList(items) {
+  return items.map(isolateText).join(i18n.t('format.listSeparator'));
+}

@@ -1,0 +1,24 @@
+import { formatClockTime, formatDate, formatMoney, formatTime } from './format';
+
+test('formats a date with its month name', () => {
+  expect(formatDate('2027-01-11')).toBe('11 Jan 2027');
+});
+
+test('formats an instant in Pakistan time', () => {
+  expect(formatTime('2027-01-11T12:30:00Z')).toBe('5:30 pm');
+});
+
+test.each([
+  ['00:00', '12:00 am'],
+  ['12:00', '12:00 pm'],
+  ['24:00', '12:00 am'],
+])('formats %s as %s', (time, expected) => {
+  expect(formatClockTime(time)).toBe(expected);
+});
+
+test.each([
+  [2000, 'Rs 2,000'],
+  [2479.5, 'Rs 2,479.50'],
+])('formats %p rupees as %s', (rupees, expected) => {
+  expect(formatMoney(rupees)).toBe(expected);
+});

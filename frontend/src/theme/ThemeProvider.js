@@ -1,0 +1,38 @@
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { createContext, use, useEffect, useMemo } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+
+import { darkColors, lightColors } from './colors';
+
+const ThemeContext = createContext({ colors: lightColors, isDark: false, isRtl: false });
+
+/** @param {{ themeName: 'system' | 'light' | 'dark', isRtl: boolean }} props */
+export function ThemeProvider({ themeName, isRtl, children }) {
+  const systemThemeName = useColorScheme();
+  const isDark = (themeName === 'system' ? systemThemeName : themeName) === 'dark';
+  const theme = useMemo(
+    () => ({ colors: isDark ? darkColors : lightColors, isDark, isRtl }),
+    [isDark, isRtl],
+  );
+
+  // The native root view shows between screens during a transition.
+  useEffect(() => {
+    setBackgroundColorAsync(theme.colors.page);
+  }, [theme]);
+
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}
+
+export function useTheme() {
+  return use(ThemeContext);
+}
+
+/** Returns a hook that gives the styles for the current theme, built once per theme. */
+export function createStyles(buildStyles) {
+  const stylesByTheme = new WeakMap();
+  return function useStyles() {
+    const theme = useTheme();
+    if (!stylesByTheme.has(theme)) stylesByTheme.set(theme, StyleSheet.create(buildStyles(theme)));
+    return stylesByTheme.get(theme);
+  };
+}

@@ -37,6 +37,7 @@ module.exports = defineConfig({
   },
   projects: [
     { name: 'flows', testDir: './e2e/flows' },
+    { name: 'relay', testDir: './e2e/relay' },
     { name: 'screenshots', testDir: './e2e/screenshots', timeout: 300_000 },
   ],
 });

@@ -6,6 +6,7 @@ pub mod allergies;
 pub mod app_versions;
 pub mod appointments;
 pub mod auth;
+pub mod blocked_dates;
 pub mod calls;
 pub mod chat;
 pub mod checkout;
@@ -54,6 +55,7 @@ pub fn merge_modules() -> Module {
         app_versions::create_module(),
         appointments::create_module(),
         auth::create_module(),
+        blocked_dates::create_module(),
         calls::create_module(),
         chat::create_module(),
         checkout::create_module(),

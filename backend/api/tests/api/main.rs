@@ -7,6 +7,7 @@ mod app_versions;
 mod appointments;
 mod auth;
 mod authorization;
+mod blocked_dates;
 mod calls;
 mod chat;
 mod checkout;

@@ -1,23 +1,48 @@
+import Constants from 'expo-constants';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Card, ListItem, Screen } from '@/components';
+import { Avatar, ListCard, ListItem, Screen, SectionHeader, Text } from '@/components';
 import { SignOutButton } from '@/features/auth/components/SignOutButton';
+import { formatDoctorName } from '@/i18n/format';
+import { ROUTES } from '@/navigation/routes';
 import { useCurrentUser } from '@/services/currentUser';
 
-export function MoreScreen() {
-  const { t } = useTranslation();
+import { MORE_SECTIONS_BY_ROLE } from '../moreLinks';
+
+export function MoreScreen({ navigation }) {
+  const { t } = useTranslation('dashboards');
   const user = useCurrentUser();
   return (
-    <Screen title={t('tabs.more')}>
-      <Card>
+    <Screen title={t('common:tabs.more')}>
+      <ListCard>
         <ListItem
-          isFlush
           leading={<Avatar name={user.name} size={56} />}
-          title={user.name}
+          title={user.role === 'doctor' ? formatDoctorName(user.name) : user.name}
           subtitle={user.email}
+          onPress={() => navigation.navigate(ROUTES.ACCOUNT_PROFILE)}
         />
-      </Card>
+      </ListCard>
+      {MORE_SECTIONS_BY_ROLE[user.role].map((section) => (
+        <Fragment key={section.name}>
+          <SectionHeader title={t(`more.sections.${section.name}`)} />
+          <ListCard>
+            {section.links.map(({ name, icon, routeName }) => (
+              <ListItem
+                key={name}
+                icon={icon}
+                tone={section.tone}
+                title={t(`more.links.${name}`)}
+                onPress={() => navigation.navigate(routeName)}
+              />
+            ))}
+          </ListCard>
+        </Fragment>
+      ))}
       <SignOutButton />
+      <Text variant="caption" color="secondary" isCentered>
+        {t('more.version', { version: Constants.expoConfig?.version })}
+      </Text>
     </Screen>
   );
 }

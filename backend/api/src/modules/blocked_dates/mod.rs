@@ -1,0 +1,3 @@
+pub fn create_module() -> crate::Module {
+    crate::Module::default()
+}

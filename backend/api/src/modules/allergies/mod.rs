@@ -5,9 +5,9 @@ mod repository;
 mod routes;
 mod service;
 
-pub use models::{Allergy, AllergyDetails, AllergySeverity};
+pub use models::{Allergy, AllergyDetails, AllergySeverity, AllergySummary};
 pub use repository::list_allergies;
-pub use service::create_allergy;
+pub use service::{create_allergy, declare_no_known_allergies, get_allergy_summary};
 
 pub fn create_module() -> crate::Module {
     crate::Module::new(routes::create_router())

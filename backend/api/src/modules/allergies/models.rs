@@ -22,11 +22,26 @@ pub struct AllergyDetails {
     pub severity: AllergySeverity,
 }
 
-#[derive(Serialize, ToSchema)]
+#[derive(Clone, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct Allergy {
     pub id: Uuid,
     pub patient_id: Uuid,
     #[serde(flatten)]
     pub details: AllergyDetails,
+}
+
+/// Every allergy. With no items and no declaration, allergies are "not recorded".
+#[derive(Clone, Serialize, Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct AllergySummary {
+    pub items: Vec<Allergy>,
+    pub has_no_known_allergies: bool,
+}
+
+#[derive(Deserialize, ToSchema, Validate)]
+#[serde(rename_all = "camelCase")]
+pub struct AllergyDeclaration {
+    #[garde(skip)]
+    pub has_no_known_allergies: bool,
 }

@@ -1,20 +1,24 @@
+use axum::http::StatusCode;
 use futures_util::FutureExt;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
 use super::{
-    models::{Allergy, AllergyDetails},
+    models::{Allergy, AllergyDeclaration, AllergyDetails, AllergySummary},
     repository, service,
 };
 use crate::{
     ApiResult, AppState, RecordType,
     access::authorize_patient_access,
-    audit::AuditAction::{Create, Read},
+    audit::AuditAction::{Create, Delete, Read, Update},
     http::{Created, DOCTOR, Json, PATIENT, Page, PageQuery, Path, Query, Session},
 };
 
 pub fn create_router() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new().routes(routes!(list_allergies, create_allergy))
+    OpenApiRouter::new()
+        .routes(routes!(list_allergies, create_allergy))
+        .routes(routes!(update_allergy, delete_allergy))
+        .routes(routes!(get_allergy_summary, set_allergy_declaration))
 }
 
 #[utoipa::path(
@@ -57,4 +61,87 @@ async fn create_allergy(
         patient_id: id,
         details,
     }))
+}
+
+#[utoipa::path(
+    patch,
+    path = "/patients/{id}/allergies/{allergy_id}",
+    responses((status = OK, body = Allergy)),
+)]
+async fn update_allergy(
+    Session { user, mut context }: Session<{ PATIENT | DOCTOR }>,
+    Path((id, allergy_id)): Path<(Uuid, Uuid)>,
+    Json(details): Json<AllergyDetails>,
+) -> ApiResult<Json<Allergy>> {
+    let access =
+        authorize_patient_access(&mut context, &user, id, Update, RecordType::Allergy).await?;
+    context
+        .run_transaction(|transaction| {
+            service::update_allergy(transaction, &access, allergy_id, &details).boxed()
+        })
+        .await?;
+    Ok(Json(Allergy {
+        id: allergy_id,
+        patient_id: id,
+        details,
+    }))
+}
+
+#[utoipa::path(
+    delete,
+    path = "/patients/{id}/allergies/{allergy_id}",
+    responses((status = NO_CONTENT)),
+)]
+async fn delete_allergy(
+    Session { user, mut context }: Session<{ PATIENT | DOCTOR }>,
+    Path((id, allergy_id)): Path<(Uuid, Uuid)>,
+) -> ApiResult<StatusCode> {
+    let access =
+        authorize_patient_access(&mut context, &user, id, Delete, RecordType::Allergy).await?;
+    context
+        .run_transaction(|transaction| {
+            service::delete_allergy(transaction, &access, allergy_id).boxed()
+        })
+        .await?;
+    Ok(StatusCode::NO_CONTENT)
+}
+
+#[utoipa::path(
+    get,
+    path = "/patients/{id}/allergy-summary",
+    responses((status = OK, body = AllergySummary)),
+)]
+async fn get_allergy_summary(
+    Session { user, mut context }: Session<{ PATIENT | DOCTOR }>,
+    Path(id): Path<Uuid>,
+) -> ApiResult<Json<AllergySummary>> {
+    let access =
+        authorize_patient_access(&mut context, &user, id, Read, RecordType::Allergy).await?;
+    service::get_allergy_summary(&mut context, &access)
+        .await
+        .map(Json)
+}
+
+#[utoipa::path(
+    put,
+    path = "/patients/{id}/allergy-summary",
+    responses((status = NO_CONTENT)),
+)]
+async fn set_allergy_declaration(
+    Session { user, mut context }: Session<{ PATIENT | DOCTOR }>,
+    Path(id): Path<Uuid>,
+    Json(declaration): Json<AllergyDeclaration>,
+) -> ApiResult<StatusCode> {
+    let access =
+        authorize_patient_access(&mut context, &user, id, Update, RecordType::Allergy).await?;
+    context
+        .run_transaction(|transaction| {
+            if declaration.has_no_known_allergies {
+                service::declare_no_known_allergies(transaction, &access).boxed()
+            } else {
+                service::withdraw_declaration(transaction, &access).boxed()
+            }
+        })
+        .await?;
+    Ok(StatusCode::NO_CONTENT)
 }

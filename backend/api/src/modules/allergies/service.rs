@@ -1,11 +1,31 @@
 use uuid::Uuid;
 
-use super::{models::AllergyDetails, repository};
-use crate::{
-    ApiResult, RecordType,
-    access::{PatientAccess, publish_patient_change},
-    database::Transaction,
+use super::{
+    models::{AllergyDetails, AllergySummary},
+    repository,
 };
+use crate::{
+    ApiError, ApiResult,
+    RecordType::Allergy,
+    access::{PatientAccess, publish_patient_change},
+    database::{Context, Transaction},
+};
+
+/// Bounds the summary, which is never paginated: a safety check needs every allergy.
+const MAX_ALLERGIES: usize = 100;
+
+pub async fn get_allergy_summary(
+    context: &mut Context,
+    access: &PatientAccess,
+) -> ApiResult<AllergySummary> {
+    let items = repository::list_all_allergies(context, access).await?;
+    let has_no_known_allergies =
+        items.is_empty() && repository::has_declaration(context, access).await?;
+    Ok(AllergySummary {
+        items,
+        has_no_known_allergies,
+    })
+}
 
 pub async fn create_allergy(
     transaction: &mut Transaction<'_>,
@@ -13,12 +33,56 @@ pub async fn create_allergy(
     allergy_id: Uuid,
     details: &AllergyDetails,
 ) -> ApiResult<()> {
+    let allergies = repository::list_all_allergies(transaction, access).await?;
+    if allergies.len() >= MAX_ALLERGIES {
+        let detail = format!("a patient has at most {MAX_ALLERGIES} allergies");
+        return Err(ApiError::conflict("too_many_allergies", detail));
+    }
+    repository::delete_declarations(transaction, access).await?;
     repository::insert_allergy(transaction, access, allergy_id, details).await?;
-    publish_patient_change(
-        transaction,
-        access.patient_id(),
-        RecordType::Allergy,
-        allergy_id,
-    )
-    .await
+    publish_patient_change(transaction, access.patient_id(), Allergy, allergy_id).await
+}
+
+pub async fn update_allergy(
+    transaction: &mut Transaction<'_>,
+    access: &PatientAccess,
+    allergy_id: Uuid,
+    details: &AllergyDetails,
+) -> ApiResult<()> {
+    repository::update_allergy(transaction, access, allergy_id, details).await?;
+    publish_patient_change(transaction, access.patient_id(), Allergy, allergy_id).await
+}
+
+pub async fn delete_allergy(
+    transaction: &mut Transaction<'_>,
+    access: &PatientAccess,
+    allergy_id: Uuid,
+) -> ApiResult<()> {
+    repository::delete_allergy(transaction, access, allergy_id).await?;
+    publish_patient_change(transaction, access.patient_id(), Allergy, allergy_id).await
+}
+
+pub async fn declare_no_known_allergies(
+    transaction: &mut Transaction<'_>,
+    access: &PatientAccess,
+) -> ApiResult<()> {
+    let summary = get_allergy_summary(transaction, access).await?;
+    if !summary.items.is_empty() {
+        let detail = "hasNoKnownAllergies cannot be true while the patient has allergies";
+        return Err(ApiError::conflict("allergies_recorded", detail));
+    }
+    if !summary.has_no_known_allergies {
+        repository::insert_declaration(transaction, access).await?;
+    }
+    let patient_id = access.patient_id();
+    publish_patient_change(transaction, patient_id, Allergy, patient_id).await
+}
+
+pub async fn withdraw_declaration(
+    transaction: &mut Transaction<'_>,
+    access: &PatientAccess,
+) -> ApiResult<()> {
+    repository::delete_declarations(transaction, access).await?;
+    let patient_id = access.patient_id();
+    publish_patient_change(transaction, patient_id, Allergy, patient_id).await
 }

@@ -3,6 +3,8 @@
 
 mod authorization;
 mod models;
+mod patient_routes;
+mod patient_service;
 mod repository;
 mod routes;
 mod service;
@@ -16,7 +18,7 @@ pub use service::{CONTENT_NAMESPACE, attach_file, delete_file};
 use crate::{Module, jobs::EVERY_HOUR};
 
 pub fn create_module() -> Module {
-    Module::new(routes::create_router())
+    Module::new(routes::create_router().merge(patient_routes::create_router()))
         .with_job::<service::DeleteFileContent>()
         .with_scheduled_task("delete_unattached_files", EVERY_HOUR, |state| {
             service::delete_unattached_files(state).boxed()

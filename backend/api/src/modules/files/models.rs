@@ -1,16 +1,20 @@
 use bytes::Bytes;
 use chrono::{DateTime, Utc};
-use serde::Serialize;
+use garde::Validate;
+use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::RecordType;
+
+pub const MAX_LABEL_CHARACTERS: usize = 200;
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct File {
     pub id: Uuid,
     pub owner_patient_id: Option<Uuid>,
+    pub uploader_id: Uuid,
     pub mime: String,
     pub size: u32,
     pub label: String,
@@ -23,6 +27,20 @@ pub struct FileUpload {
     #[schema(value_type = String, format = Binary)]
     pub file: Bytes,
     #[schema(required = false)]
+    pub label: String,
+}
+
+#[derive(Deserialize, ToSchema, Validate)]
+#[serde(rename_all = "camelCase")]
+pub struct NewPatientFile {
+    /// An unattached upload of the caller.
+    #[garde(skip)]
+    pub file_id: Uuid,
+}
+
+#[derive(Deserialize, ToSchema, Validate)]
+pub struct FileChanges {
+    #[garde(length(chars, min = 1, max = MAX_LABEL_CHARACTERS))]
     pub label: String,
 }
 

@@ -16,6 +16,7 @@ impl FileRow {
         Ok(File {
             id: self.id,
             owner_patient_id: self.patient_id,
+            uploader_id: self.uploader_id,
             mime: self.mime,
             size: self.size,
             label: keyring.decrypt_json(TABLE, self.id, &self.ciphertext)?,
@@ -110,6 +111,17 @@ pub async fn set_parent(
     .execute(context.connection())
     .await?;
     Ok(result.rows_affected() == 1)
+}
+
+pub async fn update_label(context: &mut Context, file_id: Uuid, label: &str) -> ApiResult<()> {
+    sqlx::query!(
+        "UPDATE files SET ciphertext = ? WHERE id = ?",
+        context.keyring().encrypt_json(TABLE, file_id, &label)?,
+        file_id,
+    )
+    .execute(context.connection())
+    .await?;
+    Ok(())
 }
 
 pub async fn lock_unattached_file_ids(

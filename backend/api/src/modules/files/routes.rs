@@ -11,7 +11,7 @@ use uuid::Uuid;
 
 use super::{
     authorization::authorize_download,
-    models::{File, FileUpload},
+    models::{File, FileUpload, MAX_LABEL_CHARACTERS},
     repository, service,
 };
 use crate::{
@@ -22,7 +22,6 @@ use crate::{
 
 const MAX_UPLOAD_BYTES: usize = 10 * 1024 * 1024;
 const MULTIPART_OVERHEAD_BYTES: usize = 16 * 1024;
-const MAX_LABEL_CHARACTERS: usize = 200;
 
 pub fn create_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()

@@ -1,3 +1,11 @@
+//! A child's measurements and milestones. The app plots them on the WHO curves.
+
+mod entry_repository;
+mod milestone_repository;
+mod models;
+mod routes;
+mod service;
+
 pub fn create_module() -> crate::Module {
-    crate::Module::default()
+    crate::Module::new(routes::create_router())
 }

@@ -1,0 +1,66 @@
+//! The files in a patient's medical history.
+
+use uuid::Uuid;
+
+use super::{
+    models::{File, FileParent},
+    repository, service,
+};
+use crate::{
+    ApiError, ApiResult, RecordType,
+    access::{PatientAccess, Relationship, build_access_denied_error, publish_patient_change},
+    database::{Context, Transaction},
+};
+
+pub async fn attach_patient_file(
+    transaction: &mut Transaction<'_>,
+    access: &PatientAccess,
+    file_id: Uuid,
+) -> ApiResult<File> {
+    let patient_id = access.patient_id();
+    let parent = FileParent::Patient { patient_id };
+    let file = service::attach_file(transaction, file_id, access.user_id(), parent).await?;
+    publish_patient_change(transaction, patient_id, RecordType::File, file_id).await?;
+    Ok(file)
+}
+
+pub async fn rename_patient_file(
+    transaction: &mut Transaction<'_>,
+    access: &PatientAccess,
+    file_id: Uuid,
+    label: &str,
+) -> ApiResult<File> {
+    let file = get_editable_file(transaction, access, file_id).await?;
+    repository::update_label(transaction, file_id, label).await?;
+    publish_patient_change(transaction, access.patient_id(), RecordType::File, file_id).await?;
+    Ok(File {
+        label: label.to_owned(),
+        ..file
+    })
+}
+
+pub async fn delete_patient_file(
+    transaction: &mut Transaction<'_>,
+    access: &PatientAccess,
+    file_id: Uuid,
+) -> ApiResult<()> {
+    get_editable_file(transaction, access, file_id).await?;
+    service::delete_file(transaction, file_id).await?;
+    publish_patient_change(transaction, access.patient_id(), RecordType::File, file_id).await
+}
+
+/// A doctor changes only their own uploads: the patient may have no other copy of theirs.
+async fn get_editable_file(
+    context: &mut Context,
+    access: &PatientAccess,
+    file_id: Uuid,
+) -> ApiResult<File> {
+    let row = repository::get_file_row(context, file_id).await?;
+    if row.parent_id != Some(access.patient_id()) {
+        return Err(ApiError::not_found(RecordType::File, file_id));
+    }
+    if access.relationship() != Relationship::Owner && row.uploader_id != access.user_id() {
+        return Err(build_access_denied_error(RecordType::File));
+    }
+    row.decrypt(context.keyring())
+}

@@ -1,0 +1,151 @@
+use chrono::NaiveDate;
+use uuid::Uuid;
+
+use super::{
+    entry_repository, milestone_repository,
+    models::{GrowthEntryDetails, GrowthRecord, MilestoneDetails},
+};
+use crate::{
+    ApiError, ApiResult,
+    RecordType::{GrowthEntry, Milestone},
+    access::{PatientAccess, publish_patient_change},
+    database::{Context, Transaction},
+    modules::patients,
+};
+
+const MAX_ROWS_PER_PATIENT: usize = 300;
+
+pub async fn get_growth_record(
+    context: &mut Context,
+    access: &PatientAccess,
+) -> ApiResult<GrowthRecord> {
+    let mut entries = entry_repository::list_growth_entries(context, access).await?;
+    entries.sort_by_key(|entry| entry.details.date);
+    let milestones = milestone_repository::list_milestones(context, access).await?;
+    Ok(GrowthRecord {
+        entries,
+        milestones,
+    })
+}
+
+pub async fn create_growth_entry(
+    transaction: &mut Transaction<'_>,
+    access: &PatientAccess,
+    entry_id: Uuid,
+    details: &GrowthEntryDetails,
+) -> ApiResult<()> {
+    validate_entry(transaction, access, details).await?;
+    let entries = entry_repository::list_growth_entries(transaction, access).await?;
+    check_capacity(entries.len())?;
+    entry_repository::insert_growth_entry(transaction, access, entry_id, details).await?;
+    publish_patient_change(transaction, access.patient_id(), GrowthEntry, entry_id).await
+}
+
+pub async fn update_growth_entry(
+    transaction: &mut Transaction<'_>,
+    access: &PatientAccess,
+    entry_id: Uuid,
+    details: &GrowthEntryDetails,
+) -> ApiResult<()> {
+    validate_entry(transaction, access, details).await?;
+    entry_repository::update_growth_entry(transaction, access, entry_id, details).await?;
+    publish_patient_change(transaction, access.patient_id(), GrowthEntry, entry_id).await
+}
+
+pub async fn delete_growth_entry(
+    transaction: &mut Transaction<'_>,
+    access: &PatientAccess,
+    entry_id: Uuid,
+) -> ApiResult<()> {
+    entry_repository::delete_growth_entry(transaction, access, entry_id).await?;
+    publish_patient_change(transaction, access.patient_id(), GrowthEntry, entry_id).await
+}
+
+pub async fn create_milestone(
+    transaction: &mut Transaction<'_>,
+    access: &PatientAccess,
+    milestone_id: Uuid,
+    details: &MilestoneDetails,
+) -> ApiResult<()> {
+    validate_milestone(transaction, access, details).await?;
+    let milestones = milestone_repository::list_milestones(transaction, access).await?;
+    check_capacity(milestones.len())?;
+    if milestones
+        .iter()
+        .any(|milestone| milestone.details.name == details.name)
+    {
+        let detail = "the patient already has a milestone with this name";
+        return Err(ApiError::conflict("milestone_exists", detail));
+    }
+    milestone_repository::insert_milestone(transaction, access, milestone_id, details).await?;
+    publish_patient_change(transaction, access.patient_id(), Milestone, milestone_id).await
+}
+
+pub async fn update_milestone(
+    transaction: &mut Transaction<'_>,
+    access: &PatientAccess,
+    milestone_id: Uuid,
+    details: &MilestoneDetails,
+) -> ApiResult<()> {
+    validate_milestone(transaction, access, details).await?;
+    milestone_repository::update_milestone(transaction, access, milestone_id, details).await?;
+    publish_patient_change(transaction, access.patient_id(), Milestone, milestone_id).await
+}
+
+pub async fn delete_milestone(
+    transaction: &mut Transaction<'_>,
+    access: &PatientAccess,
+    milestone_id: Uuid,
+) -> ApiResult<()> {
+    milestone_repository::delete_milestone(transaction, access, milestone_id).await?;
+    publish_patient_change(transaction, access.patient_id(), Milestone, milestone_id).await
+}
+
+fn check_capacity(row_count: usize) -> ApiResult<()> {
+    if row_count >= MAX_ROWS_PER_PATIENT {
+        let detail = format!("a patient has at most {MAX_ROWS_PER_PATIENT} rows of this type");
+        return Err(ApiError::conflict("growth_record_full", detail));
+    }
+    Ok(())
+}
+
+async fn validate_entry(
+    context: &mut Context,
+    access: &PatientAccess,
+    details: &GrowthEntryDetails,
+) -> ApiResult<()> {
+    if [details.weight_kg, details.height_cm, details.head_cm] == [None; 3] {
+        let detail = "one of weightKg, heightCm and headCm is required";
+        return Err(ApiError::invalid_field("weightKg", "required", detail));
+    }
+    validate_date(context, access, "date", details.date).await
+}
+
+async fn validate_milestone(
+    context: &mut Context,
+    access: &PatientAccess,
+    details: &MilestoneDetails,
+) -> ApiResult<()> {
+    match details.achieved_at {
+        Some(date) => validate_date(context, access, "achievedAt", date).await,
+        None => Ok(()),
+    }
+}
+
+async fn validate_date(
+    context: &mut Context,
+    access: &PatientAccess,
+    field: &str,
+    date: NaiveDate,
+) -> ApiResult<()> {
+    if date > context.today() {
+        let detail = format!("{field} is after today");
+        return Err(ApiError::invalid_field(field, "date_in_future", detail));
+    }
+    let patient = patients::get_patient(context, access).await?;
+    if date < patient.demographics.dob {
+        let detail = format!("{field} is before the patient's dob");
+        return Err(ApiError::invalid_field(field, "date_before_birth", detail));
+    }
+    Ok(())
+}

@@ -67,7 +67,7 @@ export const ROUTES = Object.freeze({
   NOTIFICATIONS: 'Notifications',
 
   PRESCRIPTIONS: 'Prescriptions', // patientId?
-  PRESCRIPTION_DETAIL: 'PrescriptionDetail', // prescriptionId
+  PRESCRIPTION_DETAIL: 'PrescriptionDetail', // prescriptionId, version?
   PRESCRIPTION_EDITOR: 'PrescriptionEditor', // patientId, appointmentId?, prescriptionId?
   INTERACTION_CHECKER: 'InteractionChecker',
   SHARE_PRESCRIPTION: 'SharePrescription', // prescriptionId
@@ -99,6 +99,7 @@ export const ROUTES = Object.freeze({
   ADMIN_SUBSCRIPTIONS: 'AdminSubscriptions',
   ADMIN_DRUG_DATA: 'AdminDrugData',
   ADMIN_INTERACTION_RULE_EDITOR: 'AdminInteractionRuleEditor', // ruleId?
+  ADMIN_DRUG_BRAND_EDITOR: 'AdminDrugBrandEditor', // brandId?
   ADMIN_FEED_POST_EDITOR: 'AdminFeedPostEditor', // postId?
   ADMIN_APP_VERSION: 'AdminAppVersion',
 });

@@ -4,7 +4,10 @@
 //! id are the associated data, so it cannot be moved to another row. Key rotation finds
 //! ciphertexts by convention: the column's name ends in `ciphertext`, and the row id is `id`.
 
-use std::{collections::BTreeMap, str::FromStr};
+use std::{
+    collections::{BTreeMap, BTreeSet},
+    str::FromStr,
+};
 
 use aes_gcm::{
     Aes256Gcm,
@@ -16,19 +19,23 @@ use serde::{Serialize, de::DeserializeOwned};
 use uuid::Uuid;
 
 const NONCE_LENGTH: usize = 12;
+/// 32 random bytes have about 30 distinct values.
+const MIN_DISTINCT_KEY_BYTES: usize = 16;
 
-/// Encrypts with the key that has the highest id, and decrypts with any key.
+/// Encrypts with its first key, and decrypts with any key.
 #[derive(Clone)]
 pub struct Keyring {
+    active_key_id: u8,
     ciphers: BTreeMap<u8, Aes256Gcm>,
 }
 
 impl Keyring {
+    pub fn is_encrypted_with_active_key(&self, ciphertext: &[u8]) -> bool {
+        ciphertext.first() == Some(&self.active_key_id)
+    }
+
     pub fn encrypt_bytes(&self, table: &str, id: Uuid, plaintext: &[u8]) -> Result<Vec<u8>> {
-        let (&key_id, cipher) = self
-            .ciphers
-            .last_key_value()
-            .context("the keyring is empty")?;
+        let cipher = &self.ciphers[&self.active_key_id];
         let nonce: [u8; NONCE_LENGTH] = rand::random();
         let payload = Payload {
             msg: plaintext,
@@ -37,7 +44,7 @@ impl Keyring {
         let encrypted = cipher
             .encrypt(&nonce.into(), payload)
             .map_err(|_| anyhow!("cannot encrypt {table} {id}"))?;
-        Ok([&[key_id], &nonce[..], &encrypted].concat())
+        Ok([&[self.active_key_id], &nonce[..], &encrypted].concat())
     }
 
     pub fn decrypt_bytes(&self, table: &str, id: Uuid, ciphertext: &[u8]) -> Result<Vec<u8>> {
@@ -78,6 +85,7 @@ impl FromStr for Keyring {
     type Err = anyhow::Error;
 
     fn from_str(entries: &str) -> Result<Self> {
+        let mut active_key_id = None;
         let mut ciphers = BTreeMap::new();
         for entry in entries.split(',') {
             let (key_id, key) = entry
@@ -92,12 +100,21 @@ impl FromStr for Keyring {
                 .map_err(|_| anyhow!("key {key_id} is not base64"))?;
             let cipher = Aes256Gcm::new_from_slice(&key)
                 .map_err(|_| anyhow!("key {key_id} has {} bytes, not 32", key.len()))?;
+            let distinct_byte_count = key.iter().collect::<BTreeSet<_>>().len();
+            ensure!(
+                distinct_byte_count >= MIN_DISTINCT_KEY_BYTES,
+                "key {key_id} is not random"
+            );
+            active_key_id.get_or_insert(key_id);
             ensure!(
                 ciphers.insert(key_id, cipher).is_none(),
                 "key id {key_id} is repeated"
             );
         }
-        Ok(Self { ciphers })
+        Ok(Self {
+            active_key_id: active_key_id.context("there is no key")?,
+            ciphers,
+        })
     }
 }
 

@@ -26,8 +26,8 @@ fn ciphertext_of_an_older_key_still_decrypts() {
 }
 
 #[test]
-fn key_with_the_highest_id_encrypts() {
-    assert_eq!(encrypt_allergy(&[SECOND_KEY, FIRST_KEY])[0], 2);
+fn first_key_encrypts() {
+    assert_eq!(encrypt_allergy(&[FIRST_KEY, SECOND_KEY])[0], 1);
 }
 
 #[test]

@@ -3,9 +3,14 @@ CREATE TABLE lab_orders (
     patient_id BINARY(16) NOT NULL,
     -- NULL for a result that no doctor ordered.
     doctor_id BINARY(16),
+    author_id BINARY(16) NOT NULL,
+    -- NULL until the order has a result.
+    result_author_id BINARY(16),
     status VARCHAR(16) NOT NULL,
     ciphertext MEDIUMBLOB NOT NULL,
     ordered_at DATETIME(6) NOT NULL,
+    KEY lab_orders_patient (patient_id, ordered_at),
+    KEY lab_orders_status (patient_id, status, ordered_at),
     FOREIGN KEY (patient_id) REFERENCES patients (id)
 ) CHARACTER SET utf8mb4 COLLATE utf8mb4_unicode_ci;
 

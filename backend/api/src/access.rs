@@ -48,6 +48,14 @@ impl PatientAccess {
     pub fn author_filter(&self) -> Option<Uuid> {
         (self.relationship == Relationship::Author).then_some(self.user_id)
     }
+
+    /// Applies [`Self::author_filter`] to one record, which `doctor_id` authored.
+    pub fn check_author(&self, doctor_id: Option<Uuid>, record_type: RecordType) -> ApiResult<()> {
+        if self.relationship == Relationship::Author && doctor_id != Some(self.user_id) {
+            return Err(build_access_denied_error(record_type));
+        }
+        Ok(())
+    }
 }
 
 /// Audits every attempt by anyone but a patient account, allowed or denied. Call it before the
@@ -149,17 +157,40 @@ async fn find_doctor_relationship(
     }
 
     use RecordType::{LabOrder, Prescription, SafetyCheck, Timeline, VisitNote};
-    let is_authored_type = matches!(
-        record_type,
-        LabOrder | Prescription | SafetyCheck | Timeline | VisitNote
+    let is_author = match (record_type, action) {
+        (_, AuditAction::Create) => false,
+        (SafetyCheck, _) => has_prescribed(context, doctor_id, patient_id).await?,
+        (LabOrder | Prescription | Timeline | VisitNote, _) => {
+            has_treated(context, doctor_id, patient_id).await?
+                || has_prescribed(context, doctor_id, patient_id).await?
+        }
+        _ => false,
+    };
+    Ok(is_author.then_some(Relationship::Author))
+}
+
+async fn has_prescribed(
+    context: &mut Context,
+    doctor_id: Uuid,
+    patient_id: Uuid,
+) -> ApiResult<bool> {
+    let query = sqlx::query!(
+        "SELECT id FROM prescriptions WHERE patient_id = ? AND doctor_id = ? LIMIT 1",
+        patient_id,
+        doctor_id,
     );
-    if !is_authored_type || action == AuditAction::Create {
-        return Ok(None);
-    }
-    let authored_record = sqlx::query!(
-        "SELECT id FROM visit_notes WHERE patient_id = ? AND doctor_id = ?
-         UNION ALL SELECT id FROM prescriptions WHERE patient_id = ? AND doctor_id = ?
-         UNION ALL SELECT id FROM lab_orders WHERE patient_id = ? AND doctor_id = ?
+    Ok(query.fetch_optional(context.connection()).await?.is_some())
+}
+
+/// A completed appointment counts, so that its note can be written afterwards. A claim code
+/// counts, because it marks the creator of a patient that was merged into this one.
+async fn has_treated(context: &mut Context, doctor_id: Uuid, patient_id: Uuid) -> ApiResult<bool> {
+    let query = sqlx::query!(
+        "SELECT doctor_id FROM appointments
+         WHERE patient_id = ? AND doctor_id = ? AND status = 'completed'
+         UNION ALL SELECT doctor_id FROM visit_notes WHERE patient_id = ? AND doctor_id = ?
+         UNION ALL SELECT doctor_id FROM lab_orders WHERE patient_id = ? AND doctor_id = ?
+         UNION ALL SELECT doctor_id FROM claim_codes WHERE patient_id = ? AND doctor_id = ?
          LIMIT 1",
         patient_id,
         doctor_id,
@@ -167,10 +198,10 @@ async fn find_doctor_relationship(
         doctor_id,
         patient_id,
         doctor_id,
-    )
-    .fetch_optional(context.connection())
-    .await?;
-    Ok(authored_record.map(|_| Relationship::Author))
+        patient_id,
+        doctor_id,
+    );
+    Ok(query.fetch_optional(context.connection()).await?.is_some())
 }
 
 async fn find_pharmacy_relationship(

@@ -1,10 +1,12 @@
 use chrono::NaiveDate;
 use garde::Validate;
-use serde::{Deserialize, Serialize};
+use serde::{Deserialize, Deserializer, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::validation::validate_year;
+
+pub const MAX_NAME_LENGTH: usize = 100;
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
@@ -38,7 +40,7 @@ pub enum BloodGroup {
 #[derive(Clone, Serialize, Deserialize, ToSchema, Validate)]
 #[serde(rename_all = "camelCase")]
 pub struct Demographics {
-    #[garde(length(chars, min = 1, max = 100))]
+    #[garde(length(chars, min = 1, max = MAX_NAME_LENGTH))]
     pub name: String,
     #[garde(custom(validate_year))]
     pub dob: NaiveDate,
@@ -57,4 +59,37 @@ pub struct Patient {
     pub is_account_holder: bool,
     #[serde(flatten)]
     pub demographics: Demographics,
+}
+
+/// An absent field keeps its value, and a null `bloodGroup` clears it.
+#[derive(Deserialize, ToSchema, Validate)]
+#[serde(rename_all = "camelCase")]
+pub struct UpdatePatientRequest {
+    #[garde(length(chars, min = 1, max = MAX_NAME_LENGTH))]
+    name: Option<String>,
+    #[garde(inner(custom(validate_year)))]
+    dob: Option<NaiveDate>,
+    #[garde(skip)]
+    sex: Option<Sex>,
+    #[serde(default, deserialize_with = "deserialize_present_field")]
+    #[schema(value_type = Option<BloodGroup>)]
+    #[garde(skip)]
+    blood_group: Option<Option<BloodGroup>>,
+}
+
+impl UpdatePatientRequest {
+    pub fn apply_to(&self, current: Demographics) -> Demographics {
+        Demographics {
+            name: self.name.clone().unwrap_or(current.name),
+            dob: self.dob.unwrap_or(current.dob),
+            sex: self.sex.unwrap_or(current.sex),
+            blood_group: self.blood_group.unwrap_or(current.blood_group),
+        }
+    }
+}
+
+fn deserialize_present_field<'de, D: Deserializer<'de>, T: Deserialize<'de>>(
+    deserializer: D,
+) -> Result<Option<T>, D::Error> {
+    T::deserialize(deserializer).map(Some)
 }

@@ -2,7 +2,7 @@ use uuid::Uuid;
 
 use super::models::{Demographics, Patient};
 use crate::{
-    ApiResult,
+    ApiError, ApiResult, RecordType,
     access::PatientAccess,
     database::{Context, Transaction},
     encryption::Keyring,
@@ -50,6 +50,23 @@ pub async fn get_patient(context: &mut Context, access: &PatientAccess) -> ApiRe
     .fetch_one(context.connection())
     .await?
     .decrypt(context.keyring())
+}
+
+/// The caller has authorized access to the patient, or verified a claim code for it.
+pub async fn lock_patient(
+    transaction: &mut Transaction<'_>,
+    patient_id: Uuid,
+) -> ApiResult<Patient> {
+    sqlx::query_as!(
+        PatientRow,
+        "SELECT id, owner_user_id, created_by_doctor_id, is_account_holder, ciphertext
+         FROM patients WHERE id = ? FOR UPDATE",
+        patient_id,
+    )
+    .fetch_optional(transaction.connection())
+    .await?
+    .ok_or_else(|| ApiError::not_found(RecordType::Patient, patient_id))?
+    .decrypt(transaction.keyring())
 }
 
 pub async fn list_owned_patients(
@@ -101,6 +118,21 @@ pub async fn insert_patient(context: &mut Context, patient: &Patient) -> ApiResu
             .keyring()
             .encrypt_json(TABLE, patient.id, &patient.demographics)?,
         context.now(),
+    )
+    .execute(context.connection())
+    .await?;
+    Ok(())
+}
+
+pub async fn update_patient(context: &mut Context, patient: &Patient) -> ApiResult<()> {
+    sqlx::query!(
+        "UPDATE patients SET owner_user_id = ?, is_account_holder = ?, ciphertext = ? WHERE id = ?",
+        patient.owner_user_id,
+        patient.is_account_holder,
+        context
+            .keyring()
+            .encrypt_json(TABLE, patient.id, &patient.demographics)?,
+        patient.id,
     )
     .execute(context.connection())
     .await?;

@@ -1,18 +1,22 @@
+use futures_util::FutureExt;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
-use super::{models::Patient, repository};
+use super::{
+    models::{Patient, UpdatePatientRequest},
+    repository, service,
+};
 use crate::{
     ApiResult, AppState, RecordType,
     access::authorize_patient_access,
-    audit::AuditAction::Read,
+    audit::AuditAction::{Read, Update},
     http::{DOCTOR, Json, PATIENT, Page, PageQuery, Path, Query, Session},
 };
 
 pub fn create_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .routes(routes!(list_patients))
-        .routes(routes!(get_patient))
+        .routes(routes!(get_patient, update_patient))
 }
 
 /// The account holder and their family members.
@@ -39,6 +43,22 @@ async fn get_patient(
     let access =
         authorize_patient_access(&mut context, &user, id, Read, RecordType::Patient).await?;
     repository::get_patient(&mut context, &access)
+        .await
+        .map(Json)
+}
+
+#[utoipa::path(patch, path = "/patients/{id}", responses((status = OK, body = Patient)))]
+async fn update_patient(
+    Session { user, mut context }: Session<{ PATIENT | DOCTOR }>,
+    Path(id): Path<Uuid>,
+    Json(changes): Json<UpdatePatientRequest>,
+) -> ApiResult<Json<Patient>> {
+    let access =
+        authorize_patient_access(&mut context, &user, id, Update, RecordType::Patient).await?;
+    context
+        .run_transaction(|transaction| {
+            service::update_demographics(transaction, &access, &changes).boxed()
+        })
         .await
         .map(Json)
 }

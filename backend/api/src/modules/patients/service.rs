@@ -1,34 +1,30 @@
 use uuid::Uuid;
 
 use super::{
-    models::{Demographics, Patient},
+    models::{Demographics, Patient, UpdatePatientRequest},
     repository,
 };
 use crate::{
     ApiError, ApiResult, RecordType,
-    access::{PatientAccess, authorize_patient_access, publish_patient_change},
+    access::{
+        PatientAccess, authorize_patient_access, build_access_denied_error, publish_patient_change,
+    },
     audit::AuditAction,
-    database::Transaction,
+    database::{Context, Transaction},
     identity::{CurrentUser, Role},
+    modules::notifications::{NotificationKind, create_notification},
 };
 
 const MAX_PATIENTS_PER_ACCOUNT: i64 = 20;
 
-/// An account's first patient is its holder, and later ones are family members. A doctor's
-/// patient belongs to no account.
+/// A doctor's patient belongs to no account until it is claimed.
 pub async fn create_patient(
     transaction: &mut Transaction<'_>,
     user: &CurrentUser,
     patient_id: Uuid,
     demographics: &Demographics,
 ) -> ApiResult<PatientAccess> {
-    if demographics.dob > transaction.today() {
-        return Err(ApiError::invalid_field(
-            "dob",
-            "date_in_future",
-            "dob is after today",
-        ));
-    }
+    validate_birth_date(transaction, demographics)?;
     let mut patient = Patient {
         id: patient_id,
         owner_user_id: None,
@@ -39,13 +35,7 @@ pub async fn create_patient(
     if user.role == Role::Doctor {
         patient.created_by_doctor_id = Some(user.id);
     } else {
-        let patient_count = repository::count_owned_patients_locked(transaction, user.id).await?;
-        if patient_count >= MAX_PATIENTS_PER_ACCOUNT {
-            let detail = format!("an account manages at most {MAX_PATIENTS_PER_ACCOUNT} patients");
-            return Err(ApiError::conflict("too_many_patients", detail));
-        }
-        patient.owner_user_id = Some(user.id);
-        patient.is_account_holder = patient_count == 0;
+        assign_to_account(transaction, &mut patient, user.id).await?;
     }
     repository::insert_patient(transaction, &patient).await?;
     publish_patient_change(transaction, patient_id, RecordType::Patient, patient_id).await?;
@@ -57,4 +47,65 @@ pub async fn create_patient(
         RecordType::Patient,
     )
     .await
+}
+
+/// Sets the ownership fields of `patient`, which the caller then stores. An account's first
+/// patient is its holder, and later ones are family members.
+pub async fn assign_to_account(
+    transaction: &mut Transaction<'_>,
+    patient: &mut Patient,
+    user_id: Uuid,
+) -> ApiResult<()> {
+    let patient_count = repository::count_owned_patients_locked(transaction, user_id).await?;
+    if patient_count >= MAX_PATIENTS_PER_ACCOUNT {
+        let detail = format!("an account manages at most {MAX_PATIENTS_PER_ACCOUNT} patients");
+        return Err(ApiError::conflict("too_many_patients", detail));
+    }
+    patient.owner_user_id = Some(user_id);
+    patient.is_account_holder = patient_count == 0;
+    Ok(())
+}
+
+/// The managing account edits demographics. The creating doctor does until the record is claimed.
+pub async fn update_demographics(
+    transaction: &mut Transaction<'_>,
+    access: &PatientAccess,
+    changes: &UpdatePatientRequest,
+) -> ApiResult<Patient> {
+    let mut patient = repository::lock_patient(transaction, access.patient_id()).await?;
+    if patient.owner_user_id.or(patient.created_by_doctor_id) != Some(access.user_id()) {
+        return Err(build_access_denied_error(RecordType::Patient));
+    }
+    patient.demographics = changes.apply_to(patient.demographics);
+    validate_birth_date(transaction, &patient.demographics)?;
+    repository::update_patient(transaction, &patient).await?;
+    publish_patient_change(transaction, patient.id, RecordType::Patient, patient.id).await?;
+    Ok(patient)
+}
+
+/// Notifies the account that manages the patient, unless it made the change itself.
+pub async fn notify_owner(
+    transaction: &mut Transaction<'_>,
+    access: &PatientAccess,
+    kind: NotificationKind,
+    target_id: Uuid,
+) -> ApiResult<()> {
+    let patient = repository::get_patient(transaction, access).await?;
+    match patient.owner_user_id {
+        Some(owner_id) if owner_id != access.user_id() => {
+            create_notification(transaction, owner_id, kind, target_id).await
+        }
+        _ => Ok(()),
+    }
+}
+
+fn validate_birth_date(context: &Context, demographics: &Demographics) -> ApiResult<()> {
+    if demographics.dob > context.today() {
+        return Err(ApiError::invalid_field(
+            "dob",
+            "date_in_future",
+            "dob is after today",
+        ));
+    }
+    Ok(())
 }

@@ -1,1 +1,9 @@
-export default {};
+import { ROUTES } from '@/navigation/routes';
+
+import { VisitNoteEditorScreen } from './screens/VisitNoteEditorScreen';
+
+export default {
+  screens: [
+    { name: ROUTES.VISIT_NOTE_EDITOR, component: VisitNoteEditorScreen, audiences: ['doctor'] },
+  ],
+};

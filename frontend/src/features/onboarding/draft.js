@@ -1,0 +1,62 @@
+/**
+ * Everything entered in the wizard, as JSON. A section is one of the lists of `POST /patients`.
+ * Its `entries` are the added records, each with the form `values` that produced it. Its editor
+ * is the open form: the `values` typed so far, and the `entryId` that saving them writes.
+ */
+import { randomUUID } from 'expo-crypto';
+
+import { getDemographicsFormValues } from '@/features/patients/demographicsForm';
+
+export function createDraft(name) {
+  return {
+    // Stored with the draft, so a retry after a restart cannot create the patient twice.
+    idempotencyKey: randomUUID(),
+    isRestored: false,
+    stepIndex: 0,
+    demographics: getDemographicsFormValues({ name }),
+    dismissedDuplicateId: null,
+    hasNoKnownAllergies: false,
+    entries: { vitals: [], allergies: [], familyHistory: [], medications: [], labResults: [] },
+    editors: {},
+    files: [],
+  };
+}
+
+export function setEditor(draft, sectionName, editor) {
+  return { ...draft, editors: { ...draft.editors, [sectionName]: editor } };
+}
+
+function replaceEntries(draft, sectionName, entries) {
+  return {
+    ...setEditor(draft, sectionName, null),
+    entries: { ...draft.entries, [sectionName]: entries },
+  };
+}
+
+/** Replaces the entry with the same id, or appends it, and closes the section's editor. */
+export function saveEntry(draft, sectionName, entry) {
+  const entries = draft.entries[sectionName];
+  const savedEntries = entries.some(({ id }) => id === entry.id)
+    ? entries.map((existing) => (existing.id === entry.id ? entry : existing))
+    : [...entries, entry];
+  return replaceEntries(draft, sectionName, savedEntries);
+}
+
+export function removeEntry(draft, sectionName, entryId) {
+  const remainingEntries = draft.entries[sectionName].filter(({ id }) => id !== entryId);
+  return replaceEntries(draft, sectionName, remainingEntries);
+}
+
+/** @returns {import('@/services/apiTypes').CreatePatientRequest} */
+export function toCreatePatientRequest({ demographics, hasNoKnownAllergies, entries, files }) {
+  const recordLists = Object.entries(entries).map(([sectionName, sectionEntries]) => [
+    sectionName,
+    sectionEntries.map(({ record }) => record),
+  ]);
+  return {
+    ...demographics,
+    ...Object.fromEntries(recordLists),
+    hasNoKnownAllergies: hasNoKnownAllergies && entries.allergies.length === 0,
+    fileIds: files.map(({ id }) => id),
+  };
+}

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { completeOnboarding } from '@/features/patients/api/patientQueries';
+import { ROUTES } from '@/navigation/routes';
+import { getErrorMessage } from '@/services/apiError';
+import { useCurrentUser } from '@/services/currentUser';
+import { showToast } from '@/services/toasts';
+
+import { useCreatePatientMutation } from './api/onboardingQueries';
+import { STEPS } from './steps';
+import { useDraft, useWizard } from './wizardContext';
+
+/** `field` is a path such as `vitals[0].value`. Any other field belongs to the first step. */
+function findStepIndex(field) {
+  const [sectionName] = field.split('[');
+  return Math.max(
+    0,
+    STEPS.findIndex((step) => step.sectionNames.includes(sectionName)),
+  );
+}
+
+/** Moves between the steps, and creates the patient after the last one. */
+export function useWizardNavigation() {
+  const { t } = useTranslation('onboarding');
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+  const { mode, draft, deleteDraft, commitHandlers } = useWizard();
+  const stepIndex = useDraft((state) => state.stepIndex);
+  const isLastStep = stepIndex === STEPS.length - 1;
+  const [isBusy, setIsBusy] = useState(false);
+  // A second tap can arrive before the next render.
+  const isInFlight = useRef(false);
+
+  const createPatient = useCreatePatientMutation(async (patient) => {
+    await deleteDraft();
+    showToast(t('saved'));
+    if (mode === 'self') await completeOnboarding(user, patient);
+    else if (mode === 'doctor')
+      navigation.replace(ROUTES.PATIENT_PROFILE, { patientId: patient.id });
+    else navigation.goBack();
+  });
+
+  function openStep(index) {
+    Keyboard.dismiss();
+    draft.setState({ stepIndex: index });
+  }
+
+  async function commitStep(index) {
+    for (const sectionName of STEPS[index].sectionNames) {
+      const commitSection = commitHandlers.get(sectionName);
+      if (commitSection && !(await commitSection())) return false;
+    }
+    return true;
+  }
+
+  function showRequestError(error) {
+    const wasSaved = error.code === 'idempotency_key_reused';
+    showToast(wasSaved ? t('alreadySaved') : getErrorMessage(error), 'danger');
+    if (error.fieldErrors?.length > 0) openStep(findStepIndex(error.fieldErrors[0].field));
+  }
+
+  async function submitDraft() {
+    // A skipped step can still hold input.
+    for (const index of STEPS.keys()) {
+      if (!(await commitStep(index))) return openStep(index);
+    }
+    return createPatient.mutateAsync(draft.getState()).catch(showRequestError);
+  }
+
+  async function submitStep() {
+    if (isInFlight.current) return;
+    isInFlight.current = true;
+    setIsBusy(true);
+    try {
+      if (isLastStep) await submitDraft();
+      else if (await commitStep(stepIndex)) openStep(stepIndex + 1);
+    } finally {
+      isInFlight.current = false;
+      setIsBusy(false);
+    }
+  }
+
+  return { stepIndex, isLastStep, isBusy, openStep, submitStep };
+}

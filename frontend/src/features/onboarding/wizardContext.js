@@ -1,0 +1,25 @@
+import { createContext, use, useEffect } from 'react';
+import { useStore } from 'zustand';
+
+/** The result of `openDraftStore`, with the wizard's `mode` and its `commitHandlers`. */
+export const WizardContext = createContext(null);
+
+export function useWizard() {
+  return use(WizardContext);
+}
+
+export function useDraft(selectValue) {
+  return useStore(useWizard().draft, selectValue);
+}
+
+/**
+ * Registers what Continue runs for a section. `commitSection` stores the section's pending input,
+ * and resolves to false when the user has to stay on its step.
+ */
+export function useCommitHandler(sectionName, commitSection) {
+  const { commitHandlers } = useWizard();
+  useEffect(() => {
+    commitHandlers.set(sectionName, commitSection);
+    return () => commitHandlers.delete(sectionName);
+  });
+}

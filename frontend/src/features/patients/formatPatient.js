@@ -1,0 +1,17 @@
+import { i18n } from '@/i18n';
+import { formatAge, joinDetails } from '@/i18n/format';
+
+/** `41 years · Female`. */
+export function formatAgeAndSex({ dob, sex }) {
+  return joinDetails(formatAge(dob), i18n.t(`sexes.${sex}`));
+}
+
+/** `You · 41 years · Female · B+`. */
+export function formatProfileDetails({ isAccountHolder, dob, sex, bloodGroup }) {
+  return joinDetails(
+    isAccountHolder && i18n.t('patients:you'),
+    formatAge(dob),
+    i18n.t(`sexes.${sex}`),
+    bloodGroup,
+  );
+}

@@ -24,7 +24,7 @@ function readServerUrl(server) {
   });
 }
 
-async function startTestServer() {
+async function startTestServer(environment = {}) {
   const fileDirectory = mkdtempSync(path.join(tmpdir(), 'nabz_e2e_'));
   const databaseUrl = new URL(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL);
   databaseUrl.pathname = path.basename(fileDirectory).toLowerCase();
@@ -33,7 +33,12 @@ async function startTestServer() {
     path.join(TARGET_DIRECTORY, 'debug', 'nabz-dev'),
     ['--port', '0', '--file-directory', fileDirectory, '--temporary'],
     {
-      env: { ...process.env, DATABASE_URL: databaseUrl.href, NABZ_LAN_ADDRESS: undefined },
+      env: {
+        ...process.env,
+        ...environment,
+        DATABASE_URL: databaseUrl.href,
+        NABZ_LAN_ADDRESS: undefined,
+      },
       stdio: ['pipe', 'pipe', 'inherit'],
     },
   );

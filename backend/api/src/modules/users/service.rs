@@ -55,9 +55,20 @@ pub async fn update_user(
             .transpose()?,
         language: changes.language,
     };
+    if let Some(name) = &normalized.name
+        && is_verified_professional(user)
+        && *name != repository::get_user(transaction, user.id).await?.name
+    {
+        let detail = "name was verified against the licence and cannot change";
+        return Err(ApiError::invalid_field("name", "name_verified", detail));
+    }
     repository::update_user(transaction, user.id, &normalized).await?;
     transaction.publish_change(Audience::User(user.id), RecordType::User, user.id);
     Ok(())
+}
+
+fn is_verified_professional(user: &CurrentUser) -> bool {
+    matches!(user.role, Role::Doctor | Role::Pharmacist) && user.status == UserStatus::Active
 }
 
 pub async fn set_user_status(

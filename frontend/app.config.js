@@ -1,0 +1,10 @@
+/** Stops a release build whose API address is missing or would send records in plain text. */
+module.exports = ({ config }) => {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (process.env.NODE_ENV === 'production' && !apiUrl?.startsWith('https://')) {
+    throw new Error(
+      `EXPO_PUBLIC_API_URL must be an https URL in a release build, but is ${apiUrl}`,
+    );
+  }
+  return config;
+};

@@ -1,0 +1,122 @@
+//! Expands a schedule into doses. Quantities, reminders and the dose record all derive from it.
+
+use chrono::{DateTime, Datelike, NaiveDate, TimeDelta, Utc};
+use serde::{Deserialize, Serialize};
+use utoipa::ToSchema;
+
+use super::{
+    models::MedicationDetails,
+    schedule::{DayPeriod, DoseAmounts, DoseSchedule, ReminderTimes},
+};
+use crate::time::{get_start_of_day, to_instant};
+
+const FIRST_HOURLY_SLOT: u8 = 4;
+const MINUTES_PER_DAY: i64 = 24 * 60;
+/// A longer course is dispensed in parts, so its quantity is typed.
+const MAX_CALCULATED_COURSE_DAYS: i64 = 366;
+
+#[derive(Clone, Copy, Debug, Serialize, Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct ScheduledDose {
+    pub date: NaiveDate,
+    /// Identifies the dose within its date: 0 to 3 are the periods, and hourly doses follow.
+    pub slot: u8,
+    /// Null on an hourly schedule.
+    pub period: Option<DayPeriod>,
+    pub scheduled_at: DateTime<Utc>,
+    pub amount: f64,
+}
+
+/// The doses on `date`. A date outside the course has none.
+pub fn list_scheduled_doses(
+    details: &MedicationDetails,
+    times: &ReminderTimes,
+    date: NaiveDate,
+) -> Vec<ScheduledDose> {
+    if date < details.start_date || details.stop_date.is_some_and(|stop_date| date > stop_date) {
+        return Vec::new();
+    }
+    let day_index = (date - details.start_date).num_days();
+    match &details.schedule {
+        Some(DoseSchedule::Daily { amounts }) => list_period_doses(amounts, times, date),
+        Some(DoseSchedule::Weekdays { weekdays, amounts })
+            if weekdays.contains(&date.weekday().num_days_from_sunday()) =>
+        {
+            list_period_doses(amounts, times, date)
+        }
+        Some(DoseSchedule::EveryNDays {
+            interval_days,
+            amounts,
+        }) if day_index % i64::from(*interval_days) == 0 => list_period_doses(amounts, times, date),
+        Some(DoseSchedule::EveryNHours {
+            interval_hours,
+            amount,
+        }) => {
+            let origin = to_instant(details.start_date, times.get_time(DayPeriod::Morning));
+            list_hourly_doses(origin, *interval_hours, *amount, date)
+        }
+        _ => Vec::new(),
+    }
+}
+
+fn list_period_doses(
+    amounts: &DoseAmounts,
+    times: &ReminderTimes,
+    date: NaiveDate,
+) -> Vec<ScheduledDose> {
+    amounts
+        .list_nonzero()
+        .map(|(period, amount)| ScheduledDose {
+            date,
+            slot: period as u8,
+            period: Some(period),
+            scheduled_at: to_instant(date, times.get_time(period)),
+            amount,
+        })
+        .collect()
+}
+
+fn list_hourly_doses(
+    origin: DateTime<Utc>,
+    interval_hours: u32,
+    amount: f64,
+    date: NaiveDate,
+) -> Vec<ScheduledDose> {
+    let midnight = get_start_of_day(date);
+    let interval_minutes = interval_hours * 60;
+    let first_minute = (origin - midnight)
+        .num_minutes()
+        .rem_euclid(interval_minutes.into());
+    (first_minute..MINUTES_PER_DAY)
+        .step_by(interval_minutes as usize)
+        .zip(FIRST_HOURLY_SLOT..)
+        .map(|(minute, slot)| ScheduledDose {
+            date,
+            slot,
+            period: None,
+            scheduled_at: midnight + TimeDelta::minutes(minute),
+            amount,
+        })
+        .collect()
+}
+
+impl MedicationDetails {
+    /// The whole units that the course uses. `None` when the prescriber must type the quantity:
+    /// the course is open-ended, longer than a year, as needed or unscheduled.
+    pub fn calculate_quantity(&self) -> Option<u32> {
+        let day_count = (self.stop_date? - self.start_date).num_days() + 1;
+        if !(1..=MAX_CALCULATED_COURSE_DAYS).contains(&day_count) {
+            return None;
+        }
+        let times = ReminderTimes::default();
+        // Integer hundredths, because thirty floating-point doses of 0.1 add up to more than 3.
+        let hundredths: u32 = self
+            .start_date
+            .iter_days()
+            .take(day_count as usize)
+            .flat_map(|date| list_scheduled_doses(self, &times, date))
+            .map(|dose| (dose.amount * 100.0).round() as u32)
+            .sum();
+        (hundredths > 0).then(|| hundredths.div_ceil(100))
+    }
+}

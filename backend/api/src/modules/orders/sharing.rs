@@ -1,0 +1,146 @@
+//! Creating an order, and who may open it afterwards.
+
+use chrono::{DateTime, Utc};
+use uuid::Uuid;
+
+use super::{
+    fulfilment::publish_order_change,
+    models::{CreateOrderRequest, Order, OrderContent, OrderStatusChange},
+    repository,
+    status::{OrderStatus, OrderType},
+};
+use crate::{
+    ApiError, ApiResult, RecordType,
+    access::{PatientAccess, authorize_patient_access, build_access_denied_error},
+    audit::{AuditAction, NewAuditEntry, write_audit_entry},
+    database::{Context, Transaction},
+    identity::{CurrentUser, Role},
+    modules::{
+        notifications::{NotificationKind, create_notification},
+        users::normalize_mobile_number,
+    },
+};
+
+pub async fn authorize_order_access(
+    context: &mut Context,
+    user: &CurrentUser,
+    order_id: Uuid,
+    action: AuditAction,
+) -> ApiResult<(Order, PatientAccess)> {
+    let order = repository::get_order(context, order_id).await?;
+    // One order for a patient grants nothing on the patient's orders at other pharmacies.
+    if user.role == Role::Pharmacist && order.pharmacy_id != user.id {
+        let entry = NewAuditEntry {
+            patient_id: Some(order.patient_id),
+            is_denied: true,
+            ..NewAuditEntry::new(user.id, action, RecordType::Order, order_id)
+        };
+        write_audit_entry(context, entry).await?;
+        return Err(build_access_denied_error(RecordType::Order));
+    }
+    let access =
+        authorize_patient_access(context, user, order.patient_id, action, RecordType::Order)
+            .await?;
+    Ok((order, access))
+}
+
+pub async fn create_order(
+    transaction: &mut Transaction<'_>,
+    access: &PatientAccess,
+    order_id: Uuid,
+    request: &CreateOrderRequest,
+) -> ApiResult<()> {
+    if !request.has_consented {
+        return Err(ApiError::invalid_field(
+            "hasConsented",
+            "required",
+            "hasConsented is false",
+        ));
+    }
+    let content = build_initial_content(request, transaction.now())?;
+    if !repository::lock_active_pharmacy(transaction, request.pharmacy_id).await? {
+        let detail = format!(
+            "pharmacyId {} is not a verified pharmacy",
+            request.pharmacy_id
+        );
+        return Err(ApiError::conflict("pharmacy_unavailable", detail));
+    }
+    let version = lock_fillable_version(transaction, request.prescription_id).await?;
+    repository::insert_order(transaction, access, order_id, request, version, &content).await?;
+
+    let consent = NewAuditEntry {
+        patient_id: Some(access.patient_id()),
+        ..NewAuditEntry::new(
+            access.user_id(),
+            AuditAction::Consent,
+            RecordType::Order,
+            order_id,
+        )
+    };
+    write_audit_entry(transaction, consent).await?;
+    publish_order_change(
+        transaction,
+        order_id,
+        [access.user_id(), request.pharmacy_id],
+    );
+    create_notification(
+        transaction,
+        request.pharmacy_id,
+        NotificationKind::OrderReceived,
+        order_id,
+    )
+    .await
+}
+
+fn build_initial_content(
+    request: &CreateOrderRequest,
+    now: DateTime<Utc>,
+) -> ApiResult<OrderContent> {
+    let is_delivery = request.order_type == OrderType::Delivery;
+    let address = request
+        .address
+        .clone()
+        .filter(|address| is_delivery && !address.is_empty());
+    if is_delivery && address.is_none() {
+        return Err(ApiError::invalid_field(
+            "address",
+            "required",
+            "address is required when type is delivery",
+        ));
+    }
+    Ok(OrderContent {
+        phone: Some(normalize_mobile_number(&request.phone)?),
+        address,
+        history: vec![OrderStatusChange {
+            status: OrderStatus::Received,
+            at: now,
+        }],
+        ..OrderContent::default()
+    })
+}
+
+/// Returns the prescription's version, or the reason why it cannot be filled now.
+async fn lock_fillable_version(
+    transaction: &mut Transaction<'_>,
+    prescription_id: Uuid,
+) -> ApiResult<u32> {
+    let terms = repository::lock_prescription_terms(transaction, prescription_id).await?;
+    let orders = repository::lock_prescription_orders(transaction, prescription_id).await?;
+    if let Some(order) = orders.iter().find(|order| order.status.is_open()) {
+        let detail = format!("the prescription has the open order {}", order.id);
+        return Err(ApiError::conflict("order_already_open", detail));
+    }
+    let used_fill_count = orders
+        .iter()
+        .filter(|order| order.status == OrderStatus::Completed)
+        .count();
+    if used_fill_count > terms.refill_count as usize {
+        let detail = format!("the first fill and {} refills are used", terms.refill_count);
+        return Err(ApiError::conflict("no_fills_left", detail));
+    }
+    if !repository::has_dispensable_item(transaction, prescription_id).await? {
+        let detail = "every item is discontinued or past its stopDate";
+        return Err(ApiError::conflict("prescription_ended", detail));
+    }
+    Ok(terms.version)
+}

@@ -1,0 +1,119 @@
+//! No reminder is stored, so none can disagree with its appointment or medication.
+
+use std::collections::BTreeSet;
+
+use chrono::{DateTime, TimeDelta, Utc};
+use uuid::Uuid;
+
+use super::{
+    models::{Reminder, ReminderKind},
+    repository,
+};
+use crate::{
+    ApiResult,
+    database::Context,
+    http::{Page, PageQuery, TimeCursor},
+    identity::CurrentUser,
+    modules::medications::{list_account_medications, list_scheduled_doses},
+};
+
+const APPOINTMENT_LEAD_TIMES: [TimeDelta; 2] = [TimeDelta::hours(24), TimeDelta::hours(1)];
+/// Reaches the next dose of the sparsest schedule, which is every 365 days.
+const LOOKAHEAD_DAY_COUNT: usize = 366;
+
+pub async fn list_reminders(
+    context: &mut Context,
+    user: &CurrentUser,
+    kind: Option<ReminderKind>,
+    page: &PageQuery,
+) -> ApiResult<Page<Reminder>> {
+    let first_cursor = TimeCursor {
+        at: context.now(),
+        id: Uuid::max(),
+    };
+    let cursor = page.decode_time_cursor()?.unwrap_or(first_cursor);
+
+    let mut reminders = Vec::new();
+    if kind != Some(ReminderKind::Medication) {
+        reminders.extend(list_appointment_reminders(context, user, cursor).await?);
+    }
+    if kind != Some(ReminderKind::Appointment) {
+        let min_count = page.fetch_limit() as usize;
+        reminders.extend(list_medication_reminders(context, user, cursor, min_count).await?);
+    }
+    reminders.sort_by_key(|reminder| (reminder.fire_at, reminder.ref_id));
+    Ok(Page::from_rows(reminders, page, |reminder| TimeCursor {
+        at: reminder.fire_at,
+        id: reminder.ref_id,
+    }))
+}
+
+async fn list_appointment_reminders(
+    context: &mut Context,
+    user: &CurrentUser,
+    cursor: TimeCursor,
+) -> ApiResult<Vec<Reminder>> {
+    let appointments = repository::list_upcoming_appointments(context, user.id).await?;
+    let kind = ReminderKind::Appointment;
+    let reminders = appointments.iter().flat_map(|appointment| {
+        APPOINTMENT_LEAD_TIMES.map(|lead_time| {
+            build_reminder(user, kind, appointment.id, appointment.start_at, lead_time)
+        })
+    });
+    Ok(reminders
+        .filter(|reminder| (reminder.fire_at, reminder.ref_id) > (cursor.at, cursor.id))
+        .collect())
+}
+
+/// Expands whole days until it has `min_count` reminders. A dose that is already recorded has none.
+async fn list_medication_reminders(
+    context: &mut Context,
+    user: &CurrentUser,
+    cursor: TimeCursor,
+    min_count: usize,
+) -> ApiResult<Vec<Reminder>> {
+    let medications = list_account_medications(context, user).await?;
+    let recorded_keys = repository::list_recorded_dose_keys(context, user.id).await?;
+
+    let mut sort_keys = BTreeSet::new();
+    for date in context.today().iter_days().take(LOOKAHEAD_DAY_COUNT) {
+        for medication in &medications {
+            let keys = list_scheduled_doses(&medication.details, &medication.reminder_times, date)
+                .into_iter()
+                .filter(|dose| !recorded_keys.contains(&(medication.id, date, dose.slot)))
+                .map(|dose| (dose.scheduled_at, medication.patient_id))
+                .filter(|key| *key > (cursor.at, cursor.id));
+            sort_keys.extend(keys);
+        }
+        if sort_keys.len() >= min_count {
+            break;
+        }
+    }
+    let reminders = sort_keys.into_iter().map(|(due_at, patient_id)| {
+        build_reminder(
+            user,
+            ReminderKind::Medication,
+            patient_id,
+            due_at,
+            TimeDelta::zero(),
+        )
+    });
+    Ok(reminders.collect())
+}
+
+fn build_reminder(
+    user: &CurrentUser,
+    kind: ReminderKind,
+    ref_id: Uuid,
+    due_at: DateTime<Utc>,
+    lead_time: TimeDelta,
+) -> Reminder {
+    Reminder {
+        id: format!("{ref_id}:{}:{}", due_at.timestamp(), lead_time.num_hours()),
+        user_id: user.id,
+        kind,
+        ref_id,
+        fire_at: due_at - lead_time,
+        due_at,
+    }
+}

@@ -53,7 +53,6 @@ export const ROUTES = Object.freeze({
   PATIENT_PROFILE: 'PatientProfile', // patientId, appointmentId?
   PATIENT_HISTORY: 'PatientHistory', // patientId, section?
   VITAL_DETAIL: 'VitalDetail', // patientId, type
-  VITAL_EDITOR: 'VitalEditor', // patientId, vitalId?, type?
   MEDICATION_DETAIL: 'MedicationDetail', // patientId, medicationId
   MEDICATION_EDITOR: 'MedicationEditor', // patientId, medicationId?
   LAB_ORDERS: 'LabOrders', // patientId?

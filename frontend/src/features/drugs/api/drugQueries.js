@@ -1,0 +1,72 @@
+/** Searches and checks are POST requests, so that no drug name appears in a URL. */
+import { keepPreviousData } from '@tanstack/react-query';
+
+import { apiClient } from '@/services/apiClient';
+import { useApiListQuery, useApiMutation, useApiQuery } from '@/services/apiHooks';
+
+const COLLECTION_PATHS = { rule: '/interaction-rules', brand: '/drug-brands' };
+const RECORD_TYPES = ['interaction_rule', 'drug_brand'];
+
+export function usePostQuery({ path, body, ...options }) {
+  return useApiQuery({
+    queryKey: ['post', path, body],
+    queryFn: async ({ signal }) => (await apiClient.post(path, body, { signal })).data,
+    ...options,
+  });
+}
+
+export function useDrugSuggestionsQuery(query, { enabled }) {
+  return usePostQuery({
+    path: '/drug-names/search',
+    body: { query },
+    recordTypes: RECORD_TYPES,
+    placeholderData: keepPreviousData,
+    enabled,
+  });
+}
+
+export function useInteractionCheckQuery(drugs) {
+  return usePostQuery({ path: '/interaction-checks', body: { drugs }, recordTypes: RECORD_TYPES });
+}
+
+export function useDrugClassesQuery() {
+  return useApiListQuery({ path: '/drug-classes', params: { limit: 100 }, recordTypes: [] });
+}
+
+/** @param {keyof typeof COLLECTION_PATHS} kind */
+export function useDrugDataSearchQuery(kind, query) {
+  const path = `${COLLECTION_PATHS[kind]}/search`;
+  return useApiListQuery({
+    queryKey: ['search', path, query],
+    queryFn: async ({ pageParam, signal }) =>
+      (await apiClient.post(path, { query }, { params: { cursor: pageParam }, signal })).data,
+    recordTypes: RECORD_TYPES,
+  });
+}
+
+export function useDrugDataEntryQuery(kind, id) {
+  // Never cached or refetched: a form takes its initial values from the first result.
+  return useApiQuery({
+    path: `${COLLECTION_PATHS[kind]}/${id}`,
+    recordTypes: [],
+    gcTime: 0,
+    enabled: Boolean(id),
+  });
+}
+
+/** Creates an entry when `id` is undefined. */
+export function useSaveDrugDataMutation(kind, id) {
+  const url = COLLECTION_PATHS[kind];
+  return useApiMutation({
+    buildRequest: (data) =>
+      id ? { method: 'PUT', url: `${url}/${id}`, data } : { method: 'POST', url, data },
+    recordTypes: RECORD_TYPES,
+  });
+}
+
+export function useDeleteDrugDataEditMutation(kind, id) {
+  return useApiMutation({
+    buildRequest: () => ({ method: 'DELETE', url: `${COLLECTION_PATHS[kind]}/${id}` }),
+    recordTypes: RECORD_TYPES,
+  });
+}

@@ -1,0 +1,65 @@
+import Pill from 'lucide-react-native/icons/pill';
+import { useTranslation } from 'react-i18next';
+
+import { Row, SelectField, Stack, TextField } from '@/components';
+
+import { DOSE_UNITS, MEAL_TIMINGS } from '../doseSchedule';
+import { CourseDateFields } from './CourseDateFields';
+import { ScheduleFields } from './ScheduleFields';
+
+/**
+ * The fields of one medication, whose values come from `createMedicationValues`.
+ * @param {object} props
+ * @param {string} [props.namePrefix] The medication's path in `form`, such as `items.0.`.
+ * @param {import('react').ReactNode} [props.drugField] Replaces the default drug name field.
+ */
+export function MedicationFields({ form, namePrefix = '', drugField }) {
+  const { t } = useTranslation('medications');
+  return (
+    <Stack>
+      {drugField ?? (
+        <TextField
+          form={form}
+          name={`${namePrefix}drug`}
+          label={t('fields.drug')}
+          icon={Pill}
+          autoCorrect={false}
+        />
+      )}
+      <Row gap="sm" align="flex-start">
+        <TextField
+          form={form}
+          name={`${namePrefix}dose`}
+          label={t('fields.dose')}
+          placeholder={t('fields.example', { value: '500 mg' })}
+          autoCapitalize="none"
+          autoCorrect={false}
+          fill
+        />
+        <SelectField
+          form={form}
+          name={`${namePrefix}doseUnit`}
+          label={t('fields.doseUnit')}
+          options={DOSE_UNITS.map((value) => ({ value, label: t(`units.${value}`) }))}
+          fill
+        />
+      </Row>
+      <ScheduleFields form={form} namePrefix={namePrefix} />
+      <SelectField
+        form={form}
+        name={`${namePrefix}mealTiming`}
+        label={t('fields.mealTiming')}
+        placeholder={t('mealTimings.none')}
+        options={MEAL_TIMINGS.map((value) => ({ value, label: t(`mealTimings.${value}`) }))}
+      />
+      <CourseDateFields form={form} namePrefix={namePrefix} />
+      <TextField
+        form={form}
+        name={`${namePrefix}directions`}
+        label={t('fields.directions')}
+        placeholder={t('common:fields.optional')}
+        multiline
+      />
+    </Stack>
+  );
+}

@@ -1,5 +1,6 @@
 use nabz_api::identity::{Role, UserStatus};
 use nabz_dev::accounts::Account;
+use serde_json::{Value, json};
 
 use super::TestApp;
 
@@ -21,6 +22,21 @@ impl TestApp {
         doctor
     }
 
+    /// [`Self::create_doctor`], with virtual and clinic slots every day from 09:00 to 17:00.
+    pub async fn create_doctor_with_hours(&self) -> Account {
+        let doctor = self.create_doctor().await;
+        let items: Vec<Value> = (0..7)
+            .flat_map(|weekday| {
+                ["virtual", "clinic"].map(|mode| build_hours(weekday, "09:00", "17:00", mode))
+            })
+            .collect();
+        doctor
+            .put("/me/weekly-hours", json!({ "items": items }))
+            .await
+            .expect_status(204);
+        doctor
+    }
+
     pub async fn create_pharmacist(&self) -> Account {
         let pharmacist = self
             .create_account(Role::Pharmacist, UserStatus::Active)
@@ -35,4 +51,15 @@ impl TestApp {
         .unwrap();
         pharmacist
     }
+}
+
+/// Weekly hours with 30-minute slots.
+pub fn build_hours(weekday: u8, start_time: &str, end_time: &str, mode: &str) -> Value {
+    json!({
+        "weekday": weekday,
+        "startTime": start_time,
+        "endTime": end_time,
+        "durationMin": 30,
+        "mode": mode,
+    })
 }

@@ -1,0 +1,154 @@
+use chrono::{DateTime, Utc};
+use sqlx::{MySql, QueryBuilder, Row, mysql::MySqlRow};
+use uuid::Uuid;
+
+use super::{
+    hours::HoursRow,
+    models::BusyInterval,
+    slots::{MAX_APPOINTMENT_DURATION, StartRange},
+};
+use crate::{
+    ApiResult,
+    database::{Context, Transaction},
+    modules::doctors::VisitMode,
+};
+
+pub async fn list_hours(context: &mut Context, doctor_id: Uuid) -> ApiResult<Vec<HoursRow>> {
+    let query = sqlx::query_as!(
+        HoursRow,
+        "SELECT doctor_id, weekday, start_minute, end_minute, duration_min,
+                mode AS `mode: VisitMode`
+         FROM weekly_hours WHERE doctor_id = ? ORDER BY weekday, start_minute, mode",
+        doctor_id,
+    );
+    Ok(query.fetch_all(context.connection()).await?)
+}
+
+/// The hours of `mode` in which a slot at `start` would overlap no blocked date.
+pub async fn list_hours_unblocked_at(
+    context: &mut Context,
+    doctor_id: Uuid,
+    start: DateTime<Utc>,
+    mode: VisitMode,
+) -> ApiResult<Vec<HoursRow>> {
+    let query = sqlx::query_as!(
+        HoursRow,
+        "SELECT doctor_id, weekday, start_minute, end_minute, duration_min,
+                mode AS `mode: VisitMode`
+         FROM weekly_hours
+         WHERE doctor_id = ? AND mode = ? AND NOT EXISTS (
+             SELECT 1 FROM blocked_dates
+             WHERE blocked_dates.doctor_id = ? AND end_at > ?
+               AND start_at - INTERVAL duration_min MINUTE < ?)",
+        doctor_id,
+        mode,
+        doctor_id,
+        start,
+        start,
+    );
+    Ok(query.fetch_all(context.connection()).await?)
+}
+
+pub async fn overlaps_blocked_date(
+    context: &mut Context,
+    doctor_id: Uuid,
+    start: DateTime<Utc>,
+    end: DateTime<Utc>,
+) -> ApiResult<bool> {
+    let query = sqlx::query!(
+        "SELECT end_at FROM blocked_dates WHERE doctor_id = ? AND end_at > ? AND start_at < ? LIMIT 1",
+        doctor_id,
+        start,
+        end,
+    );
+    Ok(query.fetch_optional(context.connection()).await?.is_some())
+}
+
+/// The hours of active doctors, in the modes that they offer.
+pub async fn list_bookable_hours(
+    context: &mut Context,
+    doctor_ids: &[Uuid],
+) -> ApiResult<Vec<HoursRow>> {
+    let mut sql = QueryBuilder::new(
+        "SELECT doctor_id, weekday, start_minute, end_minute, duration_min, mode
+         FROM weekly_hours
+         JOIN doctor_profiles ON user_id = doctor_id
+         JOIN users ON users.id = doctor_id
+         WHERE status = 'active' AND IF(mode = 'virtual', offers_virtual, offers_clinic)",
+    );
+    push_doctor_condition(&mut sql, doctor_ids);
+    let query = sql.build().try_map(|row: MySqlRow| {
+        Ok(HoursRow {
+            doctor_id: row.try_get("doctor_id")?,
+            weekday: row.try_get("weekday")?,
+            start_minute: row.try_get("start_minute")?,
+            end_minute: row.try_get("end_minute")?,
+            duration_min: row.try_get("duration_min")?,
+            // SQLx's run-time type check rejects a derived enum in a VARCHAR column.
+            mode: row.try_get_unchecked("mode")?,
+        })
+    });
+    Ok(query.fetch_all(context.connection()).await?)
+}
+
+/// Every interval that can overlap a slot which starts in `range`.
+pub async fn list_busy_intervals(
+    context: &mut Context,
+    doctor_ids: &[Uuid],
+    range: &StartRange,
+) -> ApiResult<Vec<BusyInterval>> {
+    let latest_start = *range.end() + MAX_APPOINTMENT_DURATION;
+    let mut sql = QueryBuilder::new(
+        "SELECT doctor_id, start_at, end_at FROM appointments
+         WHERE (status IN ('confirmed', 'completed', 'no_show')
+                OR (status = 'requested' AND hold_expires_at > ",
+    );
+    sql.push_bind(context.now());
+    sql.push(")) AND start_at > ")
+        .push_bind(*range.start() - MAX_APPOINTMENT_DURATION);
+    sql.push(" AND start_at < ").push_bind(latest_start);
+    push_doctor_condition(&mut sql, doctor_ids);
+    sql.push(" UNION ALL SELECT doctor_id, start_at, end_at FROM blocked_dates");
+    sql.push(" WHERE end_at > ").push_bind(*range.start());
+    sql.push(" AND start_at < ").push_bind(latest_start);
+    push_doctor_condition(&mut sql, doctor_ids);
+    Ok(sql.build_query_as().fetch_all(context.connection()).await?)
+}
+
+/// The checked macros cannot bind a list on MySQL. `doctor_ids` is not empty.
+fn push_doctor_condition(sql: &mut QueryBuilder<MySql>, doctor_ids: &[Uuid]) {
+    let mut values = sql.push(" AND doctor_id IN (").separated(", ");
+    for doctor_id in doctor_ids {
+        values.push_bind(*doctor_id);
+    }
+    sql.push(")");
+}
+
+pub async fn replace_hours(
+    transaction: &mut Transaction<'_>,
+    doctor_id: Uuid,
+    rows: &[HoursRow],
+) -> ApiResult<()> {
+    sqlx::query!("DELETE FROM weekly_hours WHERE doctor_id = ?", doctor_id)
+        .execute(transaction.connection())
+        .await?;
+    if rows.is_empty() {
+        return Ok(());
+    }
+    QueryBuilder::new(
+        "INSERT INTO weekly_hours (doctor_id, weekday, start_minute, end_minute, duration_min, mode) ",
+    )
+    .push_values(rows, |mut values, row| {
+        values
+            .push_bind(row.doctor_id)
+            .push_bind(row.weekday)
+            .push_bind(row.start_minute)
+            .push_bind(row.end_minute)
+            .push_bind(row.duration_min)
+            .push_bind(row.mode);
+    })
+    .build()
+    .execute(transaction.connection())
+    .await?;
+    Ok(())
+}

@@ -16,7 +16,7 @@ use crate::{
 pub const BOOKING_HORIZON: TimeDelta = TimeDelta::days(30);
 pub const MIN_BOOKING_NOTICE: TimeDelta = TimeDelta::minutes(15);
 /// Bounds the index range that is searched for an appointment which is already under way.
-pub const MAX_APPOINTMENT_DURATION: TimeDelta = TimeDelta::hours(8);
+pub const MAX_APPOINTMENT_DURATION: TimeDelta = TimeDelta::hours(4);
 
 /// The instants at which a slot may start.
 pub type StartRange = RangeInclusive<DateTime<Utc>>;

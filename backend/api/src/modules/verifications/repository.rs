@@ -16,12 +16,13 @@ pub async fn lock_user_status(
     transaction: &mut Transaction<'_>,
     user_id: Uuid,
 ) -> ApiResult<UserStatus> {
-    sqlx::query_scalar!(
+    sqlx::query!(
         "SELECT status AS `status: UserStatus` FROM users WHERE id = ? FOR UPDATE",
         user_id,
     )
     .fetch_optional(transaction.connection())
     .await?
+    .map(|row| row.status)
     .ok_or_else(|| ApiError::not_found(RecordType::User, user_id))
 }
 

@@ -13,5 +13,8 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// React Native's WebSocket needs native code, and the tests talk to the real server.
+globalThis.WebSocket = require('ws');
+
 setUpTests();
 configure({ asyncUtilTimeout: 20_000 });

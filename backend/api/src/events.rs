@@ -31,6 +31,11 @@ impl ServerFrame for RecordChanged {
 #[derive(Clone, Copy, Debug, Serialize, Deserialize)]
 pub enum Audience {
     User(Uuid),
+    /// One of the user's devices.
+    Session {
+        user_id: Uuid,
+        session_id: Uuid,
+    },
     Role(Role),
     Everyone,
 }

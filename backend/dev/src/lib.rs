@@ -5,5 +5,6 @@ pub mod client;
 mod environment;
 pub mod fakes;
 pub mod seed;
+pub mod socket_client;
 
 pub use environment::{DevServer, DevServerOptions, create_database};

@@ -1,9 +1,7 @@
-import {
-  addEventListener as addNetworkListener,
-  configure as configureNetInfo,
-} from '@react-native-community/netinfo';
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+
+import { useConnectivity } from './connectivity';
 
 const STALE_TIME_MS = 15_000;
 
@@ -19,19 +17,30 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** Refetches the matching queries after their data has changed on the server. */
+export async function invalidateQueries(filters) {
+  // TanStack Query does not restart a first fetch, whose reply can be older than the change.
+  const loadingQueries = queryClient
+    .getQueryCache()
+    .findAll({ ...filters, fetchStatus: 'fetching' })
+    .filter((query) => query.state.data === undefined);
+  await queryClient.invalidateQueries(filters);
+  await queryClient.invalidateQueries({ predicate: (query) => loadingQueries.includes(query) });
+}
+
 /** @param {import('./apiTypes').RecordType[]} recordTypes */
 export function invalidateRecordTypes(recordTypes) {
-  return queryClient.invalidateQueries({
+  return invalidateQueries({
     predicate: (query) => recordTypes.some((type) => query.meta?.recordTypes?.includes(type)),
   });
 }
 
-// NetInfo's own reachability test would call a third party's server.
-configureNetInfo({ reachabilityShouldRun: () => false });
-
-onlineManager.setEventListener((setOnline) =>
-  addNetworkListener((network) => setOnline(network.isConnected !== false)),
-);
+onlineManager.setEventListener((setOnline) => {
+  const applyState = ({ hasNetwork, isServerReachable }) =>
+    setOnline(hasNetwork && isServerReachable);
+  applyState(useConnectivity.getState());
+  return useConnectivity.subscribe(applyState);
+});
 
 focusManager.setEventListener((setFocused) => {
   const subscription = AppState.addEventListener('change', (state) =>

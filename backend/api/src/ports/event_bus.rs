@@ -1,6 +1,6 @@
 use std::{
     collections::HashMap,
-    sync::{Mutex, MutexGuard, PoisonError},
+    sync::{Arc, Mutex, MutexGuard, PoisonError},
 };
 
 use axum::extract::ws::Utf8Bytes;
@@ -18,8 +18,29 @@ pub trait EventBus: Send + Sync {
     /// Never blocks. Delivery is best effort: the app refetches after a reconnect.
     fn publish_event(&self, event: Event);
 
-    /// The user's frames. The channel closes when the session ends or its buffer overflows.
-    fn subscribe_user(&self, user: CurrentUser) -> mpsc::Receiver<Utf8Bytes>;
+    fn subscribe_user(&self, user: CurrentUser) -> Subscription;
+}
+
+/// The frames for one socket. Dropping it unsubscribes.
+pub struct Subscription {
+    receiver: mpsc::Receiver<Utf8Bytes>,
+    user_id: Uuid,
+    event_bus: InProcessEventBus,
+}
+
+impl Subscription {
+    /// Returns `None` once the session has ended or the buffer has overflowed. Cancel safe.
+    pub async fn receive_frame(&mut self) -> Option<Utf8Bytes> {
+        self.receiver.recv().await
+    }
+}
+
+impl Drop for Subscription {
+    fn drop(&mut self) {
+        self.receiver.close();
+        self.event_bus
+            .retain_user_subscribers(self.user_id, |subscriber| !subscriber.sender.is_closed());
+    }
 }
 
 struct Subscriber {
@@ -27,12 +48,18 @@ struct Subscriber {
     sender: mpsc::Sender<Utf8Bytes>,
 }
 
-#[derive(Default)]
+/// Delivers to the sockets of this instance. A clone shares the same subscribers.
+#[derive(Clone, Default)]
 pub struct InProcessEventBus {
-    subscribers_by_user: Mutex<HashMap<Uuid, Vec<Subscriber>>>,
+    subscribers_by_user: Arc<Mutex<HashMap<Uuid, Vec<Subscriber>>>>,
 }
 
 impl InProcessEventBus {
+    /// Makes every app reconnect and refetch, for a wrapping bus that may have lost events.
+    pub fn disconnect_all_subscribers(&self) {
+        self.lock_subscribers().clear();
+    }
+
     fn lock_subscribers(&self) -> MutexGuard<'_, HashMap<Uuid, Vec<Subscriber>>> {
         self.subscribers_by_user
             .lock()
@@ -55,23 +82,31 @@ impl InProcessEventBus {
             !subscribers.is_empty()
         });
     }
+
+    /// A subscriber whose buffer is full is removed, which closes its socket.
+    fn deliver_frame(&self, audience: Audience, frame: &Utf8Bytes) {
+        let send_frame =
+            |subscriber: &Subscriber| subscriber.sender.try_send(frame.clone()).is_ok();
+        match audience {
+            Audience::User(user_id) => self.retain_user_subscribers(user_id, send_frame),
+            Audience::Session {
+                user_id,
+                session_id,
+            } => self.retain_user_subscribers(user_id, |subscriber| {
+                subscriber.user.session_id != session_id || send_frame(subscriber)
+            }),
+            Audience::Role(role) => self.retain_all_subscribers(|subscriber| {
+                subscriber.user.role != role || send_frame(subscriber)
+            }),
+            Audience::Everyone => self.retain_all_subscribers(send_frame),
+        }
+    }
 }
 
 impl EventBus for InProcessEventBus {
     fn publish_event(&self, event: Event) {
         match event {
-            Event::Frame { audience, text } => {
-                let frame = Utf8Bytes::from(text);
-                let send_frame =
-                    |subscriber: &Subscriber| subscriber.sender.try_send(frame.clone()).is_ok();
-                match audience {
-                    Audience::User(user_id) => self.retain_user_subscribers(user_id, send_frame),
-                    Audience::Role(role) => self.retain_all_subscribers(|subscriber| {
-                        subscriber.user.role != role || send_frame(subscriber)
-                    }),
-                    Audience::Everyone => self.retain_all_subscribers(send_frame),
-                }
-            }
+            Event::Frame { audience, text } => self.deliver_frame(audience, &text.into()),
             Event::SessionEnded {
                 user_id,
                 session_id,
@@ -83,12 +118,16 @@ impl EventBus for InProcessEventBus {
         }
     }
 
-    fn subscribe_user(&self, user: CurrentUser) -> mpsc::Receiver<Utf8Bytes> {
+    fn subscribe_user(&self, user: CurrentUser) -> Subscription {
         let (sender, receiver) = mpsc::channel(MAX_BUFFERED_FRAMES);
         self.lock_subscribers()
             .entry(user.id)
             .or_default()
             .push(Subscriber { user, sender });
-        receiver
+        Subscription {
+            receiver,
+            user_id: user.id,
+            event_bus: self.clone(),
+        }
     }
 }

@@ -4,6 +4,7 @@ use async_trait::async_trait;
 use axum::{Json, Router, routing::get};
 use nabz_api::ports::{EventBus, Notifier, PushNotification, SocketNotifier};
 use serde_json::json;
+use uuid::Uuid;
 
 /// Records and logs each push, then delivers it over the socket as production does.
 pub struct FakeNotifier {
@@ -33,12 +34,22 @@ impl FakeNotifier {
 
 #[async_trait]
 impl Notifier for FakeNotifier {
-    async fn send_notification(&self, notification: PushNotification) -> anyhow::Result<()> {
+    async fn register_device(&self, session_id: Uuid) -> anyhow::Result<Uuid> {
+        self.socket_notifier.register_device(session_id).await
+    }
+
+    async fn send_notification(
+        &self,
+        notification: PushNotification,
+        push_tokens: &[Uuid],
+    ) -> anyhow::Result<()> {
         tracing::info!(user_id = %notification.user_id, "push: {}", notification.title);
         self.sent_notifications
             .lock()
             .unwrap()
             .push(notification.clone());
-        self.socket_notifier.send_notification(notification).await
+        self.socket_notifier
+            .send_notification(notification, push_tokens)
+            .await
     }
 }

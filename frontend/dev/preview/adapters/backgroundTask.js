@@ -1,1 +1,5 @@
-export const backgroundTask = {};
+/** A closed browser tab runs no task. */
+export const backgroundTask = {
+  registerTask: async () => {},
+  unregisterTask: async () => {},
+};

@@ -1,3 +1,4 @@
 import { OfflineBanner } from './components/OfflineBanner';
+import { OfflineSync } from './components/OfflineSync';
 
-export default { ScreenBanner: OfflineBanner };
+export default { ScreenBanner: OfflineBanner, SessionComponent: OfflineSync };

@@ -1,1 +1,3 @@
-export default {};
+import { RealtimeSync } from './components/RealtimeSync';
+
+export default { SessionComponent: RealtimeSync };

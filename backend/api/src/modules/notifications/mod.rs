@@ -1,11 +1,18 @@
 //! Notices to a user. A notification stores a kind and a target, and no clinical content.
 
+mod jobs;
 mod models;
+mod repository;
+mod routes;
 mod service;
+mod texts;
 
 pub use models::NotificationKind;
-pub use service::create_notification;
+pub use repository::delete_user_notifications;
+pub use service::{create_notification, delete_target_notifications, notify_admins};
 
 pub fn create_module() -> crate::Module {
-    crate::Module::default()
+    crate::Module::new(routes::create_router())
+        .with_job::<jobs::SendPush>()
+        .with_job::<jobs::SendFallbackMail>()
 }

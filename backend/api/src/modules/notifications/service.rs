@@ -1,7 +1,20 @@
+use chrono::TimeDelta;
 use uuid::Uuid;
 
-use super::models::NotificationKind;
-use crate::{ApiResult, RecordType, database::Transaction, events::Audience};
+use super::{
+    jobs::{SendFallbackMail, SendPush},
+    models::NotificationKind,
+    repository,
+};
+use crate::{
+    ApiError, ApiResult, AppState, RecordType,
+    database::{Context, Transaction},
+    events::Audience,
+    jobs::{enqueue_delayed_job, enqueue_job},
+    ports::call_with_timeout,
+};
+
+const FALLBACK_MAIL_DELAY: TimeDelta = TimeDelta::minutes(5);
 
 pub async fn create_notification(
     transaction: &mut Transaction<'_>,
@@ -9,22 +22,57 @@ pub async fn create_notification(
     kind: NotificationKind,
     target_id: Uuid,
 ) -> ApiResult<()> {
-    let notification_id = Uuid::now_v7();
-    sqlx::query!(
-        "INSERT INTO notifications (id, user_id, kind, target_id, created_at)
-         VALUES (?, ?, ?, ?, ?)",
-        notification_id,
-        user_id,
-        kind,
-        target_id,
-        transaction.now(),
-    )
-    .execute(transaction.connection())
-    .await?;
-    transaction.publish_change(
-        Audience::User(user_id),
-        RecordType::Notification,
-        notification_id,
-    );
+    let notification_id =
+        repository::insert_notification(transaction, user_id, kind, target_id).await?;
+    enqueue_job(transaction, &SendPush { notification_id }).await?;
+    if kind.is_time_critical() {
+        let job = SendFallbackMail { notification_id };
+        enqueue_delayed_job(transaction, &job, FALLBACK_MAIL_DELAY).await?;
+    }
+    publish_list_change(transaction, user_id);
     Ok(())
+}
+
+pub async fn notify_admins(
+    transaction: &mut Transaction<'_>,
+    kind: NotificationKind,
+    target_id: Uuid,
+) -> ApiResult<()> {
+    for admin_id in repository::list_active_admin_ids(transaction).await? {
+        create_notification(transaction, admin_id, kind, target_id).await?;
+    }
+    Ok(())
+}
+
+/// Without a `notification_id`, marks all of the user's notifications.
+pub async fn mark_read(
+    transaction: &mut Transaction<'_>,
+    user_id: Uuid,
+    notification_id: Option<Uuid>,
+) -> ApiResult<()> {
+    repository::set_read_at(transaction, user_id, notification_id).await?;
+    publish_list_change(transaction, user_id);
+    Ok(())
+}
+
+pub async fn delete_target_notifications(
+    transaction: &mut Transaction<'_>,
+    user_id: Uuid,
+    target_id: Uuid,
+) -> ApiResult<()> {
+    repository::delete_target_notifications(transaction, user_id, target_id).await?;
+    publish_list_change(transaction, user_id);
+    Ok(())
+}
+
+pub async fn register_device(state: &AppState, session_id: Uuid) -> ApiResult<()> {
+    let push_token = call_with_timeout(state.ports.notifier.register_device(session_id))
+        .await
+        .map_err(|error| ApiError::unavailable("unavailable", &error))?;
+    repository::upsert_push_device(&mut Context::acquire(state).await?, session_id, push_token)
+        .await
+}
+
+fn publish_list_change(transaction: &mut Transaction<'_>, user_id: Uuid) {
+    transaction.publish_change(Audience::User(user_id), RecordType::Notification, user_id);
 }

@@ -1,1 +1,67 @@
-export const files = {};
+import { Directory, File, Paths } from 'expo-file-system';
+import { startActivityAsync } from 'expo-intent-launcher';
+import { shareAsync } from 'expo-sharing';
+import { Linking, Platform } from 'react-native';
+
+import { filePickers } from './filePickers';
+
+const BLOB_DIRECTORY = 'EncryptedFiles';
+const OPENED_FILE_DIRECTORY = 'OpenedFiles';
+// Where the Expo modules leave unencrypted copies.
+const TEMPORARY_DIRECTORIES = [
+  'Camera',
+  'DocumentPicker',
+  'ImageManipulator',
+  'ImagePicker',
+  OPENED_FILE_DIRECTORY,
+];
+const FLAG_GRANT_READ_URI_PERMISSION = 1;
+
+function deleteIfExists(entry) {
+  if (entry.exists) entry.delete();
+}
+
+function writeBase64(file, base64) {
+  file.create({ intermediates: true, overwrite: true });
+  file.write(base64, { encoding: 'base64' });
+}
+
+function getBlobFile(name) {
+  return new File(Paths.document, BLOB_DIRECTORY, name);
+}
+
+/** Hands a temporary copy to another app. Rejects when the phone has no app for PDFs. */
+async function openPdf(base64) {
+  const file = new File(Paths.cache, OPENED_FILE_DIRECTORY, 'Nabz.pdf');
+  writeBase64(file, base64);
+  if (Platform.OS === 'android') {
+    await startActivityAsync('android.intent.action.VIEW', {
+      data: file.contentUri,
+      type: 'application/pdf',
+      flags: FLAG_GRANT_READ_URI_PERMISSION,
+    });
+  } else {
+    await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  }
+}
+
+export const files = {
+  ...filePickers,
+  openPdf,
+  openSettings: () => Linking.openSettings(),
+  readBase64: (uri) => new File(uri).base64(),
+  /** React Native's networking reads a part from its `uri`, which may be a data URI. */
+  createFormPart: async ({ uri, mime }) => ({ uri, type: mime, name: 'upload' }),
+
+  writeBlob: async (name, base64) => writeBase64(getBlobFile(name), base64),
+  /** Resolves to bytes, or to null when there is no such blob. */
+  async readBlob(name) {
+    const file = getBlobFile(name);
+    return file.exists ? file.bytes() : null;
+  },
+  deleteBlob: async (name) => deleteIfExists(getBlobFile(name)),
+  deleteAllBlobs: async () => deleteIfExists(new Directory(Paths.document, BLOB_DIRECTORY)),
+  async deleteTemporaryFiles() {
+    for (const name of TEMPORARY_DIRECTORIES) deleteIfExists(new Directory(Paths.cache, name));
+  },
+};

@@ -1,0 +1,14 @@
+import { createTextSchema, yup } from '@/utils/schemas';
+
+export const SEVERITIES = ['mild', 'moderate', 'severe'];
+
+export const allergySchema = yup.object({
+  substance: createTextSchema(100).required('allergies:validation.substance'),
+  reaction: createTextSchema(500).default(''),
+  severity: yup.string().oneOf(SEVERITIES).required(),
+});
+
+export function getAllergyFormValues(allergy) {
+  const { substance = '', reaction = '', severity = 'moderate' } = allergy ?? {};
+  return { substance, reaction, severity };
+}

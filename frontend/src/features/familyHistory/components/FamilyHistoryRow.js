@@ -1,0 +1,20 @@
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+
+import { ListItem } from '@/components';
+
+import { formatRelation } from '../familyHistoryForm';
+
+/** It also takes the props of `ListItem`. */
+export function FamilyHistoryRow({ entry, ...props }) {
+  useTranslation();
+  return (
+    <ListItem
+      icon={Users}
+      tone="accent"
+      title={entry.condition}
+      subtitle={formatRelation(entry.relation)}
+      {...props}
+    />
+  );
+}

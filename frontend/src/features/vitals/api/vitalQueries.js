@@ -1,0 +1,23 @@
+import { useApiListQuery, useApiQuery } from '@/services/apiHooks';
+
+const SHARED_OPTIONS = { recordTypes: ['vital'], meta: { offlineRoles: ['patient'] } };
+
+export function useLatestVitalsQuery(patientId) {
+  return useApiQuery({ path: `/patients/${patientId}/vitals/latest`, ...SHARED_OPTIONS });
+}
+
+export function useVitalsQuery(patientId, type) {
+  return useApiListQuery({
+    path: `/patients/${patientId}/vitals`,
+    params: { type },
+    ...SHARED_OPTIONS,
+  });
+}
+
+export function useVitalTrendQuery(patientId, type, period) {
+  return useApiQuery({
+    path: `/patients/${patientId}/vitals/trend`,
+    params: { type, period },
+    ...SHARED_OPTIONS,
+  });
+}

@@ -1,0 +1,112 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  ChipGroup,
+  DateTimeField,
+  NumberField,
+  Row,
+  SegmentedControl,
+  SegmentedField,
+} from '@/components';
+import { getToday } from '@/utils/dates';
+
+import { getVitalFormValues, toVitalRequest, vitalSchema } from '../vitalForm';
+import { formatUnit, VITAL_TYPES } from '../vitalTypes';
+import { FeetAndInchesFields } from './FeetAndInchesFields';
+import { UrgentCareNotice } from './UrgentCareNotice';
+
+/** The fields of `vitalSchema`. With `dob`, a dangerous reading shows advice before it is saved. */
+export function VitalFields({ form, dob, hasTypeChoice = true, hasTime = true }) {
+  const { t } = useTranslation('vitals');
+  const values = useWatch({ control: form.control });
+  const { type, unit, date, time } = values;
+  const typeOptions = Object.entries(VITAL_TYPES).map(([value, { icon }]) => ({
+    value,
+    icon,
+    label: t(`types.${value}`),
+  }));
+  const unitOptions = VITAL_TYPES[type].units.map((value) => ({
+    value,
+    label: type === 'height' ? t(`heightUnits.${value}`) : formatUnit(value),
+  }));
+
+  function changeType(newType) {
+    if (newType !== type) form.reset({ ...getVitalFormValues({ type: newType }), date, time });
+  }
+
+  function changeUnit(newUnit) {
+    form.setValue('unit', newUnit, { shouldDirty: true });
+    form.clearErrors();
+  }
+
+  return (
+    <>
+      {hasTypeChoice && (
+        <ChipGroup
+          label={t('fields.type')}
+          options={typeOptions}
+          value={type}
+          onChange={changeType}
+        />
+      )}
+      {unitOptions.length > 1 && (
+        <SegmentedControl
+          label={t('fields.unit')}
+          options={unitOptions}
+          value={unit}
+          onChange={changeUnit}
+        />
+      )}
+      <ValueFields form={form} type={type} unit={unit} />
+      {vitalSchema.isValidSync(values) && (
+        <UrgentCareNotice vital={toVitalRequest(vitalSchema.cast(values))} dob={dob} />
+      )}
+      {type === 'glucose' && (
+        <SegmentedField
+          form={form}
+          name="isFasting"
+          label={t('fields.mealState')}
+          options={[
+            { value: true, label: t('fields.fasting') },
+            { value: false, label: t('fields.notFasting') },
+          ]}
+        />
+      )}
+      {hasTime && (
+        <Row align="flex-start">
+          <DateTimeField
+            form={form}
+            name="date"
+            label={t('fields.date')}
+            maximumDate={getToday()}
+            fill
+          />
+          <DateTimeField form={form} name="time" mode="time" label={t('fields.time')} fill />
+        </Row>
+      )}
+    </>
+  );
+}
+
+function ValueFields({ form, type, unit }) {
+  const { t } = useTranslation('vitals');
+  if (unit === 'in') return <FeetAndInchesFields form={form} />;
+  if (type !== 'bp')
+    return (
+      <NumberField form={form} name="value" label={t('fields.reading')} unit={formatUnit(unit)} />
+    );
+  return (
+    <Row align="flex-start">
+      <NumberField
+        form={form}
+        name="value"
+        label={t('fields.systolic')}
+        unit={unit}
+        nextField="diastolic"
+        fill
+      />
+      <NumberField form={form} name="diastolic" label={t('fields.diastolic')} unit={unit} fill />
+    </Row>
+  );
+}

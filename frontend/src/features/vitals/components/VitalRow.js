@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+
+import { ListItem } from '@/components';
+import { formatRelativeDate, joinDetails } from '@/i18n/format';
+import { toPakistanDate } from '@/utils/dates';
+
+import { assessVital } from '../assessVital';
+import { formatVital, getVitalNameKey, VITAL_TYPES } from '../vitalTypes';
+import { AssessmentBadge } from './AssessmentBadge';
+
+/** It also takes the props of `ListItem`. Without `dob` it shows no assessment. */
+export function VitalRow({ vital, dob, ...props }) {
+  const { t } = useTranslation();
+  const { icon, tone } = VITAL_TYPES[vital.type];
+  const assessment = assessVital(vital, dob);
+  return (
+    <ListItem
+      icon={icon}
+      tone={tone}
+      title={formatVital(vital)}
+      subtitle={joinDetails(
+        t(getVitalNameKey(vital)),
+        formatRelativeDate(toPakistanDate(vital.takenAt)),
+      )}
+      trailing={assessment && <AssessmentBadge assessment={assessment} />}
+      {...props}
+    />
+  );
+}

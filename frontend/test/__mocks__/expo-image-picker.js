@@ -1,0 +1,1 @@
+export const launchImageLibraryAsync = jest.fn(async () => ({ canceled: true, assets: null }));

@@ -42,6 +42,7 @@ export const SPECIALTY_ICONS = {
 export const SPECIALTIES = Object.keys(SPECIALTY_ICONS);
 
 export const MODE_ICONS = { virtual: Video, clinic: Hospital, home: HousePlus };
+export const MODE_TONES = { virtual: 'primary', clinic: 'info', home: 'accent' };
 
 export const CITIES = [
   'karachi',

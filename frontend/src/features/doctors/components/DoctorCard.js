@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar, Badge, Button, Card, Icon, Row, Stack, Text, Touchable } from '@/components';
+import { RatingLabel } from '@/features/ratings/components/RatingLabel';
+import { formatSlotStart } from '@/features/schedules/formatSchedule';
+import { formatDoctorName, formatMoney, joinDetails } from '@/i18n/format';
+import { ROUTES } from '@/navigation/routes';
+
+import { formatCity, formatSpecialist, MODE_ICONS } from '../labels';
+import { isHomeVisitOffer, listSlotModes } from '../visitModes';
+
+/** `mode` is the visit mode that the patient searched for, if any. */
+export function DoctorCard({ doctor, mode, nextSlot }) {
+  const { t } = useTranslation('doctors');
+  const navigation = useNavigation();
+  const isHomeVisit = isHomeVisitOffer(doctor, mode);
+  const isInPerson = isHomeVisit || mode === 'clinic';
+  const experience =
+    doctor.experienceYears > 0 && t('common:format.years', { count: doctor.experienceYears });
+
+  return (
+    <Card>
+      <Touchable
+        onPress={() => navigation.navigate(ROUTES.DOCTOR_PROFILE, { doctorId: doctor.id, mode })}
+      >
+        <Row>
+          <Avatar name={doctor.name} size={56} />
+          <Stack gap="none" fill>
+            <Row gap="xs">
+              <Text variant="bodyStrong">{formatDoctorName(doctor.name)}</Text>
+              <Icon icon={BadgeCheck} size={18} color="primary" />
+            </Row>
+            <Text variant="small" color="secondary">
+              {joinDetails(
+                formatSpecialist(doctor.specialty),
+                isInPerson ? formatCity(doctor.city) : experience,
+              )}
+            </Text>
+            <RatingLabel doctor={doctor} />
+          </Stack>
+        </Row>
+      </Touchable>
+      <Row gap="sm" justify="space-between" wrap>
+        <Stack gap="none">
+          <Text variant="bodyStrong">
+            {formatMoney(isHomeVisit ? doctor.homeVisitFee : doctor.fee)}
+          </Text>
+          <Text variant="caption" color="secondary">
+            {t(`card.modes.${isHomeVisit ? 'home' : listSlotModes(doctor).join('_')}`)}
+          </Text>
+        </Stack>
+        {isHomeVisit ? (
+          <HomeVisitButton doctor={doctor} />
+        ) : (
+          <NextSlotButton doctor={doctor} slot={nextSlot} />
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+function HomeVisitButton({ doctor }) {
+  const { t } = useTranslation('doctors');
+  const navigation = useNavigation();
+  return (
+    <Button
+      variant="tonal"
+      size="small"
+      icon={MODE_ICONS.home}
+      label={t('card.requestVisit')}
+      aria-label={t('card.requestVisitFrom', { doctor: formatDoctorName(doctor.name) })}
+      onPress={() => navigation.navigate(ROUTES.HOME_VISIT_REQUEST, { doctorId: doctor.id })}
+    />
+  );
+}
+
+function NextSlotButton({ doctor, slot }) {
+  const { t } = useTranslation('doctors');
+  const navigation = useNavigation();
+  if (slot === null) return <Badge label={t('card.noSlots')} />;
+
+  const label = slot ? formatSlotStart(slot.start) : t('card.seeTimes');
+  return (
+    <Button
+      variant="tonal"
+      size="small"
+      icon={CalendarCheck}
+      label={label}
+      aria-label={t('card.bookSlot', { time: label, doctor: formatDoctorName(doctor.name) })}
+      onPress={() =>
+        navigation.navigate(ROUTES.BOOKING, {
+          doctorId: doctor.id,
+          start: slot?.start,
+          mode: slot?.mode,
+        })
+      }
+    />
+  );
+}

@@ -1,0 +1,119 @@
+import { useNavigation } from '@react-navigation/native';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Clock from 'lucide-react-native/icons/clock';
+import Store from 'lucide-react-native/icons/store';
+import Truck from 'lucide-react-native/icons/truck';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Badge,
+  Button,
+  Card,
+  Divider,
+  ListItem,
+  QueryView,
+  Row,
+  Screen,
+  SkeletonList,
+  SwitchRow,
+  Text,
+  TextField,
+  UnsavedChangesGuard,
+} from '@/components';
+import { formatAddress } from '@/features/doctors/labels';
+import { useValidatedForm } from '@/hooks/useValidatedForm';
+import { ROUTES } from '@/navigation/routes';
+import { showToast } from '@/services/toasts';
+import { createTextSchema, yup } from '@/utils/schemas';
+
+import { useOwnPharmacyQuery, useUpdatePharmacyMutation } from '../api/pharmacyQueries';
+
+const schema = yup.object({ offersDelivery: yup.boolean(), openingHours: createTextSchema(100) });
+
+export function PharmacyProfileEditorScreen() {
+  const { t } = useTranslation('pharmacies');
+  const query = useOwnPharmacyQuery();
+  if (query.data) return <PharmacyProfileForm pharmacy={query.data} />;
+  return (
+    <Screen title={t('title')}>
+      <QueryView query={query} skeleton={<SkeletonList count={2} bodyHeight={100} />} />
+    </Screen>
+  );
+}
+
+function PharmacyProfileForm({ pharmacy }) {
+  const { t } = useTranslation('pharmacies');
+  const navigation = useNavigation();
+  const updatePharmacy = useUpdatePharmacyMutation();
+  const form = useValidatedForm({
+    schema,
+    defaultValues: { offersDelivery: pharmacy.offersDelivery, openingHours: pharmacy.openingHours },
+    async onSubmit(values) {
+      await updatePharmacy.mutateAsync(values);
+      showToast(t('saved'));
+      navigation.goBack();
+    },
+  });
+  const { field: delivery } = useController({ control: form.control, name: 'offersDelivery' });
+
+  return (
+    <Screen
+      title={t('title')}
+      footer={
+        <Button
+          size="large"
+          label={t('common:actions.save')}
+          isLoading={form.isSubmitting}
+          onPress={form.submit}
+        />
+      }
+    >
+      <Card>
+        <ListItem
+          isFlush
+          icon={Store}
+          title={pharmacy.pharmacyName}
+          subtitle={formatAddress(pharmacy.address, pharmacy.city)}
+        />
+        <Row>
+          <Badge
+            tone="primary"
+            icon={BadgeCheck}
+            label={t('doctors:profile.licence', { licenceNo: pharmacy.licenceNo })}
+          />
+        </Row>
+        <Text variant="small" color="secondary">
+          {t('licensedDetails')}
+        </Text>
+        <Button
+          variant="neutral"
+          size="small"
+          label={t('changeDetails')}
+          onPress={() => navigation.navigate(ROUTES.VERIFICATION_FORM)}
+        />
+      </Card>
+      <Card gap="lg">
+        <SwitchRow
+          isFlush
+          icon={Truck}
+          tone="info"
+          title={t('delivery')}
+          subtitle={t('deliveryHint')}
+          value={delivery.value}
+          onChange={delivery.onChange}
+        />
+        <Divider />
+        <TextField
+          form={form}
+          name="openingHours"
+          icon={Clock}
+          label={t('openingHours')}
+          placeholder={t('openingHoursExample')}
+          returnKeyType="done"
+        />
+      </Card>
+      <UnsavedChangesGuard hasUnsavedChanges={form.hasUnsavedChanges} />
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, QueryView, Screen, SegmentedControl, SkeletonList } from '@/components';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { ROUTES } from '@/navigation/routes';
+
+import { useWeeklyHoursQuery } from '../api/scheduleQueries';
+import { BlockDatesSheet } from '../components/BlockDatesSheet';
+import { BlockedDateList } from '../components/BlockedDateList';
+import { PracticeSetupCard } from '../components/PracticeSetupCard';
+import { WeekOverview } from '../components/WeekOverview';
+
+const SECTIONS = ['hours', 'blocked'];
+
+export function ScheduleScreen({ navigation }) {
+  const { t } = useTranslation('schedules');
+  const hoursQuery = useWeeklyHoursQuery();
+  const blockSheet = useDisclosure();
+  const [section, setSection] = useState('hours');
+  const isHoursSection = section === 'hours';
+
+  const sectionControl = (
+    <SegmentedControl
+      label={t('title')}
+      options={SECTIONS.map((value) => ({ value, label: t(`${value}.title`) }))}
+      value={section}
+      onChange={setSection}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('title')}
+      isScrollable={isHoursSection}
+      onRefresh={hoursQuery.refetch}
+      action={
+        <Button
+          variant="tonal"
+          size="small"
+          icon={CalendarCheck}
+          label={t('appointments')}
+          onPress={() => navigation.navigate(ROUTES.DOCTOR_APPOINTMENTS)}
+        />
+      }
+      footer={
+        !isHoursSection && (
+          <Button size="large" label={t('block.title')} onPress={blockSheet.open} />
+        )
+      }
+    >
+      {isHoursSection ? (
+        <>
+          {sectionControl}
+          <PracticeSetupCard />
+          <QueryView query={hoursQuery} skeleton={<SkeletonList count={6} />}>
+            {({ items }) => <WeekOverview weeklyHours={items} />}
+          </QueryView>
+        </>
+      ) : (
+        <>
+          <BlockedDateList header={sectionControl} />
+          <BlockDatesSheet isOpen={blockSheet.isOpen} onClose={blockSheet.close} />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -30,7 +30,7 @@ export const ROUTES = Object.freeze({
   PHARMACY_PROFILE_EDITOR: 'PharmacyProfileEditor',
   WEEKLY_HOURS_EDITOR: 'WeeklyHoursEditor', // weekday
   DOCTOR_SEARCH: 'DoctorSearch', // specialty?, mode?
-  DOCTOR_PROFILE: 'DoctorProfile', // doctorId
+  DOCTOR_PROFILE: 'DoctorProfile', // doctorId, mode?
 
   BOOKING: 'Booking', // doctorId, start?, mode?
   RESCHEDULE: 'Reschedule', // appointmentId
@@ -69,11 +69,11 @@ export const ROUTES = Object.freeze({
   PRESCRIPTION_DETAIL: 'PrescriptionDetail', // prescriptionId, version?
   PRESCRIPTION_EDITOR: 'PrescriptionEditor', // patientId, appointmentId?, prescriptionId?
   INTERACTION_CHECKER: 'InteractionChecker',
-  SHARE_PRESCRIPTION: 'SharePrescription', // prescriptionId
+  SHARE_PRESCRIPTION: 'SharePrescription', // prescriptionId, pharmacy?
   PATIENT_ORDERS: 'PatientOrders',
   ORDER_DETAIL: 'OrderDetail', // orderId
   ORDER_PRESCRIPTION: 'OrderPrescription', // orderId
-  TODAYS_DOSES: 'TodaysDoses',
+  TODAYS_DOSES: 'TodaysDoses', // patientId?
   DOSE_HISTORY: 'DoseHistory', // patientId
   REMINDER_SETTINGS: 'ReminderSettings',
 

@@ -28,12 +28,16 @@ function flattenPages({ pages }) {
   return { ...pages[0], items: pages.flatMap((page) => page.items) };
 }
 
-/** A paginated list. `data` is the first page, with the `items` of every loaded page. */
-export function useApiListQuery({ path, params = {}, recordTypes, meta, ...options }) {
+/**
+ * A paginated list. `data` is the first page, with the `items` of every loaded page. A search
+ * whose terms must stay out of the URL passes them as `body`, which makes the request a POST.
+ */
+export function useApiListQuery({ path, params = {}, body, recordTypes, meta, ...options }) {
+  const request = { method: body ? 'post' : 'get', url: path, data: body };
   return useInfiniteQuery({
-    queryKey: ['list', path, params],
-    queryFn: async ({ pageParam, signal }) =>
-      (await apiClient.get(path, { params: { ...params, cursor: pageParam }, signal })).data,
+    queryKey: ['list', path, { ...params, ...body }],
+    queryFn: async ({ pageParam: cursor, signal }) =>
+      (await apiClient.request({ ...request, params: { ...params, cursor }, signal })).data,
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages,

@@ -23,6 +23,8 @@ function getDefaultPreferences() {
     appointmentReminders: true,
     medicationReminders: true,
     updateReminders: true,
+    hasSeenExactAlarmNotice: false,
+    dismissedUpdateVersion: null,
   };
 }
 

@@ -41,6 +41,7 @@ export const lightColors = {
   neutral: '#475569',
   neutralTint: '#F1F5F9',
   chartBar: '#14B8A6',
+  star: '#D97706',
 };
 
 export const darkColors = {
@@ -69,4 +70,5 @@ export const darkColors = {
   neutral: '#94A3B8',
   neutralTint: '#1E293B',
   chartBar: '#0D9488',
+  star: '#FBBF24',
 };

@@ -81,6 +81,15 @@ pub struct Page<T> {
 }
 
 impl<T> Page<T> {
+    /// A bounded list, complete in one page.
+    pub fn from_items(items: Vec<T>) -> Self {
+        Self {
+            items,
+            next_cursor: None,
+            total_count: None,
+        }
+    }
+
     /// `rows` is the result of a query limited to [`PageQuery::fetch_limit`].
     pub fn from_rows<K: Serialize>(
         mut rows: Vec<T>,

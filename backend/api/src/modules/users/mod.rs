@@ -7,7 +7,7 @@ mod repository;
 mod routes;
 mod service;
 
-pub use contact::{normalize_email, normalize_mobile_number};
+pub use contact::{normalize_email, normalize_mobile_number, normalize_name};
 pub use models::{Credentials, Language, NewUser, User};
 pub use password::{hash_password, validate_password, verify_password};
 pub use repository::{find_credentials, get_user, lock_password_hash, set_password_hash};

@@ -142,10 +142,12 @@ pub async fn list_medications_since(
     decrypt_rows(context, rows)
 }
 
-/// The ongoing and scheduled medications of every patient that `user` manages.
+/// The medications of every patient that `user` manages, except those that were ended or whose
+/// stop date is before `from_date`.
 pub async fn list_account_medications(
     context: &mut Context,
     user: &CurrentUser,
+    from_date: NaiveDate,
 ) -> ApiResult<Vec<Medication>> {
     let rows = sqlx::query_as!(
         MedicationRow,
@@ -156,7 +158,7 @@ pub async fn list_account_medications(
            AND (stop_date IS NULL OR stop_date >= ?)
            AND discontinued_at IS NULL AND patient_stopped_at IS NULL",
         user.id,
-        context.today(),
+        from_date,
     )
     .fetch_all(context.connection())
     .await?;

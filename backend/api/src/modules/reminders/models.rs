@@ -32,11 +32,16 @@ pub struct Reminder {
 }
 
 #[derive(Deserialize, IntoParams, Validate)]
+#[serde(rename_all = "camelCase")]
 #[into_params(parameter_in = Query)]
 pub struct ReminderFilter {
     #[garde(skip)]
     #[param(inline)]
     pub kind: Option<ReminderKind>,
+    /// Also lists the reminders that fired this recently and still apply.
+    #[garde(range(max = 180))]
+    #[param(maximum = 180, default = 0)]
+    pub lookback_minutes: Option<u32>,
 }
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]

@@ -38,16 +38,17 @@ pub async fn list_upcoming_appointments(
     Ok(query.fetch_all(context.connection()).await?)
 }
 
-/// Today's recorded doses of every patient that `user_id` manages.
+/// The doses recorded since `from_date` for every patient that `user_id` manages.
 pub async fn list_recorded_dose_keys(
     context: &mut Context,
     user_id: Uuid,
+    from_date: NaiveDate,
 ) -> ApiResult<HashSet<DoseKey>> {
     let rows = sqlx::query!(
         "SELECT medication_id, dose_date, slot FROM dose_records
-         WHERE patient_id IN (SELECT id FROM patients WHERE owner_user_id = ?) AND dose_date = ?",
+         WHERE patient_id IN (SELECT id FROM patients WHERE owner_user_id = ?) AND dose_date >= ?",
         user_id,
-        context.today(),
+        from_date,
     )
     .fetch_all(context.connection())
     .await?;

@@ -33,7 +33,7 @@ async fn list_reminders(
     Query(filter): Query<ReminderFilter>,
     Query(page): Query<PageQuery>,
 ) -> ApiResult<Json<Page<Reminder>>> {
-    upcoming::list_reminders(&mut context, &user, filter.kind, &page)
+    upcoming::list_reminders(&mut context, &user, &filter, &page)
         .await
         .map(Json)
 }

@@ -6,7 +6,7 @@ use chrono::{DateTime, TimeDelta, Utc};
 use uuid::Uuid;
 
 use super::{
-    models::{Reminder, ReminderKind},
+    models::{Reminder, ReminderFilter, ReminderKind},
     repository,
 };
 use crate::{
@@ -15,6 +15,7 @@ use crate::{
     http::{Page, PageQuery, TimeCursor},
     identity::CurrentUser,
     modules::medications::{list_account_medications, list_scheduled_doses},
+    time::to_pakistan_date,
 };
 
 const APPOINTMENT_LEAD_TIMES: [TimeDelta; 2] = [TimeDelta::hours(24), TimeDelta::hours(1)];
@@ -24,20 +25,21 @@ const LOOKAHEAD_DAY_COUNT: usize = 366;
 pub async fn list_reminders(
     context: &mut Context,
     user: &CurrentUser,
-    kind: Option<ReminderKind>,
+    filter: &ReminderFilter,
     page: &PageQuery,
 ) -> ApiResult<Page<Reminder>> {
+    let lookback = TimeDelta::minutes(filter.lookback_minutes.unwrap_or(0).into());
     let first_cursor = TimeCursor {
-        at: context.now(),
+        at: context.now() - lookback,
         id: Uuid::max(),
     };
     let cursor = page.decode_time_cursor()?.unwrap_or(first_cursor);
 
     let mut reminders = Vec::new();
-    if kind != Some(ReminderKind::Medication) {
+    if filter.kind != Some(ReminderKind::Medication) {
         reminders.extend(list_appointment_reminders(context, user, cursor).await?);
     }
-    if kind != Some(ReminderKind::Appointment) {
+    if filter.kind != Some(ReminderKind::Appointment) {
         let min_count = page.fetch_limit() as usize;
         reminders.extend(list_medication_reminders(context, user, cursor, min_count).await?);
     }
@@ -72,11 +74,12 @@ async fn list_medication_reminders(
     cursor: TimeCursor,
     min_count: usize,
 ) -> ApiResult<Vec<Reminder>> {
-    let medications = list_account_medications(context, user).await?;
-    let recorded_keys = repository::list_recorded_dose_keys(context, user.id).await?;
+    let from_date = to_pakistan_date(cursor.at);
+    let medications = list_account_medications(context, user, from_date).await?;
+    let recorded_keys = repository::list_recorded_dose_keys(context, user.id, from_date).await?;
 
     let mut sort_keys = BTreeSet::new();
-    for date in context.today().iter_days().take(LOOKAHEAD_DAY_COUNT) {
+    for date in from_date.iter_days().take(LOOKAHEAD_DAY_COUNT) {
         for medication in &medications {
             let keys = list_scheduled_doses(&medication.details, &medication.reminder_times, date)
                 .into_iter()

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import Pill from 'lucide-react-native/icons/pill';
+import { useTranslation } from 'react-i18next';
+
+import { ListCard, ListItem } from '@/components';
+import { formatDoseSchedule, formatMedicationName } from '@/features/medications/medicationText';
+import { isolateText } from '@/i18n';
+import { joinDetails } from '@/i18n/format';
+import { ROUTES } from '@/navigation/routes';
+
+import { DoseRow } from './DoseRow';
+
+/** Timed doses, then the medications that are ongoing without one. */
+export function DoseListCard({ doses = [], otherMedications = [], now }) {
+  const { t } = useTranslation('medications');
+  const navigation = useNavigation();
+  return (
+    <ListCard>
+      {doses.map((dose) => (
+        <DoseRow key={`${dose.medicationId} ${dose.date} ${dose.slot}`} dose={dose} now={now} />
+      ))}
+      {otherMedications.map((medication) => (
+        <ListItem
+          key={medication.id}
+          icon={Pill}
+          title={isolateText(formatMedicationName(medication))}
+          subtitle={joinDetails(
+            formatDoseSchedule(medication),
+            !medication.schedule && t('noReminder'),
+          )}
+          onPress={() =>
+            navigation.navigate(ROUTES.MEDICATION_DETAIL, {
+              patientId: medication.patientId,
+              medicationId: medication.id,
+            })
+          }
+        />
+      ))}
+    </ListCard>
+  );
+}

@@ -1,0 +1,90 @@
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+
+import { Badge, Button, ListItem, Row, Sheet, Stack, Text } from '@/components';
+import { PERIOD_ICONS } from '@/features/medications/components/DosePictograms';
+import { formatDoseAmount, formatMedicationName } from '@/features/medications/medicationText';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { isolateText } from '@/i18n';
+import { formatDateTime, formatTime, joinDetails } from '@/i18n/format';
+import { toPakistanDate } from '@/utils/dates';
+
+import { useRecordDoseMutation } from '../api/doseQueries';
+import { getDosePeriod, isDoseDue } from '../doseLog';
+
+const TONE_BY_PERIOD = { morning: 'warning', noon: 'warning', evening: 'accent', night: 'info' };
+const BADGE_BY_STATUS = {
+  taken: { icon: Check, tone: 'success' },
+  skipped: { icon: X, tone: 'warning' },
+};
+const ACTIONS = [
+  { status: 'taken', labelKey: 'dose.markTaken', icon: Check, variant: 'primary' },
+  { status: 'skipped', labelKey: 'dose.markSkipped', icon: X, variant: 'neutral' },
+  { status: null, labelKey: 'dose.undo', variant: 'neutral' },
+];
+
+/** One dose. "Take" records it at once, and the row opens a sheet to skip it or undo. */
+export function DoseRow({ dose, now }) {
+  const { t } = useTranslation('reminders');
+  const { medication, status, scheduledAt } = dose;
+  const sheet = useDisclosure();
+  const mutation = useRecordDoseMutation(medication.patientId, dose, { onSuccess: sheet.close });
+
+  const period = getDosePeriod(dose);
+  const iconProps = { icon: PERIOD_ICONS[period], tone: TONE_BY_PERIOD[period] };
+  const name = isolateText(formatMedicationName(medication));
+  const amount = formatDoseAmount(dose.amount, medication.doseUnit);
+  const time =
+    dose.date === toPakistanDate(now) ? formatTime(scheduledAt) : formatDateTime(scheduledAt);
+  const mealTiming = medication.mealTiming && t(`medications:mealTimings.${medication.mealTiming}`);
+
+  const actionButtons = ACTIONS.filter((action) => action.status !== status).map((action) => (
+    <Button
+      key={action.labelKey}
+      label={t(action.labelKey)}
+      icon={action.icon}
+      variant={action.variant}
+      isLoading={mutation.isPending && mutation.variables === action.status}
+      onPress={() => mutation.mutate(action.status)}
+    />
+  ));
+  return (
+    <Row gap="none">
+      <Stack fill>
+        <ListItem
+          {...iconProps}
+          title={name}
+          subtitle={joinDetails(amount, time)}
+          trailing={
+            Boolean(status) && (
+              <Badge label={t(`statuses.${status}`)} {...BADGE_BY_STATUS[status]} />
+            )
+          }
+          onPress={sheet.open}
+        />
+      </Stack>
+      {isDoseDue(dose, now) && (
+        <Button
+          variant="tonal"
+          size="small"
+          label={t('dose.take')}
+          aria-label={t('dose.takeLabel', { name, time })}
+          isLoading={mutation.isPending}
+          onPress={() => mutation.mutate('taken')}
+        />
+      )}
+      <Sheet title={name} isOpen={sheet.isOpen} onClose={sheet.close} footer={actionButtons}>
+        <ListItem
+          {...iconProps}
+          title={amount}
+          subtitle={joinDetails(formatDateTime(scheduledAt), mealTiming)}
+          isFlush
+        />
+        {Boolean(medication.directions) && (
+          <Text color="secondary">{isolateText(medication.directions)}</Text>
+        )}
+      </Sheet>
+    </Row>
+  );
+}

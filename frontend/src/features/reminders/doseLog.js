@@ -1,0 +1,75 @@
+/** Views of the server's `DoseLog`. */
+import {
+  addDaysToDate,
+  countDaysBetween,
+  HOUR_MS,
+  toPakistanDate,
+  toPakistanTime,
+} from '@/utils/dates';
+
+const EARLY_DOSE_MS = HOUR_MS;
+const LATE_DOSE_MS = 6 * HOUR_MS;
+
+/** The period that an hourly dose falls in, or the one that the schedule names. */
+export function getDosePeriod({ period, scheduledAt }) {
+  if (period) return period;
+  const time = toPakistanTime(scheduledAt);
+  if (time < '04:00' || time >= '20:00') return 'night';
+  if (time < '12:00') return 'morning';
+  return time < '16:00' ? 'noon' : 'evening';
+}
+
+export function isDoseDue(dose, now) {
+  return !dose.status && Date.parse(dose.scheduledAt) - EARLY_DOSE_MS <= now.getTime();
+}
+
+/**
+ * Today's `doses`, after those of yesterday that are recent enough to take, each with its
+ * `medication`. `otherMedications` are ongoing but have no dose today.
+ */
+export function selectTodaysDoses(log, now) {
+  const today = toPakistanDate(now);
+  const doses = log.doses
+    .filter((dose) => dose.date === today || now - Date.parse(dose.scheduledAt) < LATE_DOSE_MS)
+    .map((dose) => ({
+      ...dose,
+      medication: log.medications.find(({ id }) => id === dose.medicationId),
+    }));
+  const otherMedications = log.medications.filter(
+    ({ id, status, stopDate }) =>
+      // A cached log can be days old, so its status alone is not enough.
+      status === 'ongoing' &&
+      (!stopDate || stopDate >= today) &&
+      !doses.some((dose) => dose.medicationId === id),
+  );
+  return { doses, otherMedications };
+}
+
+/** A dose that is still ahead and has no record is not counted. */
+export function countDoses(doses, now) {
+  const counts = { taken: 0, skipped: 0, unrecorded: 0, total: 0 };
+  for (const dose of doses) {
+    if (!dose.status && Date.parse(dose.scheduledAt) > now.getTime()) continue;
+    counts[dose.status ?? 'unrecorded'] += 1;
+    counts.total += 1;
+  }
+  return counts;
+}
+
+/** Each medication that had a dose, with its `counts` overall and for each of the log's `days`. */
+export function summarizeAdherence(log, now) {
+  const dayCount = countDaysBetween(log.fromDate, log.toDate) + 1;
+  const dates = Array.from({ length: dayCount }, (_, index) => addDaysToDate(log.fromDate, index));
+  return log.medications
+    .map((medication) => {
+      const doses = log.doses.filter((dose) => dose.medicationId === medication.id);
+      const countDosesOn = (date) =>
+        countDoses(
+          doses.filter((dose) => dose.date === date),
+          now,
+        );
+      const days = dates.map((date) => ({ date, counts: countDosesOn(date) }));
+      return { medication, counts: countDoses(doses, now), days };
+    })
+    .filter(({ counts }) => counts.total > 0);
+}

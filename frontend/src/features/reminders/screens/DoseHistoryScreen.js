@@ -18,8 +18,8 @@ import {
   Stack,
   Text,
 } from '@/components';
-import { usePatientQuery } from '@/features/patients/api/patientQueries';
 import { formatCourseDates } from '@/features/medications/medicationText';
+import { usePatientQuery } from '@/features/patients/api/patientQueries';
 import { useNow } from '@/hooks/useNow';
 
 import { useDoseLogQuery } from '../api/doseQueries';

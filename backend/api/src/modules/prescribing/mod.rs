@@ -1,3 +1,13 @@
+//! Issues, edits and deletes prescriptions. One transaction runs the safety checks, stores the
+//! version and carries it to the patient's medications and the open order.
+
+mod models;
+mod publication;
+mod repository;
+mod routes;
+mod safety;
+mod service;
+
 pub fn create_module() -> crate::Module {
-    crate::Module::default()
+    crate::Module::new(routes::create_router())
 }

@@ -1,3 +1,21 @@
+//! Stores and reads prescriptions with their versions. The rules for writing are in `prescribing`.
+
+mod models;
+mod repository;
+mod routes;
+mod service;
+mod versions;
+
+pub use models::{
+    AllergyOverview, IssuedItem, Prescriber, Prescription, PrescriptionContent,
+    PrescriptionDocument, PrescriptionHead, PrescriptionItem, SafetyOverride,
+};
+pub use service::{get_allergy_overview, get_prescription, get_prescription_version};
+pub use versions::{
+    append_version, decrypt_drug_names, get_current_content, get_prescription_head,
+    insert_prescription, lock_prescription, mark_prescription_deleted,
+};
+
 pub fn create_module() -> crate::Module {
-    crate::Module::default()
+    crate::Module::new(routes::create_router())
 }

@@ -1,0 +1,140 @@
+use chrono::{DateTime, Utc};
+use uuid::Uuid;
+
+use super::{
+    models::{AllergyOverview, Prescription, PrescriptionFilter, PrescriptionItem, SafetyOverride},
+    versions::decrypt_content,
+};
+use crate::{
+    ApiError, ApiResult, RecordType,
+    access::PatientAccess,
+    database::Context,
+    http::{Page, PageQuery, TimeCursor},
+};
+
+pub struct StoredVersion {
+    pub prescription: Prescription,
+    pub allergies: AllergyOverview,
+    pub safety_override: Option<SafetyOverride>,
+}
+
+/// Its queries override nullability: with an aggregate in a subquery, MySQL describes every column
+/// of the correlated table as nullable.
+struct VersionRow {
+    id: Uuid,
+    patient_id: Uuid,
+    doctor_id: Uuid,
+    appointment_id: Option<Uuid>,
+    latest_version: u32,
+    created_at: DateTime<Utc>,
+    deleted_at: Option<DateTime<Utc>>,
+    version_id: Uuid,
+    version: u32,
+    updated_at: DateTime<Utc>,
+    ciphertext: Vec<u8>,
+    fill_count: i64,
+    open_order_id: Option<Uuid>,
+}
+
+impl VersionRow {
+    fn decrypt(self, context: &Context) -> ApiResult<StoredVersion> {
+        let content = decrypt_content(context.keyring(), self.version_id, &self.ciphertext)?;
+        let today = context.today();
+        let items = content.items.into_iter();
+        let prescription = Prescription {
+            id: self.id,
+            patient_id: self.patient_id,
+            doctor_id: self.doctor_id,
+            appointment_id: self.appointment_id,
+            version: self.version,
+            latest_version: self.latest_version,
+            prescriber: content.prescriber,
+            items: items
+                .map(|item| PrescriptionItem::from_issued(item, today))
+                .collect(),
+            notes: content.notes,
+            refill_count: content.refill_count,
+            remaining_fill_count: (i64::from(content.refill_count) + 1 - self.fill_count).max(0),
+            open_order_id: self.open_order_id,
+            created_at: self.created_at,
+            updated_at: self.updated_at,
+            deleted: self.deleted_at.is_some(),
+        };
+        Ok(StoredVersion {
+            prescription,
+            allergies: content.allergies,
+            safety_override: content.safety_override,
+        })
+    }
+}
+
+/// Newest first, without deleted prescriptions.
+pub async fn list_prescriptions(
+    context: &mut Context,
+    access: &PatientAccess,
+    filter: &PrescriptionFilter,
+    page: &PageQuery,
+) -> ApiResult<Page<Prescription>> {
+    let cursor = page.decode_time_cursor()?.unwrap_or(TimeCursor::MAX);
+    let rows = sqlx::query_as!(
+        VersionRow,
+        "SELECT p.id AS `id!`, p.patient_id AS `patient_id!`, p.doctor_id AS `doctor_id!`,
+                p.appointment_id, p.version AS `latest_version!`, p.created_at AS `created_at!`,
+                p.deleted_at, v.id AS version_id, v.version,
+                v.created_at AS updated_at, v.ciphertext,
+                (SELECT COUNT(*) FROM orders WHERE prescription_id = p.id AND status = 'completed')
+                    AS `fill_count!`,
+                (SELECT id FROM orders WHERE prescription_id = p.id AND closed_at IS NULL LIMIT 1)
+                    AS `open_order_id: Uuid`
+         FROM prescriptions p JOIN prescription_versions v ON v.id = p.current_version_id
+         WHERE p.patient_id = ? AND p.deleted_at IS NULL
+           AND p.doctor_id = COALESCE(?, p.doctor_id) AND p.doctor_id = COALESCE(?, p.doctor_id)
+           AND p.appointment_id <=> COALESCE(?, p.appointment_id)
+           AND (p.created_at < ? OR (p.created_at = ? AND p.id < ?))
+         ORDER BY p.created_at DESC, p.id DESC LIMIT ?",
+        access.patient_id(),
+        access.author_filter(),
+        filter.doctor_id,
+        filter.appointment_id,
+        cursor.at,
+        cursor.at,
+        cursor.id,
+        page.fetch_limit(),
+    )
+    .fetch_all(context.connection())
+    .await?;
+    Page::from_rows(rows, page, |row| TimeCursor {
+        at: row.created_at,
+        id: row.id,
+    })
+    .try_map(|row| Ok(row.decrypt(context)?.prescription))
+}
+
+/// The latest version when `version` is `None`.
+pub async fn get_stored_version(
+    context: &mut Context,
+    access: &PatientAccess,
+    id: Uuid,
+    version: Option<u32>,
+) -> ApiResult<StoredVersion> {
+    sqlx::query_as!(
+        VersionRow,
+        "SELECT p.id AS `id!`, p.patient_id AS `patient_id!`, p.doctor_id AS `doctor_id!`,
+                p.appointment_id, p.version AS `latest_version!`, p.created_at AS `created_at!`,
+                p.deleted_at, v.id AS version_id, v.version,
+                v.created_at AS updated_at, v.ciphertext,
+                (SELECT COUNT(*) FROM orders WHERE prescription_id = p.id AND status = 'completed')
+                    AS `fill_count!`,
+                (SELECT id FROM orders WHERE prescription_id = p.id AND closed_at IS NULL LIMIT 1)
+                    AS `open_order_id: Uuid`
+         FROM prescriptions p JOIN prescription_versions v ON v.prescription_id = p.id
+         WHERE p.id = ? AND p.patient_id = ? AND v.version = COALESCE(?, p.version)",
+        id,
+        access.patient_id(),
+        version,
+    )
+    .fetch_optional(context.connection())
+    .await?
+    .ok_or_else(|| ApiError::not_found(RecordType::Prescription, id))?
+    .decrypt(context)
+}

@@ -1,0 +1,69 @@
+use uuid::Uuid;
+
+use super::{
+    models::{AllergyOverview, PrescriptionDocument, PrescriptionPatient},
+    repository,
+};
+use crate::{
+    ApiResult, RecordType,
+    access::{PatientAccess, Relationship, build_access_denied_error},
+    database::Context,
+    modules::{
+        allergies::get_allergy_summary,
+        patients::{Demographics, get_patient},
+    },
+};
+
+/// The latest version, also of a deleted prescription.
+pub async fn get_prescription(
+    context: &mut Context,
+    access: &PatientAccess,
+    id: Uuid,
+) -> ApiResult<PrescriptionDocument> {
+    get_document(context, access, id, None).await
+}
+
+pub async fn get_prescription_version(
+    context: &mut Context,
+    access: &PatientAccess,
+    id: Uuid,
+    version: u32,
+) -> ApiResult<PrescriptionDocument> {
+    get_document(context, access, id, Some(version)).await
+}
+
+pub async fn get_allergy_overview(
+    context: &mut Context,
+    access: &PatientAccess,
+) -> ApiResult<AllergyOverview> {
+    let summary = get_allergy_summary(context, access).await?;
+    let allergies = summary.items.into_iter();
+    Ok(AllergyOverview {
+        substances: allergies.map(|allergy| allergy.details.substance).collect(),
+        has_no_known_allergies: summary.has_no_known_allergies,
+    })
+}
+
+pub async fn get_document(
+    context: &mut Context,
+    access: &PatientAccess,
+    id: Uuid,
+    version: Option<u32>,
+) -> ApiResult<PrescriptionDocument> {
+    let stored = repository::get_stored_version(context, access, id, version).await?;
+    let allergies = match access.author_filter() {
+        // A dispenser must see an allergy that was recorded after the prescription was issued.
+        None => get_allergy_overview(context, access).await?,
+        Some(author_id) if author_id == stored.prescription.doctor_id => stored.allergies,
+        Some(_) => return Err(build_access_denied_error(RecordType::Prescription)),
+    };
+    let Demographics { name, dob, sex, .. } = get_patient(context, access).await?.demographics;
+    Ok(PrescriptionDocument {
+        prescription: stored.prescription,
+        patient: PrescriptionPatient { name, dob, sex },
+        allergies,
+        safety_override: stored
+            .safety_override
+            .filter(|_| access.relationship() != Relationship::Pharmacy),
+    })
+}

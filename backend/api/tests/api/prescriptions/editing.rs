@@ -1,0 +1,197 @@
+use serde_json::json;
+
+use super::collect_field;
+use crate::support::{TestApp, prescriptions::build_item};
+
+#[tokio::test]
+async fn edit_creates_a_version_and_keeps_the_previous_one() {
+    let app = TestApp::start().await;
+    let fixture = app.create_prescribed_patient().await;
+
+    let edited = fixture.edit_dose("850 mg").await.expect_status(200);
+
+    assert_eq!(edited["version"], 2);
+    assert_eq!(edited["items"][0]["dose"], "850 mg");
+    let previous = fixture
+        .patient
+        .get(&format!("{}?version=1", fixture.path))
+        .await
+        .expect_status(200);
+    assert_eq!(previous["items"][0]["dose"], "500 mg");
+    assert_eq!(previous["latestVersion"], 2);
+}
+
+#[tokio::test]
+async fn edit_updates_the_same_medication_and_notifies_the_patient() {
+    let app = TestApp::start().await;
+    let fixture = app.create_prescribed_patient().await;
+
+    fixture.edit_dose("850 mg").await.expect_status(200);
+
+    let medications = json!(fixture.list_records("medications").await);
+    assert_eq!(collect_field(&medications, "dose"), ["850 mg"]);
+    assert_eq!(medications[0]["id"], fixture.prescription["items"][0]["id"]);
+    assert_eq!(
+        app.count_rows("notifications WHERE kind = 'prescription_changed'")
+            .await,
+        1
+    );
+}
+
+#[tokio::test]
+async fn edit_of_a_stale_version_returns_409_and_changes_nothing() {
+    let app = TestApp::start().await;
+    let fixture = app.create_prescribed_patient().await;
+    fixture.edit_dose("850 mg").await.expect_status(200);
+
+    let response = fixture.edit_dose("1000 mg").await;
+
+    response.expect_problem(409, "stale_prescription_version");
+    assert_eq!(
+        fixture.list_records("medications").await[0]["dose"],
+        "850 mg"
+    );
+}
+
+#[tokio::test]
+async fn one_of_two_concurrent_edits_succeeds() {
+    let app = TestApp::start().await;
+    let fixture = app.create_prescribed_patient().await;
+
+    let (first, second) = tokio::join!(fixture.edit_dose("850 mg"), fixture.edit_dose("1 g"));
+
+    let mut statuses = [first.status, second.status];
+    statuses.sort_unstable();
+    assert_eq!(statuses, [200, 409]);
+}
+
+#[tokio::test]
+async fn edit_refuses_the_item_id_of_another_prescription() {
+    let app = TestApp::start().await;
+    let fixture = app.create_prescribed_patient().await;
+    let other = app.create_prescribed_patient().await;
+
+    let body = json!({ "version": 1, "items": other.prescription["items"] });
+
+    fixture
+        .doctor
+        .patch(&fixture.path, body)
+        .await
+        .expect_field_error("items[0].id", "invalid");
+}
+
+#[tokio::test]
+async fn patient_cannot_change_a_prescribed_medication() {
+    let app = TestApp::start().await;
+    let fixture = app.create_prescribed_patient().await;
+    let id = fixture.prescription["items"][0]["id"].as_str().unwrap();
+    let path = fixture.patient.build_path(&format!("medications/{id}"));
+
+    let response = fixture.patient.patch(&path, json!({ "dose": "2 g" })).await;
+
+    response.expect_status(403);
+    assert_eq!(
+        fixture.list_records("medications").await[0]["dose"],
+        "500 mg"
+    );
+}
+
+#[tokio::test]
+async fn discontinued_item_stops_at_once() {
+    let app = TestApp::start().await;
+    let fixture = app.create_prescribed_patient().await;
+
+    let prescription = fixture.discontinue_first_item().await.expect_status(200);
+
+    assert_eq!(prescription["items"][0]["status"], "stopped");
+    assert_eq!(
+        fixture.list_records("medications").await[0]["status"],
+        "stopped"
+    );
+}
+
+#[tokio::test]
+async fn discontinuing_twice_creates_one_version() {
+    let app = TestApp::start().await;
+    let fixture = app.create_prescribed_patient().await;
+    fixture.discontinue_first_item().await.expect_status(200);
+
+    let prescription = fixture.discontinue_first_item().await.expect_status(200);
+
+    assert_eq!(prescription["version"], 2);
+}
+
+#[tokio::test]
+async fn edit_keeps_a_discontinued_item() {
+    let app = TestApp::start().await;
+    let fixture = app.create_prescribed_patient().await;
+    fixture.discontinue_first_item().await.expect_status(200);
+
+    let body = json!({ "version": 2, "items": [build_item("Januvia")] });
+    let edited = fixture
+        .doctor
+        .patch(&fixture.path, body)
+        .await
+        .expect_status(200);
+
+    assert_eq!(
+        collect_field(&edited["items"], "status"),
+        ["ongoing", "stopped"]
+    );
+}
+
+#[tokio::test]
+async fn deletion_removes_the_prescription_and_its_medications_from_the_lists() {
+    let app = TestApp::start().await;
+    let fixture = app.create_prescribed_patient().await;
+
+    fixture
+        .doctor
+        .delete(&fixture.path)
+        .await
+        .expect_status(204);
+
+    assert!(fixture.list_records("prescriptions").await.is_empty());
+    assert!(fixture.list_records("medications").await.is_empty());
+    assert_eq!(
+        app.count_rows("notifications WHERE kind = 'prescription_deleted'")
+            .await,
+        1
+    );
+}
+
+#[tokio::test]
+async fn deletion_is_soft_and_audited() {
+    let app = TestApp::start().await;
+    let fixture = app.create_prescribed_patient().await;
+
+    fixture
+        .doctor
+        .delete(&fixture.path)
+        .await
+        .expect_status(204);
+
+    assert_eq!(
+        fixture.patient.get(&fixture.path).await.expect_status(200)["deleted"],
+        true
+    );
+    let source =
+        "audit_entries WHERE action = 'delete' AND target_id IN (SELECT id FROM prescriptions)";
+    assert_eq!(app.count_rows(source).await, 1);
+}
+
+#[tokio::test]
+async fn deleted_prescription_cannot_be_edited() {
+    let app = TestApp::start().await;
+    let fixture = app.create_prescribed_patient().await;
+    fixture
+        .doctor
+        .delete(&fixture.path)
+        .await
+        .expect_status(204);
+
+    fixture
+        .edit_dose("850 mg")
+        .await
+        .expect_problem(404, "not_found");
+}

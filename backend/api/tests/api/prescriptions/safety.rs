@@ -1,0 +1,199 @@
+use nabz_dev::client::ApiResponse;
+use serde_json::{Value, json};
+
+use super::collect_field;
+use crate::support::{
+    TestApp,
+    prescriptions::{PrescribedPatient, build_item},
+};
+
+impl PrescribedPatient {
+    async fn post_safety_check(&self, body: Value) -> ApiResponse {
+        self.doctor
+            .post(&self.patient.build_path("safety-checks"), body)
+            .await
+    }
+
+    async fn check_drugs(&self, drugs: &[&str]) -> Value {
+        let items: Vec<_> = drugs.iter().copied().map(build_item).collect();
+        self.post_safety_check(json!({ "items": items }))
+            .await
+            .expect_status(200)
+    }
+
+    async fn add_own_medication(&self, drug: &str) {
+        let path = self.patient.build_path("medications");
+        self.patient
+            .post(&path, build_item(drug))
+            .await
+            .expect_status(201);
+    }
+}
+
+#[tokio::test]
+async fn amoxicillin_is_a_major_alert_for_a_penicillin_allergy() {
+    let app = TestApp::start().await;
+    let fixture = app.create_prescribed_patient().await;
+    fixture.add_allergy("Penicillin").await;
+
+    let check = fixture.check_drugs(&["Amoxicillin"]).await;
+
+    let alert = &check["items"][0]["alerts"][0];
+    assert_eq!(alert["kind"], "allergy");
+    assert_eq!(alert["severity"], "major");
+    assert_eq!(alert["substance"], "Penicillin");
+}
+
+#[tokio::test]
+async fn major_alert_without_a_reason_is_refused() {
+    let app = TestApp::start().await;
+    let fixture = app.create_prescribed_patient().await;
+    fixture.add_allergy("Penicillin").await;
+
+    let body = json!({ "items": [build_item("Augmentin")], "overrideReason": "  " });
+    let response = fixture.post_prescription(body).await;
+
+    response.expect_field_error("overrideReason", "override_reason_required");
+    assert_eq!(app.count_rows("prescriptions").await, 1);
+}
+
+#[tokio::test]
+async fn reason_is_recorded_with_the_conflicts_that_it_overrides() {
+    let app = TestApp::start().await;
+    let fixture = app.create_prescribed_patient().await;
+    let items = [build_item("Warfarin"), build_item("Loprin")];
+
+    let body = json!({ "items": items, "overrideReason": "Mechanical valve" });
+    let prescription = fixture.post_prescription(body).await.expect_status(201);
+
+    assert_eq!(
+        prescription["safetyOverride"],
+        json!({ "reason": "Mechanical valve", "conflicts": [["Loprin", "warfarin"]] })
+    );
+}
+
+#[tokio::test]
+async fn edit_runs_the_check_again() {
+    let app = TestApp::start().await;
+    let fixture = app.create_prescribed_patient().await;
+    fixture.complete_appointment(&app).await;
+    fixture.add_allergy("Glucophage").await;
+
+    let response = fixture.edit_dose("850 mg").await;
+
+    response.expect_field_error("overrideReason", "override_reason_required");
+}
+
+#[tokio::test]
+async fn item_is_checked_against_a_self_entered_medication() {
+    let app = TestApp::start().await;
+    let fixture = app.create_prescribed_patient().await;
+    fixture.add_own_medication("Zocor").await;
+
+    let check = fixture.check_drugs(&["Klaricid 500 mg"]).await;
+
+    let alert = &check["items"][0]["alerts"][0];
+    assert_eq!(alert["severity"], "major");
+    assert_eq!(alert["substance"], "simvastatin");
+    assert_eq!(alert["isCurrentMedication"], true);
+}
+
+#[tokio::test]
+async fn brand_of_a_current_ingredient_is_a_duplicate() {
+    let app = TestApp::start().await;
+    let fixture = app.create_prescribed_patient().await;
+
+    let check = fixture.check_drugs(&["Janumet"]).await;
+
+    let alert = &check["items"][0]["alerts"][0];
+    assert_eq!(alert["kind"], "duplicate");
+    assert_eq!(alert["substance"], "metformin");
+}
+
+#[tokio::test]
+async fn edited_prescription_is_not_a_duplicate_of_itself() {
+    let app = TestApp::start().await;
+    let fixture = app.create_prescribed_patient().await;
+
+    let body =
+        json!({ "prescriptionId": fixture.prescription["id"], "items": [build_item("Metformin")] });
+    let check = fixture.post_safety_check(body).await.expect_status(200);
+
+    assert_eq!(check["items"][0]["alerts"], json!([]));
+}
+
+#[tokio::test]
+async fn tapering_course_has_no_duplicate_alert_and_is_stored_in_date_order() {
+    let app = TestApp::start().await;
+    let fixture = app.create_prescribed_patient().await;
+    let items = [("5 mg", 17, 19), ("20 mg", 11, 13), ("10 mg", 14, 16)].map(
+        |(dose, start_day, stop_day)| {
+            let mut item = build_item("Prednisolone");
+            item["dose"] = json!(dose);
+            item["startDate"] = json!(format!("2027-03-{start_day}"));
+            item["stopDate"] = json!(format!("2027-03-{stop_day}"));
+            item
+        },
+    );
+    let body = json!({ "items": items });
+
+    let check = fixture
+        .post_safety_check(body.clone())
+        .await
+        .expect_status(200);
+    let prescription = fixture.post_prescription(body).await.expect_status(201);
+
+    assert_eq!(collect_field(&check["items"], "alerts"), vec![json!([]); 3]);
+    assert_eq!(
+        collect_field(&prescription["items"], "dose"),
+        ["20 mg", "10 mg", "5 mg"]
+    );
+}
+
+#[tokio::test]
+async fn unknown_names_are_reported_as_not_checked() {
+    let app = TestApp::start().await;
+    let fixture = app.create_prescribed_patient().await;
+    fixture.add_allergy("Peanuts").await;
+    fixture.add_own_medication("Joshanda").await;
+
+    let check = fixture.check_drugs(&["Zorbexin"]).await;
+
+    assert_eq!(check["items"][0]["isKnown"], false);
+    assert_eq!(check["uncheckedAllergies"], json!(["Peanuts"]));
+    assert_eq!(check["uncheckedMedications"], json!(["Joshanda"]));
+}
+
+#[tokio::test]
+async fn after_the_appointment_the_check_names_only_the_conflict_and_is_audited() {
+    let app = TestApp::start().await;
+    let fixture = app.create_prescribed_patient().await;
+    fixture.complete_appointment(&app).await;
+    fixture.add_allergy("Peanuts").await;
+    fixture.add_own_medication("Marevan").await;
+
+    let body =
+        json!({ "prescriptionId": fixture.prescription["id"], "items": [build_item("Brufen")] });
+    let check = fixture.post_safety_check(body).await.expect_status(200);
+
+    assert_eq!(check["items"][0]["alerts"][0]["substance"], "warfarin");
+    assert_eq!(check["uncheckedAllergies"], json!([null]));
+    assert_eq!(
+        app.count_rows("audit_entries WHERE target_type = 'safety_check'")
+            .await,
+        1
+    );
+}
+
+#[tokio::test]
+async fn after_the_appointment_a_check_needs_the_doctors_own_prescription() {
+    let app = TestApp::start().await;
+    let fixture = app.create_prescribed_patient().await;
+    fixture.complete_appointment(&app).await;
+
+    let response = fixture
+        .post_safety_check(json!({ "items": [build_item("Brufen")] }))
+        .await;
+
+    response.expect_problem(403, "access_denied");
+}

@@ -32,9 +32,8 @@ pub async fn get_member_pair(
         (None, Some(order_id)) => {
             sqlx::query_as!(
                 MemberPair,
-                "SELECT owner_user_id AS `patient_user_id!`, pharmacy_id AS professional_id
-                 FROM orders JOIN patients ON patients.id = orders.patient_id
-                 WHERE orders.id = ? AND owner_user_id IS NOT NULL",
+                "SELECT user_id AS patient_user_id, pharmacy_id AS professional_id
+                 FROM orders WHERE id = ?",
                 order_id,
             )
             .fetch_optional(context.connection())

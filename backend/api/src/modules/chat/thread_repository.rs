@@ -71,8 +71,8 @@ async fn select_threads(
                         WHERE appointments.user_id = threads.patient_user_id
                           AND appointments.doctor_id = threads.professional_id
                           AND appointments.status = 'confirmed')
-                OR EXISTS (SELECT 1 FROM patients JOIN orders ON orders.patient_id = patients.id
-                           WHERE patients.owner_user_id = threads.patient_user_id
+                OR EXISTS (SELECT 1 FROM orders
+                           WHERE orders.user_id = threads.patient_user_id
                              AND orders.pharmacy_id = threads.professional_id
                              AND orders.closed_at IS NULL) AS `has_active_record!: bool`,
                 (SELECT MAX(completed_at) FROM appointments

@@ -8,7 +8,10 @@ use crate::{
     database::Context,
     http::parse_json_value,
     identity::{CurrentUser, UserStatus},
-    modules::chat::{self, Message},
+    modules::{
+        calls,
+        chat::{self, Message},
+    },
     ports::Subscription,
     sessions::{authenticate_session, build_unauthenticated_error},
 };
@@ -71,6 +74,10 @@ pub async fn dispatch_frame(
                     chat::mark_messages_read(transaction, user.id, &request).boxed()
                 })
                 .await?;
+            Ok(None)
+        }
+        event if event.starts_with("call:") => {
+            calls::handle_call_frame(&context.release(), &user, event, frame.data).await?;
             Ok(None)
         }
         event => Err(build_frame_error(format!("event {event:.64} is unknown"))),

@@ -1,0 +1,5 @@
+mod access;
+mod availability;
+mod history;
+mod messages;
+mod read_receipts;

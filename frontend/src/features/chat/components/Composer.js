@@ -1,0 +1,70 @@
+import Camera from 'lucide-react-native/icons/camera';
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { IconButton, Input, Row, Stack, Text } from '@/components';
+import { FilePicker } from '@/features/files/components/FilePicker';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { formatNumber } from '@/i18n/format';
+import { showToast } from '@/services/toasts';
+import { MIN_TOUCH_SIZE } from '@/theme';
+
+import { enqueueImage, enqueueText } from '../outgoingMessages';
+import { useDraft } from '../useDraft';
+
+const MAX_MESSAGE_CHARACTERS = 4000;
+
+export function Composer({ threadId, onSend }) {
+  const { t } = useTranslation('chat');
+  const [draft, setDraft] = useDraft(threadId);
+  const picker = useDisclosure();
+  const text = draft.trim();
+  const isTooLong = [...text].length > MAX_MESSAGE_CHARACTERS;
+
+  function sendText() {
+    enqueueText(threadId, text).then(onSend);
+    setDraft('');
+  }
+
+  function sendImage(pickedFile) {
+    enqueueImage(threadId, pickedFile).then(onSend, () => showToast(t('storageFailed'), 'danger'));
+  }
+
+  return (
+    <Stack gap="sm">
+      {isTooLong && (
+        <Text role="alert" variant="small" color="danger" isCentered>
+          {t('common:validation.maxLength', { max: formatNumber(MAX_MESSAGE_CHARACTERS) })}
+        </Text>
+      )}
+      <Row gap="sm" align="flex-end">
+        <IconButton icon={Camera} label={t('sendPhoto')} onPress={picker.open} />
+        <Input
+          label={t('message')}
+          placeholder={t('message')}
+          value={draft}
+          onChangeText={setDraft}
+          hasError={isTooLong}
+          multiline
+          style={styles.box}
+          inputStyle={styles.input}
+        />
+        <IconButton
+          icon={SendHorizontal}
+          variant="primary"
+          label={t('send')}
+          isDisabled={!text || isTooLong}
+          isDirectional
+          onPress={sendText}
+        />
+      </Row>
+      <FilePicker isOpen={picker.isOpen} onClose={picker.close} onPick={sendImage} isImageOnly />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { flex: 1, minHeight: MIN_TOUCH_SIZE, borderRadius: MIN_TOUCH_SIZE / 2 },
+  input: { minHeight: 0, maxHeight: 120, paddingVertical: 10, textAlignVertical: 'center' },
+});

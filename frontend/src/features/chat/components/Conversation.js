@@ -1,0 +1,86 @@
+import Lock from 'lucide-react-native/icons/lock';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  EmergencyNotice,
+  EmptyState,
+  getVisibleData,
+  Notice,
+  QueryView,
+  Stack,
+  useBottomInset,
+} from '@/components';
+import { useCurrentUser } from '@/services/currentUser';
+import { createStyles, spacing } from '@/theme';
+import { getToday } from '@/utils/dates';
+
+import { Composer } from './Composer';
+import { MessageList, MessageListSkeleton } from './MessageList';
+import { useMessagesQuery } from '../api/chatQueries';
+import { buildMessageRows } from '../messageRows';
+import { useQueuedMessages } from '../outgoingMessages';
+import { formatPeerName, getThreadSubject } from '../threadLabels';
+import { useReadReceipts } from '../useReadReceipts';
+
+/** @param {{ thread: import('@/services/apiTypes').Thread }} props */
+export function Conversation({ thread }) {
+  const { t } = useTranslation('chat');
+  const styles = useStyles();
+  const user = useCurrentUser();
+  const bottomInset = useBottomInset();
+  const listRef = useRef(null);
+  const query = useMessagesQuery(thread.id);
+  const messages = getVisibleData(query)?.items ?? [];
+  const queuedMessages = useQueuedMessages().filter(({ threadId }) => threadId === thread.id);
+  const rows = buildMessageRows({ messages, queuedMessages, userId: user.id, today: getToday() });
+  useReadReceipts(thread.id, messages);
+
+  return (
+    <>
+      {user.role === 'patient' && <EmergencyNotice />}
+      <Stack fill>
+        {rows.length > 0 ? (
+          <MessageList ref={listRef} rows={rows} query={query} />
+        ) : (
+          <QueryView query={query} skeleton={<MessageListSkeleton />}>
+            {() => (
+              <EmptyState
+                icon={MessagesSquare}
+                title={t('emptyThread.title')}
+                message={t('emptyThread.message', { name: formatPeerName(thread.peer) })}
+              />
+            )}
+          </QueryView>
+        )}
+      </Stack>
+      <View style={[styles.footer, { paddingBottom: spacing.md + bottomInset }]}>
+        {thread.isOpen ? (
+          <Composer
+            threadId={thread.id}
+            onSend={() => listRef.current?.scrollToOffset({ offset: 0 })}
+          />
+        ) : (
+          <Notice
+            tone="neutral"
+            icon={Lock}
+            title={t('closed.title')}
+            message={t(`closed.${getThreadSubject(thread, user)}`)}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  footer: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+}));

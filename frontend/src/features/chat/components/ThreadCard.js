@@ -1,0 +1,68 @@
+import ImageIcon from 'lucide-react-native/icons/image';
+import Lock from 'lucide-react-native/icons/lock';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card, CountBadge, Icon, Row, Stack, Text } from '@/components';
+import { joinList } from '@/i18n/format';
+import { useCurrentUser } from '@/services/currentUser';
+
+import { PeerAvatar } from './PeerAvatar';
+import { useQueuedMessages } from '../outgoingMessages';
+import { formatLastActivity, formatPeerName, formatPreview } from '../threadLabels';
+
+/** @param {{ thread: import('@/services/apiTypes').Thread }} props */
+export function ThreadCard({ thread, onPress }) {
+  const { t } = useTranslation('chat');
+  const user = useCurrentUser();
+  const unsentCount = useQueuedMessages().filter(({ threadId }) => threadId === thread.id).length;
+  const { peer, unreadCount, isOpen } = thread;
+  const preview = unsentCount ? t('unsent', { count: unsentCount }) : formatPreview(thread, user);
+  const previewColor = unreadCount ? 'text' : 'secondary';
+  const labelParts = [
+    formatPeerName(peer),
+    unreadCount && t('unread', { count: unreadCount }),
+    preview,
+    formatLastActivity(thread),
+    !isOpen && t('availability.closed'),
+  ];
+
+  return (
+    <Card aria-label={joinList(labelParts.filter(Boolean))} onPress={onPress}>
+      <Row>
+        <PeerAvatar peer={peer} size={48} />
+        <Stack gap="xs" fill>
+          <Row gap="sm">
+            <Text variant="bodyStrong" numberOfLines={1} fill>
+              {formatPeerName(peer)}
+            </Text>
+            <Text
+              variant={unreadCount ? 'captionStrong' : 'caption'}
+              color={unreadCount ? 'primary' : 'secondary'}
+              style={styles.time}
+            >
+              {formatLastActivity(thread)}
+            </Text>
+          </Row>
+          <Row gap="xs">
+            {!unsentCount && thread.lastMessage?.text === null && (
+              <Icon icon={ImageIcon} size={16} color={previewColor} />
+            )}
+            <Text
+              variant={unreadCount ? 'smallMedium' : 'small'}
+              color={unsentCount ? 'warning' : previewColor}
+              numberOfLines={1}
+              fill
+            >
+              {preview}
+            </Text>
+            {!isOpen && <Icon icon={Lock} size={14} color="secondary" />}
+            <CountBadge count={unreadCount} />
+          </Row>
+        </Stack>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ time: { flexShrink: 0 } });

@@ -1,0 +1,32 @@
+import { i18n } from '@/i18n';
+import { formatDayAndMonth, formatDoctorName, formatRelativeDate, formatTime } from '@/i18n/format';
+import { getToday, toPakistanDate } from '@/utils/dates';
+
+/** @param {import('@/services/apiTypes').ThreadPeer} peer */
+export function formatPeerName({ name, role }) {
+  if (!name) return i18n.t('deletedUser');
+  return role === 'doctor' ? formatDoctorName(name) : name;
+}
+
+/** `order` for a thread with a pharmacy, and `visit` for one with a doctor. */
+export function getThreadSubject(thread, user) {
+  return [thread.peer.role, user.role].includes('pharmacist') ? 'order' : 'visit';
+}
+
+export function formatAvailability(thread, user) {
+  if (!thread.isOpen) return i18n.t('chat:availability.closed');
+  if (!thread.followUpEndsAt) return i18n.t(`chat:availability.${getThreadSubject(thread, user)}`);
+  const date = formatDayAndMonth(toPakistanDate(thread.followUpEndsAt));
+  return i18n.t('chat:availability.followUp', { date });
+}
+
+export function formatPreview({ lastMessage }, user) {
+  if (!lastMessage) return i18n.t('chat:deletedMessage');
+  const text = lastMessage.text?.replace(/\s+/g, ' ') ?? i18n.t('chat:photo');
+  return lastMessage.senderId === user.id ? i18n.t('chat:ownPreview', { text }) : text;
+}
+
+export function formatLastActivity({ lastMessageAt }) {
+  const date = toPakistanDate(lastMessageAt);
+  return date === getToday() ? formatTime(lastMessageAt) : formatRelativeDate(date);
+}

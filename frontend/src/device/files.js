@@ -1,7 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
-import { shareAsync } from 'expo-sharing';
+import { useState } from 'react';
 import { Linking, Platform } from 'react-native';
+import { WebView } from 'react-native-webview';
 
 import { filePickers } from './filePickers';
 
@@ -30,23 +31,38 @@ function getBlobFile(name) {
   return new File(Paths.document, BLOB_DIRECTORY, name);
 }
 
-/** Hands a temporary copy to another app. Rejects when the phone has no app for PDFs. */
-async function openPdf(base64) {
+function writeTemporaryPdf(base64) {
   const file = new File(Paths.cache, OPENED_FILE_DIRECTORY, 'Nabz.pdf');
   writeBase64(file, base64);
-  if (Platform.OS === 'android') {
-    await startActivityAsync('android.intent.action.VIEW', {
-      data: file.contentUri,
-      type: 'application/pdf',
-      flags: FLAG_GRANT_READ_URI_PERMISSION,
-    });
-  } else {
-    await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
-  }
+  return file;
+}
+
+/** iOS. The web view loads a URL without a host as a file, so a data URI would crash it. */
+function PdfView({ base64 }) {
+  const [uri] = useState(() => writeTemporaryPdf(base64).uri);
+  return (
+    <WebView
+      source={{ uri }}
+      // The library opens any URL outside this list in another app, without asking the callback.
+      originWhitelist={['*']}
+      onShouldStartLoadWithRequest={({ url }) => url.startsWith('file://')}
+      incognito
+    />
+  );
+}
+
+/** Android, whose web view cannot draw a PDF. Rejects when the phone has no app for PDFs. */
+async function openPdf(base64) {
+  await startActivityAsync('android.intent.action.VIEW', {
+    data: writeTemporaryPdf(base64).contentUri,
+    type: 'application/pdf',
+    flags: FLAG_GRANT_READ_URI_PERMISSION,
+  });
 }
 
 export const files = {
   ...filePickers,
+  PdfView: Platform.OS === 'ios' ? PdfView : null,
   openPdf,
   openSettings: () => Linking.openSettings(),
   readBase64: (uri) => new File(uri).base64(),

@@ -1,1 +1,9 @@
-export default {};
+import { ROUTES } from '@/navigation/routes';
+
+import { ChildGrowthScreen } from './screens/ChildGrowthScreen';
+
+export default {
+  screens: [
+    { name: ROUTES.CHILD_GROWTH, component: ChildGrowthScreen, audiences: ['patient', 'doctor'] },
+  ],
+};

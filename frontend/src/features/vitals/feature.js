@@ -1,1 +1,9 @@
-export default {};
+import { ROUTES } from '@/navigation/routes';
+
+import { VitalDetailScreen } from './screens/VitalDetailScreen';
+
+export default {
+  screens: [
+    { name: ROUTES.VITAL_DETAIL, component: VitalDetailScreen, audiences: ['patient', 'doctor'] },
+  ],
+};

@@ -11,8 +11,13 @@ const CONVERSIONS = {
 const IDENTITY = { offset: 0, factor: 1 };
 
 /** Removes binary rounding error, which would move a value across a threshold. */
-export function removeFloatError(value) {
+function removeFloatError(value) {
   return Number(value.toPrecision(12));
+}
+
+/** Rounds half up. */
+export function roundToOneDecimal(value) {
+  return Math.round(removeFloatError(value * 10)) / 10;
 }
 
 /** Without `toUnit`, the result is in the base unit. */

@@ -9,11 +9,13 @@ import { showToast } from '@/services/toasts';
 
 import { extractBase64 } from '../fileContent';
 
+/** Shows a PDF where the platform can draw one, and otherwise opens it in another app. */
 export function PdfDocument({ uri }) {
   const { t } = useTranslation('files');
   const { files } = getAdapters();
+  const base64 = extractBase64(uri);
 
-  // The other app reads its copy lazily, so the copy stays until the user leaves this screen.
+  // A reader loads pages on demand, so its copy stays until the user leaves this screen.
   useEffect(
     () => () => {
       files.deleteTemporaryFiles();
@@ -22,9 +24,10 @@ export function PdfDocument({ uri }) {
   );
 
   function openPdf() {
-    files.openPdf(extractBase64(uri)).catch(() => showToast(t('noPdfApp'), 'danger'));
+    files.openPdf(base64).catch(() => showToast(t('noPdfApp'), 'danger'));
   }
 
+  if (files.PdfView) return <files.PdfView base64={base64} />;
   return (
     <EmptyState
       icon={FileText}

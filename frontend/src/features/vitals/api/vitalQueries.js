@@ -1,4 +1,5 @@
 import { useApiListQuery, useApiQuery } from '@/services/apiHooks';
+import { invalidateRecordTypes } from '@/services/queryClient';
 
 const SHARED_OPTIONS = { recordTypes: ['vital'], meta: { offlineRoles: ['patient'] } };
 
@@ -20,4 +21,8 @@ export function useVitalTrendQuery(patientId, type, period) {
     params: { type, period },
     ...SHARED_OPTIONS,
   });
+}
+
+export function refetchVitals() {
+  return invalidateRecordTypes(SHARED_OPTIONS.recordTypes);
 }

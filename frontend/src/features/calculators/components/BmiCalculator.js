@@ -1,0 +1,111 @@
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import { useRef } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { Button, Card, NumberField, Screen, SegmentedControl, SegmentedField } from '@/components';
+import { FeetAndInchesFields } from '@/features/vitals/components/FeetAndInchesFields';
+import { getVitalFormValues } from '@/features/vitals/vitalForm';
+import { formatVital, VITAL_TYPES } from '@/features/vitals/vitalTypes';
+import { useValidatedForm } from '@/hooks/useValidatedForm';
+
+import { bmiSchema, readHeightCm } from '../bmi';
+import { BmiResultCard } from './BmiResultCard';
+
+function getMeasurementValues(height = { type: 'height' }, weight) {
+  const { unit, value, feet, inches } = getVitalFormValues(height);
+  return { unit, heightCm: value, feet, inches, weightKg: String(weight?.value ?? '') };
+}
+
+function parseMeasurements(values) {
+  if (!bmiSchema.isValidSync(values)) return null;
+  const parsedValues = bmiSchema.cast(values);
+  return { ...parsedValues, heightCm: readHeightCm(parsedValues) };
+}
+
+/** After the first calculation the result follows the fields, so it is never stale. */
+export function BmiCalculator({ childId, latestVitals = [] }) {
+  const { t } = useTranslation('calculators');
+  const scrollRef = useRef(null);
+  const form = useValidatedForm({
+    schema: bmiSchema,
+    defaultValues: { isAdult: !childId, ...getMeasurementValues() },
+    onSubmit() {
+      Keyboard.dismiss();
+      scrollRef.current?.scrollTo({ y: 0 });
+    },
+  });
+  const values = useWatch({ control: form.control });
+  const height = latestVitals.find(({ type }) => type === 'height');
+  const weight = latestVitals.find(({ type }) => type === 'weight');
+
+  function applyLatestVitals() {
+    for (const [name, value] of Object.entries(getMeasurementValues(height, weight))) {
+      form.setValue(name, value);
+    }
+    form.submit();
+  }
+
+  return (
+    <Screen
+      title={t('title')}
+      scrollRef={scrollRef}
+      footer={<Button size="large" label={t('calculate')} onPress={form.submit} />}
+    >
+      <BmiResultCard
+        measurements={form.formState.isSubmitted ? parseMeasurements(values) : null}
+        isAdult={values.isAdult}
+        childId={childId}
+      />
+      <Card>
+        <SegmentedField
+          form={form}
+          name="isAdult"
+          label={t('age')}
+          options={[
+            { value: true, label: t('adult') },
+            { value: false, label: t('child') },
+          ]}
+        />
+        <SegmentedControl
+          label={t('vitals:fields.unit')}
+          options={VITAL_TYPES.height.units.map((value) => ({
+            value,
+            label: t(`vitals:heightUnits.${value}`),
+          }))}
+          value={values.unit}
+          onChange={(unit) => form.setValue('unit', unit)}
+        />
+        {values.unit === 'in' ? (
+          <FeetAndInchesFields form={form} />
+        ) : (
+          <NumberField
+            form={form}
+            name="heightCm"
+            label={t('vitals:types.height')}
+            unit="cm"
+            nextField="weightKg"
+          />
+        )}
+        <NumberField
+          form={form}
+          name="weightKg"
+          label={t('vitals:types.weight')}
+          unit="kg"
+          returnKeyType="done"
+          onSubmitEditing={form.submit}
+        />
+        {height && weight && (
+          <Button
+            variant="tonal"
+            size="small"
+            icon={HeartPulse}
+            label={t('useLatest', { height: formatVital(height), weight: formatVital(weight) })}
+            onPress={applyLatestVitals}
+          />
+        )}
+      </Card>
+    </Screen>
+  );
+}

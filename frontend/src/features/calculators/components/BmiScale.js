@@ -1,0 +1,89 @@
+import { scaleLinear } from 'd3-scale';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Row, Stack, Text } from '@/components';
+import { isolateText } from '@/i18n';
+import { createStyles, radius, useTheme } from '@/theme';
+
+import { BMI_CATEGORIES } from '../bmi';
+
+// Where the two open-ended categories are cut off.
+const SCALE_MIN = 13;
+const SCALE_MAX = 40;
+const BAND_HEIGHT = 10;
+const MARKER_SIZE = 22;
+
+function calculateMarkerPercent({ bmi, category }) {
+  const domain = [Math.max(category.min, SCALE_MIN), Math.min(category.max, SCALE_MAX)];
+  return scaleLinear(domain, [10, 90]).clamp(true)(bmi);
+}
+
+/** The four adult categories, with a marker at `result` when there is one. */
+export function BmiScale({ result }) {
+  const { t } = useTranslation('calculators');
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return (
+    <Row
+      accessible
+      role="img"
+      aria-label={t('scaleDescription')}
+      gap="xs"
+      align="flex-start"
+      style={styles.scale}
+    >
+      {BMI_CATEGORIES.map(({ name, tone }) => {
+        const isCurrent = result?.category.name === name;
+        return (
+          <Stack key={name} gap="none" fill>
+            <View
+              style={[
+                styles.band,
+                {
+                  backgroundColor: colors[isCurrent ? tone : `${tone}Tint`],
+                  borderColor: colors[tone],
+                },
+              ]}
+            >
+              {isCurrent && (
+                <View
+                  style={[
+                    styles.marker,
+                    { start: `${calculateMarkerPercent(result)}%`, borderColor: colors[tone] },
+                  ]}
+                />
+              )}
+            </View>
+            <Text variant="captionStrong" color={tone} isCentered>
+              {t(`categories.${name}.shortName`)}
+            </Text>
+            <Text variant="caption" color="secondary" isCentered>
+              {isolateText(t(`categories.${name}.range`))}
+            </Text>
+          </Stack>
+        );
+      })}
+    </Row>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  scale: { paddingTop: (MARKER_SIZE - BAND_HEIGHT) / 2 },
+  band: {
+    height: BAND_HEIGHT,
+    marginBottom: BAND_HEIGHT,
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: radius.pill,
+  },
+  marker: {
+    position: 'absolute',
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    marginStart: -MARKER_SIZE / 2,
+    borderWidth: 4,
+    borderRadius: radius.pill,
+    backgroundColor: colors.card,
+  },
+}));

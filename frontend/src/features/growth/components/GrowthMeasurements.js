@@ -1,0 +1,67 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, ChipGroup, Icon, ListCard, ListItem, SectionHeader, Text } from '@/components';
+import { formatDate, joinDetails } from '@/i18n/format';
+
+import { formatChildAge } from '../formatChildAge';
+import { INDICATOR_UNITS, listGrowthPoints } from '../growthPoints';
+import { GrowthChart } from './GrowthChart';
+import { GrowthAssessment, LatestMeasurement } from './GrowthReading';
+
+export function GrowthMeasurements({ child, entries, onEdit }) {
+  const { t } = useTranslation('growth');
+  const [indicator, setIndicator] = useState('weight');
+  const points = listGrowthPoints(entries, child, indicator);
+  const latestPoint = points.at(-1);
+
+  return (
+    <>
+      <ChipGroup
+        label={t('indicator')}
+        options={Object.keys(INDICATOR_UNITS).map((value) => ({
+          value,
+          label: t(`indicators.${value}`),
+        }))}
+        value={indicator}
+        onChange={setIndicator}
+        isScrollable
+      />
+      <Card gap="sm">
+        {latestPoint ? (
+          <LatestMeasurement point={latestPoint} dob={child.dob} />
+        ) : (
+          <Text variant="small" color="secondary">
+            {t(`prompts.${indicator}`)}
+          </Text>
+        )}
+        <GrowthChart child={child} indicator={indicator} points={points} />
+        {latestPoint && <GrowthAssessment point={latestPoint} sex={child.sex} />}
+      </Card>
+      {entries.length > 0 && (
+        <>
+          <SectionHeader title={t('allMeasurements')} />
+          <ListCard>
+            {[...entries].reverse().map((entry) => (
+              <ListItem
+                key={entry.id}
+                title={joinDetails(formatChildAge(child.dob, entry.date), formatDate(entry.date))}
+                subtitle={joinDetails(
+                  entry.weightKg && `${entry.weightKg} kg`,
+                  entry.heightCm && `${entry.heightCm} cm`,
+                  entry.headCm && t('headSize', { size: `${entry.headCm} cm` }),
+                )}
+                trailing={<Icon icon={Pencil} color="secondary" />}
+                onPress={() => onEdit(entry)}
+              />
+            ))}
+          </ListCard>
+        </>
+      )}
+      <Text variant="caption" color="secondary">
+        {t('credit')}
+      </Text>
+    </>
+  );
+}

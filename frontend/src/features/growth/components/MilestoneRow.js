@@ -1,0 +1,67 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Icon, IconButton, Row, Stack, Text, Touchable } from '@/components';
+import { formatDate } from '@/i18n/format';
+import { CONTROL_HEIGHT, spacing } from '@/theme';
+
+import { useCreateMilestoneMutation, useDeleteMilestoneMutation } from '../api/growthQueries';
+
+/** One checklist item. `milestone` is its record once the child has reached it. */
+export function MilestoneRow({ patientId, name, milestone, onEdit }) {
+  const { t } = useTranslation('growth');
+  const createMilestone = useCreateMilestoneMutation(patientId);
+  const deleteMilestone = useDeleteMilestoneMutation(patientId);
+  const isChecked = createMilestone.isPending || (Boolean(milestone) && !deleteMilestone.isPending);
+  const label = t(`milestones.${name}`);
+
+  return (
+    <Row gap="xs">
+      <Touchable
+        role="checkbox"
+        aria-checked={isChecked}
+        isBusy={createMilestone.isPending || deleteMilestone.isPending}
+        onPress={() =>
+          milestone ? deleteMilestone.mutate(milestone.id) : createMilestone.mutate(name)
+        }
+        style={styles.checkbox}
+      >
+        <Icon
+          icon={isChecked ? CircleCheck : Circle}
+          size={26}
+          color={isChecked ? 'primary' : 'controlBorder'}
+        />
+        <Stack gap="none" fill>
+          <Text>{label}</Text>
+          {Boolean(milestone?.achievedAt) && (
+            <Text variant="caption" color="secondary">
+              {formatDate(milestone.achievedAt)}
+            </Text>
+          )}
+        </Stack>
+      </Touchable>
+      {milestone && (
+        <IconButton
+          icon={Calendar}
+          variant="plain"
+          label={t('checklist.setDate', { name: label })}
+          onPress={() => onEdit(milestone)}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  checkbox: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: CONTROL_HEIGHT,
+    paddingVertical: spacing.md,
+  },
+});

@@ -1,0 +1,18 @@
+import { RecordEditorSheet } from '@/features/medicalHistory/components/RecordEditorSheet';
+
+import { getVitalFormValues, toVitalRequest, vitalSchema } from '../vitalForm';
+import { VitalFields } from './VitalFields';
+
+const EDITOR_CONFIG = {
+  textPrefix: 'vitals:editor',
+  collection: 'vitals',
+  recordType: 'vital',
+  schema: vitalSchema,
+  getFormValues: getVitalFormValues,
+  toRequest: toVitalRequest,
+  Fields: VitalFields,
+};
+
+export function VitalEditorSheet(props) {
+  return <RecordEditorSheet config={EDITOR_CONFIG} {...props} />;
+}

@@ -1,0 +1,75 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, getVisibleData, QueryList, Screen, SectionHeader } from '@/components';
+import { useRecordEditor } from '@/features/medicalHistory/components/RecordEditorSheet';
+import { usePatientQuery } from '@/features/patients/api/patientQueries';
+import { formatDateTime, joinDetails } from '@/i18n/format';
+
+import { useVitalsQuery } from '../api/vitalQueries';
+import { UrgentCareNotice } from '../components/UrgentCareNotice';
+import { UsualRangeNotice } from '../components/UsualRangeNotice';
+import { VitalEditorSheet } from '../components/VitalEditorSheet';
+import { VitalRow } from '../components/VitalRow';
+import { VitalTrendCard } from '../components/VitalTrendCard';
+import { VITAL_TYPES } from '../vitalTypes';
+
+export function VitalDetailScreen({ route }) {
+  const { patientId, type } = route.params;
+  const { t } = useTranslation('vitals');
+  const { name, dob } = getVisibleData(usePatientQuery(patientId)) ?? {};
+  const query = useVitalsQuery(patientId, type);
+  const editor = useRecordEditor();
+  const vitals = getVisibleData(query)?.items;
+  const latestVital = vitals?.[0];
+
+  const header = latestVital && (
+    <>
+      <UrgentCareNotice vital={latestVital} dob={dob} />
+      <VitalTrendCard vital={latestVital} dob={dob} />
+      <UsualRangeNotice unit={latestVital.unit} dob={dob} />
+      <SectionHeader title={t('allReadings')} />
+    </>
+  );
+  return (
+    <Screen
+      title={t(`types.${type}`)}
+      subtitle={name}
+      isScrollable={false}
+      footer={
+        vitals && (
+          <Button
+            size="large"
+            icon={Plus}
+            label={t('editor.add')}
+            onPress={() => editor.open({ type })}
+          />
+        )
+      }
+    >
+      <QueryList
+        query={query}
+        header={header}
+        emptyState={{
+          icon: VITAL_TYPES[type].icon,
+          title: t('empty.title'),
+          message: t('empty.typeMessage'),
+        }}
+        renderItem={(vital) => (
+          <Card onPress={() => editor.open(vital)}>
+            <VitalRow
+              vital={vital}
+              dob={dob}
+              subtitle={joinDetails(
+                formatDateTime(vital.takenAt),
+                vital.isFasting && t('fields.fasting'),
+              )}
+              isFlush
+            />
+          </Card>
+        )}
+      />
+      <VitalEditorSheet editor={editor} patientId={patientId} dob={dob} />
+    </Screen>
+  );
+}

@@ -6,6 +6,7 @@ import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useRevealOnLayout } from './useRevealOnLayout';
 
 /** A button by default. Inside `ChipGroup` it is a radio or a checkbox. */
 export function Chip({ label, icon, isSelected = false, role = 'button', onPress, ...props }) {
@@ -34,6 +35,7 @@ export function Chip({ label, icon, isSelected = false, role = 'button', onPress
  */
 export function ChipGroup({ label, options, value, onChange, isScrollable }) {
   const styles = useStyles();
+  const { scrollViewRef, revealItem } = useRevealOnLayout();
   const isMultiple = Array.isArray(value);
 
   function selectOption(optionValue) {
@@ -58,6 +60,7 @@ export function ChipGroup({ label, options, value, onChange, isScrollable }) {
           role={isMultiple ? 'checkbox' : 'radio'}
           isSelected={isMultiple ? value.includes(optionValue) : value === optionValue}
           onPress={() => selectOption(optionValue)}
+          onLayout={(event) => value === optionValue && revealItem(event)}
           {...option}
         />
       ))}
@@ -66,6 +69,7 @@ export function ChipGroup({ label, options, value, onChange, isScrollable }) {
   if (!isScrollable) return chips;
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}

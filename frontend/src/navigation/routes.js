@@ -77,7 +77,7 @@ export const ROUTES = Object.freeze({
   DOSE_HISTORY: 'DoseHistory', // patientId
   REMINDER_SETTINGS: 'ReminderSettings',
 
-  BMI_CALCULATOR: 'BmiCalculator',
+  BMI_CALCULATOR: 'BmiCalculator', // patientId?
   CHILD_GROWTH: 'ChildGrowth', // patientId?
   FEED_POST: 'FeedPost', // postId
 

@@ -15,9 +15,9 @@ function getExtent(values) {
   return min === max ? [min - 1, max + 1] : [min, max];
 }
 
-function getTickAnchor(index, tickCount) {
-  if (index === 0) return 'start';
-  return index === tickCount - 1 ? 'end' : 'middle';
+function getTickAnchor(tick, minX, maxX) {
+  if (tick === minX) return 'start';
+  return tick === maxX ? 'end' : 'middle';
 }
 
 /**
@@ -44,7 +44,7 @@ export function LineChart({ series, xDomain, xTicks, formatX, ...frameProps }) {
                 x={scaleX(tick)}
                 y={labelY}
                 text={formatX(tick)}
-                textAnchor={getTickAnchor(index, ticks.length)}
+                textAnchor={getTickAnchor(tick, minX, maxX)}
               />
             ))}
             {series.map((entry, index) => (

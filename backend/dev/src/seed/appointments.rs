@@ -84,6 +84,17 @@ pub fn get_instant(seeder: &Seeder, day_offset: i64, time: &str) -> Result<DateT
     Ok(to_instant(seeder.get_date_days_ago(-day_offset), time))
 }
 
+pub async fn get_patient_id(seeder: &Seeder, holder_name: &str, patient_name: &str) -> Value {
+    let page = seeder
+        .get_account(holder_name)
+        .get("/patients")
+        .await
+        .expect_status(200);
+    let mut patients = page["items"].as_array().into_iter().flatten();
+    let patient = patients.find(|patient| patient["name"] == patient_name);
+    patient.unwrap_or_else(|| panic!("no seeded patient is named {patient_name}"))["id"].clone()
+}
+
 pub async fn pay_charge(seeder: &Seeder, payment: &Value) {
     let gateway = &seeder.fakes.payment_gateway;
     let gateway_ref = read_text(&payment["gatewayRef"]);
@@ -100,7 +111,7 @@ async fn book_visit(seeder: &Seeder, visit: Visit) -> Result<String> {
     seeder.fakes.clock.freeze_at(start - TimeDelta::days(4));
     let account = seeder.get_account(holder_name);
     let request = json!({
-        "patientId": seeder.get_patient_id(holder_name, patient_name).await,
+        "patientId": get_patient_id(seeder, holder_name, patient_name).await,
         "doctorId": seeder.get_account(doctor_name).id,
         "start": start,
         "mode": mode,

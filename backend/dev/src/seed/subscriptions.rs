@@ -5,7 +5,7 @@ use serde_json::json;
 
 use super::{
     Seeder,
-    appointments::{get_instant, pay_charge},
+    appointments::{get_instant, get_patient_id, pay_charge},
 };
 
 /// Name, price and period in days.
@@ -49,7 +49,7 @@ pub async fn seed_subscriptions(seeder: &mut Seeder) -> Result<()> {
 
 async fn request_home_visit(seeder: &Seeder) -> Result<()> {
     let request = json!({
-        "patientId": seeder.get_patient_id("Sana Tariq", "Abdul Ghani").await,
+        "patientId": get_patient_id(seeder, "Sana Tariq", "Abdul Ghani").await,
         "doctorId": seeder.get_account("Mehwish Anwar").id,
         "address": "House 42, Block C, Model Town, Lahore",
         "reason": "Swollen ankles for three days, cannot travel.",

@@ -2,7 +2,6 @@
 //! what their result does to an appointment or a subscription.
 
 mod inquiry;
-mod return_page;
 mod routes;
 mod service;
 

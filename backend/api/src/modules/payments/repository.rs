@@ -75,11 +75,11 @@ pub async fn list_payments(
 
 /// Locks the account's row until the transaction ends.
 pub async fn lock_payer(transaction: &mut Transaction<'_>, user_id: Uuid) -> ApiResult<UserStatus> {
-    let query = sqlx::query_scalar!(
+    let query = sqlx::query!(
         "SELECT status AS `status: UserStatus` FROM users WHERE id = ? FOR UPDATE",
         user_id
     );
-    Ok(query.fetch_one(transaction.connection()).await?)
+    Ok(query.fetch_one(transaction.connection()).await?.status)
 }
 
 pub async fn insert_payment(

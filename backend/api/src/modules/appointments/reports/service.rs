@@ -8,20 +8,17 @@ use crate::{
     database::Transaction,
     events::Audience,
     identity::{CurrentUser, Role},
-    modules::{
-        appointments::{
-            cancellation::apply_cancellation,
-            models::{
-                ABSENCE_DELAY, Appointment,
-                AppointmentStatus::{Cancelled, Requested},
-                CancellationReason, ReportStatus,
-            },
-            service::{
-                build_transition_error, lock_appointment, lock_own_appointment,
-                publish_appointment_change,
-            },
+    modules::appointments::{
+        cancellation::apply_cancellation,
+        models::{
+            ABSENCE_DELAY, Appointment,
+            AppointmentStatus::{Cancelled, Requested},
+            CancellationReason, ReportStatus,
         },
-        notifications::{NotificationKind, notify_admins},
+        service::{
+            build_transition_error, lock_appointment, lock_own_appointment,
+            publish_appointment_change,
+        },
     },
 };
 
@@ -44,7 +41,7 @@ pub async fn report_appointment(
     }
     repository::open_report(transaction, id, reason).await?;
     publish_report_change(transaction, &appointment);
-    notify_admins(transaction, NotificationKind::AppointmentReported, id).await
+    Ok(())
 }
 
 /// `decision` is `Refunded` or `Dismissed`.

@@ -1,0 +1,6 @@
+mod booking;
+mod cancellation;
+mod completion;
+mod listing;
+mod reports;
+mod rescheduling;

@@ -1,0 +1,3 @@
+mod callbacks;
+mod late_payments;
+mod random_operations;

@@ -22,7 +22,7 @@ use crate::{
 };
 
 /// A visit can run late, so a confirmed one stays upcoming for this long after its end.
-const OVERRUN_ALLOWANCE: TimeDelta = TimeDelta::minutes(30);
+const OVERRUN_ALLOWANCE: TimeDelta = TimeDelta::hours(1);
 
 pub struct ListCriteria {
     /// The range of `start_at`.

@@ -8,17 +8,20 @@ use crate::{
     database::Transaction,
     events::Audience,
     identity::{CurrentUser, Role},
-    modules::appointments::{
-        cancellation::apply_cancellation,
-        models::{
-            ABSENCE_DELAY, Appointment,
-            AppointmentStatus::{Cancelled, Requested},
-            CancellationReason, ReportStatus,
+    modules::{
+        appointments::{
+            cancellation::apply_cancellation,
+            models::{
+                ABSENCE_DELAY, Appointment,
+                AppointmentStatus::{Cancelled, Requested},
+                CancellationReason, ReportStatus,
+            },
+            service::{
+                build_transition_error, lock_appointment, lock_own_appointment,
+                publish_appointment_change,
+            },
         },
-        service::{
-            build_transition_error, lock_appointment, lock_own_appointment,
-            publish_appointment_change,
-        },
+        notifications::{NotificationKind, notify_admins},
     },
 };
 
@@ -41,7 +44,7 @@ pub async fn report_appointment(
     }
     repository::open_report(transaction, id, reason).await?;
     publish_report_change(transaction, &appointment);
-    Ok(())
+    notify_admins(transaction, NotificationKind::AppointmentReported, id).await
 }
 
 /// `decision` is `Refunded` or `Dismissed`.

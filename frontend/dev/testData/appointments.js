@@ -1,0 +1,64 @@
+const DAY_MS = 86_400_000;
+const PAKISTAN_OFFSET_MS = 5 * 3_600_000;
+
+/** The date in Pakistan, `dayCount` days from today. */
+function getDateAhead(dayCount) {
+  return new Date(Date.now() + PAKISTAN_OFFSET_MS + dayCount * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** Makes the fake gateway report `status`, which is `paid` or `failed`. */
+async function settlePayment(api, patient, paymentId, status = 'paid') {
+  const { gatewayRef } = await patient.get(`/payments/${paymentId}`);
+  await api.post(`/dev/charges/${gatewayRef}/callback`, { status });
+}
+
+async function listOpenStarts(patient, doctor, mode = 'virtual') {
+  const range = `fromDate=${getDateAhead(0)}&toDate=${getDateAhead(30)}`;
+  const { items } = await patient.get(
+    `/doctors/${doctor.user.id}/open-slots?${range}&mode=${mode}`,
+  );
+  return items.map((slot) => slot.start);
+}
+
+/** Books `start`, or the doctor's next open slot. Other options extend `POST /appointments`. */
+async function bookAppointment(api, patient, doctor, options = {}) {
+  const { start, mode = 'virtual', isPaid = true, ...fields } = options;
+  const { id, paymentId } = await patient.post('/appointments', {
+    patientId: patient.user.patientId,
+    doctorId: doctor.user.id,
+    start: start ?? (await listOpenStarts(patient, doctor, mode))[0],
+    mode,
+    ...fields,
+  });
+  if (isPaid) await settlePayment(api, patient, paymentId);
+  return patient.get(`/appointments/${id}`);
+}
+
+/** Buys the cheapest plan that includes home visits. */
+async function buyPlan(api, patient) {
+  const plan = (await patient.get('/plans')).items.find((item) => item.includesHomeVisit);
+  const payment = await patient.post(`/plans/${plan.id}/purchases`);
+  await settlePayment(api, patient, payment.id);
+}
+
+/** Buys a plan, and requests a visit for tomorrow between 4 and 7 pm. */
+async function requestHomeVisit(api, patient, doctor) {
+  await buyPlan(api, patient);
+  return patient.post('/home-visits', {
+    patientId: patient.user.patientId,
+    doctorId: doctor.user.id,
+    address: 'House 42, Model Town',
+    reason: 'Swollen ankles for three days, cannot travel.',
+    windowStart: `${getDateAhead(1)}T16:00:00+05:00`,
+    windowEnd: `${getDateAhead(1)}T19:00:00+05:00`,
+  });
+}
+
+module.exports = {
+  bookAppointment,
+  buyPlan,
+  getDateAhead,
+  listOpenStarts,
+  requestHomeVisit,
+  settlePayment,
+};

@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import FileX from 'lucide-react-native/icons/file-x';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  Card,
+  Divider,
+  EmptyState,
+  HeroHeading,
+  HeroScreen,
+  Notice,
+  QueryView,
+  SkeletonList,
+  Stack,
+} from '@/components';
+import { LanguageSwitch } from '@/features/auth/components/LanguageSwitch';
+import { SignOutButton } from '@/features/auth/components/SignOutButton';
+import { FileRow } from '@/features/files/components/FileRow';
+import { formatDoctorName } from '@/i18n/format';
+import { ROUTES } from '@/navigation/routes';
+import { useCurrentUser } from '@/services/currentUser';
+import { invalidateRecordTypes } from '@/services/queryClient';
+
+import { useOwnVerificationQuery } from '../api/verificationQueries';
+import { LicenceForm } from '../components/LicenceForm';
+import { SubmissionDetails } from '../components/SubmissionDetails';
+
+/** Onboarding and then the waiting screen. Approval replaces it, through the session's user. */
+export function VerificationStatusScreen() {
+  const { t } = useTranslation('verifications');
+  const { role, name } = useCurrentUser();
+  const query = useOwnVerificationQuery();
+
+  if (query.data?.submission === null) {
+    return (
+      <LicenceForm title={t('form.onboardingTitle')} verification={query.data}>
+        <Divider />
+        <AccountActions />
+      </LicenceForm>
+    );
+  }
+  return (
+    <HeroScreen
+      hero={
+        <HeroHeading
+          caption={t('status.welcome')}
+          title={role === 'doctor' ? formatDoctorName(name) : name}
+        />
+      }
+      onRefresh={() => invalidateRecordTypes(['user'])}
+    >
+      <QueryView query={query} skeleton={<SkeletonList count={1} bodyHeight={280} />} isCompact>
+        {(verification) => <StatusCard verification={verification} />}
+      </QueryView>
+      <LanguageSwitch />
+      <AccountActions />
+    </HeroScreen>
+  );
+}
+
+function StatusCard({ verification: { submission, licenceFile } }) {
+  const { t } = useTranslation('verifications');
+  const navigation = useNavigation();
+  const isRejected = submission.status === 'rejected';
+  const textKey = isRejected ? 'status.rejected' : 'status.pending';
+  return (
+    <Card>
+      <EmptyState
+        isCompact
+        icon={isRejected ? FileX : Hourglass}
+        tone={isRejected ? 'danger' : 'warning'}
+        title={t(`${textKey}.title`)}
+        message={t(`${textKey}.message`)}
+      />
+      {isRejected && (
+        <Notice
+          tone="danger"
+          title={t('common:fields.reason')}
+          message={submission.rejectionReason}
+        />
+      )}
+      <Divider />
+      <SubmissionDetails submission={submission} />
+      {licenceFile && <FileRow file={licenceFile} isFlush />}
+      <Button
+        variant={isRejected ? 'primary' : 'tonal'}
+        label={t(`${textKey}.action`)}
+        onPress={() => navigation.navigate(ROUTES.VERIFICATION_FORM)}
+      />
+    </Card>
+  );
+}
+
+function AccountActions() {
+  const { t } = useTranslation('verifications');
+  const navigation = useNavigation();
+  return (
+    <Stack gap="xs">
+      <SignOutButton variant="neutral" />
+      <Button
+        variant="plain"
+        size="small"
+        label={t('status.requestDeletion')}
+        onPress={() => navigation.navigate(ROUTES.DELETION_REQUEST)}
+      />
+    </Stack>
+  );
+}

@@ -67,7 +67,7 @@ export const ROUTES = Object.freeze({
 
   PRESCRIPTIONS: 'Prescriptions', // patientId?
   PRESCRIPTION_DETAIL: 'PrescriptionDetail', // prescriptionId, version?
-  PRESCRIPTION_EDITOR: 'PrescriptionEditor', // patientId, appointmentId?, prescriptionId?
+  PRESCRIPTION_EDITOR: 'PrescriptionEditor', // patientId, appointmentId?, prescriptionId?, shouldRepeatLast?
   INTERACTION_CHECKER: 'InteractionChecker',
   SHARE_PRESCRIPTION: 'SharePrescription', // prescriptionId, pharmacy?
   PATIENT_ORDERS: 'PatientOrders',

@@ -11,10 +11,16 @@ import { getErrorMessage } from './apiError';
 import { invalidateRecordTypes } from './queryClient';
 import { showToast } from './toasts';
 
-export function buildQueryOptions({ path, params = {}, recordTypes, meta, ...options }) {
+/** Search terms that must stay out of the URL go in `body`, which makes the request a POST. */
+async function fetchJson({ path, params, body, signal }) {
+  const method = body ? 'post' : 'get';
+  return (await apiClient.request({ method, url: path, params, data: body, signal })).data;
+}
+
+export function buildQueryOptions({ path, params, body, recordTypes, meta, ...options }) {
   return {
-    queryKey: ['record', path, params],
-    queryFn: async ({ signal }) => (await apiClient.get(path, { params, signal })).data,
+    queryKey: ['record', path, { ...params, ...body }],
+    queryFn: ({ signal }) => fetchJson({ path, params, body, signal }),
     meta: { ...meta, recordTypes },
     ...options,
   };
@@ -28,16 +34,12 @@ function flattenPages({ pages }) {
   return { ...pages[0], items: pages.flatMap((page) => page.items) };
 }
 
-/**
- * A paginated list. `data` is the first page, with the `items` of every loaded page. A search
- * whose terms must stay out of the URL passes them as `body`, which makes the request a POST.
- */
-export function useApiListQuery({ path, params = {}, body, recordTypes, meta, ...options }) {
-  const request = { method: body ? 'post' : 'get', url: path, data: body };
+/** A paginated list. `data` is the first page, with the `items` of every loaded page. */
+export function useApiListQuery({ path, params, body, recordTypes, meta, ...options }) {
   return useInfiniteQuery({
     queryKey: ['list', path, { ...params, ...body }],
-    queryFn: async ({ pageParam: cursor, signal }) =>
-      (await apiClient.request({ ...request, params: { ...params, cursor }, signal })).data,
+    queryFn: ({ pageParam: cursor, signal }) =>
+      fetchJson({ path, params: { ...params, cursor }, body, signal }),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages,

@@ -35,11 +35,9 @@ export function useDrugClassesQuery() {
 
 /** @param {keyof typeof COLLECTION_PATHS} kind */
 export function useDrugDataSearchQuery(kind, query) {
-  const path = `${COLLECTION_PATHS[kind]}/search`;
   return useApiListQuery({
-    queryKey: ['search', path, query],
-    queryFn: async ({ pageParam, signal }) =>
-      (await apiClient.post(path, { query }, { params: { cursor: pageParam }, signal })).data,
+    path: `${COLLECTION_PATHS[kind]}/search`,
+    body: { query },
     recordTypes: RECORD_TYPES,
   });
 }

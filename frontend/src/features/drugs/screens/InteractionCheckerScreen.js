@@ -6,8 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { Button, Card, Chip, EmptyState, Notice, Row, Screen } from '@/components';
+import { useCurrentUser } from '@/services/currentUser';
 
 import { CheckResults } from '../components/CheckResults';
+import { CurrentMedicationsButton } from '../components/CurrentMedicationsButton';
 import { DrugNameInput } from '../components/DrugNameField';
 import { addDrugNames, capitalizeName } from '../drugNames';
 
@@ -22,6 +24,7 @@ function findCountError(nameCount, isCheckRequested) {
 
 export function InteractionCheckerScreen() {
   const { t } = useTranslation('drugs');
+  const isPatient = useCurrentUser().role === 'patient';
   const [names, setNames] = useState([]);
   const [text, setText] = useState('');
   const [isCheckRequested, setIsCheckRequested] = useState(false);
@@ -41,8 +44,8 @@ export function InteractionCheckerScreen() {
     );
   }
 
-  function requestCheck() {
-    addNames(text);
+  function requestCheck(additionalNames = []) {
+    addNames([text, ...additionalNames].join(', '));
     setIsCheckRequested(true);
     Keyboard.dismiss();
   }
@@ -105,6 +108,7 @@ export function InteractionCheckerScreen() {
             ))}
           </Row>
         )}
+        {isPatient && <CurrentMedicationsButton onLoad={requestCheck} />}
       </Card>
       {isCheckRequested && !error ? (
         <CheckResults names={names} onReplace={replaceName} />

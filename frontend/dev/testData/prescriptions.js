@@ -1,0 +1,59 @@
+const { bookAppointment } = require('./appointments');
+const { createDoctor } = require('./professionals');
+
+const DAY_MS = 86_400_000;
+
+/** The date in Pakistan, `dayCount` days from today. */
+function getDateAfterDays(dayCount) {
+  return new Date(Date.now() + dayCount * DAY_MS).toLocaleDateString('sv', {
+    timeZone: 'Asia/Karachi',
+  });
+}
+
+/** Metformin 500 mg, one tablet morning and night, for seven days from today. */
+function buildItem(overrides) {
+  return {
+    drug: 'Metformin',
+    dose: '500 mg',
+    frequency: '1+0+0+1',
+    directions: 'Take with a full glass of water.',
+    startDate: getDateAfterDays(0),
+    stopDate: getDateAfterDays(6),
+    schedule: { type: 'daily', amounts: { morning: 1, night: 1 } },
+    mealTiming: 'after_food',
+    ...overrides,
+  };
+}
+
+/** `doctor` needs a confirmed appointment with `patient`. `details` extends the request. */
+function issuePrescription(api, patient, doctor, details) {
+  return doctor.post(`/patients/${patient.user.patientId}/prescriptions`, {
+    items: [buildItem()],
+    ...details,
+  });
+}
+
+/** A new patient and doctor with a confirmed appointment. `patientDetails` extends `POST /patients`. */
+async function createBookedPatient(api, patientDetails) {
+  const [patient, doctor] = await Promise.all([
+    api.createPatient(patientDetails),
+    createDoctor(api),
+  ]);
+  return { patient, doctor, appointment: await bookAppointment(api, patient, doctor) };
+}
+
+async function createPrescribedPatient(api, { patientDetails, ...details } = {}) {
+  const booked = await createBookedPatient(api, patientDetails);
+  return {
+    ...booked,
+    prescription: await issuePrescription(api, booked.patient, booked.doctor, details),
+  };
+}
+
+module.exports = {
+  buildItem,
+  createBookedPatient,
+  createPrescribedPatient,
+  getDateAfterDays,
+  issuePrescription,
+};

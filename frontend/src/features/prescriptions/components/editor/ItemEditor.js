@@ -1,0 +1,98 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Trash from 'lucide-react-native/icons/trash';
+import { useRef } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Card, DetailRow, Icon, IconButton, NumberField, Row, Text } from '@/components';
+import { DrugNameField } from '@/features/drugs/components/DrugNameField';
+import { MedicationFields } from '@/features/medications/components/MedicationFields';
+import { formatDoseAmount } from '@/features/medications/medicationText';
+
+import { ItemAlerts } from './ItemAlerts';
+import { ItemSummary } from './ItemSummary';
+import { calculateItemQuantity } from '../../prescriptionForm';
+
+function selectCalculatedQuantity(item) {
+  const quantity = item && calculateItemQuantity(item);
+  return quantity ? { quantity, doseUnit: item.doseUnit } : null;
+}
+
+function QuantityField({ form, index }) {
+  const { t } = useTranslation('prescriptions');
+  const calculated = useWatch({
+    control: form.control,
+    name: `items.${index}`,
+    compute: selectCalculatedQuantity,
+  });
+  if (calculated)
+    return (
+      <DetailRow
+        label={t('quantity')}
+        value={formatDoseAmount(calculated.quantity, calculated.doseUnit)}
+      />
+    );
+  return (
+    <NumberField
+      form={form}
+      name={`items.${index}.quantity`}
+      label={t('quantity')}
+      hint={t('editor.quantityHint')}
+      inputMode="numeric"
+    />
+  );
+}
+
+/** `onShown` receives the card's position once, when it first has a layout. */
+export function ExpandedItem({ form, index, hasHeader, onShown, onCollapse, onRemove }) {
+  const { t } = useTranslation('prescriptions');
+  const hasLayout = useRef(false);
+
+  function reportFirstLayout(event) {
+    if (!hasLayout.current) onShown(event.nativeEvent.layout.y);
+    hasLayout.current = true;
+  }
+
+  const drugField = (
+    <>
+      <DrugNameField form={form} name={`items.${index}.drug`} />
+      <ItemAlerts form={form} index={index} canOverride />
+    </>
+  );
+  return (
+    <Card onLayout={reportFirstLayout}>
+      {hasHeader && (
+        <Row gap="sm">
+          <Text role="heading" variant="bodyStrong" fill>
+            {t('editor.itemTitle', { number: index + 1 })}
+          </Text>
+          <IconButton
+            icon={Trash}
+            variant="danger"
+            label={t('editor.removeItem')}
+            onPress={onRemove}
+          />
+          <IconButton icon={ChevronUp} label={t('editor.collapseItem')} onPress={onCollapse} />
+        </Row>
+      )}
+      <MedicationFields form={form} namePrefix={`items.${index}.`} drugField={drugField} />
+      <QuantityField form={form} index={index} />
+    </Card>
+  );
+}
+
+export function CollapsedItem({ form, index, onExpand }) {
+  return (
+    <Card>
+      <ItemSummary
+        form={form}
+        index={index}
+        aria-expanded={false}
+        trailing={<Icon icon={ChevronDown} color="secondary" />}
+        onPress={onExpand}
+      />
+      <ItemAlerts form={form} index={index} />
+    </Card>
+  );
+}

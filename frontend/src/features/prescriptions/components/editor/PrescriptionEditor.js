@@ -1,0 +1,167 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useRef, useState } from 'react';
+import { useFieldArray } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { Button, Screen, UnsavedChangesGuard } from '@/components';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useValidatedForm } from '@/hooks/useValidatedForm';
+import { showToast } from '@/services/toasts';
+import { spacing } from '@/theme';
+import { getToday } from '@/utils/dates';
+
+import { ExpandedItem, CollapsedItem } from './ItemEditor';
+import { NotesAndRefillsCard } from './NotesAndRefillsCard';
+import { ReviewSheet } from './ReviewSheet';
+import { SafetyCheckProvider } from './SafetyCheckProvider';
+import { useSavePrescriptionMutation } from '../../api/prescriptionQueries';
+import {
+  createItemValues,
+  createRepeatValues,
+  MAX_ITEM_COUNT,
+  prescriptionSchema,
+  toPrescriptionRequest,
+} from '../../prescriptionForm';
+import { PatientSummary } from '../PatientSummary';
+
+/**
+ * Edits `prescription`, or issues one. It subscribes to no field's value and shows the fields of
+ * one item at a time, so a keystroke renders only the components that display that field.
+ */
+export function PrescriptionEditor({
+  title,
+  patient,
+  appointmentId,
+  prescription,
+  repeatable,
+  defaultValues,
+  onSaved,
+}) {
+  const { t } = useTranslation('prescriptions');
+  const mode = prescription ? 'edit' : 'issue';
+  const scrollRef = useRef(null);
+  const reviewSheet = useDisclosure();
+  const [expandedIndex, setExpandedIndex] = useState(defaultValues.items.length === 1 ? 0 : null);
+  const [hasRepeated, setHasRepeated] = useState(false);
+  const mutation = useSavePrescriptionMutation(patient.id, prescription?.id);
+  const form = useValidatedForm({
+    schema: prescriptionSchema,
+    defaultValues,
+    async onSubmit(values) {
+      await mutation.mutateAsync(toPrescriptionRequest(values, appointmentId));
+      reviewSheet.close();
+      showToast(t(`editor.${mode}.done`));
+    },
+  });
+  const { fields, append, remove, replace } = useFieldArray({
+    control: form.control,
+    name: 'items',
+  });
+
+  function addItem() {
+    append(createItemValues(), { shouldFocus: false });
+    setExpandedIndex(fields.length);
+  }
+
+  function removeItem(index) {
+    remove(index);
+    setExpandedIndex(null);
+  }
+
+  function repeatLast() {
+    const typedItems = form.getValues('items').filter((item) => item.drug.trim() !== '');
+    replace([...typedItems, ...createRepeatValues(repeatable, getToday()).items]);
+    setExpandedIndex(null);
+    setHasRepeated(true);
+  }
+
+  function openReview() {
+    Keyboard.dismiss();
+    mutation.reset();
+    reviewSheet.open();
+  }
+
+  function showFirstError(errors) {
+    if (errors.items) setExpandedIndex(errors.items.findIndex(Boolean));
+    showToast(t('errors:invalid_fields'), 'danger');
+  }
+
+  function loadLatestVersion() {
+    form.reset(defaultValues);
+    setExpandedIndex(null);
+    reviewSheet.close();
+  }
+
+  return (
+    <SafetyCheckProvider
+      form={form}
+      patientId={patient.id}
+      prescriptionId={prescription?.id ?? mutation.data?.id}
+    >
+      <Screen
+        title={title}
+        scrollRef={scrollRef}
+        action={
+          repeatable &&
+          !hasRepeated && (
+            <Button
+              variant="link"
+              size="small"
+              label={t('editor.repeatLast')}
+              onPress={repeatLast}
+            />
+          )
+        }
+        footer={
+          <Button
+            size="large"
+            label={t(`editor.${mode}.review`)}
+            isLoading={mutation.isPending || mutation.isSuccess}
+            onPress={form.handleSubmit(openReview, showFirstError)}
+          />
+        }
+      >
+        <PatientSummary patient={patient} allergies={prescription?.allergies} />
+        {fields.map(({ id }, index) =>
+          index === expandedIndex ? (
+            <ExpandedItem
+              key={id}
+              form={form}
+              index={index}
+              hasHeader={fields.length > 1}
+              onShown={(top) =>
+                scrollRef.current?.scrollTo({ y: index === 0 ? 0 : top - spacing.md })
+              }
+              onCollapse={() => setExpandedIndex(null)}
+              onRemove={() => removeItem(index)}
+            />
+          ) : (
+            <CollapsedItem
+              key={id}
+              form={form}
+              index={index}
+              onExpand={() => setExpandedIndex(index)}
+            />
+          ),
+        )}
+        {fields.length < MAX_ITEM_COUNT && (
+          <Button variant="tonal" icon={Plus} label={t('editor.addItem')} onPress={addItem} />
+        )}
+        <NotesAndRefillsCard form={form} />
+        <ReviewSheet
+          form={form}
+          mode={mode}
+          patientName={patient.name}
+          error={mutation.error}
+          isOpen={reviewSheet.isOpen}
+          // It stays open during the request, because its closing is what leaves the editor.
+          onClose={() => !mutation.isPending && reviewSheet.close()}
+          onClosed={() => mutation.isSuccess && onSaved(mutation.data)}
+          onLoadLatestVersion={loadLatestVersion}
+        />
+        <UnsavedChangesGuard hasUnsavedChanges={form.formState.isDirty && !mutation.isSuccess} />
+      </Screen>
+    </SafetyCheckProvider>
+  );
+}

@@ -1,0 +1,104 @@
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, DetailRow, Divider, Notice, Sheet, Text } from '@/components';
+import { joinList } from '@/i18n/format';
+import { getErrorMessage } from '@/services/apiError';
+
+import { ItemAlerts } from './ItemAlerts';
+import { ItemSummary } from './ItemSummary';
+import { OverrideReasonField } from './OverrideReasonField';
+import { useSafetyCheck } from './SafetyCheckProvider';
+
+/** `names` holds nulls when the doctor may no longer read the record. */
+function UncheckedNotice({ title, names }) {
+  const { t } = useTranslation('prescriptions');
+  if (names.length === 0) return null;
+  const message = names.includes(null) ? t('review.namesWithheld') : joinList(names);
+  return <Notice tone="neutral" icon={CircleQuestionMark} title={title} message={message} />;
+}
+
+function SafetyCheckStatus() {
+  const { t } = useTranslation('prescriptions');
+  const { result, hasFailed, isRunning, rerun } = useSafetyCheck();
+  if (hasFailed) {
+    return (
+      <Notice
+        tone="warning"
+        message={t('review.checkFailed')}
+        action={{ label: t('common:actions.retry'), onPress: rerun }}
+      />
+    );
+  }
+  return (
+    <>
+      <UncheckedNotice
+        title={t('review.uncheckedAllergies')}
+        names={result?.uncheckedAllergies ?? []}
+      />
+      <UncheckedNotice
+        title={t('review.uncheckedMedications')}
+        names={result?.uncheckedMedications ?? []}
+      />
+      <Text variant="caption" color="secondary">
+        {t(isRunning ? 'review.checking' : 'review.disclaimer')}
+      </Text>
+    </>
+  );
+}
+
+/** @param {{ mode: 'issue' | 'edit', error: import('@/services/apiError').ApiError | null }} props */
+export function ReviewSheet({
+  form,
+  mode,
+  patientName,
+  error,
+  onLoadLatestVersion,
+  ...sheetProps
+}) {
+  const { t } = useTranslation('prescriptions');
+  const { result, isRunning, rerun } = useSafetyCheck();
+  const hasMajorAlert = result?.items.some(({ alerts }) =>
+    alerts.some((alert) => alert.severity === 'major'),
+  );
+  const isStale = error?.code === 'stale_prescription_version';
+
+  async function submitPrescription() {
+    await form.submit();
+    // The server found a conflict with a record that is newer than the displayed check.
+    if (form.getFieldState('overrideReason').invalid && !hasMajorAlert) rerun();
+  }
+
+  const footer = (
+    <>
+      {error && (
+        <Notice
+          tone="danger"
+          message={getErrorMessage(error)}
+          action={isStale && { label: t('review.loadLatest'), onPress: onLoadLatestVersion }}
+        />
+      )}
+      <Button
+        size="large"
+        label={t(`editor.${mode}.confirm`)}
+        isLoading={form.isSubmitting || isRunning}
+        onPress={submitPrescription}
+      />
+    </>
+  );
+  return (
+    <Sheet title={t('review.title', { name: patientName })} footer={footer} {...sheetProps}>
+      {form.getValues('items').map((_, index) => (
+        <Fragment key={index}>
+          <ItemSummary form={form} index={index} />
+          <ItemAlerts form={form} index={index} />
+          <Divider />
+        </Fragment>
+      ))}
+      <DetailRow label={t('refills')} value={form.getValues('refillCount')} />
+      {hasMajorAlert && <OverrideReasonField form={form} />}
+      <SafetyCheckStatus />
+    </Sheet>
+  );
+}

@@ -1,0 +1,35 @@
+import { createContext, use } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+
+import { useSafetyCheckQuery } from '../../api/prescriptionQueries';
+
+const CHECK_DELAY_MS = 400;
+
+const SafetyCheckContext = createContext(null);
+
+function selectCourses(items) {
+  return items.map(({ drug, startDate, stopDate }) => ({ drug: drug.trim(), startDate, stopDate }));
+}
+
+/** Runs the safety check whenever a drug name or a date of `form` changes. */
+export function SafetyCheckProvider({ form, patientId, prescriptionId, children }) {
+  const courses = useWatch({ control: form.control, name: 'items', compute: selectCourses });
+  // Debounced as text, so that an equal list does not restart the delay.
+  const coursesJson = JSON.stringify(courses);
+  const checkedJson = useDebouncedValue(coursesJson, CHECK_DELAY_MS);
+  const query = useSafetyCheckQuery(patientId, { prescriptionId, items: JSON.parse(checkedJson) });
+  const hasFailed = query.isError || query.isPaused;
+  const safetyCheck = {
+    result: query.data,
+    hasFailed,
+    isRunning: !hasFailed && (query.isFetching || checkedJson !== coursesJson),
+    rerun: query.refetch,
+  };
+  return <SafetyCheckContext value={safetyCheck}>{children}</SafetyCheckContext>;
+}
+
+export function useSafetyCheck() {
+  return use(SafetyCheckContext);
+}

@@ -1,0 +1,21 @@
+import { i18n } from '@/i18n';
+import { formatDate, joinDetails } from '@/i18n/format';
+import { toPakistanDate } from '@/utils/dates';
+
+export function hasCurrentItem({ items }) {
+  return items.some((item) => item.status !== 'stopped');
+}
+
+/** False for a deleted prescription and for a version that a later one replaced. */
+export function isInEffect({ deleted, version, latestVersion }) {
+  return !deleted && version === latestVersion;
+}
+
+/** `Issued 4 Jan 2027 · 1 refill left`. */
+export function formatIssueDetails({ createdAt, refillCount, remainingFillCount }) {
+  return joinDetails(
+    i18n.t('prescriptions:issuedOn', { date: formatDate(toPakistanDate(createdAt)) }),
+    refillCount > 0 &&
+      i18n.t('prescriptions:refillsLeft', { count: Math.min(refillCount, remainingFillCount) }),
+  );
+}

@@ -1,0 +1,106 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  ChipGroup,
+  getVisibleData,
+  QueryView,
+  Row,
+  Screen,
+  SkeletonList,
+} from '@/components';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { ROUTES } from '@/navigation/routes';
+import { useCurrentUser } from '@/services/currentUser';
+
+import { usePrescriptionQuery } from '../api/prescriptionQueries';
+import { DeletePrescriptionSheet } from '../components/DeletePrescriptionSheet';
+import { DiscontinueButton } from '../components/DiscontinueButton';
+import { PharmacyAction } from '../components/PharmacyAction';
+import { PrescriptionView } from '../components/PrescriptionView';
+import { PrintButton } from '../components/PrintButton';
+import { isInEffect } from '../prescriptionStatus';
+
+/** Selecting the latest version gives undefined, so that the screen follows later edits. */
+function VersionPicker({ prescription: { version, latestVersion }, onChange }) {
+  const { t } = useTranslation('prescriptions');
+  if (latestVersion === 1) return null;
+  const versions = Array.from({ length: latestVersion }, (_, index) => latestVersion - index);
+  return (
+    <ChipGroup
+      label={t('detail.versions')}
+      options={versions.map((value) => ({
+        value,
+        label: t(value === latestVersion ? 'detail.latestVersion' : 'version', { version: value }),
+      }))}
+      value={version}
+      onChange={(value) => onChange(value === latestVersion ? undefined : value)}
+      isScrollable
+    />
+  );
+}
+
+function IssuerActions({ onDelete, onEdit }) {
+  const { t } = useTranslation();
+  return (
+    <Row gap="sm">
+      <Button size="large" variant="danger" label={t('actions.delete')} onPress={onDelete} />
+      <Button size="large" icon={Pencil} label={t('actions.edit')} onPress={onEdit} fill />
+    </Row>
+  );
+}
+
+export function PrescriptionDetailScreen({ navigation, route }) {
+  const { t } = useTranslation('prescriptions');
+  const { prescriptionId, version } = route.params;
+  const user = useCurrentUser();
+  const deletionSheet = useDisclosure();
+  const query = usePrescriptionQuery(prescriptionId, version);
+  const prescription = getVisibleData(query);
+  const hasActions = prescription !== undefined && isInEffect(prescription);
+  const canEdit = hasActions && prescription.doctorId === user.id;
+
+  function openEditor() {
+    navigation.navigate(ROUTES.PRESCRIPTION_EDITOR, {
+      patientId: prescription.patientId,
+      prescriptionId,
+    });
+  }
+
+  function renderFooter() {
+    if (canEdit) return <IssuerActions onDelete={deletionSheet.open} onEdit={openEditor} />;
+    return hasActions && user.role === 'patient' && <PharmacyAction prescription={prescription} />;
+  }
+
+  return (
+    <Screen
+      title={t('detail.title')}
+      action={hasActions && <PrintButton prescription={prescription} />}
+      footer={renderFooter()}
+      onRefresh={query.refetch}
+    >
+      <QueryView query={query} skeleton={<SkeletonList count={3} bodyHeight={96} />}>
+        {() => (
+          <>
+            <VersionPicker
+              prescription={prescription}
+              onChange={(value) => navigation.setParams({ version: value })}
+            />
+            <PrescriptionView
+              prescription={prescription}
+              renderItemAction={(item) =>
+                canEdit && <DiscontinueButton prescriptionId={prescriptionId} item={item} />
+              }
+            />
+          </>
+        )}
+      </QueryView>
+      <DeletePrescriptionSheet
+        prescriptionId={prescriptionId}
+        isOpen={deletionSheet.isOpen}
+        onClose={deletionSheet.close}
+      />
+    </Screen>
+  );
+}

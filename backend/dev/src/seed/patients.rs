@@ -45,5 +45,30 @@ pub async fn seed_patients(seeder: &mut Seeder) -> Result<()> {
             .await
             .expect_status(201);
     }
+    seed_clinic_patient(seeder).await;
     Ok(())
+}
+
+/// A patient that a doctor created and no account has claimed.
+async fn seed_clinic_patient(seeder: &Seeder) {
+    seeder.set_clock_days_ago(3);
+    let patient = json!({
+        "name": "Ghulam Rasool",
+        "dob": seeder.get_date_days_ago(24_300),
+        "sex": "male",
+        "bloodGroup": "A+",
+        "allergies": [{ "substance": "Aspirin", "reaction": "Wheezing", "severity": "severe" }],
+        "vitals": [{
+            "type": "bp",
+            "value": 152,
+            "diastolic": 94,
+            "unit": "mmHg",
+            "takenAt": seeder.state.now(),
+        }],
+    });
+    seeder
+        .get_account("Mehwish Anwar")
+        .post("/patients", patient)
+        .await
+        .expect_status(201);
 }

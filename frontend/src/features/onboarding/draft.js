@@ -56,7 +56,7 @@ export function toCreatePatientRequest({ demographics, hasNoKnownAllergies, entr
   return {
     ...demographics,
     ...Object.fromEntries(recordLists),
-    hasNoKnownAllergies: hasNoKnownAllergies && entries.allergies.length === 0,
+    hasNoKnownAllergies,
     fileIds: files.map(({ id }) => id),
   };
 }

@@ -42,7 +42,7 @@ pub async fn issue_claim_code(
     access: &PatientAccess,
 ) -> ApiResult<ClaimCode> {
     let patient = patients::lock_patient(transaction, access.patient_id()).await?;
-    if patient.owner_user_id.is_some() || patient.created_by_doctor_id != Some(access.user_id()) {
+    if !patient.is_managed_by(access.user_id()) {
         let detail = format!(
             "patient {} is not an unclaimed patient of this doctor",
             patient.id

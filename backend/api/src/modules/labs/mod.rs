@@ -8,7 +8,7 @@ mod values;
 
 pub use models::{LabOrder, NewLabResult};
 pub use repository::list_lab_orders;
-pub use service::create_lab_result;
+pub use service::{create_lab_result, erase_patient_lab_entries};
 pub use values::{LabFlag, LabValue};
 
 pub fn create_module() -> crate::Module {

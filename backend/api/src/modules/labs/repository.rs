@@ -7,7 +7,7 @@ use crate::{
     access::PatientAccess,
     database::{Context, Transaction},
     encryption::Keyring,
-    http::{Page, PageQuery, TimeCursor},
+    http::{PageQuery, TimeCursor},
 };
 
 const TABLE: &str = "lab_orders";
@@ -77,13 +77,13 @@ pub async fn lock_lab_record(
         .decrypt_record(transaction.keyring())
 }
 
-/// Newest first.
+/// Up to [`PageQuery::fetch_limit`] orders after the cursor, newest first.
 pub async fn list_lab_orders(
     context: &mut Context,
     access: &PatientAccess,
     status: Option<LabOrderStatus>,
     page: &PageQuery,
-) -> ApiResult<Page<LabOrder>> {
+) -> ApiResult<Vec<LabOrder>> {
     let cursor = page.decode_time_cursor()?.unwrap_or(TimeCursor::MAX);
     let rows = sqlx::query_as!(
         LabOrderRow,
@@ -107,11 +107,9 @@ pub async fn list_lab_orders(
     )
     .fetch_all(context.connection())
     .await?;
-    Page::from_rows(rows, page, |row| TimeCursor {
-        at: row.ordered_at,
-        id: row.id,
-    })
-    .try_map(|row| row.decrypt_order(context.keyring(), access))
+    rows.into_iter()
+        .map(|row| row.decrypt_order(context.keyring(), access))
+        .collect()
 }
 
 pub async fn upsert_lab_record(context: &mut Context, record: &LabRecord) -> ApiResult<()> {
@@ -143,4 +141,16 @@ pub async fn delete_lab_order(context: &mut Context, lab_order_id: Uuid) -> ApiR
         .execute(context.connection())
         .await?;
     Ok(())
+}
+
+pub async fn list_order_ids_resulted_by_owner(
+    context: &mut Context,
+    user_id: Uuid,
+) -> ApiResult<Vec<Uuid>> {
+    let query = sqlx::query_scalar!(
+        "SELECT lab_orders.id FROM patients JOIN lab_orders ON patient_id = patients.id
+         WHERE owner_user_id = ? AND result_author_id = owner_user_id AND doctor_id IS NOT NULL",
+        user_id,
+    );
+    Ok(query.fetch_all(context.connection()).await?)
 }

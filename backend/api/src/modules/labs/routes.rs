@@ -12,7 +12,7 @@ use crate::{
     ApiResult, AppState, RecordType,
     access::authorize_patient_access,
     audit::AuditAction::{Create, Delete, Read, Update},
-    http::{Created, DOCTOR, Json, PATIENT, Page, PageQuery, Path, Query, Session},
+    http::{Created, DOCTOR, Json, PATIENT, Page, PageQuery, Path, Query, Session, TimeCursor},
 };
 
 pub fn create_router() -> OpenApiRouter<AppState> {
@@ -38,9 +38,14 @@ async fn list_lab_orders(
 ) -> ApiResult<Json<Page<LabOrder>>> {
     let access =
         authorize_patient_access(&mut context, &user, id, Read, RecordType::LabOrder).await?;
-    repository::list_lab_orders(&mut context, &access, filter.status, &page)
-        .await
-        .map(Json)
+    let lab_orders =
+        repository::list_lab_orders(&mut context, &access, filter.status, &page).await?;
+    Ok(Json(Page::from_rows(lab_orders, &page, |order| {
+        TimeCursor {
+            at: order.ordered_at,
+            id: order.id,
+        }
+    })))
 }
 
 #[utoipa::path(

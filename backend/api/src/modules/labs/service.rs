@@ -122,6 +122,24 @@ pub async fn delete_lab_order(
     publish_record_change(transaction, &record).await
 }
 
+/// For account deletion: doctors' orders stay, without the results that the account entered. The
+/// caller deletes the account's uploads.
+pub async fn erase_patient_lab_entries(
+    transaction: &mut Transaction<'_>,
+    user_id: Uuid,
+) -> ApiResult<()> {
+    for lab_order_id in repository::list_order_ids_resulted_by_owner(transaction, user_id).await? {
+        let mut record = repository::lock_lab_record(transaction, lab_order_id).await?;
+        record.status = LabOrderStatus::Ordered;
+        record.result_author_id = None;
+        record.content.tested_on = None;
+        record.content.result_values.clear();
+        record.content.file_ids.clear();
+        save_record(transaction, &record).await?;
+    }
+    Ok(())
+}
+
 fn build_empty_record(context: &Context, access: &PatientAccess, lab_order_id: Uuid) -> LabRecord {
     LabRecord {
         id: lab_order_id,

@@ -2,7 +2,14 @@
 
 mod access_log;
 mod doctor_patients;
+mod overview;
+mod timeline;
+mod timeline_sources;
 
 pub fn create_module() -> crate::Module {
-    crate::Module::new(access_log::create_router().merge(doctor_patients::create_router()))
+    let router = access_log::create_router()
+        .merge(doctor_patients::create_router())
+        .merge(overview::create_router())
+        .merge(timeline::create_router());
+    crate::Module::new(router)
 }

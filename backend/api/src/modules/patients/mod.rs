@@ -7,7 +7,7 @@ mod service;
 
 pub use models::{BloodGroup, Demographics, MAX_NAME_LENGTH, Patient, Sex};
 pub use repository::{decrypt_demographics, get_patient, lock_patient, update_patient};
-pub use service::{assign_to_account, create_patient, notify_owner};
+pub use service::{anonymize_patient, assign_to_account, create_patient, notify_owner};
 
 pub fn create_module() -> crate::Module {
     crate::Module::new(routes::create_router())

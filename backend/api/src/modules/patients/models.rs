@@ -61,6 +61,13 @@ pub struct Patient {
     pub demographics: Demographics,
 }
 
+impl Patient {
+    /// The owning account manages a patient. Until there is one, the creating doctor does.
+    pub fn is_managed_by(&self, user_id: Uuid) -> bool {
+        self.owner_user_id.or(self.created_by_doctor_id) == Some(user_id)
+    }
+}
+
 /// An absent field keeps its value, and a null `bloodGroup` clears it.
 #[derive(Deserialize, ToSchema, Validate)]
 #[serde(rename_all = "camelCase")]

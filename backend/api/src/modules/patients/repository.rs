@@ -126,9 +126,12 @@ pub async fn insert_patient(context: &mut Context, patient: &Patient) -> ApiResu
 
 pub async fn update_patient(context: &mut Context, patient: &Patient) -> ApiResult<()> {
     sqlx::query!(
-        "UPDATE patients SET owner_user_id = ?, is_account_holder = ?, ciphertext = ? WHERE id = ?",
+        "UPDATE patients
+         SET owner_user_id = ?, is_account_holder = ?, created_by_doctor_id = ?, ciphertext = ?
+         WHERE id = ?",
         patient.owner_user_id,
         patient.is_account_holder,
+        patient.created_by_doctor_id,
         context
             .keyring()
             .encrypt_json(TABLE, patient.id, &patient.demographics)?,

@@ -1,3 +1,4 @@
+use chrono::Datelike;
 use uuid::Uuid;
 
 use super::{
@@ -16,6 +17,7 @@ use crate::{
 };
 
 const MAX_PATIENTS_PER_ACCOUNT: i64 = 20;
+const ANONYMIZED_NAME: &str = "Deleted account";
 
 /// A doctor's patient belongs to no account until it is claimed.
 pub async fn create_patient(
@@ -66,14 +68,13 @@ pub async fn assign_to_account(
     Ok(())
 }
 
-/// The managing account edits demographics. The creating doctor does until the record is claimed.
 pub async fn update_demographics(
     transaction: &mut Transaction<'_>,
     access: &PatientAccess,
     changes: &UpdatePatientRequest,
 ) -> ApiResult<Patient> {
     let mut patient = repository::lock_patient(transaction, access.patient_id()).await?;
-    if patient.owner_user_id.or(patient.created_by_doctor_id) != Some(access.user_id()) {
+    if !patient.is_managed_by(access.user_id()) {
         return Err(build_access_denied_error(RecordType::Patient));
     }
     patient.demographics = changes.apply_to(patient.demographics);
@@ -81,6 +82,30 @@ pub async fn update_demographics(
     repository::update_patient(transaction, &patient).await?;
     publish_patient_change(transaction, patient.id, RecordType::Patient, patient.id).await?;
     Ok(patient)
+}
+
+/// For account deletion. Only the sex and the birth year stay. With no owner and no creator,
+/// nobody can edit the patient or issue a claim code for it.
+pub async fn anonymize_patient(
+    transaction: &mut Transaction<'_>,
+    patient_id: Uuid,
+) -> ApiResult<()> {
+    let Demographics { dob, sex, .. } = repository::lock_patient(transaction, patient_id)
+        .await?
+        .demographics;
+    let patient = Patient {
+        id: patient_id,
+        owner_user_id: None,
+        created_by_doctor_id: None,
+        is_account_holder: false,
+        demographics: Demographics {
+            name: ANONYMIZED_NAME.to_owned(),
+            dob: dob.with_ordinal(1).expect("every year has a first day"),
+            sex,
+            blood_group: None,
+        },
+    };
+    repository::update_patient(transaction, &patient).await
 }
 
 /// Notifies the account that manages the patient, unless it made the change itself.

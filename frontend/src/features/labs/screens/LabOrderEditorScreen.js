@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, Screen, TextField, UnsavedChangesGuard } from '@/components';
+import { usePatientQuery } from '@/features/patients/api/patientQueries';
+import { useValidatedForm } from '@/hooks/useValidatedForm';
+import { showToast } from '@/services/toasts';
+import { createTextSchema, yup } from '@/utils/schemas';
+
+import { useCreateLabOrderMutation } from '../api/labQueries';
+import { TestNameField } from '../components/TestNameField';
+import { testNameSchema } from '../labResultForm';
+
+const schema = yup.object({ testName: testNameSchema, instructions: createTextSchema(1000) });
+
+export function LabOrderEditorScreen({ navigation, route }) {
+  const { t } = useTranslation('labs');
+  const { patientId } = route.params;
+  const { data: patient } = usePatientQuery(patientId);
+  const createLabOrder = useCreateLabOrderMutation(patientId);
+  const form = useValidatedForm({
+    schema,
+    defaultValues: { testName: '', instructions: '' },
+    async onSubmit(order) {
+      await createLabOrder.mutateAsync(order);
+      showToast(t('order.done'));
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <Screen
+      title={t('order.title')}
+      subtitle={patient?.name}
+      footer={
+        <Button
+          size="large"
+          label={t('order.action')}
+          isLoading={form.isSubmitting}
+          onPress={form.submit}
+        />
+      }
+    >
+      <Card>
+        <TestNameField form={form} />
+        <TextField
+          form={form}
+          name="instructions"
+          label={t('fields.instructions')}
+          hint={t('common:fields.optional')}
+          placeholder={t('fields.instructionsPlaceholder')}
+          multiline
+        />
+      </Card>
+      <UnsavedChangesGuard hasUnsavedChanges={form.hasUnsavedChanges} />
+    </Screen>
+  );
+}

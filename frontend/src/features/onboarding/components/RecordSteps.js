@@ -1,0 +1,75 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListCard, SectionHeader, SwitchRow } from '@/components';
+import { FileAttachments } from '@/features/files/components/FileAttachments';
+import { showToast } from '@/services/toasts';
+
+import {
+  ALLERGIES_SECTION,
+  FAMILY_HISTORY_SECTION,
+  LAB_RESULTS_SECTION,
+  MEDICATIONS_SECTION,
+  VITALS_SECTION,
+} from '../sections';
+import { useCommitHandler, useDraft, useWizard } from '../wizardContext';
+import { RecordSection } from './RecordSection';
+
+export function VitalsStep() {
+  return <RecordSection section={VITALS_SECTION} />;
+}
+
+export function AllergiesStep() {
+  const { t } = useTranslation('allergies');
+  const { draft } = useWizard();
+  const hasAllergies = useDraft((state) => state.entries.allergies.length > 0);
+  const hasNoKnownAllergies = useDraft((state) => state.hasNoKnownAllergies);
+  return (
+    <>
+      {!hasAllergies && (
+        <ListCard>
+          <SwitchRow
+            icon={ShieldCheck}
+            tone="success"
+            title={t('noneKnown')}
+            value={hasNoKnownAllergies}
+            onChange={(value) => draft.setState({ hasNoKnownAllergies: value })}
+          />
+        </ListCard>
+      )}
+      {!hasNoKnownAllergies && <RecordSection section={ALLERGIES_SECTION} />}
+    </>
+  );
+}
+
+export function FamilyHistoryStep() {
+  return <RecordSection section={FAMILY_HISTORY_SECTION} />;
+}
+
+export function RecordsStep() {
+  const { t } = useTranslation('onboarding');
+  const { draft } = useWizard();
+  const files = useDraft((state) => state.files);
+  const [isUploading, setIsUploading] = useState(false);
+
+  useCommitHandler('fileIds', () => {
+    if (isUploading) showToast(t('uploadPending'), 'info');
+    return !isUploading;
+  });
+
+  return (
+    <>
+      <SectionHeader title={t('sections.medications.title')} />
+      <RecordSection section={MEDICATIONS_SECTION} isCollapsible />
+      <SectionHeader title={t('sections.labResults.title')} />
+      <RecordSection section={LAB_RESULTS_SECTION} isCollapsible />
+      <SectionHeader title={t('sections.files.title')} />
+      <FileAttachments
+        value={files}
+        onChange={(value) => draft.setState({ files: value })}
+        onBusyChange={setIsUploading}
+      />
+    </>
+  );
+}

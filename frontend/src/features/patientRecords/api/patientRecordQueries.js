@@ -1,0 +1,44 @@
+import { keepPreviousData } from '@tanstack/react-query';
+
+import { apiClient } from '@/services/apiClient';
+import { useApiListQuery, useApiQuery } from '@/services/apiHooks';
+
+const SEARCH_PATH = '/patient-searches';
+// One look at a record writes several entries, which the screen shows as one card.
+const ACCESS_LOG_PAGE_SIZE = 100;
+
+/** The doctor's patients whose name has every word of `name`. A POST keeps it out of the URL. */
+export function useDoctorPatientsQuery(name) {
+  return useApiListQuery({
+    queryKey: ['list', SEARCH_PATH, { name }],
+    queryFn: async ({ pageParam, signal }) =>
+      (await apiClient.post(SEARCH_PATH, { name }, { params: { cursor: pageParam }, signal })).data,
+    recordTypes: ['patient', 'appointment'],
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function usePatientOverviewQuery(patientId) {
+  return useApiQuery({
+    path: `/patients/${patientId}/overview`,
+    recordTypes: ['patient', 'allergy', 'appointment'],
+  });
+}
+
+export function useTimelineQuery(patientId, category) {
+  return useApiListQuery({
+    path: `/patients/${patientId}/timeline`,
+    params: category ? { category } : {},
+    recordTypes: ['appointment', 'lab_order', 'medication', 'prescription', 'visit_note', 'vital'],
+  });
+}
+
+export function useAccessLogQuery(patientId) {
+  return useApiListQuery({
+    path: `/patients/${patientId}/access-log`,
+    params: { limit: ACCESS_LOG_PAGE_SIZE },
+    recordTypes: ['audit_entry'],
+    // A read publishes no live update.
+    staleTime: 0,
+  });
+}

@@ -1,0 +1,156 @@
+const { PASSWORD } = require('../../dev/testApi');
+const { createUnclaimedPatient } = require('../../dev/testData/patients');
+const {
+  fillField,
+  getButton,
+  getSheet,
+  getText,
+  openScreen,
+  openTab,
+} = require('../support/actions');
+const { attachFile } = require('../support/files');
+const { expect, test } = require('../support/fixtures');
+const {
+  chooseRadio,
+  continueToSteps,
+  enterClaimCode,
+  fillDemographics,
+} = require('../support/patients');
+
+test('acceptance check 1: a medication, a lab result and a file from the wizard are in Medical History', async ({
+  openApp,
+}) => {
+  const page = await openApp();
+  await getButton(page, 'Create an account').click();
+  await fillField(page, 'Full name', 'Amna Riaz');
+  await fillField(page, 'Email', 'amna.wizard@example.com');
+  await fillField(page, 'Mobile number', '0300 1234567');
+  await fillField(page, 'Password', PASSWORD);
+  await getButton(page, 'Create account').click();
+
+  await fillDemographics(page);
+  await continueToSteps(page, 2, 3, 4, 5);
+  await getButton(page, 'Add a medicine').click();
+  await fillField(page, 'Medicine', 'Metformin');
+  await fillField(page, 'Dose', '500 mg');
+  await getButton(page, 'Add medicine').click();
+  await getButton(page, 'Add a lab result').click();
+  await fillField(page, 'Test name', 'HbA1c');
+  await fillField(page, 'Result', '7.8');
+  await getButton(page, 'Add lab result').click();
+  await attachFile(page);
+  await getButton(page, /^lab-report/).waitFor();
+  await getButton(page, 'Save profile').click();
+
+  await openTab(page, 'Health');
+  await chooseRadio(page, 'Medicines');
+  await expect(getButton(page, /^Metformin 500 mg/)).toBeVisible();
+  await chooseRadio(page, 'Labs');
+  await expect(getText(page, 'HbA1c')).toBeVisible();
+  await chooseRadio(page, 'Files');
+  await expect(getText(page, 'lab-report')).toBeVisible();
+});
+
+test('step 5 returns with everything typed after the app is killed', async ({ api, openApp }) => {
+  const page = await openApp(await api.signUp('patient', 'Amna Riaz'));
+  await fillDemographics(page);
+  await continueToSteps(page, 2, 3);
+  await fillField(page, 'Allergic to', 'Shellfish');
+  await continueToSteps(page, 4, 5);
+  await getButton(page, 'Add a medicine').click();
+  await fillField(page, 'Medicine', 'Metfor');
+  await getButton(page, 'Add a file').click();
+  await getButton(page, 'Choose a document').waitFor();
+
+  await page.reload();
+
+  await expect(page.getByRole('textbox', { name: 'Medicine' })).toHaveValue('Metfor');
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Metfor|Shellfish/);
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Back').click();
+  await expect(getText(page, 'Shellfish')).toBeVisible();
+});
+
+test('a retry after a lost reply and a restart adds the family member once', async ({
+  api,
+  openApp,
+}) => {
+  const account = await api.createPatient();
+  const page = await openApp(account);
+  await openScreen(page, 'PatientWizard');
+  await fillDemographics(page, { name: 'Hania Riaz', dob: '2020-03-01' });
+  await continueToSteps(page, 2, 3, 4, 5);
+  await page.route(`${api.url}/patients`, async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+  await getButton(page, 'Save profile').click();
+  await getText(page, /^This needs a connection/)
+    .first()
+    .waitFor();
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+
+  await page.reload();
+  await openScreen(page, 'PatientWizard');
+  await getButton(page, 'Save profile').click();
+
+  await getText(page, 'Profile saved').waitFor();
+  const { items } = await account.get('/patients');
+  expect(items.map(({ name }) => name)).toEqual(['Amna Riaz', 'Hania Riaz']);
+});
+
+test('saves edited entries and leaves out removed ones', async ({ api, openApp }) => {
+  const account = await api.signUp('patient', 'Amna Riaz');
+  const page = await openApp(account);
+  await fillDemographics(page);
+  await continueToSteps(page, 2, 3);
+  for (const substance of ['Shelfish', 'Latex']) {
+    await fillField(page, 'Allergic to', substance);
+    await getButton(page, 'Add allergy').click();
+    await getText(page, substance).waitFor();
+  }
+
+  await getButton(page, /^Latex/).click();
+  await getButton(page, 'Remove').click();
+  await getButton(page, /^Shelfish/).click();
+  await getButton(page, 'Save changes').waitFor();
+  await fillField(page, 'Allergic to', 'Shellfish');
+  await continueToSteps(page, 4, 5);
+  await getButton(page, 'Save profile').click();
+
+  await page.getByRole('tab', { name: 'Health' }).waitFor();
+  const { patientId } = await account.get('/me');
+  const { items } = await account.get(`/patients/${patientId}/allergies`);
+  expect(items.map(({ substance }) => substance)).toEqual(['Shellfish']);
+});
+
+test('warns a doctor of a duplicate, and still lets them create the patient', async ({
+  api,
+  openApp,
+}) => {
+  const { doctor } = await createUnclaimedPatient(api);
+  const page = await openApp(doctor);
+  await openTab(page, 'Patients');
+  await getButton(page, 'New patient').click();
+
+  await fillDemographics(page, { name: 'akbar  ALI', dob: '1958-02-03', sex: 'Male' });
+  await getButton(page, 'Continue').click();
+  await getButton(getSheet(page, 'Is this the same patient?'), 'No, this is someone else').click();
+  await getText(page, 'Step 2 of 5').waitFor();
+  await continueToSteps(page, 3, 4, 5);
+  await getButton(page, 'Save profile').click();
+
+  await expect(getButton(page, 'Claim code')).toBeVisible();
+});
+
+test("a new account uses a doctor's code in place of the wizard", async ({ api, openApp }) => {
+  const { code } = await createUnclaimedPatient(api);
+  const page = await openApp(await api.signUp('patient', 'Akbar Ali'));
+
+  await enterClaimCode(page, code.toLowerCase(), '1958-02-03');
+  await getButton(page, 'Link record').click();
+
+  await openTab(page, 'Health');
+  await chooseRadio(page, 'Allergies');
+  await expect(getText(page, 'Aspirin')).toBeVisible();
+});

@@ -1,0 +1,42 @@
+import {
+  EMPTY_VALUE_ROW,
+  getLabResultFormValues,
+  labResultSchema,
+  toLabResultRequest,
+} from './labResultForm';
+
+function parseRows(...rows) {
+  const values = {
+    ...getLabResultFormValues({ testName: 'CBC' }),
+    resultValues: rows.map((row) => ({ ...EMPTY_VALUE_ROW, ...row })),
+  };
+  return toLabResultRequest(labResultSchema.validateSync(values)).resultValues;
+}
+
+test.each([
+  ['۷٫۸۰', '7.80'],
+  ['2,50,000', '250000'],
+  [' Not detected ', 'Not detected'],
+  ['<0.01', '<0.01'],
+])('the typed value %s is sent as %s', (value, expected) => {
+  expect(parseRows({ value })[0].value).toBe(expected);
+});
+
+test.each([
+  [{ value: '5,6' }, 'common:validation.ambiguousComma'],
+  [{ name: 'Platelets' }, 'common:validation.required'],
+  [{ value: '5', low: '6', high: '4' }, 'labs:validation.rangeOrder'],
+  [{}, 'errors:lab_result_empty'],
+])('the row %j is refused with %s', (row, expectedMessage) => {
+  expect(() => parseRows(row)).toThrow(expectedMessage);
+});
+
+test("a blank row is left out, and a value without a name takes the test's", () => {
+  expect(parseRows({ value: '12' }, {})).toEqual([
+    { name: 'CBC', value: '12', unit: '', range: null },
+  ]);
+});
+
+test('a range can have zero as its only bound', () => {
+  expect(parseRows({ value: '3', low: '0' })[0].range).toEqual({ low: 0, high: null });
+});

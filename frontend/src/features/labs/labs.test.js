@@ -1,0 +1,49 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { ROUTES } from '@/navigation/routes';
+import { fillField, pressButton } from '@test/actions';
+import { api, openScreen, renderApp } from '@test/renderApp';
+
+import { createUnclaimedPatient } from '../../../dev/testData/patients';
+
+const LOW_HAEMOGLOBIN = {
+  testName: 'CBC',
+  resultValues: [{ name: 'Haemoglobin', value: '9.1', unit: 'g/dL', range: { low: 12 } }],
+};
+
+async function renderLabList() {
+  await renderApp(await api.createPatient({ labResults: [LOW_HAEMOGLOBIN] }));
+  await openScreen(ROUTES.LAB_ORDERS);
+}
+
+test('a corrected value is no longer marked out of range', async () => {
+  await renderLabList();
+  await pressButton(/^CBC/);
+  await screen.findByText('Low');
+
+  await pressButton('Edit result');
+  await fillField('Result', '13.1');
+  await pressButton('Save result');
+
+  expect(await screen.findByText('In range')).toBeOnTheScreen();
+});
+
+test('filters the list by status', async () => {
+  await renderLabList();
+
+  await userEvent.press(await screen.findByRole('radio', { name: 'Ordered' }));
+
+  expect(await screen.findByText('No tests with this status')).toBeOnTheScreen();
+});
+
+test("a doctor's order shows on the timeline", async () => {
+  const { doctor, patientId } = await createUnclaimedPatient(api);
+  await renderApp(doctor);
+  await openScreen(ROUTES.PATIENT_PROFILE, { patientId });
+
+  await pressButton('Order lab');
+  await fillField('Test name', 'Vitamin B12');
+  await pressButton('Order test');
+
+  expect(await screen.findByText('Vitamin B12')).toBeOnTheScreen();
+});

@@ -1,0 +1,105 @@
+import { randomUUID } from 'node:crypto';
+
+import { act, cleanup, screen, userEvent } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+import PagerView from 'react-native-pager-view';
+
+import { fillField, pickDateTime, pressButton } from '@test/actions';
+import { attachFile } from '@test/files';
+import { api, renderApp } from '@test/renderApp';
+
+import { PASSWORD } from '../../../dev/testApi';
+
+async function chooseRadio(name) {
+  await userEvent.press(await screen.findByRole('radio', { name }));
+}
+
+async function continueToSteps(...stepNumbers) {
+  for (const stepNumber of stepNumbers) {
+    await pressButton('Continue');
+    await screen.findByText(`Step ${stepNumber} of 5`);
+  }
+}
+
+async function fillDemographics() {
+  await pickDateTime('Date of birth', new Date(1990, 3, 12));
+  await chooseRadio('Female');
+}
+
+async function renderWizardWithDemographics() {
+  await renderApp(await api.signUp('patient', 'Amna Riaz'));
+  await fillDemographics();
+}
+
+test('acceptance check 1: a medication, a lab result and a file from the wizard are in Medical History', async () => {
+  await renderApp();
+  await pressButton('Create an account');
+  await fillField('Full name', 'Amna Riaz');
+  await fillField('Email', `${randomUUID()}@example.com`);
+  await fillField('Mobile number', '0300 1234567');
+  await fillField('Password', PASSWORD);
+  await pressButton('Create account');
+
+  await fillDemographics();
+  await continueToSteps(2, 3, 4, 5);
+  await pressButton('Add a medicine');
+  await fillField('Medicine', 'Metformin');
+  await fillField('Dose', '500 mg');
+  await pressButton('Add medicine');
+  await pressButton('Add a lab result');
+  await fillField('Test name', 'HbA1c');
+  await fillField('Result', '7.8');
+  await pressButton('Add lab result');
+  await attachFile();
+  await screen.findByRole('button', { name: /^lab-report/ });
+  await pressButton('Save profile');
+
+  await userEvent.press(await screen.findByRole('tab', { name: 'Health' }));
+  await chooseRadio('Medicines');
+  expect(await screen.findByText('Metformin 500 mg')).toBeOnTheScreen();
+  await chooseRadio('Labs');
+  expect(await screen.findByText('HbA1c')).toBeOnTheScreen();
+  await chooseRadio('Files');
+  expect(await screen.findByText('lab-report')).toBeOnTheScreen();
+});
+
+test('stays on the first step until the birth date is chosen', async () => {
+  await renderApp(await api.signUp('patient', 'Amna Riaz'));
+
+  await pressButton('Continue');
+
+  expect(await screen.findByText('Choose the date of birth')).toBeOnTheScreen();
+  expect(screen.getByText('Step 1 of 5')).toBeOnTheScreen();
+});
+
+test('Continue moves the native pager to the next page', async () => {
+  await renderWizardWithDemographics();
+  const setPage = jest.spyOn(screen.UNSAFE_getByType(PagerView).instance, 'setPage');
+
+  await continueToSteps(2);
+
+  expect(setPage).toHaveBeenLastCalledWith(1);
+});
+
+test('a restart opens the native pager on the same page with the typed text', async () => {
+  await renderWizardWithDemographics();
+  await continueToSteps(2, 3);
+  await fillField('Allergic to', 'Shellf');
+
+  cleanup();
+  await renderApp();
+
+  expect(await screen.findByLabelText('Allergic to')).toHaveDisplayValue('Shellf');
+  expect(screen.UNSAFE_getByType(PagerView).props.initialPage).toBe(2);
+});
+
+test('the hardware back button returns to the previous step', async () => {
+  await renderWizardWithDemographics();
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  await continueToSteps(2);
+  const [, handleBackPress] = addBackListener.mock.lastCall;
+
+  await act(async () => handleBackPress());
+
+  expect(screen.getByText('Step 1 of 5')).toBeOnTheScreen();
+});

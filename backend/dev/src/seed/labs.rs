@@ -3,10 +3,10 @@
 use anyhow::Result;
 use chrono::{DateTime, TimeDelta, Utc};
 use nabz_api::time::to_pakistan_date;
-use nabz_dev::accounts::Account;
 use serde_json::{Value, json};
 
 use super::{Seeder, appointments::get_patient_id};
+use crate::accounts::Account;
 
 const LAB_REPORT: &[u8] = include_bytes!("../../sample-files/lab-report.pdf");
 

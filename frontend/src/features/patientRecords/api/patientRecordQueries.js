@@ -1,18 +1,15 @@
 import { keepPreviousData } from '@tanstack/react-query';
 
-import { apiClient } from '@/services/apiClient';
 import { useApiListQuery, useApiQuery } from '@/services/apiHooks';
 
-const SEARCH_PATH = '/patient-searches';
 // One look at a record writes several entries, which the screen shows as one card.
 const ACCESS_LOG_PAGE_SIZE = 100;
 
-/** The doctor's patients whose name has every word of `name`. A POST keeps it out of the URL. */
+/** The doctor's patients whose name has every word of `name`. */
 export function useDoctorPatientsQuery(name) {
   return useApiListQuery({
-    queryKey: ['list', SEARCH_PATH, { name }],
-    queryFn: async ({ pageParam, signal }) =>
-      (await apiClient.post(SEARCH_PATH, { name }, { params: { cursor: pageParam }, signal })).data,
+    path: '/patient-searches',
+    body: { name },
     recordTypes: ['patient', 'appointment'],
     placeholderData: keepPreviousData,
   });

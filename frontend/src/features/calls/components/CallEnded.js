@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import MicOff from 'lucide-react-native/icons/mic-off';
+import PhoneOff from 'lucide-react-native/icons/phone-off';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import VideoOff from 'lucide-react-native/icons/video-off';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+
+import { Button, EmptyState, Screen } from '@/components';
+import { ROUTES } from '@/navigation/routes';
+
+import { startDeviceCheck } from '../activeCall';
+
+/** The first action is the primary one. */
+const OUTCOME_BY_REASON = {
+  left: { icon: PhoneOff, tone: 'primary', actionNames: ['done', 'rejoin'] },
+  closed: { icon: PhoneOff, tone: 'primary', actionNames: ['done'] },
+  joinedElsewhere: { icon: Smartphone, tone: 'info', actionNames: ['done', 'rejoin'] },
+  noMicrophone: { icon: MicOff, tone: 'warning', actionNames: ['settings', 'retry', 'chat'] },
+  unsupported: { icon: VideoOff, tone: 'warning', actionNames: ['chat'] },
+};
+
+export function CallEnded({ appointmentId, reason }) {
+  const { t } = useTranslation('calls');
+  const navigation = useNavigation();
+  const { icon, tone, actionNames } = OUTCOME_BY_REASON[reason];
+  const restartCall = () => startDeviceCheck(appointmentId);
+  const actions = {
+    done: { label: t('common:actions.done'), onPress: navigation.goBack },
+    rejoin: { label: t('rejoin'), onPress: restartCall },
+    retry: { label: t('common:actions.retry'), onPress: restartCall },
+    settings: { label: t('common:actions.openSettings'), onPress: () => Linking.openSettings() },
+    chat: {
+      label: t('openChat'),
+      icon: MessageCircle,
+      onPress: () => navigation.navigate(ROUTES.THREAD, { appointmentId }),
+    },
+  };
+
+  return (
+    <Screen
+      title={t('title')}
+      footer={actionNames.map((name, index) => (
+        <Button
+          key={name}
+          size="large"
+          variant={index === 0 ? 'primary' : 'neutral'}
+          {...actions[name]}
+        />
+      ))}
+    >
+      <EmptyState
+        icon={icon}
+        tone={tone}
+        title={t(`ended.${reason}.title`)}
+        message={t(`ended.${reason}.message`)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Row } from '@/components';
+import { ROUTES } from '@/navigation/routes';
+
+const ROUTE_BY_SHORTCUT = {
+  record: ROUTES.PATIENT_PROFILE,
+  note: ROUTES.VISIT_NOTE_EDITOR,
+  prescribe: ROUTES.PRESCRIPTION_EDITOR,
+};
+
+export function DoctorShortcuts({ appointment }) {
+  const { t } = useTranslation('calls');
+  const navigation = useNavigation();
+  const params = { patientId: appointment.patientId, appointmentId: appointment.id };
+  return (
+    <Row gap="sm" align="stretch">
+      {Object.entries(ROUTE_BY_SHORTCUT).map(([name, routeName]) => (
+        <Button
+          key={name}
+          fill
+          size="small"
+          variant="tonal"
+          label={t(`shortcuts.${name}`)}
+          onPress={() => navigation.navigate(routeName, params)}
+        />
+      ))}
+    </Row>
+  );
+}

@@ -1,1 +1,89 @@
+use nabz_api::identity::{Role, UserStatus};
+use nabz_dev::accounts::Account;
+use serde_json::{Value, json};
 
+use crate::support::{TestApp, professionals::submit_licence};
+
+async fn create_pending_pharmacy(app: &TestApp) -> Account {
+    let pharmacist = app
+        .create_account(Role::Pharmacist, UserStatus::Pending)
+        .await;
+    let licence = json!({
+        "licenceNo": "DSL-100",
+        "pharmacyName": "Clifton Chemists",
+        "address": "Shop 4, Block 8",
+        "city": "karachi",
+    });
+    submit_licence(&pharmacist, licence)
+        .await
+        .expect_status(200);
+    pharmacist
+}
+
+async fn list_names(account: &Account, parameters: &str) -> Vec<Value> {
+    let page = account
+        .get(&format!("/pharmacies?{parameters}"))
+        .await
+        .expect_status(200);
+    let pharmacies = page["items"].as_array().unwrap().iter();
+    pharmacies
+        .map(|pharmacy| pharmacy["pharmacyName"].clone())
+        .collect()
+}
+
+#[tokio::test]
+async fn pending_and_suspended_pharmacies_are_not_listed() {
+    let app = TestApp::start().await;
+    let patient = app.create_patient().await;
+    create_pending_pharmacy(&app).await;
+    app.overwrite_user_status(&app.create_pharmacist().await, "suspended")
+        .await;
+
+    assert!(list_names(&patient, "").await.is_empty());
+}
+
+#[tokio::test]
+async fn approved_pharmacy_is_found_by_name_address_or_city() {
+    let app = TestApp::start().await;
+    let patient = app.create_patient().await;
+    app.create_pharmacist().await;
+
+    app.approve_first_submission(&create_pending_pharmacy(&app).await)
+        .await;
+
+    for parameters in ["query=CHEMIST", "query=block 8", "city=karachi"] {
+        assert_eq!(
+            list_names(&patient, parameters).await,
+            ["Clifton Chemists"],
+            "{parameters}"
+        );
+    }
+}
+
+#[tokio::test]
+async fn second_page_continues_after_a_pharmacy_of_the_same_name() {
+    let app = TestApp::start().await;
+    let pharmacist = app.create_pharmacist().await;
+    app.create_pharmacist().await;
+    let first_page = pharmacist
+        .get("/pharmacies?limit=1")
+        .await
+        .expect_status(200);
+    let cursor = first_page["nextCursor"].as_str().unwrap();
+
+    assert_eq!(
+        list_names(&pharmacist, &format!("cursor={cursor}")).await,
+        ["Sehat Pharmacy"]
+    );
+}
+
+#[tokio::test]
+async fn pharmacist_turns_delivery_off() {
+    let app = TestApp::start().await;
+    let pharmacist = app.create_pharmacist().await;
+
+    let changes = json!({ "offersDelivery": false, "openingHours": "Open 24 hours" });
+    let response = pharmacist.put("/me/pharmacy-profile", changes).await;
+
+    assert_eq!(response.expect_status(200)["offersDelivery"], false);
+}

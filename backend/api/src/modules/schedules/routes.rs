@@ -36,7 +36,7 @@ async fn list_open_slots(
     Query(query): Query<OpenSlotsQuery>,
 ) -> ApiResult<Json<Page<OpenSlot>>> {
     let slots = service::list_open_slots(&mut context, id, &query).await?;
-    Ok(build_single_page(slots))
+    Ok(Json(Page::from_items(slots)))
 }
 
 #[utoipa::path(
@@ -50,7 +50,7 @@ async fn list_next_open_slots(
     Query(query): Query<NextOpenSlotsQuery>,
 ) -> ApiResult<Json<Page<NextOpenSlot>>> {
     let slots = service::list_next_open_slots(&mut context, &query).await?;
-    Ok(build_single_page(slots))
+    Ok(Json(Page::from_items(slots)))
 }
 
 #[utoipa::path(get, path = "/me/weekly-hours", responses((status = OK, body = Page<WeeklyHours>)))]
@@ -58,9 +58,8 @@ async fn list_weekly_hours(
     Session { user, mut context }: Session<DOCTOR>,
 ) -> ApiResult<Json<Page<WeeklyHours>>> {
     let rows = repository::list_hours(&mut context, user.id).await?;
-    Ok(build_single_page(
-        rows.into_iter().map(WeeklyHours::from).collect(),
-    ))
+    let items = rows.into_iter().map(WeeklyHours::from).collect();
+    Ok(Json(Page::from_items(items)))
 }
 
 #[utoipa::path(put, path = "/me/weekly-hours", responses((status = NO_CONTENT)))]
@@ -75,12 +74,4 @@ async fn replace_weekly_hours(
         })
         .await?;
     Ok(NoContent)
-}
-
-fn build_single_page<T>(items: Vec<T>) -> Json<Page<T>> {
-    Json(Page {
-        items,
-        next_cursor: None,
-        total_count: None,
-    })
 }

@@ -1,8 +1,8 @@
 use nabz_api::identity::{Role, UserStatus};
-use nabz_dev::accounts::Account;
+use nabz_dev::{accounts::Account, client::ApiResponse};
 use serde_json::{Value, json};
 
-use super::TestApp;
+use super::{PNG_CONTENT, TestApp};
 
 impl TestApp {
     /// A verified cardiologist who charges Rs 2,000, or Rs 4,000 at home, and has no hours.
@@ -51,6 +51,32 @@ impl TestApp {
         .unwrap();
         pharmacist
     }
+
+    pub async fn approve_first_submission(&self, professional: &Account) {
+        let path = format!("/verifications/{}/approve", professional.id);
+        let admin = self.create_admin().await;
+        admin
+            .post(&path, json!({ "version": 1 }))
+            .await
+            .expect_status(204);
+    }
+
+    /// Changes only the column, without the effects of a decision or a suspension.
+    pub async fn overwrite_user_status(&self, account: &Account, status: &str) {
+        sqlx::query("UPDATE users SET status = ? WHERE id = ?")
+            .bind(status)
+            .bind(account.id)
+            .execute(&self.state.pool)
+            .await
+            .unwrap();
+    }
+}
+
+/// Uploads a document and submits it with the other fields of `licence`.
+pub async fn submit_licence(account: &Account, mut licence: Value) -> ApiResponse {
+    let upload = account.upload_file("Licence", PNG_CONTENT).await;
+    licence["licenceFileId"] = json!(upload.expect_created_id());
+    account.put("/me/verification", licence).await
 }
 
 /// Weekly hours with 30-minute slots.

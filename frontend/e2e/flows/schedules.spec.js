@@ -1,0 +1,64 @@
+const { bookAppointment, getDateAhead } = require('../../dev/testData/appointments');
+const { createDoctor } = require('../../dev/testData/professionals');
+const { getButton, getText, openTab, pickDateTime } = require('../support/actions');
+const { expect, test } = require('../support/fixtures');
+
+test('a doctor sets overnight hours and copies them to another day', async ({ api, openApp }) => {
+  const page = await openApp(await createDoctor(api, { hours: [] }));
+  await openTab(page, 'Schedule');
+
+  await page.getByRole('button', { name: 'Friday' }).click();
+  await getButton(page, 'Add hours').click();
+  await pickDateTime(page, 'From', '23:00');
+  await pickDateTime(page, 'Until', '01:00');
+  await expect(getText(page, '4 visits')).toBeVisible();
+  await page.getByRole('checkbox', { name: 'Sat' }).click();
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByRole('button', { name: 'Saturday' })).toContainText(
+    '11:00 pm to 1:00 am · 30 min',
+  );
+});
+
+test('overlapping hours are named, and save once one period is removed', async ({
+  api,
+  openApp,
+}) => {
+  const page = await openApp(await createDoctor(api, { hours: [] }));
+  await getButton(page, 'Set your hours').click();
+  await getButton(page, 'Add hours').click();
+  await getButton(page, 'Add hours').click();
+  await pickDateTime(page, 'From', '12:00');
+
+  await getButton(page, 'Save').click();
+  await expect(getText(page, 'Your hours overlap on Monday at 12:00 pm.')).toBeVisible();
+  await getButton(page, 'Remove 9:00 am to 1:00 pm').click();
+  await getButton(page, 'Save').click();
+
+  await expect(getText(page, 'Hours saved')).toBeVisible();
+});
+
+test('blocking a booked date cancels its visit, and the date can be unblocked', async ({
+  api,
+  openApp,
+}) => {
+  const doctor = await createDoctor(api);
+  const patient = await api.createPatient();
+  const { id } = await bookAppointment(api, patient, doctor, {
+    start: `${getDateAhead(3)}T10:00:00+05:00`,
+  });
+  const page = await openApp(doctor);
+  await openTab(page, 'Schedule');
+  await page.getByRole('radio', { name: 'Blocked dates' }).click();
+
+  await getButton(page, 'Block dates').click();
+  await pickDateTime(page, 'First day', getDateAhead(3));
+  await getButton(page, 'Cancel and refund 1 visit').click();
+  await page.getByRole('button', { name: 'Unblock' }).click();
+
+  await expect(getText(page, 'No blocked dates')).toBeVisible();
+  expect(await patient.get(`/appointments/${id}`)).toMatchObject({
+    status: 'cancelled',
+    cancellationReason: 'date_blocked',
+  });
+});

@@ -1,0 +1,56 @@
+const { startVirtualAppointment } = require('../../dev/testData/calls');
+const { getButton, getText, openScreen } = require('../support/actions');
+const { expectRemoteVideo, joinCall, openCall } = require('../support/calls');
+const { test } = require('../support/fixtures');
+const { captureScreen } = require('../support/screenshots');
+
+test('video visit and its rating', async ({ api, openApp }) => {
+  const { patient, doctor, appointmentId } = await startVirtualAppointment(api);
+  const patientPage = await openApp(patient);
+  await openCall(patientPage, appointmentId);
+  await patientPage.getByRole('img', { name: 'Your video' }).waitFor();
+  await captureScreen(patientPage, 'calls-check');
+  await getButton(patientPage, 'Join now').click();
+  await getText(patientPage, 'Waiting room').waitFor();
+  await captureScreen(patientPage, 'calls-waiting');
+
+  const doctorPage = await openApp(doctor);
+  await joinCall(doctorPage, appointmentId);
+  await expectRemoteVideo(doctorPage, 'Amna Riaz');
+  await patientPage.getByRole('switch', { name: 'Mute' }).click();
+  await captureScreen(doctorPage, 'calls-connected');
+  await patientPage.getByRole('switch', { name: 'Audio only' }).click();
+  await getText(doctorPage, 'Audio-only call').waitFor();
+  await captureScreen(patientPage, 'calls-audio-only');
+  await getButton(doctorPage, 'Note').click();
+  await captureScreen(doctorPage, 'calls-minimised');
+
+  await doctor.post(`/appointments/${appointmentId}/complete`);
+  await getText(patientPage, 'This visit has ended').waitFor();
+  await captureScreen(patientPage, 'calls-ended');
+  await openScreen(patientPage, 'AppointmentDetail', { appointmentId });
+  await patientPage.getByRole('radio', { name: '4 stars' }).click();
+  await captureScreen(patientPage, 'ratings-card');
+});
+
+test('call that cannot connect', async ({ api, openApp }) => {
+  const { patient, doctor, appointmentId } = await startVirtualAppointment(api);
+  const patientPage = await openApp(patient);
+  // Relay-only without a TURN server gathers no candidate.
+  await joinCall(patientPage, appointmentId, 'relay');
+  await joinCall(await openApp(doctor), appointmentId, 'relay');
+  await getButton(patientPage, 'Continue in chat').waitFor({ timeout: 45_000 });
+  await captureScreen(patientPage, 'calls-failed');
+});
+
+test('microphone denied', async ({ api, openApp }) => {
+  const { patient, appointmentId } = await startVirtualAppointment(api);
+  const page = await openApp(patient);
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('Permission denied', 'NotAllowedError'));
+  });
+  await openCall(page, appointmentId);
+  await getButton(page, 'Open settings').waitFor();
+  await captureScreen(page, 'calls-no-microphone');
+});

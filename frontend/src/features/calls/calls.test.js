@@ -1,0 +1,114 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
+import { mediaDevices } from 'react-native-webrtc';
+
+import { ROUTES } from '@/navigation/routes';
+import { apiClient } from '@/services/apiClient';
+import { endSession } from '@/services/session';
+import { createMediaStream } from '@test/__mocks__/react-native-webrtc';
+import { pressButton } from '@test/actions';
+import { api, openScreen, renderApp } from '@test/renderApp';
+
+import { bookAppointment } from '../../../dev/testData/appointments';
+import { createDoctor } from '../../../dev/testData/professionals';
+
+let patient;
+let appointment;
+
+beforeAll(async () => {
+  NativeModules.WebRTCModule = {};
+  patient = await api.createPatient();
+  appointment = await bookAppointment(api, patient, await createDoctor(api));
+});
+
+/** `allowedKinds` are the tracks that the user permitted. */
+async function openCallScreen(allowedKinds = ['audio', 'video']) {
+  const stream = createMediaStream(allowedKinds);
+  mediaDevices.getUserMedia.mockResolvedValueOnce(stream);
+  await renderApp(patient);
+  await openScreen(ROUTES.CALL, { appointmentId: appointment.id });
+  return stream;
+}
+
+/** Test files share the server's clock, so one reply stands in for the call being open. */
+async function enterWaitingRoom() {
+  await screen.findByLabelText('Your video');
+  const getSpy = jest
+    .spyOn(apiClient, 'get')
+    .mockImplementation(async (url, config) =>
+      url.endsWith('/call') ? { data: { iceServers: [] } } : apiClient.request({ url, ...config }),
+    );
+  await pressButton('Join now');
+  await screen.findByText("Dr. Sara Khan hasn't joined yet");
+  getSpy.mockRestore();
+}
+
+test('says when the call opens to a patient who joins early', async () => {
+  await openCallScreen();
+  await screen.findByLabelText('Your video');
+
+  await pressButton('Join now');
+
+  expect(
+    await screen.findByText("It's too early. You can join 10 minutes before the visit."),
+  ).toBeOnTheScreen();
+});
+
+test('offers a voice call when the camera is denied', async () => {
+  await openCallScreen(['audio']);
+
+  expect(await screen.findByText(/join with your voice only/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Join now' })).toBeEnabled();
+});
+
+test('offers chat and releases the camera when the microphone is denied', async () => {
+  const stream = await openCallScreen(['video']);
+
+  expect(await screen.findByRole('button', { name: 'Continue in chat' })).toBeOnTheScreen();
+  expect(stream.release).toHaveBeenCalledTimes(1);
+});
+
+test('releases the devices when the user goes back without joining', async () => {
+  const stream = await openCallScreen();
+  await screen.findByLabelText('Your video');
+
+  await pressButton('Back');
+
+  expect(stream.release).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['Mute', [false, true]],
+  ['Camera off', [true, false]],
+  ['Audio only', [true, false]],
+])('%s sets the audio and video tracks to %j', async (name, expected) => {
+  const stream = await openCallScreen();
+  await enterWaitingRoom();
+
+  await userEvent.press(screen.getByRole('switch', { name }));
+
+  expect(stream.getTracks().map((track) => track.enabled)).toEqual(expected);
+});
+
+test('switches to the rear camera', async () => {
+  const stream = await openCallScreen();
+  await enterWaitingRoom();
+
+  await pressButton('Flip');
+
+  expect(stream.getVideoTracks()[0].applyConstraints).toHaveBeenCalledWith(
+    expect.objectContaining({ facingMode: 'environment' }),
+  );
+});
+
+test('a minimised call continues until sign-out', async () => {
+  const stream = await openCallScreen();
+  await enterWaitingRoom();
+
+  await pressButton('Minimise call');
+  await screen.findByText('Tap to return to the call');
+  expect(stream.release).not.toHaveBeenCalled();
+  await act(endSession);
+
+  expect(stream.release).toHaveBeenCalledTimes(1);
+});

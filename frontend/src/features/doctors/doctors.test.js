@@ -1,0 +1,47 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { ROUTES } from '@/navigation/routes';
+import { fillField, pressButton } from '@test/actions';
+import { api, openScreen, renderApp } from '@test/renderApp';
+
+import { CITIES, SPECIALTIES } from './labels';
+import openapi from '../../../../backend/openapi.json';
+import { createVerifiedProfessional } from '../../../dev/testData/professionals';
+
+test("lists the server's specialties and cities", () => {
+  const { Specialty, City } = openapi.components.schemas;
+
+  expect([SPECIALTIES, CITIES]).toEqual([Specialty.enum, City.enum]);
+});
+
+test('opens a profile with its fees and ratings from the search', async () => {
+  await renderApp(await api.createPatient());
+  await openScreen(ROUTES.DOCTOR_SEARCH, { specialty: 'endocrinology' });
+
+  await userEvent.press(await screen.findByText('Dr. Shazia Rehman'));
+
+  expect(await screen.findByText('At home · Rs 6,000')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('5 stars, 1 rating')).toBeOnTheScreen();
+});
+
+test('a home search shows the home visit fee and offers a request', async () => {
+  await renderApp(await api.createPatient());
+
+  await openScreen(ROUTES.DOCTOR_SEARCH, { specialty: 'endocrinology', mode: 'home' });
+
+  expect(await screen.findByText('Rs 6,000')).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'Request a visit from Dr. Shazia Rehman' }),
+  ).toBeOnTheScreen();
+});
+
+test('the profile editor checks the home visit fee once home visits are offered', async () => {
+  await renderApp(await createVerifiedProfessional(api, 'doctor'));
+  await openScreen(ROUTES.DOCTOR_PROFILE_EDITOR);
+
+  await userEvent.press(await screen.findByRole('checkbox', { name: 'At home' }));
+  await fillField('Home visit fee (Rs)', '50');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Enter 100 or more')).toBeOnTheScreen();
+});

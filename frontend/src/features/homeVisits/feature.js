@@ -1,1 +1,9 @@
-export default {};
+import { ROUTES } from '@/navigation/routes';
+
+import { HomeVisitRequestScreen } from './screens/HomeVisitRequestScreen';
+
+export default {
+  screens: [
+    { name: ROUTES.HOME_VISIT_REQUEST, component: HomeVisitRequestScreen, audiences: ['patient'] },
+  ],
+};

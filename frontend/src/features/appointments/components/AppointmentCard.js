@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+
+import { Badge, Card, Divider, Icon, Row, Text } from '@/components';
+import { MODE_ICONS } from '@/features/doctors/labels';
+import { ROUTES } from '@/navigation/routes';
+
+import { AppointmentStatusBadge } from './AppointmentStatusBadge';
+import { CounterpartItem } from './CounterpartItem';
+import { formatAppointmentTime } from '../formatAppointment';
+
+export function AppointmentCard({ appointment }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id, mode } = appointment;
+  return (
+    <Card onPress={() => navigation.navigate(ROUTES.APPOINTMENT_DETAIL, { appointmentId: id })}>
+      <Row gap="sm" justify="space-between" wrap>
+        <Text variant="smallStrong">{formatAppointmentTime(appointment)}</Text>
+        <AppointmentStatusBadge appointment={appointment} />
+      </Row>
+      <Divider />
+      <CounterpartItem
+        appointment={appointment}
+        trailing={
+          <Row gap="xs">
+            <Badge icon={MODE_ICONS[mode]} label={t(`modes.${mode}`)} />
+            <Icon icon={ChevronRight} color="secondary" isDirectional />
+          </Row>
+        }
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,19 @@
+import { Icon, Row, Text } from '@/components';
+
+/** One line of terms or detail. */
+export function IconText({
+  icon,
+  text,
+  variant = 'small',
+  color = 'secondary',
+  iconColor = color,
+}) {
+  return (
+    <Row gap="sm">
+      <Icon icon={icon} size={variant === 'caption' ? 16 : 18} color={iconColor} />
+      <Text variant={variant} color={color} fill>
+        {text}
+      </Text>
+    </Row>
+  );
+}

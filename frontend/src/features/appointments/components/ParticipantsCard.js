@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+
+import { Avatar, Button, Card, ListItem } from '@/components';
+import { usePatientsQuery } from '@/features/patients/api/patientQueries';
+import { PatientPickerSheet } from '@/features/patients/components/PatientPickerSheet';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { formatDoctorName } from '@/i18n/format';
+
+/** The doctor of a new appointment, and the choice of whom it is for. */
+export function ParticipantsCard({ doctor, patientId, onPatientChange }) {
+  const { t } = useTranslation('appointments');
+  const picker = useDisclosure();
+  const patient = usePatientsQuery().data?.items.find(({ id }) => id === patientId);
+  return (
+    <>
+      <Card>
+        <ListItem
+          isFlush
+          leading={<Avatar name={doctor.name} />}
+          title={formatDoctorName(doctor.name)}
+          subtitle={patient && t('forPatient', { name: patient.name })}
+          trailing={
+            <Button
+              variant="link"
+              size="small"
+              label={t('common:actions.change')}
+              aria-label={t('booking.changePatient')}
+              onPress={picker.open}
+            />
+          }
+        />
+      </Card>
+      <PatientPickerSheet
+        isOpen={picker.isOpen}
+        onClose={picker.close}
+        title={t('booking.whoIsItFor')}
+        value={patientId}
+        onChange={onPatientChange}
+      />
+    </>
+  );
+}

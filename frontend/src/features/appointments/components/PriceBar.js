@@ -1,0 +1,21 @@
+import { StyleSheet } from 'react-native';
+
+import { Button, Row, Stack, Text } from '@/components';
+import { formatMoney } from '@/i18n/format';
+
+/** A price beside a screen's pinned action. It also takes the props of `Button`. */
+export function PriceBar({ amountPkr, caption, ...buttonProps }) {
+  return (
+    <Row>
+      <Stack gap="none" style={styles.price}>
+        <Text variant="heading">{formatMoney(amountPkr)}</Text>
+        <Text variant="caption" color="secondary">
+          {caption}
+        </Text>
+      </Stack>
+      <Button size="large" fill style={styles.action} {...buttonProps} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ price: { flex: 3 }, action: { flex: 4 } });

@@ -1,0 +1,12 @@
+import { getVisibleData, QueryView, Screen, SkeletonList } from '@/components';
+
+/** For a screen whose footer needs the query's data: `children(data)` renders its own `Screen`. */
+export function QueryScreen({ query, title, children }) {
+  const data = getVisibleData(query);
+  if (data !== undefined) return children(data);
+  return (
+    <Screen title={title}>
+      <QueryView query={query} skeleton={<SkeletonList count={2} bodyHeight={120} />} />
+    </Screen>
+  );
+}

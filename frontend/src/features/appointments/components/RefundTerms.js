@@ -1,0 +1,26 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+
+import { useNow } from '@/hooks/useNow';
+import { formatDateWithWeekday, formatTime } from '@/i18n/format';
+import { toPakistanDate } from '@/utils/dates';
+
+import { IconText } from './IconText';
+import { isWithinDeadline } from '../appointmentRules';
+
+/** What the patient's cancellation would refund. `deadline` is null when nothing would be. */
+export function RefundTerms({ deadline }) {
+  const { t } = useTranslation('appointments');
+  const now = useNow();
+  if (!isWithinDeadline(deadline, now)) {
+    return (
+      <IconText variant="caption" color="warning" icon={CircleAlert} text={t('terms.noRefund')} />
+    );
+  }
+  const text = t('terms.refundUntil', {
+    date: formatDateWithWeekday(toPakistanDate(deadline)),
+    time: formatTime(deadline),
+  });
+  return <IconText variant="caption" icon={ShieldCheck} text={text} />;
+}

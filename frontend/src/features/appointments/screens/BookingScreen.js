@@ -1,0 +1,120 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Card,
+  EmergencyNotice,
+  Screen,
+  SegmentedControl,
+  Text,
+  TextField,
+  UnsavedChangesGuard,
+} from '@/components';
+import { useDoctorQuery } from '@/features/doctors/api/doctorQueries';
+import { formatAddress, listModeOptions, MODE_ICONS } from '@/features/doctors/labels';
+import { listSlotModes } from '@/features/doctors/visitModes';
+import { useValidatedForm } from '@/hooks/useValidatedForm';
+import { formatDateTime } from '@/i18n/format';
+import { ROUTES } from '@/navigation/routes';
+import { useActivePatientId } from '@/services/activePatient';
+import { createTextSchema, yup } from '@/utils/schemas';
+
+import { useCreateAppointmentMutation } from '../api/appointmentQueries';
+import { getRefundDeadline } from '../appointmentRules';
+import { IconText } from '../components/IconText';
+import { ParticipantsCard } from '../components/ParticipantsCard';
+import { PriceBar } from '../components/PriceBar';
+import { QueryScreen } from '../components/QueryScreen';
+import { RefundTerms } from '../components/RefundTerms';
+import { SlotPicker } from '../components/SlotPicker';
+import { useSlotSelection } from '../useSlotSelection';
+
+const schema = yup.object({ reason: createTextSchema(500) });
+
+function TermsCard() {
+  const { t } = useTranslation('appointments');
+  return (
+    <Card>
+      <Text variant="bodyStrong">{t('terms.title')}</Text>
+      <IconText icon={LockKeyhole} iconColor="primary" text={t('terms.sharing')} />
+      <IconText icon={ShieldCheck} iconColor="primary" text={t('terms.cancellation')} />
+      <IconText icon={CalendarClock} iconColor="primary" text={t('terms.rescheduling')} />
+    </Card>
+  );
+}
+
+function BookingForm({ doctor, navigation, params }) {
+  const { t } = useTranslation('appointments');
+  const modes = listSlotModes(doctor);
+  const [mode, setMode] = useState(modes.includes(params.mode) ? params.mode : modes[0]);
+  const activePatientId = useActivePatientId();
+  const [patientId, setPatientId] = useState(params.patientId ?? activePatientId);
+  const selection = useSlotSelection(doctor.id, mode, params.start);
+  const { slot } = selection;
+  const createAppointment = useCreateAppointmentMutation();
+  const form = useValidatedForm({
+    schema,
+    defaultValues: { reason: params.reason ?? '' },
+    async onSubmit({ reason }) {
+      const booking = { patientId, doctorId: doctor.id, start: slot.start, mode, reason };
+      const { paymentId } = await createAppointment.mutateAsync(booking);
+      navigation.replace(ROUTES.CHECKOUT, { paymentId });
+    },
+  });
+
+  const footer = (
+    <>
+      {slot && <RefundTerms deadline={getRefundDeadline(slot.start)} />}
+      {slot && <IconText variant="caption" icon={LockKeyhole} text={t('terms.consent')} />}
+      <PriceBar
+        amountPkr={doctor.fee}
+        caption={slot ? formatDateTime(slot.start) : t('slots.choose')}
+        label={t('booking.submit')}
+        isDisabled={!slot}
+        isLoading={form.isSubmitting}
+        onPress={form.submit}
+      />
+    </>
+  );
+  return (
+    <Screen title={t('booking.title')} offlineMessage={t('booking.offline')} footer={footer}>
+      <ParticipantsCard doctor={doctor} patientId={patientId} onPatientChange={setPatientId} />
+      <SegmentedControl
+        label={t('booking.mode')}
+        options={listModeOptions(modes)}
+        value={mode}
+        onChange={setMode}
+      />
+      {mode === 'clinic' && (
+        <IconText
+          icon={MODE_ICONS.clinic}
+          text={formatAddress(doctor.clinicAddress, doctor.city)}
+        />
+      )}
+      <SlotPicker key={mode} selection={selection} />
+      <TextField
+        form={form}
+        name="reason"
+        label={t('booking.reason')}
+        placeholder={t('common:fields.optional')}
+        returnKeyType="done"
+      />
+      <TermsCard />
+      <EmergencyNotice />
+      <UnsavedChangesGuard hasUnsavedChanges={form.hasUnsavedChanges} />
+    </Screen>
+  );
+}
+
+export function BookingScreen({ navigation, route }) {
+  const { t } = useTranslation('appointments');
+  const query = useDoctorQuery(route.params.doctorId);
+  return (
+    <QueryScreen query={query} title={t('booking.title')}>
+      {(doctor) => <BookingForm doctor={doctor} navigation={navigation} params={route.params} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,134 @@
+import { useNavigation } from '@react-navigation/native';
+import HousePlus from 'lucide-react-native/icons/house-plus';
+import Tag from 'lucide-react-native/icons/tag';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  Card,
+  ListCard,
+  Notice,
+  NumberField,
+  Row,
+  Screen,
+  SwitchRow,
+  TextField,
+  UnsavedChangesGuard,
+} from '@/components';
+import { QueryScreen } from '@/features/appointments/components/QueryScreen';
+import { useValidatedForm } from '@/hooks/useValidatedForm';
+import { showToast } from '@/services/toasts';
+import { createTextSchema, numberSchema, yup } from '@/utils/schemas';
+
+import { usePlanQuery, useSavePlanMutation } from '../api/subscriptionQueries';
+
+const NEW_PLAN = {
+  name: '',
+  pricePkr: '',
+  periodDays: 30,
+  includesHomeVisit: true,
+  isRetired: false,
+};
+
+const schema = yup.object({
+  name: createTextSchema(60).required(),
+  pricePkr: numberSchema.required().integer().min(1).max(500_000),
+  periodDays: numberSchema.required().integer().min(1).max(730),
+  includesHomeVisit: yup.boolean(),
+  isOnSale: yup.boolean(),
+});
+
+function SwitchField({ form, name, ...rowProps }) {
+  const { field } = useController({ control: form.control, name });
+  return <SwitchRow value={field.value} onChange={field.onChange} {...rowProps} />;
+}
+
+function PlanForm({ plan: { id, isRetired, ...details } }) {
+  const { t } = useTranslation('subscriptions');
+  const navigation = useNavigation();
+  const savePlan = useSavePlanMutation(id);
+  const form = useValidatedForm({
+    schema,
+    defaultValues: { ...details, isOnSale: !isRetired },
+    async onSubmit({ isOnSale, ...values }) {
+      await savePlan.mutateAsync({ ...values, isRetired: !isOnSale });
+      showToast(t('editor.done'));
+      navigation.goBack();
+    },
+  });
+  return (
+    <Screen
+      title={t(id ? 'editor.editTitle' : 'editor.newTitle')}
+      footer={
+        <Button
+          size="large"
+          label={t('common:actions.save')}
+          isLoading={form.isSubmitting}
+          onPress={form.submit}
+        />
+      }
+    >
+      <Card gap="lg">
+        <TextField
+          form={form}
+          name="name"
+          label={t('editor.name')}
+          autoCapitalize="words"
+          nextField="pricePkr"
+        />
+        <Row align="flex-start">
+          <NumberField
+            fill
+            form={form}
+            name="pricePkr"
+            label={t('editor.price')}
+            inputMode="numeric"
+            nextField="periodDays"
+          />
+          <NumberField
+            fill
+            form={form}
+            name="periodDays"
+            label={t('editor.period')}
+            inputMode="numeric"
+          />
+        </Row>
+      </Card>
+      <ListCard>
+        <SwitchField
+          form={form}
+          name="includesHomeVisit"
+          icon={HousePlus}
+          tone="accent"
+          title={t('homeVisits:title')}
+          subtitle={t('editor.homeVisitHint')}
+        />
+        <SwitchField
+          form={form}
+          name="isOnSale"
+          icon={Tag}
+          title={t('editor.onSale')}
+          subtitle={t('editor.onSaleHint')}
+        />
+      </ListCard>
+      {id && <Notice message={t('editor.notice')} />}
+      <UnsavedChangesGuard hasUnsavedChanges={form.hasUnsavedChanges} />
+    </Screen>
+  );
+}
+
+function ExistingPlanForm({ planId }) {
+  const { t } = useTranslation('subscriptions');
+  const query = usePlanQuery(planId);
+  return (
+    <QueryScreen query={query} title={t('editor.editTitle')}>
+      {(plan) => <PlanForm plan={plan} />}
+    </QueryScreen>
+  );
+}
+
+export function AdminPlanEditorScreen({ route }) {
+  const planId = route.params?.planId;
+  return planId ? <ExistingPlanForm planId={planId} /> : <PlanForm plan={NEW_PLAN} />;
+}

@@ -1,0 +1,122 @@
+import Crown from 'lucide-react-native/icons/crown';
+import Info from 'lucide-react-native/icons/info';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Card,
+  EmptyState,
+  QueryView,
+  Screen,
+  SectionHeader,
+  SkeletonList,
+  Stack,
+} from '@/components';
+import { IconText } from '@/features/appointments/components/IconText';
+import { PriceBar } from '@/features/appointments/components/PriceBar';
+import { useNow } from '@/hooks/useNow';
+import { formatDate } from '@/i18n/format';
+import { ROUTES } from '@/navigation/routes';
+import { invalidateRecordTypes } from '@/services/queryClient';
+import { toPakistanDate } from '@/utils/dates';
+
+import {
+  usePlansQuery,
+  usePurchasePlanMutation,
+  useSubscriptionsQuery,
+} from '../api/subscriptionQueries';
+import { BenefitsBanner } from '../components/BenefitsBanner';
+import { PlanOption } from '../components/PlanOption';
+import { SubscriptionCard } from '../components/SubscriptionCard';
+import { calculateNewEnd, calculateSavingPercent, hasHomeVisitPlan } from '../planRules';
+
+function PlanOptions({ plans, selectedPlan, onSelect }) {
+  const { t } = useTranslation('subscriptions');
+  if (plans.length === 0) {
+    return (
+      <Card>
+        <EmptyState
+          isCompact
+          icon={Crown}
+          tone="accent"
+          title={t('emptyTitle')}
+          message={t('emptyMessage')}
+        />
+      </Card>
+    );
+  }
+  return (
+    <Stack role="radiogroup" aria-label={t('title')}>
+      {plans.map((plan) => (
+        <PlanOption
+          key={plan.id}
+          plan={plan}
+          savingPercent={calculateSavingPercent(plan, plans)}
+          isSelected={plan === selectedPlan}
+          onPress={() => onSelect(plan.id)}
+        />
+      ))}
+    </Stack>
+  );
+}
+
+/** `doctorId` is the doctor whose home visit the patient was about to request. */
+export function PlansScreen({ navigation, route }) {
+  const { t } = useTranslation('subscriptions');
+  const now = useNow();
+  const plansQuery = usePlansQuery();
+  const plans = plansQuery.data?.items ?? [];
+  const subscriptions = useSubscriptionsQuery().data?.items ?? [];
+  const isSubscribed = hasHomeVisitPlan(subscriptions);
+  const [planId, setPlanId] = useState(null);
+  const plan =
+    plans.find(({ id }) => id === planId) ??
+    plans.find(({ includesHomeVisit }) => includesHomeVisit) ??
+    plans[0];
+  const purchase = usePurchasePlanMutation({
+    onSuccess: (payment) => navigation.navigate(ROUTES.CHECKOUT, { paymentId: payment.id }),
+  });
+
+  function requestHomeVisit() {
+    const doctorId = route.params?.doctorId;
+    if (doctorId) navigation.replace(ROUTES.HOME_VISIT_REQUEST, { doctorId });
+    else navigation.replace(ROUTES.DOCTOR_SEARCH, { mode: 'home' });
+  }
+
+  const footer = plan && (
+    <>
+      {plan.includesHomeVisit && <IconText variant="caption" icon={Info} text={t('visitFee')} />}
+      <PriceBar
+        amountPkr={plan.pricePkr}
+        caption={t('until', {
+          date: formatDate(toPakistanDate(calculateNewEnd(plan, subscriptions, now))),
+        })}
+        label={t(isSubscribed ? 'renew' : 'appointments:booking.submit')}
+        variant={isSubscribed ? 'tonal' : 'primary'}
+        isLoading={purchase.isPending}
+        onPress={() => purchase.mutate(plan.id)}
+      />
+    </>
+  );
+  return (
+    <Screen
+      title={t('title')}
+      offlineMessage={t('payments:checkout.offline')}
+      onRefresh={() => invalidateRecordTypes(['plan', 'subscription'])}
+      footer={footer}
+    >
+      {!isSubscribed && <BenefitsBanner />}
+      {subscriptions.map((subscription) => (
+        <SubscriptionCard
+          key={subscription.id}
+          subscription={subscription}
+          onRequestHomeVisit={requestHomeVisit}
+        />
+      ))}
+      <SectionHeader title={t(isSubscribed ? 'addTime' : 'choose')} />
+      <QueryView query={plansQuery} skeleton={<SkeletonList count={3} />} isCompact>
+        {() => <PlanOptions plans={plans} selectedPlan={plan} onSelect={setPlanId} />}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -32,14 +32,14 @@ export const ROUTES = Object.freeze({
   DOCTOR_SEARCH: 'DoctorSearch', // specialty?, mode?
   DOCTOR_PROFILE: 'DoctorProfile', // doctorId, mode?
 
-  BOOKING: 'Booking', // doctorId, start?, mode?
+  BOOKING: 'Booking', // doctorId, start?, mode?, patientId?, reason?
   RESCHEDULE: 'Reschedule', // appointmentId
   CHECKOUT: 'Checkout', // paymentId
   DOCTOR_APPOINTMENTS: 'DoctorAppointments',
   APPOINTMENT_DETAIL: 'AppointmentDetail', // appointmentId
   CALL: 'Call', // appointmentId
-  HOME_VISIT_REQUEST: 'HomeVisitRequest', // doctorId
-  PLANS: 'Plans',
+  HOME_VISIT_REQUEST: 'HomeVisitRequest', // doctorId, patientId?
+  PLANS: 'Plans', // doctorId?
   PAYMENTS: 'Payments',
   RECEIPT: 'Receipt', // paymentId
   EARNINGS: 'Earnings',

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { IconCircle, Row, Text, Touchable } from '@/components';
+import { spacing } from '@/theme';
+
+/** @param {{ shortcuts: { name: string, icon: object, tone: string, onPress: Function }[] }} props */
+export function ShortcutRow({ shortcuts }) {
+  const { t } = useTranslation('dashboards');
+  return (
+    <Row gap="none" align="flex-start" style={styles.row}>
+      {shortcuts.map(({ name, icon, tone, onPress }) => (
+        <Touchable key={name} onPress={() => onPress()} style={styles.shortcut}>
+          <IconCircle icon={icon} tone={tone} size={56} />
+          <Text variant="captionMedium" isCentered maxFontSizeMultiplier={1.2}>
+            {t(`shortcuts.${name}`)}
+          </Text>
+        </Touchable>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  // "Prescriptions" needs a full quarter of a 320-point screen.
+  row: { marginHorizontal: -spacing.md, paddingTop: spacing.sm },
+  shortcut: { flex: 1, alignItems: 'center', gap: 6 },
+});

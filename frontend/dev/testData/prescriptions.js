@@ -1,14 +1,5 @@
-const { bookAppointment } = require('./appointments');
+const { bookAppointment, getDateAhead } = require('./appointments');
 const { createDoctor } = require('./professionals');
-
-const DAY_MS = 86_400_000;
-
-/** The date in Pakistan, `dayCount` days from today. */
-function getDateAfterDays(dayCount) {
-  return new Date(Date.now() + dayCount * DAY_MS).toLocaleDateString('sv', {
-    timeZone: 'Asia/Karachi',
-  });
-}
 
 /** Metformin 500 mg, one tablet morning and night, for seven days from today. */
 function buildItem(overrides) {
@@ -17,8 +8,8 @@ function buildItem(overrides) {
     dose: '500 mg',
     frequency: '1+0+0+1',
     directions: 'Take with a full glass of water.',
-    startDate: getDateAfterDays(0),
-    stopDate: getDateAfterDays(6),
+    startDate: getDateAhead(0),
+    stopDate: getDateAhead(6),
     schedule: { type: 'daily', amounts: { morning: 1, night: 1 } },
     mealTiming: 'after_food',
     ...overrides,
@@ -54,6 +45,5 @@ module.exports = {
   buildItem,
   createBookedPatient,
   createPrescribedPatient,
-  getDateAfterDays,
   issuePrescription,
 };

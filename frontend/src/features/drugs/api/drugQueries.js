@@ -1,22 +1,12 @@
-/** Searches and checks are POST requests, so that no drug name appears in a URL. */
 import { keepPreviousData } from '@tanstack/react-query';
 
-import { apiClient } from '@/services/apiClient';
 import { useApiListQuery, useApiMutation, useApiQuery } from '@/services/apiHooks';
 
 const COLLECTION_PATHS = { rule: '/interaction-rules', brand: '/drug-brands' };
 const RECORD_TYPES = ['interaction_rule', 'drug_brand'];
 
-export function usePostQuery({ path, body, ...options }) {
-  return useApiQuery({
-    queryKey: ['post', path, body],
-    queryFn: async ({ signal }) => (await apiClient.post(path, body, { signal })).data,
-    ...options,
-  });
-}
-
 export function useDrugSuggestionsQuery(query, { enabled }) {
-  return usePostQuery({
+  return useApiQuery({
     path: '/drug-names/search',
     body: { query },
     recordTypes: RECORD_TYPES,
@@ -26,7 +16,7 @@ export function useDrugSuggestionsQuery(query, { enabled }) {
 }
 
 export function useInteractionCheckQuery(drugs) {
-  return usePostQuery({ path: '/interaction-checks', body: { drugs }, recordTypes: RECORD_TYPES });
+  return useApiQuery({ path: '/interaction-checks', body: { drugs }, recordTypes: RECORD_TYPES });
 }
 
 export function useDrugClassesQuery() {

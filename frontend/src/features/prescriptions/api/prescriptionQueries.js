@@ -1,6 +1,5 @@
 import { keepPreviousData } from '@tanstack/react-query';
 
-import { usePostQuery } from '@/features/drugs/api/drugQueries';
 import { useApiListQuery, useApiMutation, useApiQuery } from '@/services/apiHooks';
 import { useCurrentUser } from '@/services/currentUser';
 
@@ -43,7 +42,7 @@ export function usePrescriptionQuery(prescriptionId, version) {
 
 /** @param {import('@/services/apiTypes').SafetyCheckRequest} body */
 export function useSafetyCheckQuery(patientId, body) {
-  return usePostQuery({
+  return useApiQuery({
     path: `/patients/${patientId}/safety-checks`,
     body,
     recordTypes: ['allergy', 'medication'],

@@ -1,0 +1,123 @@
+const {
+  buildItem,
+  createBookedPatient,
+  createPrescribedPatient,
+} = require('../../dev/testData/prescriptions');
+const { fillField, getButton, getSheet, getText, openScreen } = require('../support/actions');
+const { expect, test } = require('../support/fixtures');
+
+async function openDetail(openApp, account, prescription) {
+  const page = await openApp(account);
+  await openScreen(page, 'PrescriptionDetail', { prescriptionId: prescription.id });
+  return page;
+}
+
+async function fillCourse(page, dose) {
+  await fillField(page, 'Dose', dose);
+  await page.getByRole('radio', { name: 'BD' }).click();
+  await page.getByRole('radio', { name: '7 days' }).click();
+}
+
+async function listPrescriptions(patient) {
+  return (await patient.get(`/patients/${patient.user.patientId}/prescriptions`)).items;
+}
+
+test('issues a suggested brand despite an allergy only with a reason', async ({ api, openApp }) => {
+  const allergies = [{ substance: 'Penicillin', reaction: 'Rash', severity: 'mild' }];
+  const { patient, doctor } = await createBookedPatient(api, { allergies });
+  const page = await openApp(doctor);
+  await openScreen(page, 'PrescriptionEditor', { patientId: patient.user.patientId });
+
+  await fillField(page, 'Medicine', 'augm');
+  await page.getByRole('button', { name: /^Augmentin/ }).click();
+  await expect(getText(page, 'Allergic to Penicillin')).toBeVisible();
+  await fillCourse(page, '625 mg');
+  await getButton(page, 'Review and issue').click();
+  await getButton(page, 'Issue prescription').click();
+  await expect(
+    getText(page, 'Give a reason for prescribing despite a major alert').first(),
+  ).toBeVisible();
+  await getButton(page, 'Tolerated before').click();
+  await getButton(page, 'Issue prescription').click();
+
+  await expect(getText(page, 'Prescribed despite an alert')).toBeVisible();
+  expect(await listPrescriptions(patient)).toMatchObject([
+    { items: [{ drug: 'Augmentin', dose: '625 mg', quantity: 14 }] },
+  ]);
+});
+
+test('keeps the other items when one is removed', async ({ api, openApp }) => {
+  const items = [buildItem(), buildItem({ drug: 'Concor', dose: '5 mg' })];
+  const { patient, doctor, prescription } = await createPrescribedPatient(api, { items });
+  const page = await openDetail(openApp, doctor, prescription);
+
+  await getButton(page, 'Edit').click();
+  await getButton(page, 'Add medicine').click();
+  await fillField(page, 'Medicine', 'Joshanda');
+  await fillCourse(page, '.5 sachet');
+  await page.getByRole('button', { name: /^Metformin/ }).click();
+  await getButton(page, 'Remove this medicine').click();
+  await getButton(page, 'Review changes').click();
+  await getButton(page, 'Save changes').click();
+
+  await expect(getButton(page, 'Print')).toBeVisible();
+  expect((await listPrescriptions(patient))[0].items).toMatchObject([
+    { id: prescription.items[1].id, drug: 'Concor' },
+    { drug: 'Joshanda', dose: '0.5 sachet' },
+  ]);
+});
+
+test('repeats the last prescription in three taps from a visit', async ({ api, openApp }) => {
+  const { patient, doctor, appointment } = await createPrescribedPatient(api);
+  const page = await openApp(doctor);
+  await openScreen(page, 'AppointmentDetail', { appointmentId: appointment.id });
+
+  await page.getByRole('button', { name: /^Repeat last/ }).click();
+  await getButton(page, 'Review and issue').click();
+  await getButton(page, 'Issue prescription').click();
+
+  await expect(getButton(page, 'Print')).toBeVisible();
+  expect(await listPrescriptions(patient)).toMatchObject([
+    { appointmentId: appointment.id, items: [{ drug: 'Metformin', status: 'scheduled' }] },
+    { appointmentId: null },
+  ]);
+});
+
+test('offers the latest version after an edit conflicts', async ({ api, openApp }) => {
+  const { doctor, prescription } = await createPrescribedPatient(api);
+  const page = await openDetail(openApp, doctor, prescription);
+  await getButton(page, 'Edit').click();
+  await fillField(page, 'Dose', '850 mg');
+  await doctor.patch(`/prescriptions/${prescription.id}`, {
+    version: 1,
+    items: [buildItem({ dose: '1 g' })],
+  });
+
+  await getButton(page, 'Review changes').click();
+  await getButton(page, 'Save changes').click();
+  await getButton(page, 'Discard my edits and load the latest').click();
+
+  await expect(page.getByRole('button', { name: /^Metformin 1 g/ })).toBeVisible();
+});
+
+test("a discontinued item stops on the patient's open screen", async ({ api, openApp }) => {
+  const { patient, doctor, prescription } = await createPrescribedPatient(api);
+  const patientPage = await openDetail(openApp, patient, prescription);
+  const page = await openDetail(openApp, doctor, prescription);
+
+  await getButton(page, 'Discontinue Metformin 500 mg').click();
+  await getButton(getSheet(page, 'Discontinue Metformin 500 mg?'), 'Discontinue').click();
+
+  await expect(getText(patientPage, 'Stopped')).toBeVisible();
+});
+
+test('deletes a prescription after confirmation', async ({ api, openApp }) => {
+  const { patient, doctor, prescription } = await createPrescribedPatient(api);
+  const page = await openDetail(openApp, doctor, prescription);
+
+  await getButton(page, 'Delete').click();
+  await getButton(page, 'Delete prescription').click();
+
+  await expect(getText(page, 'Prescription deleted')).toBeVisible();
+  expect(await listPrescriptions(patient)).toEqual([]);
+});

@@ -1,0 +1,45 @@
+const { fillField, getButton, openScreen } = require('../support/actions');
+const { test } = require('../support/fixtures');
+const { captureQueryStates, captureScreen } = require('../support/screenshots');
+
+async function checkNames(page, names) {
+  await fillField(page, 'Add a medicine', names);
+  await getButton(page, 'Check interactions').click();
+}
+
+test('checker for a patient', async ({ api, openApp }) => {
+  const page = await openApp(await api.signInAs('patient'));
+  await openScreen(page, 'InteractionChecker');
+  await captureScreen(page, 'drugs-checker-empty');
+  await checkNames(page, 'warfarin, Disprin');
+  await captureScreen(page, 'drugs-checker-patient');
+  await getButton(page, 'Clear').click();
+  await checkNames(page, 'warfrin, Panadol, Calpol');
+  await captureScreen(page, 'drugs-checker-no-data');
+  await captureQueryStates(page, 'drugs-checker');
+});
+
+test('checker for a professional', async ({ api, openApp }) => {
+  const page = await openApp(await api.signInAs('pharmacist'));
+  await openScreen(page, 'InteractionChecker');
+  await checkNames(page, 'Klaricid, Zocor, Norvasc');
+  await captureScreen(page, 'drugs-checker-professional');
+});
+
+test('rules and brands', async ({ api, openApp }) => {
+  const page = await openApp(await api.signInAs('admin'));
+  await openScreen(page, 'AdminDrugData');
+  await captureScreen(page, 'drugs-admin-rules');
+  await page.getByRole('button', { name: /sacubitril/ }).click();
+  await captureScreen(page, 'drugs-admin-rule-editor');
+  await getButton(page, 'Any of these: Add a class').click();
+  await captureScreen(page, 'drugs-admin-classes');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Back').click();
+  await page.getByRole('radio', { name: 'Brands' }).click();
+  await captureScreen(page, 'drugs-admin-brands');
+  await page.getByRole('button', { name: /^Amclav/ }).click();
+  await captureScreen(page, 'drugs-admin-brand-editor');
+  await getButton(page, 'Back').click();
+  await captureQueryStates(page, 'drugs-admin');
+});

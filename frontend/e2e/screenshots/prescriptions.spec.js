@@ -1,0 +1,84 @@
+const { getDateAhead } = require('../../dev/testData/appointments');
+const { buildItem, createPrescribedPatient } = require('../../dev/testData/prescriptions');
+const { fillField, getButton, getText, openScreen } = require('../support/actions');
+const { test } = require('../support/fixtures');
+const { captureQueryStates, captureScreen } = require('../support/screenshots');
+
+const SAMPLE = {
+  patientDetails: {
+    allergies: [{ substance: 'Penicillin', reaction: 'Rash', severity: 'severe' }],
+  },
+  items: [
+    buildItem(),
+    buildItem({
+      drug: 'Simvastatin',
+      dose: '20 mg',
+      directions: '',
+      stopDate: getDateAhead(29),
+      schedule: { type: 'daily', amounts: { night: 1 } },
+    }),
+  ],
+  refillCount: 1,
+};
+
+test("patient's list and detail", async ({ api, openApp }) => {
+  const page = await openApp(await api.signInAs('patient'));
+  await openScreen(page, 'Prescriptions');
+  await captureScreen(page, 'prescriptions-list');
+  await page.getByRole('button', { name: /Active/ }).click();
+  await captureScreen(page, 'prescriptions-detail');
+  await captureQueryStates(page, 'prescriptions-detail');
+});
+
+test('empty list', async ({ api, openApp }) => {
+  const page = await openApp(await api.createPatient());
+  await openScreen(page, 'Prescriptions');
+  await captureScreen(page, 'prescriptions-empty');
+  await captureQueryStates(page, 'prescriptions-list');
+});
+
+test('editor', async ({ api, openApp }) => {
+  const { patient, doctor } = await createPrescribedPatient(api, SAMPLE);
+  const page = await openApp(doctor);
+  await openScreen(page, 'PrescriptionEditor', { patientId: patient.user.patientId });
+  await fillField(page, 'Medicine', 'clari');
+  await page.getByRole('button', { name: /^Klaricid/ }).waitFor();
+  await captureScreen(page, 'prescriptions-editor-suggestions');
+  await page.getByRole('button', { name: /^Klaricid/ }).click();
+  await fillField(page, 'Dose', '500 mg');
+  await page.getByRole('radio', { name: 'BD' }).click();
+  await getText(page, 'Major interaction with simvastatin').waitFor();
+  await captureScreen(page, 'prescriptions-editor');
+  await page.getByRole('radio', { name: '7 days' }).click();
+  await page.getByRole('textbox', { name: 'Notes' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'prescriptions-editor-end');
+  await getButton(page, 'Review and issue').click();
+  await captureScreen(page, 'prescriptions-review');
+});
+
+test('repeated prescription', async ({ api, openApp }) => {
+  const { doctor, appointment } = await createPrescribedPatient(api, SAMPLE);
+  const page = await openApp(doctor);
+  await openScreen(page, 'AppointmentDetail', { appointmentId: appointment.id });
+  const repeatButton = page.getByRole('button', { name: /^Repeat last/ });
+  await repeatButton.scrollIntoViewIfNeeded();
+  await captureScreen(page, 'prescriptions-appointment-section');
+  await repeatButton.click();
+  await captureScreen(page, 'prescriptions-editor-repeat');
+  await captureQueryStates(page, 'prescriptions-editor');
+});
+
+test("doctor's detail", async ({ api, openApp }) => {
+  const { doctor, prescription } = await createPrescribedPatient(api, SAMPLE);
+  await doctor.post(`/prescriptions/${prescription.id}/discontinue`, {
+    itemId: prescription.items[1].id,
+  });
+  const page = await openApp(doctor);
+  await openScreen(page, 'PrescriptionDetail', { prescriptionId: prescription.id });
+  await captureScreen(page, 'prescriptions-detail-doctor');
+  await getButton(page, 'Discontinue Metformin 500 mg').click();
+  await captureScreen(page, 'prescriptions-discontinue');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Delete').click();
+  await captureScreen(page, 'prescriptions-delete');
+});

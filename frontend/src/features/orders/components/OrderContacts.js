@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Phone from 'lucide-react-native/icons/phone';
+import Store from 'lucide-react-native/icons/store';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+
+import { Avatar, Button, Card, Icon, IconButton, ListItem, Row, Text } from '@/components';
+import { AllergyBadges } from '@/features/allergies/components/AllergyBadges';
+import { isolateText } from '@/i18n';
+import { formatAge, formatDoctorName, formatPhone, joinDetails, joinList } from '@/i18n/format';
+import { ROUTES } from '@/navigation/routes';
+import { showToast } from '@/services/toasts';
+
+import { isOrderOpen } from '../orderRules';
+
+function CallButton({ phone }) {
+  const { t } = useTranslation('orders');
+  const label = formatPhone(phone);
+  return (
+    <Button
+      variant="link"
+      size="small"
+      icon={Phone}
+      label={label}
+      aria-label={t('contact.call', { phone: label })}
+      onPress={() =>
+        Linking.openURL(`tel:${phone}`).catch(() => showToast(t('contact.cannotCall'), 'danger'))
+      }
+    />
+  );
+}
+
+function ChatButton({ order, label }) {
+  const navigation = useNavigation();
+  if (!isOrderOpen(order)) return null;
+  return (
+    <IconButton
+      variant="tonal"
+      icon={MessageCircle}
+      label={label}
+      onPress={() => navigation.navigate(ROUTES.THREAD, { orderId: order.id })}
+    />
+  );
+}
+
+/** What the pharmacist may know of the patient. */
+export function OrderPatientCard({ order }) {
+  const { t } = useTranslation('orders');
+  const { patient, prescriber, allergies } = order.prescription;
+  const allergyItems = allergies.substances.map((substance) => ({ substance }));
+  return (
+    <Card gap="xs">
+      <ListItem
+        leading={<Avatar name={patient.name} />}
+        title={joinList([patient.name, formatAge(patient.dob)])}
+        subtitle={joinDetails(t(`types.${order.type}`), formatDoctorName(prescriber.name))}
+        trailing={<ChatButton order={order} label={t('contact.chatWithPatient')} />}
+        isFlush
+      />
+      <Row gap="none" justify="space-between" wrap>
+        <AllergyBadges summary={{ ...allergies, items: allergyItems }} />
+        {Boolean(order.phone) && <CallButton phone={order.phone} />}
+      </Row>
+      {isOrderOpen(order) && Boolean(order.address) && (
+        <Row gap="sm" align="flex-start">
+          <Icon icon={MapPin} size={18} color="secondary" />
+          <Text variant="small" selectable fill>
+            {isolateText(order.address)}
+          </Text>
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+export function OrderPharmacyCard({ order }) {
+  const { t } = useTranslation('orders');
+  const { pharmacyName, address, openingHours, phone } = order.pharmacy;
+  return (
+    <Card gap="xs">
+      <ListItem
+        icon={Store}
+        title={isolateText(pharmacyName)}
+        subtitle={isolateText(address)}
+        trailing={<ChatButton order={order} label={t('contact.chatWithPharmacy')} />}
+        isFlush
+      />
+      <Row gap="none" justify="space-between" wrap>
+        <CallButton phone={phone} />
+        <Text variant="small" color="secondary">
+          {isolateText(openingHours)}
+        </Text>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,44 @@
+const STEPS_BY_TYPE = {
+  pickup: ['received', 'preparing', 'ready', 'completed'],
+  delivery: ['received', 'preparing', 'ready', 'out_for_delivery', 'completed'],
+};
+
+export const ORDER_TYPES = Object.keys(STEPS_BY_TYPE);
+
+export function listOrderSteps({ type }) {
+  return STEPS_BY_TYPE[type];
+}
+
+/** The statuses that the order can still advance to. A closed order has none. */
+export function listNextStatuses(order) {
+  const steps = listOrderSteps(order);
+  return steps.includes(order.status) ? steps.slice(steps.indexOf(order.status) + 1) : [];
+}
+
+export function isOrderOpen(order) {
+  return listNextStatuses(order).length > 0;
+}
+
+export function needsAcknowledgement(order) {
+  return isOrderOpen(order) && order.acknowledgedVersion < order.prescriptionVersion;
+}
+
+export function canOrderAgain({ prescription }) {
+  const { deleted, openOrderId, remainingFillCount, items } = prescription;
+  const hasCurrentItem = items.some((item) => item.status !== 'stopped');
+  return !deleted && !openOrderId && remainingFillCount > 0 && hasCurrentItem;
+}
+
+/** The items that differ. An added one has no `before`, and a withdrawn one has no `after`. */
+export function listItemChanges(previousItems, currentItems) {
+  const findDispensable = (items, id) =>
+    items.find((item) => item.id === id && !item.discontinuedAt);
+  const ids = new Set([...previousItems, ...currentItems].map((item) => item.id));
+  return [...ids]
+    .map((id) => ({
+      id,
+      before: findDispensable(previousItems, id),
+      after: findDispensable(currentItems, id),
+    }))
+    .filter(({ before, after }) => JSON.stringify(before) !== JSON.stringify(after));
+}

@@ -1,0 +1,113 @@
+import FilePen from 'lucide-react-native/icons/file-pen';
+import Package from 'lucide-react-native/icons/package';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  ChipGroup,
+  EmptyState,
+  HeroHeading,
+  HeroScreen,
+  Notice,
+  QueryView,
+  SectionHeader,
+  SkeletonList,
+} from '@/components';
+import { NotificationBell } from '@/features/notifications/components/NotificationBell';
+import { NotificationPermissionBanner } from '@/features/notifications/components/NotificationPermissionBanner';
+import { useOwnPharmacyQuery } from '@/features/pharmacies/api/pharmacyQueries';
+import { useNow } from '@/hooks/useNow';
+import { formatDateWithWeekday } from '@/i18n/format';
+import { useCurrentUser } from '@/services/currentUser';
+import { toPakistanDate } from '@/utils/dates';
+
+import { useOrderCountsQuery, useOrdersQuery } from '../api/orderQueries';
+import { OrderCard } from '../components/OrderCard';
+import { OrderCountTiles } from '../components/OrderCountTiles';
+import { ORDER_STATUS_STYLES } from '../orderLabels';
+
+const ALL_OPEN = null;
+
+function OrderPages({ query, emptyState }) {
+  const { t } = useTranslation();
+  return (
+    <QueryView query={query} skeleton={<SkeletonList count={3} bodyHeight={24} />} isCompact>
+      {({ items }) => (
+        <>
+          {items.length === 0 && <EmptyState icon={Package} {...emptyState} />}
+          {items.map((order) => (
+            <OrderCard key={order.id} order={order} />
+          ))}
+          {query.hasNextPage && (
+            <Button
+              variant="tonal"
+              label={t('actions.loadMore')}
+              isLoading={query.isFetchingNextPage}
+              onPress={query.fetchNextPage}
+            />
+          )}
+        </>
+      )}
+    </QueryView>
+  );
+}
+
+export function PharmacyOrdersScreen() {
+  const { t } = useTranslation('orders');
+  const user = useCurrentUser();
+  const today = toPakistanDate(useNow());
+  const [status, setStatus] = useState(ALL_OPEN);
+  const pharmacy = useOwnPharmacyQuery().data;
+  const countsQuery = useOrderCountsQuery();
+  const ordersQuery = useOrdersQuery(status);
+
+  const unacknowledgedCount = countsQuery.data?.unacknowledged;
+  const statusOptions = Object.keys(ORDER_STATUS_STYLES).map((value) => ({
+    value,
+    label: t(`statuses.${value}`),
+  }));
+  const emptyState =
+    status === ALL_OPEN
+      ? { title: t('dashboard.emptyTitle'), message: t('dashboard.emptyMessage') }
+      : {
+          title: t('dashboard.noMatch'),
+          action: {
+            label: t('dashboard.showOpen'),
+            variant: 'tonal',
+            onPress: () => setStatus(ALL_OPEN),
+          },
+        };
+
+  return (
+    <HeroScreen
+      hero={
+        <HeroHeading
+          caption={formatDateWithWeekday(today, 'long')}
+          title={pharmacy?.pharmacyName ?? user.name}
+          actions={<NotificationBell />}
+        />
+      }
+      onRefresh={() => Promise.all([countsQuery.refetch(), ordersQuery.refetch()])}
+    >
+      <OrderCountTiles counts={countsQuery.data} onSelect={setStatus} />
+      <NotificationPermissionBanner message={t('dashboard.permissionPurpose')} />
+      {unacknowledgedCount > 0 && (
+        <Notice
+          tone="warning"
+          icon={FilePen}
+          message={t('dashboard.unacknowledged', { count: unacknowledgedCount })}
+        />
+      )}
+      <SectionHeader title={t('common:tabs.orders')} />
+      <ChipGroup
+        label={t('dashboard.filter')}
+        options={[{ value: ALL_OPEN, label: t('dashboard.allOpen') }, ...statusOptions]}
+        value={status}
+        onChange={setStatus}
+        isScrollable
+      />
+      <OrderPages query={ordersQuery} emptyState={emptyState} />
+    </HeroScreen>
+  );
+}

@@ -138,40 +138,6 @@ pub async fn save_order(context: &mut Context, order: &Order) -> ApiResult<()> {
     Ok(())
 }
 
-pub async fn get_prescription_patient_id(
-    context: &mut Context,
-    prescription_id: Uuid,
-) -> ApiResult<Uuid> {
-    sqlx::query_scalar!(
-        "SELECT patient_id FROM prescriptions WHERE id = ?",
-        prescription_id
-    )
-    .fetch_optional(context.connection())
-    .await?
-    .ok_or_else(|| ApiError::not_found(RecordType::Prescription, prescription_id))
-}
-
-pub struct PrescriptionTerms {
-    pub version: u32,
-    pub refill_count: u32,
-}
-
-/// The lock serializes sharing with a second share, an edit and a deletion.
-pub async fn lock_prescription_terms(
-    transaction: &mut Transaction<'_>,
-    prescription_id: Uuid,
-) -> ApiResult<PrescriptionTerms> {
-    sqlx::query_as!(
-        PrescriptionTerms,
-        "SELECT version, refill_count FROM prescriptions
-         WHERE id = ? AND deleted_at IS NULL FOR UPDATE",
-        prescription_id,
-    )
-    .fetch_optional(transaction.connection())
-    .await?
-    .ok_or_else(|| ApiError::not_found(RecordType::Prescription, prescription_id))
-}
-
 pub async fn has_dispensable_item(context: &mut Context, prescription_id: Uuid) -> ApiResult<bool> {
     let query = sqlx::query!(
         "SELECT id FROM medications
@@ -184,18 +150,16 @@ pub async fn has_dispensable_item(context: &mut Context, prescription_id: Uuid) 
     Ok(query.fetch_optional(context.connection()).await?.is_some())
 }
 
-/// Returns whether the pharmacy is verified. The lock keeps a concurrent suspension, which rejects
-/// the pharmacy's open orders, from missing a new one.
+/// Returns `offers_delivery`, or `None` when the pharmacy is not verified. The lock keeps a
+/// concurrent suspension, which rejects the pharmacy's open orders, from missing a new one.
 pub async fn lock_active_pharmacy(
     transaction: &mut Transaction<'_>,
     pharmacy_id: Uuid,
-) -> ApiResult<bool> {
-    let query = sqlx::query!(
-        "SELECT id FROM users WHERE id = ? AND role = 'pharmacist' AND status = 'active' FOR UPDATE",
+) -> ApiResult<Option<bool>> {
+    let query = sqlx::query_scalar!(
+        "SELECT offers_delivery FROM users JOIN pharmacy_profiles ON user_id = users.id
+         WHERE users.id = ? AND status = 'active' FOR UPDATE",
         pharmacy_id,
     );
-    Ok(query
-        .fetch_optional(transaction.connection())
-        .await?
-        .is_some())
+    Ok(query.fetch_optional(transaction.connection()).await?)
 }

@@ -3,6 +3,7 @@ use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
 use super::{
+    detail::{OrderDetail, get_order_detail},
     fulfilment, listing,
     models::{
         AcknowledgeOrderRequest, AdvanceOrderRequest, CreateOrderRequest, Order, OrderCounts,
@@ -17,6 +18,7 @@ use crate::{
     audit::AuditAction::{Create, Read, Reject, Update},
     http::{Created, Json, PATIENT, PHARMACIST, Page, PageQuery, Path, Query, Session},
     identity::Role,
+    modules::prescriptions::get_prescription_head,
 };
 
 pub fn create_router() -> OpenApiRouter<AppState> {
@@ -62,8 +64,9 @@ async fn create_order(
     Session { user, mut context }: Session<PATIENT>,
     Json(request): Json<CreateOrderRequest>,
 ) -> ApiResult<Created<Order>> {
-    let patient_id =
-        repository::get_prescription_patient_id(&mut context, request.prescription_id).await?;
+    let patient_id = get_prescription_head(&mut context, request.prescription_id)
+        .await?
+        .patient_id;
     let access =
         authorize_patient_access(&mut context, &user, patient_id, Create, RecordType::Order)
             .await?;
@@ -75,13 +78,15 @@ async fn create_order(
     repository::get_order(&mut context, id).await.map(Created)
 }
 
-#[utoipa::path(get, path = "/orders/{id}", responses((status = OK, body = Order)))]
+#[utoipa::path(get, path = "/orders/{id}", responses((status = OK, body = OrderDetail)))]
 async fn get_order(
     Session { user, mut context }: Session<{ PATIENT | PHARMACIST }>,
     Path(id): Path<Uuid>,
-) -> ApiResult<Json<Order>> {
-    let (order, _) = authorize_order_access(&mut context, &user, id, Read).await?;
-    Ok(Json(order))
+) -> ApiResult<Json<OrderDetail>> {
+    let (order, access) = authorize_order_access(&mut context, &user, id, Read).await?;
+    get_order_detail(&mut context, &access, order)
+        .await
+        .map(Json)
 }
 
 /// Changes the time, total or note of an open order.

@@ -17,6 +17,7 @@ use crate::{
     identity::{CurrentUser, Role},
     modules::{
         notifications::{NotificationKind, create_notification},
+        prescriptions::lock_prescription,
         users::normalize_mobile_number,
     },
 };
@@ -58,13 +59,7 @@ pub async fn create_order(
         ));
     }
     let content = build_initial_content(request, transaction.now())?;
-    if !repository::lock_active_pharmacy(transaction, request.pharmacy_id).await? {
-        let detail = format!(
-            "pharmacyId {} is not a verified pharmacy",
-            request.pharmacy_id
-        );
-        return Err(ApiError::conflict("pharmacy_unavailable", detail));
-    }
+    lock_available_pharmacy(transaction, request).await?;
     let version = lock_fillable_version(transaction, request.prescription_id).await?;
     repository::insert_order(transaction, access, order_id, request, version, &content).await?;
 
@@ -119,12 +114,28 @@ fn build_initial_content(
     })
 }
 
+async fn lock_available_pharmacy(
+    transaction: &mut Transaction<'_>,
+    request: &CreateOrderRequest,
+) -> ApiResult<()> {
+    let id = request.pharmacy_id;
+    let Some(offers_delivery) = repository::lock_active_pharmacy(transaction, id).await? else {
+        let detail = format!("pharmacyId {id} is not a verified pharmacy");
+        return Err(ApiError::conflict("pharmacy_unavailable", detail));
+    };
+    if request.order_type == OrderType::Delivery && !offers_delivery {
+        let detail = format!("type is delivery, and pharmacy {id} has offersDelivery false");
+        return Err(ApiError::conflict("delivery_not_offered", detail));
+    }
+    Ok(())
+}
+
 /// Returns the prescription's version, or the reason why it cannot be filled now.
 async fn lock_fillable_version(
     transaction: &mut Transaction<'_>,
     prescription_id: Uuid,
 ) -> ApiResult<u32> {
-    let terms = repository::lock_prescription_terms(transaction, prescription_id).await?;
+    let prescription = lock_prescription(transaction, prescription_id).await?;
     let orders = repository::lock_prescription_orders(transaction, prescription_id).await?;
     if let Some(order) = orders.iter().find(|order| order.status.is_open()) {
         let detail = format!("the prescription has the open order {}", order.id);
@@ -134,13 +145,16 @@ async fn lock_fillable_version(
         .iter()
         .filter(|order| order.status == OrderStatus::Completed)
         .count();
-    if used_fill_count > terms.refill_count as usize {
-        let detail = format!("the first fill and {} refills are used", terms.refill_count);
+    if used_fill_count > prescription.refill_count as usize {
+        let detail = format!(
+            "the first fill and {} refills are used",
+            prescription.refill_count
+        );
         return Err(ApiError::conflict("no_fills_left", detail));
     }
     if !repository::has_dispensable_item(transaction, prescription_id).await? {
         let detail = "every item is discontinued or past its stopDate";
         return Err(ApiError::conflict("prescription_ended", detail));
     }
-    Ok(terms.version)
+    Ok(prescription.version)
 }

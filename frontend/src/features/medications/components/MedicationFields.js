@@ -1,7 +1,7 @@
-import Pill from 'lucide-react-native/icons/pill';
 import { useTranslation } from 'react-i18next';
 
 import { Row, SelectField, Stack, TextField } from '@/components';
+import { DrugNameField } from '@/features/drugs/components/DrugNameField';
 
 import { DOSE_UNITS, MEAL_TIMINGS } from '../doseSchedule';
 import { CourseDateFields } from './CourseDateFields';
@@ -17,15 +17,7 @@ export function MedicationFields({ form, namePrefix = '', drugField }) {
   const { t } = useTranslation('medications');
   return (
     <Stack>
-      {drugField ?? (
-        <TextField
-          form={form}
-          name={`${namePrefix}drug`}
-          label={t('fields.drug')}
-          icon={Pill}
-          autoCorrect={false}
-        />
-      )}
+      {drugField ?? <DrugNameField form={form} name={`${namePrefix}drug`} />}
       <Row gap="sm" align="flex-start">
         <TextField
           form={form}

@@ -6,11 +6,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, Card, ListItem, QueryList, Row, SearchInput, SkeletonList } from '@/components';
-import { formatCity } from '@/features/doctors/labels';
+import { formatAddress } from '@/features/doctors/labels';
 import { usePharmaciesQuery } from '@/features/pharmacies/api/pharmacyQueries';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { isolateText } from '@/i18n';
-import { joinDetails } from '@/i18n/format';
 
 export function PharmacyCard({ pharmacy, trailing, onPress }) {
   const { t } = useTranslation('orders');
@@ -20,7 +19,7 @@ export function PharmacyCard({ pharmacy, trailing, onPress }) {
       <ListItem
         icon={Store}
         title={isolateText(pharmacyName)}
-        subtitle={joinDetails(address, city && formatCity(city))}
+        subtitle={formatAddress(address, city)}
         trailing={trailing}
         isFlush
       />
@@ -47,7 +46,7 @@ export function PharmacyPicker({ onSelect }) {
       query={usePharmaciesQuery({ query: searchQuery })}
       header={
         <SearchInput
-          label={t('pharmacies.search')}
+          placeholder={t('pharmacies.search')}
           value={searchText}
           onChangeText={setSearchText}
         />

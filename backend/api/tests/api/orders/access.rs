@@ -1,0 +1,101 @@
+use serde_json::json;
+
+use crate::support::{TestApp, medications::pluck_field};
+
+#[tokio::test]
+async fn pharmacist_reads_of_the_list_and_the_detail_are_audited() {
+    let app = TestApp::start().await;
+    let order = app.create_order().await;
+
+    let page = order.pharmacist.get("/orders").await.expect_status(200);
+    let detail = order.get_detail().await;
+
+    assert_eq!(page["items"][0]["patientName"], "Sana Tariq");
+    assert_eq!(detail["prescription"]["items"][0]["quantity"], 14);
+    assert_eq!(
+        app.count_rows("audit_entries WHERE target_type = 'order' AND action = 'read'")
+            .await,
+        2
+    );
+}
+
+#[tokio::test]
+async fn pharmacy_cannot_reach_the_same_patients_order_at_another_pharmacy() {
+    let app = TestApp::start().await;
+    let mut order = app.create_order().await;
+    order.request_status("rejected").await;
+    let prescribed = &order.prescribed;
+    let other_pharmacist = app.create_pharmacist().await;
+    let other_order_id = app
+        .share_prescription(
+            &prescribed.patient,
+            prescribed.get_prescription_id(),
+            &other_pharmacist,
+        )
+        .await;
+    order.path = format!("/orders/{other_order_id}");
+
+    for response in [
+        order.pharmacist.get(&order.path).await,
+        order
+            .pharmacist
+            .patch(&order.path, json!({ "totalPkr": 1 }))
+            .await,
+        order
+            .post_as_pharmacist("acknowledge", json!({ "version": 1 }))
+            .await,
+        order.request_status("ready").await,
+        order.request_status("rejected").await,
+    ] {
+        response.expect_problem(403, "access_denied");
+    }
+    assert_eq!(
+        order.pharmacist.get("/orders").await.body["items"],
+        json!([])
+    );
+    assert_eq!(app.count_rows("audit_entries WHERE is_denied").await, 5);
+}
+
+#[tokio::test]
+async fn other_patient_cannot_list_read_or_cancel_an_order() {
+    let app = TestApp::start().await;
+    let order = app.create_order().await;
+    let other_patient = app.create_patient().await;
+
+    assert_eq!(other_patient.get("/orders").await.body["items"], json!([]));
+    other_patient
+        .get(&order.path)
+        .await
+        .expect_problem(403, "access_denied");
+    other_patient
+        .post(&format!("{}/cancel", order.path), json!({}))
+        .await
+        .expect_problem(403, "access_denied");
+}
+
+#[tokio::test]
+async fn lists_show_a_patient_every_order_and_a_pharmacist_the_requested_status() {
+    let app = TestApp::start().await;
+    let order = app.create_order().await;
+    order.request_status("rejected").await;
+    order.repeat_share().await;
+
+    for (account, path, expected) in [
+        (
+            &order.prescribed.patient.account,
+            "/orders",
+            json!(["received", "rejected"]),
+        ),
+        (&order.pharmacist, "/orders", json!(["received"])),
+        (
+            &order.pharmacist,
+            "/orders?status=rejected",
+            json!(["rejected"]),
+        ),
+    ] {
+        assert_eq!(
+            pluck_field(&account.get(path).await.body["items"], "status"),
+            expected
+        );
+    }
+}

@@ -1,0 +1,5 @@
+mod access;
+mod fulfilment;
+mod prescription_changes;
+mod properties;
+mod sharing;

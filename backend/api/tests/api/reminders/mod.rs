@@ -1,0 +1,3 @@
+mod doses;
+mod generation;
+mod properties;

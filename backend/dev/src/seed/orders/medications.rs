@@ -20,9 +20,9 @@ fn build_medications(seeder: &Seeder) -> [(&'static str, Value); 6] {
         (
             "Sana Tariq",
             json!({
-                "drug": "Panadol", "dose": "500 mg", "frequency": "SOS",
-                "directions": "For headache.", "startDate": get_date(60),
-                "schedule": { "type": "as_needed", "amount": 1 },
+                "drug": "Gaviscon", "dose": "", "frequency": "SOS",
+                "directions": "For heartburn.", "doseUnit": "ml", "startDate": get_date(60),
+                "schedule": { "type": "as_needed", "amount": 10 },
             }),
         ),
         (

@@ -1,0 +1,39 @@
+import { screen } from '@testing-library/react-native';
+
+import { ROUTES } from '@/navigation/routes';
+import { fillField, pressButton } from '@test/actions';
+import { api, openScreen, renderApp } from '@test/renderApp';
+
+import { createPrescribedPatient } from '../../../dev/testData/prescriptions';
+
+test('saves the schedule that typed shorthand fills', async () => {
+  const patient = await api.createPatient();
+  const { patientId } = patient.user;
+  await renderApp(patient);
+  await openScreen(ROUTES.MEDICATION_EDITOR, { patientId });
+
+  await fillField('Medicine', 'Metformin');
+  await fillField('Or type how often', '1+0+2');
+  expect(screen.getByLabelText('Night')).toHaveDisplayValue('2');
+  await pressButton('Save medicine');
+
+  await screen.findByText('Medicine saved');
+  const { items } = await patient.get(`/patients/${patientId}/medications`);
+  expect(items[0].schedule).toEqual({
+    type: 'daily',
+    amounts: { morning: 1, noon: 0, evening: 0, night: 2 },
+  });
+});
+
+test('offers reminder times and no editor for a prescribed medication', async () => {
+  const { patient, prescription } = await createPrescribedPatient(api);
+  await renderApp(patient);
+
+  await openScreen(ROUTES.MEDICATION_DETAIL, {
+    patientId: patient.user.patientId,
+    medicationId: prescription.items[0].id,
+  });
+
+  expect(await screen.findByRole('button', { name: 'Night, 10:00 pm' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Edit medicine' })).not.toBeOnTheScreen();
+});

@@ -1,0 +1,42 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { ROUTES } from '@/navigation/routes';
+import { pressButton } from '@test/actions';
+import { api, openScreen, renderApp } from '@test/renderApp';
+
+import { createOrder } from '../../../dev/testData/orders';
+import { createPrescribedPatient } from '../../../dev/testData/prescriptions';
+
+test('shares a prescription and shows its tracking', async () => {
+  const { patient, prescription } = await createPrescribedPatient(api);
+  await renderApp(patient);
+  await openScreen(ROUTES.SHARE_PRESCRIPTION, { prescriptionId: prescription.id });
+
+  const [firstPharmacy] = await screen.findAllByRole('button', { name: /Verified/ });
+  await userEvent.press(firstPharmacy);
+  await pressButton('Agree and share');
+
+  expect(await screen.findByText('Sent to the pharmacy')).toBeOnTheScreen();
+});
+
+test('the patient cancels a received order from the order list', async () => {
+  const { patient, order } = await createOrder(api);
+  await renderApp(patient);
+  await openScreen(ROUTES.PATIENT_ORDERS);
+
+  await pressButton(new RegExp(`Order ${order.number}`));
+  await pressButton('Cancel order');
+  await pressButton('Yes, cancel it');
+
+  expect(await screen.findByText('Order cancelled')).toBeOnTheScreen();
+});
+
+test('the pharmacist opens the shared prescription from the dashboard', async () => {
+  const { pharmacist } = await createOrder(api);
+  await renderApp(pharmacist);
+
+  await pressButton(/Amna Riaz/);
+  await pressButton('View prescription');
+
+  expect(await screen.findByText('Take with a full glass of water.')).toBeOnTheScreen();
+});

@@ -1,1 +1,134 @@
+use nabz_dev::client::ApiResponse;
+use serde_json::{Value, json};
 
+use crate::support::{TestApp, patients::TestPatient};
+
+fn build_allergy(severity: &str) -> Value {
+    json!({ "substance": "Penicillin", "reaction": "Rash", "severity": severity })
+}
+
+/// Returns the new allergy's path below its patient.
+async fn create_allergy(patient: &TestPatient) -> String {
+    let response = patient
+        .post(&patient.build_path("allergies"), build_allergy("mild"))
+        .await;
+    format!("allergies/{}", response.expect_created_id())
+}
+
+async fn set_declaration(patient: &TestPatient, has_no_known_allergies: bool) -> ApiResponse {
+    let declaration = json!({ "hasNoKnownAllergies": has_no_known_allergies });
+    patient
+        .put(&patient.build_path("allergy-summary"), declaration)
+        .await
+}
+
+async fn get_summary(patient: &TestPatient) -> Value {
+    patient
+        .get(&patient.build_path("allergy-summary"))
+        .await
+        .expect_status(200)
+}
+
+#[tokio::test]
+async fn new_patient_has_allergies_not_recorded() {
+    let app = TestApp::start().await;
+
+    let summary = get_summary(&app.create_patient().await).await;
+
+    assert_eq!(
+        summary,
+        json!({ "items": [], "hasNoKnownAllergies": false })
+    );
+}
+
+#[tokio::test]
+async fn no_known_allergies_can_be_declared_and_withdrawn() {
+    let app = TestApp::start().await;
+    let patient = app.create_patient().await;
+    for expected in [true, true, false] {
+        set_declaration(&patient, expected).await.expect_status(204);
+
+        assert_eq!(get_summary(&patient).await["hasNoKnownAllergies"], expected);
+    }
+}
+
+#[tokio::test]
+async fn declaration_is_refused_while_an_allergy_is_recorded() {
+    let app = TestApp::start().await;
+    let patient = app.create_patient().await;
+    create_allergy(&patient).await;
+
+    let response = set_declaration(&patient, true).await;
+
+    response.expect_problem(409, "allergies_recorded");
+}
+
+#[tokio::test]
+async fn deleting_the_last_allergy_does_not_restore_an_earlier_declaration() {
+    let app = TestApp::start().await;
+    let patient = app.create_patient().await;
+    set_declaration(&patient, true).await.expect_status(204);
+    let path = patient.build_path(&create_allergy(&patient).await);
+
+    patient.delete(&path).await.expect_status(204);
+
+    assert_eq!(
+        get_summary(&patient).await,
+        json!({ "items": [], "hasNoKnownAllergies": false })
+    );
+}
+
+#[tokio::test]
+async fn treating_doctor_corrects_an_allergy() {
+    let app = TestApp::start().await;
+    let (patient, doctor) = (app.create_patient().await, app.create_doctor().await);
+    app.insert_appointment(&patient, &doctor, "confirmed").await;
+    let path = patient.build_path(&create_allergy(&patient).await);
+
+    doctor
+        .patch(&path, build_allergy("severe"))
+        .await
+        .expect_status(200);
+
+    assert_eq!(
+        get_summary(&patient).await["items"][0]["severity"],
+        "severe"
+    );
+}
+
+#[tokio::test]
+async fn allergy_of_another_patient_is_not_found_under_own_path() {
+    let app = TestApp::start().await;
+    let (owner, other) = (app.create_patient().await, app.create_patient().await);
+    let path = other.build_path(&create_allergy(&owner).await);
+
+    other
+        .patch(&path, build_allergy("severe"))
+        .await
+        .expect_status(404);
+    other.delete(&path).await.expect_status(404);
+
+    assert_eq!(get_summary(&owner).await["items"][0]["severity"], "mild");
+}
+
+#[tokio::test]
+async fn summary_holds_every_allergy_up_to_the_limit_of_100() {
+    let app = TestApp::start().await;
+    let patient = app.create_patient().await;
+    for _ in 0..100 {
+        create_allergy(&patient).await;
+    }
+
+    let response = patient
+        .post(&patient.build_path("allergies"), build_allergy("mild"))
+        .await;
+
+    response.expect_problem(409, "too_many_allergies");
+    assert_eq!(
+        get_summary(&patient).await["items"]
+            .as_array()
+            .unwrap()
+            .len(),
+        100
+    );
+}

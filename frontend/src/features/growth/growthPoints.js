@@ -4,6 +4,7 @@ import { calculateAge, countDaysBetween } from '@/utils/dates';
 import { calculateZScore } from './zScores';
 
 const MAX_CHARTED_AGE_MONTHS = 228;
+const FIRST_STANDING_AGE_DAYS = 274;
 const LAST_LYING_AGE_DAYS = 730;
 const LAST_PRESCHOOL_AGE_DAYS = 1826;
 const LYING_EXCESS_CM = 0.7;
@@ -23,6 +24,8 @@ export function getStandardPosition(ageDays) {
 }
 
 function standardizeHeight({ heightCm, position }, ageDays) {
+  // WHO treats "standing" before nine months as a recording error.
+  if (ageDays < FIRST_STANDING_AGE_DAYS) return heightCm;
   if (!heightCm || !position || position === getStandardPosition(ageDays)) return heightCm;
   return position === 'standing' ? heightCm + LYING_EXCESS_CM : heightCm - LYING_EXCESS_CM;
 }

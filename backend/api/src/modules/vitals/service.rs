@@ -61,9 +61,9 @@ pub async fn get_trend(
     access: &PatientAccess,
     query: &TrendQuery,
 ) -> ApiResult<VitalTrend> {
-    let duration = query.period.to_duration();
     let to = context.now();
-    let from = to - duration;
+    // Whole days, because the extremes of a partial day could lie outside the interval.
+    let from = get_start_of_day(to_pakistan_date(to - query.period.to_duration()));
     // Open-ended, because a phone's clock can be slightly ahead.
     let interval = from..TimeCursor::MAX.at;
 
@@ -75,7 +75,7 @@ pub async fn get_trend(
     if is_downsampled {
         let extremes =
             repository::list_daily_extremes(context, access, query.vital_type, &interval).await?;
-        points = downsample_vitals(&extremes, from, duration);
+        points = downsample_vitals(&extremes, from, to - from);
     }
     Ok(VitalTrend {
         from,

@@ -1,3 +1,5 @@
+mod patient_files;
+
 use chrono::TimeDelta;
 
 use crate::support::{PDF_CONTENT, PNG_CONTENT, TestApp};

@@ -1,5 +1,5 @@
-//! Who may open a patient's records. Record queries take a [`PatientAccess`], which only
-//! [`authorize_patient_access`] constructs, so no handler can skip the check or its audit entry.
+//! Who may open a patient's records. Record queries take a [`PatientAccess`], which only this
+//! module constructs, so no handler can skip the check or its audit entry.
 
 use uuid::Uuid;
 
@@ -48,14 +48,6 @@ impl PatientAccess {
     pub fn author_filter(&self) -> Option<Uuid> {
         (self.relationship == Relationship::Author).then_some(self.user_id)
     }
-
-    /// Applies [`Self::author_filter`] to one record, which `doctor_id` authored.
-    pub fn check_author(&self, doctor_id: Option<Uuid>, record_type: RecordType) -> ApiResult<()> {
-        if self.relationship == Relationship::Author && doctor_id != Some(self.user_id) {
-            return Err(build_access_denied_error(record_type));
-        }
-        Ok(())
-    }
 }
 
 /// Audits every attempt by anyone but a patient account, allowed or denied. Call it before the
@@ -67,6 +59,33 @@ pub async fn authorize_patient_access(
     action: AuditAction,
     record_type: RecordType,
 ) -> ApiResult<PatientAccess> {
+    let relationship = find_relationship(context, user, patient_id, action, record_type).await?;
+    audit_and_grant_access(context, user, patient_id, action, record_type, relationship).await
+}
+
+/// [`authorize_patient_access`] for one record that `doctor_id` authored. It also denies, and
+/// audits as denied, another doctor who keeps only their own records.
+pub async fn authorize_authored_record_access(
+    context: &mut Context,
+    user: &CurrentUser,
+    patient_id: Uuid,
+    doctor_id: Option<Uuid>,
+    action: AuditAction,
+    record_type: RecordType,
+) -> ApiResult<PatientAccess> {
+    let relationship = find_relationship(context, user, patient_id, action, record_type)
+        .await?
+        .filter(|relationship| *relationship != Relationship::Author || doctor_id == Some(user.id));
+    audit_and_grant_access(context, user, patient_id, action, record_type, relationship).await
+}
+
+async fn find_relationship(
+    context: &mut Context,
+    user: &CurrentUser,
+    patient_id: Uuid,
+    action: AuditAction,
+    record_type: RecordType,
+) -> ApiResult<Option<Relationship>> {
     let patient = sqlx::query!(
         "SELECT owner_user_id, created_by_doctor_id FROM patients WHERE id = ?",
         patient_id
@@ -75,7 +94,7 @@ pub async fn authorize_patient_access(
     .await?
     .ok_or_else(|| ApiError::not_found(RecordType::Patient, patient_id))?;
 
-    let relationship = match user.role {
+    Ok(match user.role {
         Role::Patient if patient.owner_user_id == Some(user.id) => Some(Relationship::Owner),
         Role::Doctor if patient.created_by_doctor_id == Some(user.id) => {
             Some(Relationship::TreatingDoctor)
@@ -87,8 +106,17 @@ pub async fn authorize_patient_access(
             find_pharmacy_relationship(context, user.id, patient_id).await?
         }
         _ => None,
-    };
+    })
+}
 
+async fn audit_and_grant_access(
+    context: &mut Context,
+    user: &CurrentUser,
+    patient_id: Uuid,
+    action: AuditAction,
+    record_type: RecordType,
+    relationship: Option<Relationship>,
+) -> ApiResult<PatientAccess> {
     if user.role != Role::Patient {
         let entry = NewAuditEntry {
             patient_id: Some(patient_id),

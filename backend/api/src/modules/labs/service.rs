@@ -7,7 +7,8 @@ use super::{
 use crate::{
     ApiError, ApiResult, RecordType,
     access::{
-        PatientAccess, authorize_patient_access, build_access_denied_error, publish_patient_change,
+        PatientAccess, authorize_authored_record_access, build_access_denied_error,
+        publish_patient_change,
     },
     audit::AuditAction,
     database::{Context, Transaction},
@@ -31,11 +32,15 @@ pub async fn authorize_lab_order_access(
     action: AuditAction,
 ) -> ApiResult<PatientAccess> {
     let row = repository::get_lab_order_row(context, lab_order_id).await?;
-    let access =
-        authorize_patient_access(context, user, row.patient_id, action, RecordType::LabOrder)
-            .await?;
-    access.check_author(row.doctor_id, RecordType::LabOrder)?;
-    Ok(access)
+    authorize_authored_record_access(
+        context,
+        user,
+        row.patient_id,
+        row.doctor_id,
+        action,
+        RecordType::LabOrder,
+    )
+    .await
 }
 
 pub async fn get_lab_order(

@@ -69,22 +69,27 @@ pub async fn lock_patient(
     .decrypt(transaction.keyring())
 }
 
+/// The account holder comes first.
 pub async fn list_owned_patients(
     context: &mut Context,
     owner_user_id: Uuid,
     page: &PageQuery,
 ) -> ApiResult<Page<Patient>> {
+    let (is_family_member, id) = page.decode_cursor()?.unwrap_or((false, Uuid::nil()));
     let rows = sqlx::query_as!(
         PatientRow,
         "SELECT id, owner_user_id, created_by_doctor_id, is_account_holder, ciphertext
-         FROM patients WHERE owner_user_id = ? AND id > ? ORDER BY id LIMIT ?",
+         FROM patients WHERE owner_user_id = ? AND (NOT is_account_holder, id) > (?, ?)
+         ORDER BY is_account_holder DESC, id LIMIT ?",
         owner_user_id,
-        page.decode_cursor()?.unwrap_or(Uuid::nil()),
+        is_family_member,
+        id,
         page.fetch_limit(),
     )
     .fetch_all(context.connection())
     .await?;
-    Page::from_rows(rows, page, |row| row.id).try_map(|row| row.decrypt(context.keyring()))
+    Page::from_rows(rows, page, |row| (!row.is_account_holder, row.id))
+        .try_map(|row| row.decrypt(context.keyring()))
 }
 
 /// Locks the user's row, so that concurrent requests cannot both create the account holder.

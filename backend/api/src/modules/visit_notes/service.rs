@@ -7,7 +7,8 @@ use super::{
 use crate::{
     ApiError, ApiResult, RecordType,
     access::{
-        PatientAccess, authorize_patient_access, build_access_denied_error, publish_patient_change,
+        PatientAccess, authorize_authored_record_access, build_access_denied_error,
+        publish_patient_change,
     },
     audit::AuditAction,
     database::{Context, Transaction},
@@ -22,16 +23,15 @@ pub async fn authorize_note_access(
     appointment: &AppointmentRow,
     action: AuditAction,
 ) -> ApiResult<PatientAccess> {
-    let access = authorize_patient_access(
+    authorize_authored_record_access(
         context,
         user,
         appointment.patient_id,
+        Some(appointment.doctor_id),
         action,
         RecordType::VisitNote,
     )
-    .await?;
-    access.check_author(Some(appointment.doctor_id), RecordType::VisitNote)?;
-    Ok(access)
+    .await
 }
 
 pub async fn get_visit_summary(

@@ -4,7 +4,7 @@ const { expectRemoteVideo, joinCall, openCall } = require('../support/calls');
 const { test } = require('../support/fixtures');
 const { captureScreen } = require('../support/screenshots');
 
-test('video visit and its rating', async ({ api, openApp }) => {
+test('video visit', async ({ api, openApp }) => {
   const { patient, doctor, appointmentId } = await startVirtualAppointment(api);
   const patientPage = await openApp(patient);
   await openCall(patientPage, appointmentId);
@@ -28,6 +28,12 @@ test('video visit and its rating', async ({ api, openApp }) => {
   await doctor.post(`/appointments/${appointmentId}/complete`);
   await getText(patientPage, 'This visit has ended').waitFor();
   await captureScreen(patientPage, 'calls-ended');
+});
+
+test('rating card', async ({ api, openApp }) => {
+  const { patient, doctor, appointmentId } = await startVirtualAppointment(api);
+  await doctor.post(`/appointments/${appointmentId}/complete`);
+  const patientPage = await openApp(patient);
   await openScreen(patientPage, 'AppointmentDetail', { appointmentId });
   await patientPage.getByRole('radio', { name: '4 stars' }).click();
   await captureScreen(patientPage, 'ratings-card');

@@ -52,7 +52,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
     borderRadius: radius.control,
-    backgroundColor: colors.media,
+    backgroundColor: colors.heroStart,
   },
   link: {
     flex: 1,

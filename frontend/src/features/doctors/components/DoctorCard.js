@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Avatar, Badge, Button, Card, Icon, Row, Stack, Text, Touchable } from '@/components';
 import { RatingLabel } from '@/features/ratings/components/RatingLabel';
 import { formatSlotStart } from '@/features/schedules/formatSchedule';
 import { formatDoctorName, formatMoney, joinDetails } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
+import { spacing } from '@/theme';
 
 import { formatCity, formatSpecialist, MODE_ICONS } from '../labels';
 import { isHomeVisitOffer, listSlotModes } from '../visitModes';
@@ -43,7 +45,7 @@ export function DoctorCard({ doctor, mode, nextSlot }) {
           </Stack>
         </Row>
       </Touchable>
-      <Row gap="sm" justify="space-between" wrap>
+      <Row gap="sm" justify="space-between">
         <Stack gap="none">
           <Text variant="bodyStrong">
             {formatMoney(isHomeVisit ? doctor.homeVisitFee : doctor.fee)}
@@ -69,6 +71,7 @@ function HomeVisitButton({ doctor }) {
     <Button
       variant="tonal"
       size="small"
+      style={styles.action}
       icon={MODE_ICONS.home}
       label={t('card.requestVisit')}
       aria-label={t('card.requestVisitFrom', { doctor: formatDoctorName(doctor.name) })}
@@ -87,6 +90,7 @@ function NextSlotButton({ doctor, slot }) {
     <Button
       variant="tonal"
       size="small"
+      style={styles.action}
       icon={CalendarCheck}
       label={label}
       aria-label={t('card.bookSlot', { time: label, doctor: formatDoctorName(doctor.name) })}
@@ -100,3 +104,5 @@ function NextSlotButton({ doctor, slot }) {
     />
   );
 }
+
+const styles = StyleSheet.create({ action: { flexShrink: 1, paddingHorizontal: spacing.md } });

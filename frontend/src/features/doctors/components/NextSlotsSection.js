@@ -1,16 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Chip, Notice, QueryView, Row, SectionHeader, Skeleton, SkeletonBlock } from '@/components';
+import {
+  Card,
+  Notice,
+  QueryView,
+  Row,
+  SectionHeader,
+  Skeleton,
+  SkeletonBlock,
+  Text,
+} from '@/components';
 import { useOpenSlotsQuery } from '@/features/schedules/api/scheduleQueries';
-import { formatSlotStart } from '@/features/schedules/formatSchedule';
-import { joinList } from '@/i18n/format';
+import { formatRelativeDate, formatTime } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
+import { spacing } from '@/theme';
+import { toPakistanDate } from '@/utils/dates';
 
-import { MODE_ICONS } from '../labels';
-
-const SLOT_COUNT = 4;
+const SLOT_COUNT = 3;
 
 /** One slot for each start time, although two modes can share it. */
 function selectFirstSlots(slots) {
@@ -19,7 +28,6 @@ function selectFirstSlots(slots) {
 
 export function NextSlotsSection({ doctorId, mode }) {
   const { t } = useTranslation('doctors');
-  const navigation = useNavigation();
   const query = useOpenSlotsQuery(doctorId, { mode });
   const skeleton = (
     <Skeleton>
@@ -35,24 +43,9 @@ export function NextSlotsSection({ doctorId, mode }) {
           items.length === 0 ? (
             <Notice tone="neutral" icon={CalendarOff} message={t('profile.noTimes')} />
           ) : (
-            <Row gap="sm" wrap>
+            <Row gap="sm" align="stretch">
               {selectFirstSlots(items).map((slot) => (
-                <Chip
-                  key={slot.start}
-                  icon={MODE_ICONS[slot.mode]}
-                  label={formatSlotStart(slot.start)}
-                  aria-label={joinList([
-                    formatSlotStart(slot.start),
-                    t(`common:modes.${slot.mode}`),
-                  ])}
-                  onPress={() =>
-                    navigation.navigate(ROUTES.BOOKING, {
-                      doctorId,
-                      start: slot.start,
-                      mode: slot.mode,
-                    })
-                  }
-                />
+                <SlotTile key={slot.start} doctorId={doctorId} slot={slot} />
               ))}
             </Row>
           )
@@ -61,3 +54,32 @@ export function NextSlotsSection({ doctorId, mode }) {
     </>
   );
 }
+
+function SlotTile({ doctorId, slot: { start, mode } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Card
+      gap="none"
+      style={styles.tile}
+      onPress={() => navigation.navigate(ROUTES.BOOKING, { doctorId, start, mode })}
+    >
+      <Text variant="captionMedium">{formatRelativeDate(toPakistanDate(start))}</Text>
+      <Text variant="bodyStrong" color="primary" isCentered>
+        {formatTime(start)}
+      </Text>
+      <Text variant="caption" color="secondary">
+        {t(`modes.${mode}`)}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.md,
+  },
+});

@@ -13,6 +13,7 @@ import {
   Text,
 } from '@/components';
 import { RatingDistributionSection } from '@/features/ratings/components/RatingDistributionSection';
+import { isolateText } from '@/i18n';
 import { joinList } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
 
@@ -53,7 +54,9 @@ export function DoctorProfileScreen({ navigation, route }) {
             <VisitModesSection doctor={doctor} />
             <SectionHeader title={t('profile.about')} />
             <Card>
-              {doctor.biography !== '' && <Text variant="small">{doctor.biography}</Text>}
+              {doctor.biography !== '' && (
+                <Text variant="small">{isolateText(doctor.biography)}</Text>
+              )}
               <ListItem
                 isFlush
                 icon={Languages}

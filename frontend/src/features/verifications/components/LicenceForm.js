@@ -1,3 +1,4 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -76,7 +77,7 @@ export function LicenceForm({ title, verification, onSent, children }) {
           message={t('form.verifiedMessage')}
         />
       ) : (
-        <Text color="secondary">{t('form.introduction')}</Text>
+        <Notice tone="primary" icon={ShieldCheck} message={t('form.introduction')} />
       )}
       <LicenceFields form={form} role={user.role} />
       <SectionHeader title={t('fields.document')} />

@@ -18,6 +18,7 @@ import {
 } from '@/components';
 import { FileImage } from '@/features/files/components/FileImage';
 import { FileRow } from '@/features/files/components/FileRow';
+import { isolateText } from '@/i18n';
 import { formatPhone } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
 
@@ -52,7 +53,11 @@ function ReviewDetails({ review: { user, submission, licenceFile, isDuplicateLic
     <>
       {submission.status === 'approved' && <Notice tone="success" message={t('review.approved')} />}
       {submission.status === 'rejected' && (
-        <Notice tone="danger" title={t('review.rejected')} message={submission.rejectionReason} />
+        <Notice
+          tone="danger"
+          title={t('review.rejected')}
+          message={isolateText(submission.rejectionReason)}
+        />
       )}
       {isDuplicateLicence && <Notice tone="warning" message={t('review.duplicate')} />}
       <Card>

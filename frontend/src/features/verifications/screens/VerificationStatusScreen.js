@@ -18,6 +18,7 @@ import {
 import { LanguageSwitch } from '@/features/auth/components/LanguageSwitch';
 import { SignOutButton } from '@/features/auth/components/SignOutButton';
 import { FileRow } from '@/features/files/components/FileRow';
+import { isolateText } from '@/i18n';
 import { formatDoctorName } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
 import { useCurrentUser } from '@/services/currentUser';
@@ -78,7 +79,7 @@ function StatusCard({ verification: { submission, licenceFile } }) {
         <Notice
           tone="danger"
           title={t('common:fields.reason')}
-          message={submission.rejectionReason}
+          message={isolateText(submission.rejectionReason)}
         />
       )}
       <Divider />

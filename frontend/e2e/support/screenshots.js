@@ -40,6 +40,8 @@ async function checkAccessibility(page, name) {
     .withTags(['wcag2a', 'wcag2aa'])
     // A phone scrolls by touch, so a scroll view needs no keyboard focus.
     .disableRules('scrollable-region-focusable')
+    // The sheet below a nested one is inert. react-native-web removes only its role.
+    .exclude('[aria-modal]:not([role])')
     .analyze();
   const findings = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

@@ -5,8 +5,10 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { catalogues } from '@/locales';
+import { hasUrduLetter } from '@/utils/typedInput';
 
-const FIRST_STRONG_ISOLATE = '\u2068';
+const LEFT_TO_RIGHT_ISOLATE = '\u2066';
+const RIGHT_TO_LEFT_ISOLATE = '\u2067';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
 export const i18n = createInstance();
@@ -17,9 +19,9 @@ export function isRtlLanguage(language) {
 
 /** Keeps a name, dose or phone number in its own direction inside right-to-left text. */
 export function isolateText(text) {
-  return isRtlLanguage(i18n.language)
-    ? `${FIRST_STRONG_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}`
-    : text;
+  if (!isRtlLanguage(i18n.language)) return text;
+  const openingMark = hasUrduLetter(text) ? RIGHT_TO_LEFT_ISOLATE : LEFT_TO_RIGHT_ISOLATE;
+  return `${openingMark}${text}${POP_DIRECTIONAL_ISOLATE}`;
 }
 
 /** Each namespace words its own error codes under `errors`. They form one `errors` namespace. */

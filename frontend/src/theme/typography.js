@@ -5,6 +5,8 @@ import { NotoNaskhArabic_400Regular } from '@expo-google-fonts/noto-naskh-arabic
 import { NotoNaskhArabic_600SemiBold } from '@expo-google-fonts/noto-naskh-arabic/600SemiBold';
 import { Poppins_600SemiBold } from '@expo-google-fonts/poppins/600SemiBold';
 
+import { hasUrduLetter } from '@/utils/typedInput';
+
 export const FONT_ASSETS = {
   Inter_400Regular,
   Inter_500Medium,
@@ -13,8 +15,6 @@ export const FONT_ASSETS = {
   NotoNaskhArabic_600SemiBold,
   Poppins_600SemiBold,
 };
-
-const URDU_LETTER = /[\u0620-\u064A\u0671-\u06D3]/;
 
 function defineVariant(fontFamily, fontSize, lineHeight) {
   const urduFontSize = fontSize + 2;
@@ -46,5 +46,5 @@ const VARIANTS = {
 
 /** The font follows the script of `text`, so a drug name stays in Inter on an Urdu screen. */
 export function getTextStyle(variant, text = '') {
-  return VARIANTS[variant][URDU_LETTER.test(text) ? 'urdu' : 'latin'];
+  return VARIANTS[variant][hasUrduLetter(text) ? 'urdu' : 'latin'];
 }

@@ -2,6 +2,11 @@ const PLAIN_NUMBER = /^-?(\d+\.?\d*|\.\d+)$/;
 // Thousands (1,500) and lakh (1,50,000) grouping.
 const GROUPED_NUMBER = /^-?[1-9]\d{0,2}([, ]\d{2,3})*[, ]\d{3}(\.\d+)?$/;
 const DIRECTION_MARKS = /[\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
+const URDU_LETTER = /[\u0620-\u064A\u0671-\u06D3]/;
+
+export function hasUrduLetter(text) {
+  return URDU_LETTER.test(text);
+}
 
 /** Replaces Urdu and Arabic digits and separators, and removes pasted direction marks. */
 export function normalizeDigits(text) {

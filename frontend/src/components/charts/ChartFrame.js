@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { G, Line, Svg, Text as SvgText } from 'react-native-svg';
 
+import { isolateText } from '@/i18n';
 import { formatNumber } from '@/i18n/format';
 import { getTextStyle, useTheme } from '@/theme';
 
@@ -18,7 +19,7 @@ export function ChartLabel({ text, color = 'secondary', ...position }) {
   const { fontFamily } = getTextStyle('caption', text);
   return (
     <SvgText fontFamily={fontFamily} fontSize={12} fill={colors[color]} {...position}>
-      {text}
+      {isolateText(text)}
     </SvgText>
   );
 }

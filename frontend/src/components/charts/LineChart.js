@@ -1,5 +1,5 @@
 import { scaleLinear } from 'd3-scale';
-import { line } from 'd3-shape';
+import { area, line } from 'd3-shape';
 import { Circle, G, Path } from 'react-native-svg';
 
 import { useTheme } from '@/theme';
@@ -25,9 +25,11 @@ function getTickAnchor(tick, minX, maxX) {
  * @param {object} props
  * @param {{ points: { x: number, y: number }[], color?: string, label?: string, isReference?: boolean }[]} props.series
  *   A reference series, such as a percentile curve, is thin and has no point marks.
+ * @param {{ lower: object[], upper: object[], color: string }[]} [props.bands] Shaded areas
+ *   between two lists of points that have the same x values.
  * @param {number[]} [props.xTicks] By default, both ends and the middle of `xDomain`.
  */
-export function LineChart({ series, xDomain, xTicks, formatX, ...frameProps }) {
+export function LineChart({ series, bands = [], xDomain, xTicks, formatX, ...frameProps }) {
   const points = series.flatMap((entry) => entry.points);
   const [minX, maxX] = xDomain ?? getExtent(points.map((point) => point.x));
   const ticks = xTicks ?? [minX, (minX + maxX) / 2, maxX];
@@ -36,8 +38,17 @@ export function LineChart({ series, xDomain, xTicks, formatX, ...frameProps }) {
     <ChartFrame yDomain={getExtent(points.map((point) => point.y))} {...frameProps}>
       {({ left, right, labelY, scaleY }) => {
         const scaleX = scaleLinear([minX, maxX], [left + X_PADDING, right - X_PADDING]);
+        const buildBandPath = ({ lower, upper }) =>
+          area(
+            (point) => scaleX(point.x),
+            (point) => scaleY(point.y),
+            (_, index) => scaleY(upper[index].y),
+          )(lower);
         return (
           <G>
+            {bands.map((band, index) => (
+              <Path key={index} d={buildBandPath(band)} fill={colors[band.color]} opacity={0.6} />
+            ))}
             {ticks.map((tick, index) => (
               <ChartLabel
                 key={index}
@@ -62,6 +73,9 @@ function Series({ points, color = 'primary', label, isReference, scaleX, scaleY 
   if (points.length === 0) return null;
   const positions = points.map((point) => [scaleX(point.x), scaleY(point.y)]);
   const [lastX, lastY] = positions[positions.length - 1];
+  // The label goes on the side that the line does not come from.
+  const isFalling = positions[Math.floor(positions.length * 0.7)][1] < lastY;
+  const labelOffset = isReference ? -3 : isFalling ? 18 : -10;
   const markedPositions = isReference || points.length > MAX_MARKED_POINTS ? [] : positions;
   return (
     <G>
@@ -87,7 +101,7 @@ function Series({ points, color = 'primary', label, isReference, scaleX, scaleY 
       {Boolean(label) && (
         <ChartLabel
           x={lastX + X_PADDING}
-          y={Math.max(10, lastY - (isReference ? 3 : 10))}
+          y={Math.max(10, lastY + labelOffset)}
           text={label}
           textAnchor="end"
         />

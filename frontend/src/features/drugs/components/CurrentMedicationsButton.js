@@ -26,6 +26,7 @@ export function CurrentMedicationsButton({ onLoad }) {
   return (
     <Button
       variant="tonal"
+      size="small"
       icon={ClipboardList}
       label={
         isFamilyMember

@@ -58,7 +58,7 @@ function RuleSummary({ entry }) {
           {t('admin.rule.withDrugs', { drugs: entry.drugsB.join(', ') })}
         </Text>
       </Stack>
-      <Text variant="small" color="secondary" numberOfLines={2}>
+      <Text variant="small" color="secondary">
         {isolateText(entry.note)}
       </Text>
     </>

@@ -1,6 +1,6 @@
 const { fillField, getButton, getSheet, getText } = require('../support/actions');
 const { createRotatedJpeg } = require('../support/exifJpeg');
-const { attachFile, installCamera, SAMPLE_IMAGE, SAMPLE_PDF } = require('../support/files');
+const { attachFile, SAMPLE_IMAGE, SAMPLE_PDF } = require('../support/files');
 const { expect, test } = require('../support/fixtures');
 const { openHistorySection } = require('../support/medicalHistory');
 
@@ -33,7 +33,6 @@ test('a photo with EXIF orientation 6 and GPS tags is upright, whole and without
 
 test('a camera photo is checked and then added', async ({ api, openApp }) => {
   const { page } = await openFiles({ api, openApp });
-  await installCamera(page);
 
   await getButton(page, 'Add a file').click();
   await getButton(page, 'Take a photo').click();

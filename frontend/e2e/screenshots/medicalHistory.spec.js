@@ -6,10 +6,19 @@ const {
   openScreen,
   openTab,
 } = require('../support/actions');
-const { attachFile, installCamera, SAMPLE_IMAGE } = require('../support/files');
+const { attachFile, SAMPLE_IMAGE } = require('../support/files');
 const { test } = require('../support/fixtures');
 const { chooseRadio, openHistorySection } = require('../support/medicalHistory');
 const { captureQueryStates, captureScreen } = require('../support/screenshots');
+
+function denyNextCameraRequest(page) {
+  return page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = async () => {
+      delete navigator.mediaDevices.getUserMedia;
+      throw new Error('Permission denied');
+    };
+  });
+}
 
 test('vitals', async ({ api, openApp }) => {
   const page = await openApp(await api.signInAs('patient'));
@@ -75,11 +84,11 @@ test('camera', async ({ api, openApp }) => {
   await openHistorySection(page, 'Files');
   await getButton(page, 'Add a file').click();
   await captureScreen(page, 'files-sources');
+  await denyNextCameraRequest(page);
   await getButton(page, 'Take a photo').click();
   await getSheet(page, 'Camera access is off').waitFor();
   await captureScreen(page, 'files-permission');
   await getButton(page, 'Cancel').click();
-  await installCamera(page);
   await getButton(page, 'Add a file').click();
   await getButton(page, 'Take a photo').click();
   await getButton(page, 'Take the photo').waitFor();

@@ -1,1 +1,5 @@
 export const startActivityAsync = jest.fn(async () => ({ resultCode: 0 }));
+
+export const ActivityAction = {
+  REQUEST_SCHEDULE_EXACT_ALARM: 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM',
+};

@@ -3,12 +3,12 @@ import { showToast } from '@/services/toasts';
 
 const CACHE_NAME = 'blobs';
 
-async function readDataUri(uri) {
+async function fetchBlob(uri) {
   return (await fetch(uri)).blob();
 }
 
 async function readBase64(uri) {
-  const blob = await readDataUri(uri);
+  const blob = await fetchBlob(uri);
   return new Promise((resolve, reject) => {
     const reader = new FileReader();
     reader.onload = () => resolve(reader.result.split(',')[1] ?? '');
@@ -21,12 +21,12 @@ async function readBase64(uri) {
 export const files = {
   ...filePickers,
   async openPdf(base64) {
-    window.open(URL.createObjectURL(await readDataUri(`data:application/pdf;base64,${base64}`)));
+    window.open(URL.createObjectURL(await fetchBlob(`data:application/pdf;base64,${base64}`)));
   },
   openSettings: () =>
     showToast('Preview: allow access in the site settings of this browser.', 'info'),
   readBase64,
-  createFormPart: ({ uri }) => readDataUri(uri),
+  createFormPart: ({ uri }) => fetchBlob(uri),
 
   async writeBlob(name, base64) {
     const response = await fetch(`data:application/octet-stream;base64,${base64}`);

@@ -6,7 +6,9 @@ const DAYS_PER_MONTH = 30.4375;
 const DAYS_PER_YEAR = 12 * DAYS_PER_MONTH;
 const MAX_MONTH_AXIS_DAYS = 3 * DAYS_PER_YEAR;
 const MIN_AXIS_UNIT_COUNT = 3;
-const AXIS_TICK_COUNT = 5;
+const MAX_TICK_INTERVAL_COUNT = 8;
+// Divisors of twelve, so that an axis in months marks each birthday.
+const TICK_STEPS = [1, 2, 3, 6];
 // Leaves room for the curves' labels after the last point.
 const AXIS_MARGIN = 1.1;
 const CURVE_SEGMENT_COUNT = 60;
@@ -25,7 +27,10 @@ export function buildAgeAxis({ indicator, sex, ageDays }, points) {
     : 0;
   const span = Math.max(...ages) / daysPerUnit - start;
   const end = start + Math.max(MIN_AXIS_UNIT_COUNT, Math.ceil(span * AXIS_MARGIN));
-  const ticks = scaleLinear().domain([start, end]).ticks(AXIS_TICK_COUNT).filter(Number.isInteger);
+  const step =
+    TICK_STEPS.find((size) => (end - start) / size <= MAX_TICK_INTERVAL_COUNT) ?? TICK_STEPS.at(-1);
+  const tickCount = Math.floor((end - start) / step) + 1;
+  const ticks = Array.from({ length: tickCount }, (_, index) => start + index * step);
   const toDays = (unitCount) => unitCount * daysPerUnit;
   return { isInYears, daysPerUnit, domain: [start, end].map(toDays), ticks: ticks.map(toDays) };
 }

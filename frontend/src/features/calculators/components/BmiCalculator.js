@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { Button, Card, NumberField, Screen, SegmentedControl, SegmentedField } from '@/components';
+import { Button, Card, NumberField, Screen, SegmentedField } from '@/components';
 import { FeetAndInchesFields } from '@/features/vitals/components/FeetAndInchesFields';
 import { getVitalFormValues } from '@/features/vitals/vitalForm';
 import { formatVital, VITAL_TYPES } from '@/features/vitals/vitalTypes';
@@ -68,14 +68,14 @@ export function BmiCalculator({ childId, latestVitals = [] }) {
             { value: false, label: t('child') },
           ]}
         />
-        <SegmentedControl
-          label={t('vitals:fields.unit')}
+        <SegmentedField
+          form={form}
+          name="unit"
+          label={t('heightUnit')}
           options={VITAL_TYPES.height.units.map((value) => ({
             value,
             label: t(`vitals:heightUnits.${value}`),
           }))}
-          value={values.unit}
-          onChange={(unit) => form.setValue('unit', unit)}
         />
         {values.unit === 'in' ? (
           <FeetAndInchesFields form={form} />

@@ -37,15 +37,14 @@ export function BmiScale({ result }) {
         const isCurrent = result?.category.name === name;
         return (
           <Stack key={name} gap="none" fill>
-            <View
-              style={[
-                styles.band,
-                {
-                  backgroundColor: colors[isCurrent ? tone : `${tone}Tint`],
-                  borderColor: colors[tone],
-                },
-              ]}
-            >
+            <View style={styles.track}>
+              <View
+                style={[
+                  styles.band,
+                  { backgroundColor: colors[tone] },
+                  !isCurrent && styles.dimmed,
+                ]}
+              />
               {isCurrent && (
                 <View
                   style={[
@@ -70,13 +69,9 @@ export function BmiScale({ result }) {
 
 const useStyles = createStyles(({ colors }) => ({
   scale: { paddingTop: (MARKER_SIZE - BAND_HEIGHT) / 2 },
-  band: {
-    height: BAND_HEIGHT,
-    marginBottom: BAND_HEIGHT,
-    justifyContent: 'center',
-    borderWidth: 1,
-    borderRadius: radius.pill,
-  },
+  track: { marginBottom: BAND_HEIGHT, justifyContent: 'center' },
+  band: { height: BAND_HEIGHT, borderRadius: radius.pill },
+  dimmed: { opacity: 0.35 },
   marker: {
     position: 'absolute',
     width: MARKER_SIZE,

@@ -48,6 +48,11 @@ export function PatientFileList({ patientId, editor, picker, uploader }) {
   const [rejection, setRejection] = useState(null);
   const uploads = uploader.uploads.filter((upload) => upload.patientId === patientId);
 
+  function updatePreparing(isNowPreparing) {
+    setIsPreparing(isNowPreparing);
+    if (isNowPreparing) setRejection(null);
+  }
+
   async function addToRecord(file) {
     await attachFile.mutateAsync({ patientId, fileId: file.id });
     showToast(t('added'));
@@ -91,7 +96,7 @@ export function PatientFileList({ patientId, editor, picker, uploader }) {
           uploader.startUpload({ pickedFile, patientId, onUploaded: addToRecord })
         }
         onReject={setRejection}
-        onPreparingChange={setIsPreparing}
+        onPreparingChange={updatePreparing}
       />
       <RecordEditorSheet editor={editor} config={EDITOR_CONFIG} patientId={patientId} />
     </>

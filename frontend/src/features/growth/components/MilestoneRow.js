@@ -18,15 +18,20 @@ export function MilestoneRow({ patientId, name, milestone, onEdit }) {
   const isChecked = createMilestone.isPending || (Boolean(milestone) && !deleteMilestone.isPending);
   const label = t(`milestones.${name}`);
 
+  function toggleMilestone() {
+    if (!milestone) createMilestone.mutate(name);
+    // The editor asks before it deletes a recorded date.
+    else if (milestone.achievedAt) onEdit(milestone);
+    else deleteMilestone.mutate(milestone.id);
+  }
+
   return (
     <Row gap="xs">
       <Touchable
         role="checkbox"
         aria-checked={isChecked}
         isBusy={createMilestone.isPending || deleteMilestone.isPending}
-        onPress={() =>
-          milestone ? deleteMilestone.mutate(milestone.id) : createMilestone.mutate(name)
-        }
+        onPress={toggleMilestone}
         style={styles.checkbox}
       >
         <Icon

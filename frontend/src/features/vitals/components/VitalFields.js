@@ -9,6 +9,7 @@ import {
   SegmentedControl,
   SegmentedField,
 } from '@/components';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { getToday } from '@/utils/dates';
 
 import { getVitalFormValues, toVitalRequest, vitalSchema } from '../vitalForm';
@@ -16,11 +17,16 @@ import { formatUnit, VITAL_TYPES } from '../vitalTypes';
 import { FeetAndInchesFields } from './FeetAndInchesFields';
 import { UrgentCareNotice } from './UrgentCareNotice';
 
+// A partly typed value, such as the 14 of 142, must not raise an alarm.
+const ADVICE_DELAY_MS = 1000;
+
 /** The fields of `vitalSchema`. With `dob`, a dangerous reading shows advice before it is saved. */
 export function VitalFields({ form, dob, hasTypeChoice = true, hasTime = true }) {
   const { t } = useTranslation('vitals');
   const values = useWatch({ control: form.control });
   const { type, unit, date, time } = values;
+  const typedValue = `${values.value}/${values.diastolic}`;
+  const isTyping = useDebouncedValue(typedValue, ADVICE_DELAY_MS) !== typedValue;
   const typeOptions = Object.entries(VITAL_TYPES).map(([value, { icon }]) => ({
     value,
     icon,
@@ -59,7 +65,7 @@ export function VitalFields({ form, dob, hasTypeChoice = true, hasTime = true })
         />
       )}
       <ValueFields form={form} type={type} unit={unit} />
-      {vitalSchema.isValidSync(values) && (
+      {!isTyping && vitalSchema.isValidSync(values) && (
         <UrgentCareNotice vital={toVitalRequest(vitalSchema.cast(values))} dob={dob} />
       )}
       {type === 'glucose' && (

@@ -5,7 +5,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import NodeFormData from 'form-data';
-import { Platform } from 'react-native';
+import { Modal, Platform } from 'react-native';
 
 import { pressButton } from './actions';
 import { SAMPLE_PDF } from '../dev/testData/files';
@@ -29,7 +29,7 @@ export function createPickerAsset({ name, mimeType, buffer }, directoryName) {
 /** Chooses a source in the open picker sheet. */
 export async function chooseFileSource(source) {
   let modal = await screen.findByRole('button', { name: source });
-  while (!modal.props.onDismiss || typeof modal.type === 'string') modal = modal.parent;
+  while (modal.type !== Modal) modal = modal.parent;
   await pressButton(source);
   await waitFor(() => expect(screen.queryByRole('button', { name: source })).not.toBeOnTheScreen());
   // Jest's Modal does not report the end of its dismissal, as iOS does.

@@ -20,6 +20,10 @@ export function GrowthChart({ child: { dob, sex }, indicator, points }) {
     color: curve.percentile === MEDIAN_PERCENTILE ? 'accent' : 'controlBorder',
     isReference: true,
   }));
+  const bands =
+    curves.length > 0
+      ? [{ lower: curves[0].points, upper: curves.at(-1).points, color: 'primaryTint' }]
+      : [];
   const childSeries = { points: points.map(({ ageDays, value }) => ({ x: ageDays, y: value })) };
 
   return (
@@ -31,6 +35,7 @@ export function GrowthChart({ child: { dob, sex }, indicator, points }) {
         })}
         height={CHART_HEIGHT}
         series={[...curves, childSeries]}
+        bands={bands}
         xDomain={axis.domain}
         xTicks={axis.ticks}
         formatX={(ageDays) => formatNumber(ageDays / axis.daysPerUnit)}

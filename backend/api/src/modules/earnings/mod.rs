@@ -1,3 +1,9 @@
+//! A doctor's earnings: paid consultations, less the platform fee that each payment stores.
+
+mod models;
+mod repository;
+mod routes;
+
 pub fn create_module() -> crate::Module {
-    crate::Module::default()
+    crate::Module::new(routes::create_router())
 }

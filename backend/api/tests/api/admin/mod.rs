@@ -1,0 +1,28 @@
+mod admins;
+mod attention;
+mod audit_log;
+mod directory;
+mod suspensions;
+
+use nabz_dev::{accounts::Account, client::ApiResponse};
+use serde_json::{Value, json};
+use uuid::Uuid;
+
+/// `transition` is `suspend` or `restore`.
+async fn change_status(admin: &Account, user_id: Uuid, transition: &str) -> ApiResponse {
+    admin
+        .post(
+            &format!("/users/{user_id}/{transition}"),
+            json!({ "reason": "Complaint 41" }),
+        )
+        .await
+}
+
+fn collect_field(page: &Value, field: &str) -> Value {
+    page["items"]
+        .as_array()
+        .unwrap()
+        .iter()
+        .map(|item| item[field].clone())
+        .collect()
+}

@@ -1,0 +1,32 @@
+const { randomUUID } = require('node:crypto');
+
+const { bookAppointment } = require('./appointments');
+const { createDoctor } = require('./professionals');
+const { PASSWORD } = require('../testApi');
+
+const REPORT_DELAY_SECONDS = 3600;
+
+/** A name that no other account in the test database has. */
+function createUniqueName(firstName) {
+  return `${firstName} ${randomUUID().slice(0, 6)}`;
+}
+
+function signInOnDevice(api, account, deviceName) {
+  return api.post('/auth/login', { email: account.user.email, password: PASSWORD, deviceName });
+}
+
+async function publishFeedPost(api, post) {
+  const admin = await api.signInAs('admin');
+  return admin.post('/feed-posts', { title: 'Clinic notice', body: 'Text', ...post });
+}
+
+/** Leaves the server's clock after the visit, so only a test with its own server may call it. */
+async function createReportedAppointment(api, patient) {
+  const appointment = await bookAppointment(api, patient, await createDoctor(api));
+  const secondsUntilStart = Math.round((Date.parse(appointment.start) - Date.now()) / 1000);
+  await api.put('/dev/clock', { offsetSeconds: secondsUntilStart + REPORT_DELAY_SECONDS });
+  await patient.post(`/appointments/${appointment.id}/report`, { reason: 'doctor_absent' });
+  return appointment;
+}
+
+module.exports = { createReportedAppointment, createUniqueName, publishFeedPost, signInOnDevice };

@@ -1,0 +1,65 @@
+import { screen } from '@testing-library/react-native';
+
+import { ROUTES } from '@/navigation/routes';
+import { fillField, pressButton } from '@test/actions';
+import { api, openScreen, renderApp } from '@test/renderApp';
+
+async function openAsAdmin(routeName, params) {
+  await renderApp(await api.signInAs('admin'));
+  await openScreen(routeName, params);
+}
+
+test('the overview shows what needs attention beside its charts', async () => {
+  await renderApp(await api.signInAs('admin'));
+
+  expect(await screen.findByText('Due in 6 days')).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Appointments per day\. Today: /)).toBeOnTheScreen();
+});
+
+test('the user search finds an account by its email', async () => {
+  await openAsAdmin(ROUTES.TABS, { screen: ROUTES.ADMIN_USERS });
+
+  await fillField('Name, email or mobile number', ' MEHWISH@example.com');
+
+  expect(await screen.findByText('Dr. Mehwish Anwar')).toBeOnTheScreen();
+});
+
+test('a suspension needs a reason', async () => {
+  const { user } = await api.createPatient();
+  await openAsAdmin(ROUTES.ADMIN_USER_DETAIL, { userId: user.id });
+
+  await pressButton('Suspend account');
+  await pressButton('Suspend');
+
+  expect(await screen.findByText("This can't be left empty")).toBeOnTheScreen();
+});
+
+test('a new admin needs a password of 8 characters', async () => {
+  await openAsAdmin(ROUTES.ADMIN_CREATE);
+
+  await pressButton('Create admin');
+
+  expect(await screen.findByText('Use at least 8 characters')).toBeOnTheScreen();
+});
+
+test('the audit log shows the reason for a suspension', async () => {
+  await openAsAdmin(ROUTES.TABS, { screen: ROUTES.AUDIT_LOG, params: { action: 'suspend' } });
+
+  expect(
+    await screen.findByText('Reason: Repeated abusive messages to a pharmacy'),
+  ).toBeOnTheScreen();
+});
+
+test('the failing tasks screen says when nothing is failing', async () => {
+  await openAsAdmin(ROUTES.ADMIN_FAILING_JOBS);
+
+  expect(await screen.findByText('Nothing is failing')).toBeOnTheScreen();
+});
+
+test('the refund of a reported visit asks for a reason', async () => {
+  await openAsAdmin(ROUTES.ADMIN_REPORTED_APPOINTMENTS);
+
+  await pressButton('Refund');
+
+  expect(await screen.findByLabelText('Reason')).toBeOnTheScreen();
+});

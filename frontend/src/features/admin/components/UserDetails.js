@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Avatar,
+  Badge,
+  Card,
+  DetailRow,
+  Divider,
+  ListCard,
+  ListItem,
+  Notice,
+  Row,
+  Stack,
+  Text,
+} from '@/components';
+import { formatDate, formatPhone } from '@/i18n/format';
+import { ROUTES } from '@/navigation/routes';
+import { toPakistanDate } from '@/utils/dates';
+
+import { formatUserName } from '../userDisplay';
+import { UserStatusBadge } from './UserRow';
+
+/** @param {{ user: import('@/services/apiTypes').UserDetail }} props */
+export function UserDetails({ user }) {
+  const { t } = useTranslation('admin');
+  const navigation = useNavigation();
+
+  function openActivity() {
+    const actor = { id: user.id, name: formatUserName(user) };
+    navigation.popTo(ROUTES.TABS, { screen: ROUTES.AUDIT_LOG, params: { actor } });
+  }
+
+  return (
+    <>
+      {user.suspendedAt && (
+        <Notice
+          tone="warning"
+          title={t('users.suspendedOn', { date: formatDate(toPakistanDate(user.suspendedAt)) })}
+          message={user.suspensionReason}
+        />
+      )}
+      <Card>
+        <Stack align="center" gap="sm">
+          <Avatar name={user.name} size={72} />
+          <Text role="heading" variant="heading" isCentered>
+            {formatUserName(user)}
+          </Text>
+          <Row gap="sm">
+            <Badge tone="info" label={t(`common:roles.${user.role}`)} />
+            <UserStatusBadge status={user.status} />
+          </Row>
+        </Stack>
+        <Divider />
+        <DetailRow label={t('common:fields.email')} value={user.email} />
+        <DetailRow label={t('common:fields.phone')} value={formatPhone(user.phone)} />
+        {Boolean(user.pharmacyName) && (
+          <DetailRow label={t('users.pharmacy')} value={user.pharmacyName} />
+        )}
+        {Boolean(user.licenceNo) && <DetailRow label={t('users.licence')} value={user.licenceNo} />}
+        <DetailRow label={t('users.joined')} value={formatDate(toPakistanDate(user.createdAt))} />
+      </Card>
+      <ListCard>
+        <ListItem
+          icon={ScrollText}
+          tone="accent"
+          title={t('users.activity')}
+          subtitle={t('users.activityHint')}
+          onPress={openActivity}
+        />
+      </ListCard>
+      <Notice tone="neutral" icon={ShieldCheck} message={t('users.privacy')} />
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+import { useApiMutation, useApiQuery } from '@/services/apiHooks';
+
+export function useAppVersionQuery(options) {
+  return useApiQuery({ path: '/app-version', recordTypes: ['app_version'], ...options });
+}
+
+export function useUpdateAppVersionMutation() {
+  return useApiMutation({
+    /** @param {import('@/services/apiTypes').AppVersion} version */
+    buildRequest: (version) => ({ method: 'put', url: '/app-version', data: version }),
+    recordTypes: ['app_version'],
+  });
+}

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import { useTranslation } from 'react-i18next';
+
+import { Badge, Card, IconCircle, Row, Text } from '@/components';
+import { formatRelativeDate, joinDetails } from '@/i18n/format';
+import { ROUTES } from '@/navigation/routes';
+import { countDaysBetween, getToday, toPakistanDate } from '@/utils/dates';
+
+import { extractPlainText, formatSource } from '../markdown';
+
+const NEW_POST_DAY_COUNT = 3;
+
+/** @param {{ post: import('@/services/apiTypes').FeedPostSummary }} props */
+export function FeedPostCard({ post }) {
+  const { t } = useTranslation('feed');
+  const navigation = useNavigation();
+  const date = toPakistanDate(post.publishedAt);
+  return (
+    <Card gap="sm" onPress={() => navigation.navigate(ROUTES.FEED_POST, { postId: post.id })}>
+      <Row gap="sm">
+        <IconCircle icon={Newspaper} tone="info" size={32} />
+        <Text variant="captionMedium" color="secondary" numberOfLines={1} fill>
+          {joinDetails(formatRelativeDate(date), formatSource(post.source))}
+        </Text>
+        {countDaysBetween(date, getToday()) < NEW_POST_DAY_COUNT && (
+          <Badge tone="primary" label={t('new')} />
+        )}
+      </Row>
+      <Text variant="heading">{post.title}</Text>
+      <Text variant="small" color="secondary" numberOfLines={3}>
+        {extractPlainText(post.excerpt)}
+      </Text>
+    </Card>
+  );
+}

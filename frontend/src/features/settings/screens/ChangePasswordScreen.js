@@ -1,0 +1,66 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, Notice, PasswordField, Screen, UnsavedChangesGuard } from '@/components';
+import { useValidatedForm } from '@/hooks/useValidatedForm';
+import { showToast } from '@/services/toasts';
+import { newPasswordSchema, yup } from '@/utils/schemas';
+
+import { useChangePasswordMutation } from '../api/accountQueries';
+
+const schema = yup.object({
+  currentPassword: yup.string().required(),
+  newPassword: newPasswordSchema.test(
+    'isDifferent',
+    'settings:password.unchanged',
+    (value, { parent }) => !value || value !== parent.currentPassword,
+  ),
+});
+
+export function ChangePasswordScreen({ navigation }) {
+  const { t } = useTranslation('settings');
+  const changePassword = useChangePasswordMutation();
+  const form = useValidatedForm({
+    schema,
+    defaultValues: { currentPassword: '', newPassword: '' },
+    async onSubmit(values) {
+      await changePassword.mutateAsync(values);
+      showToast(t('password.saved'));
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <Screen
+      title={t('password.title')}
+      footer={
+        <Button
+          size="large"
+          label={t('password.action')}
+          isLoading={form.isSubmitting}
+          onPress={form.submit}
+        />
+      }
+    >
+      <Card gap="lg">
+        <PasswordField
+          form={form}
+          name="currentPassword"
+          label={t('password.current')}
+          nextField="newPassword"
+        />
+        <PasswordField
+          form={form}
+          name="newPassword"
+          label={t('auth:reset.newPassword')}
+          hint={t('auth:passwordHint')}
+          autoComplete="new-password"
+          returnKeyType="go"
+          onSubmitEditing={form.submit}
+        />
+      </Card>
+      <Notice icon={ShieldCheck} message={t('password.notice')} />
+      <UnsavedChangesGuard hasUnsavedChanges={form.hasUnsavedChanges} />
+    </Screen>
+  );
+}

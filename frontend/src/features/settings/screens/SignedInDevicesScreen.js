@@ -1,0 +1,107 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Badge,
+  Button,
+  Card,
+  ConfirmSheet,
+  IconButton,
+  ListItem,
+  QueryList,
+  Screen,
+  Text,
+} from '@/components';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { formatDateTime } from '@/i18n/format';
+import { showToast } from '@/services/toasts';
+
+import { useEndSessionsMutation, useSessionsQuery } from '../api/accountQueries';
+
+export function SignedInDevicesScreen() {
+  const { t } = useTranslation('settings');
+  const query = useSessionsQuery();
+  const endSessions = useEndSessionsMutation();
+  const confirmation = useDisclosure();
+  // Null stands for every other session.
+  const [selectedSessionId, setSelectedSessionId] = useState(null);
+  const hasOtherSessions = query.data?.items.some((session) => !session.isCurrent);
+
+  function selectSession(sessionId) {
+    setSelectedSessionId(sessionId);
+    confirmation.open();
+  }
+
+  function finishSignOut() {
+    confirmation.close();
+    showToast(t('devices.done'));
+  }
+
+  return (
+    <Screen
+      title={t('devices.title')}
+      isScrollable={false}
+      footer={
+        hasOtherSessions && (
+          <Button
+            size="large"
+            variant="danger"
+            label={t('devices.signOutOthers')}
+            onPress={() => selectSession(null)}
+          />
+        )
+      }
+    >
+      <QueryList
+        query={query}
+        header={
+          <Text variant="small" color="secondary">
+            {t('devices.introduction')}
+          </Text>
+        }
+        renderItem={(session) => (
+          <SessionCard session={session} onSignOut={() => selectSession(session.id)} />
+        )}
+      />
+      <ConfirmSheet
+        isOpen={confirmation.isOpen}
+        title={t(selectedSessionId ? 'devices.confirmOne' : 'devices.confirmOthers')}
+        message={t('devices.confirmMessage')}
+        confirmLabel={t('auth:signOut.action')}
+        isLoading={endSessions.isPending}
+        onConfirm={() => endSessions.mutate(selectedSessionId, { onSuccess: finishSignOut })}
+        onClose={confirmation.close}
+      />
+    </Screen>
+  );
+}
+
+function SessionCard({ session, onSignOut }) {
+  const { t } = useTranslation('settings');
+  const name = session.deviceName || t('devices.unknown');
+  const trailing = session.isCurrent ? (
+    <Badge tone="success" label={t('devices.current')} />
+  ) : (
+    <IconButton
+      variant="danger"
+      icon={LogOut}
+      label={t('devices.signOut', { name })}
+      onPress={onSignOut}
+      isDirectional
+    />
+  );
+  return (
+    <Card>
+      <ListItem
+        isFlush
+        icon={Smartphone}
+        tone={session.isCurrent ? 'primary' : 'neutral'}
+        title={name}
+        subtitle={formatDateTime(session.createdAt)}
+        trailing={trailing}
+      />
+    </Card>
+  );
+}

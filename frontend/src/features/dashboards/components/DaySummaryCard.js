@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { Card, ProgressSteps, Row, Text, Touchable } from '@/components';
 import { useAppointmentsQuery } from '@/features/appointments/api/appointmentQueries';
+import { useEarningsQuery } from '@/features/earnings/api/earningsQueries';
 import { formatMoney } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
-import { useApiQuery } from '@/services/apiHooks';
 
 const UNKNOWN_VALUE = '–';
 const PAISA_PER_RUPEE = 100;
@@ -28,7 +28,7 @@ function Statistic({ value, label, routeName }) {
 /** `todaysAppointments` is undefined until it has loaded. */
 export function DaySummaryCard({ todaysAppointments }) {
   const { t } = useTranslation('dashboards');
-  const earnings = useApiQuery({ path: '/earnings', enabled: false }).data;
+  const earnings = useEarningsQuery({ period: 'month' }).data;
   const homeVisits = useAppointmentsQuery({ scope: 'home_requests' }).data?.items;
   const requestCount = homeVisits?.filter((visit) => visit.requestExpiresAt).length;
   const total = todaysAppointments?.length;

@@ -1,8 +1,8 @@
-import Constants from 'expo-constants';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, ListCard, ListItem, Screen, SectionHeader, Text } from '@/components';
+import { getInstalledVersion } from '@/features/appVersions/updateStatus';
 import { SignOutButton } from '@/features/auth/components/SignOutButton';
 import { formatDoctorName } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
@@ -41,7 +41,7 @@ export function MoreScreen({ navigation }) {
       ))}
       <SignOutButton />
       <Text variant="caption" color="secondary" isCentered>
-        {t('more.version', { version: Constants.expoConfig?.version })}
+        {t('more.version', { version: getInstalledVersion() })}
       </Text>
     </Screen>
   );

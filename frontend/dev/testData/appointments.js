@@ -6,6 +6,16 @@ function getDateAhead(dayCount) {
   return new Date(Date.now() + PAKISTAN_OFFSET_MS + dayCount * DAY_MS).toISOString().slice(0, 10);
 }
 
+/** Video slots on Mondays at 10:00 and 10:30. */
+const MONDAY_HOURS = [
+  { weekday: 1, startTime: '10:00', endTime: '11:00', durationMin: 30, mode: 'virtual' },
+];
+/** The first Monday that is over 24 hours ahead, and the start of its 10:00 slot. */
+const MONDAY = [2, 3, 4, 5, 6, 7, 8]
+  .map(getDateAhead)
+  .find((date) => new Date(date).getUTCDay() === 1);
+const MONDAY_SLOT = `${MONDAY}T05:00:00Z`;
+
 /** Makes the fake gateway report `status`, which is `paid` or `failed`. */
 async function settlePayment(api, patient, paymentId, status = 'paid') {
   const { gatewayRef } = await patient.get(`/payments/${paymentId}`);
@@ -59,6 +69,9 @@ module.exports = {
   buyPlan,
   getDateAhead,
   listOpenStarts,
+  MONDAY,
+  MONDAY_HOURS,
+  MONDAY_SLOT,
   requestHomeVisit,
   settlePayment,
 };

@@ -109,6 +109,18 @@ async fn invalid_window_names_its_field() {
 }
 
 #[tokio::test]
+async fn fourth_unanswered_request_is_refused() {
+    let request = HomeRequest::create(WEDNESDAY_WINDOW).await;
+    let post_another = || post_request(&request.patient, &request.doctor, WEDNESDAY_WINDOW);
+    post_another().await.expect_status(201);
+    post_another().await.expect_status(201);
+
+    post_another()
+        .await
+        .expect_problem(409, "too_many_home_requests");
+}
+
+#[tokio::test]
 async fn unanswered_request_occupies_no_slot() {
     let request = HomeRequest::create(WEDNESDAY_WINDOW).await;
 

@@ -1,4 +1,7 @@
 use futures_util::FutureExt;
+use garde::Validate;
+use serde::Deserialize;
+use utoipa::IntoParams;
 use uuid::Uuid;
 
 use super::{
@@ -17,22 +20,40 @@ use crate::{
     database::{Context, Transaction},
     identity::{CurrentUser, Role},
     modules::{
+        doctors::lock_doctor,
         notifications::{NotificationKind, create_notification},
         payments::{expire_payment, start_refund},
     },
 };
 
+#[derive(Deserialize, IntoParams, Validate)]
+#[serde(rename_all = "camelCase")]
+#[into_params(parameter_in = Query)]
+pub struct CancellationQuery {
+    /// Refuses a cancellation that would forfeit the fee. A payment can arrive, or the deadline
+    /// pass, while the patient reads the terms.
+    #[garde(skip)]
+    #[serde(default)]
+    pub requires_refund: bool,
+}
+
 pub async fn cancel_own_appointment(
     transaction: &mut Transaction<'_>,
     user: &CurrentUser,
     id: Uuid,
+    query: &CancellationQuery,
 ) -> ApiResult<()> {
     let appointment = lock_own_appointment(transaction, user, id).await?;
+    let now = transaction.now();
     let reason = match (appointment.status, user.role) {
         (Requested | Confirmed, Role::Doctor) => DoctorCancelled,
-        (Confirmed, _) if appointment.start <= transaction.now() => {
+        (Confirmed, _) if appointment.start <= now => {
             let detail = format!("start {} has passed", appointment.start);
             return Err(ApiError::conflict("appointment_started", detail));
+        }
+        (Confirmed, _) if query.requires_refund && !appointment.is_refundable_at(now) => {
+            let detail = "requiresRefund is set, and refundableUntil is null or has passed";
+            return Err(ApiError::conflict("refund_deadline_passed", detail));
         }
         (Requested | Confirmed, _) => PatientCancelled,
         _ => return Err(build_transition_error(&appointment, "cancellation")),
@@ -58,6 +79,8 @@ pub async fn cancel_future_appointments_of_user(
     transaction: &mut Transaction<'_>,
     user_id: Uuid,
 ) -> ApiResult<()> {
+    // Waits for a late payment that is confirming one of a doctor's expired holds.
+    lock_doctor(transaction, user_id).await?;
     for id in repository::list_future_ids(transaction, user_id).await? {
         cancel_with_refund(transaction, id, AccountClosed).await?;
     }

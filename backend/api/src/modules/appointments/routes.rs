@@ -4,7 +4,7 @@ use uuid::Uuid;
 
 use super::{
     booking::{self, CreateAppointmentRequest},
-    cancellation::cancel_own_appointment,
+    cancellation::{CancellationQuery, cancel_own_appointment},
     completion::{COMPLETED, NO_SHOW, close_own_appointment},
     listing::{self, AppointmentFilter},
     models::Appointment,
@@ -96,14 +96,18 @@ async fn create_appointment_payment(
 #[utoipa::path(
     post,
     path = "/appointments/{id}/cancel",
+    params(CancellationQuery),
     responses((status = OK, body = Appointment)),
 )]
 async fn cancel_appointment(
     Session { user, mut context }: Session<{ PATIENT | DOCTOR }>,
     Path(id): Path<Uuid>,
+    Query(query): Query<CancellationQuery>,
 ) -> ApiResult<Json<Appointment>> {
     context
-        .run_transaction(|transaction| cancel_own_appointment(transaction, &user, id).boxed())
+        .run_transaction(|transaction| {
+            cancel_own_appointment(transaction, &user, id, &query).boxed()
+        })
         .await?;
     Ok(Json(read_own_appointment(&mut context, &user, id).await?))
 }

@@ -33,6 +33,24 @@ async fn cancellation_under_24_hours_ahead_keeps_the_fee() {
 }
 
 #[tokio::test]
+async fn cancellation_that_requires_a_refund_is_refused_after_the_deadline() {
+    let (app, patient, doctor) = start_booking_app().await;
+    let booking = app
+        .book_confirmed_appointment(&patient, &doctor, "2027-03-01 10:00:00")
+        .await;
+
+    let response = booking
+        .post_transition(&patient, "cancel?requiresRefund=true")
+        .await;
+
+    response.expect_problem(409, "refund_deadline_passed");
+    assert_eq!(
+        patient.get_appointment(booking.id).await["status"],
+        "confirmed"
+    );
+}
+
+#[tokio::test]
 async fn cancellation_by_the_doctor_always_refunds() {
     let (app, patient, doctor) = start_booking_app().await;
     let booking = app

@@ -1,5 +1,6 @@
 use chrono::TimeDelta;
 use nabz_api::ports::ChargeStatus::{Failed, Paid};
+use serde_json::json;
 
 use crate::support::{
     TestApp,
@@ -47,6 +48,25 @@ async fn late_payment_for_a_taken_slot_is_refunded_with_a_notice() {
         app.count_notifications_of_kind("late_payment_refund_started")
             .await,
         1
+    );
+}
+
+#[tokio::test]
+async fn late_payment_for_a_date_blocked_meanwhile_is_refunded() {
+    let (app, patient, doctor) = start_booking_app().await;
+    let booking = patient.hold_slot(&doctor, WEDNESDAY_SLOT).await;
+    expire_holds(&app).await;
+    let dates = json!({ "fromDate": "2027-03-03", "toDate": "2027-03-03" });
+    doctor
+        .post("/me/blocked-dates", dates)
+        .await
+        .expect_status(204);
+
+    app.send_callback(booking.payment_id, Paid).await;
+
+    assert_eq!(
+        patient.get_payment(booking.payment_id).await["status"],
+        "refund_pending"
     );
 }
 

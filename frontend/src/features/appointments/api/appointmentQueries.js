@@ -28,11 +28,12 @@ export function useCreateAppointmentMutation(options) {
 }
 
 /** @param {'cancel' | 'reschedule' | 'complete' | 'no-show' | 'report' | 'payments'} action */
-export function useAppointmentActionMutation(appointmentId, action, options) {
+export function useAppointmentActionMutation(appointmentId, action, { params, ...options }) {
   return useApiMutation({
     buildRequest: (data) => ({
       method: 'post',
       url: `/appointments/${appointmentId}/${action}`,
+      params,
       data,
     }),
     recordTypes: CHANGED_RECORD_TYPES,

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Card, Divider, Icon, Row, Text } from '@/components';
+import { Card, Divider, Icon, Row, Text } from '@/components';
 import { MODE_ICONS } from '@/features/doctors/labels';
 import { ROUTES } from '@/navigation/routes';
 
@@ -11,7 +11,7 @@ import { CounterpartItem } from './CounterpartItem';
 import { formatAppointmentTime } from '../formatAppointment';
 
 export function AppointmentCard({ appointment }) {
-  const { t } = useTranslation();
+  const { t } = useTranslation('appointments');
   const navigation = useNavigation();
   const { id, mode } = appointment;
   return (
@@ -23,13 +23,16 @@ export function AppointmentCard({ appointment }) {
       <Divider />
       <CounterpartItem
         appointment={appointment}
-        trailing={
-          <Row gap="xs">
-            <Badge icon={MODE_ICONS[mode]} label={t(`modes.${mode}`)} />
-            <Icon icon={ChevronRight} color="secondary" isDirectional />
-          </Row>
-        }
-      />
+        avatarSize={52}
+        trailing={<Icon icon={ChevronRight} color="secondary" isDirectional />}
+      >
+        <Row gap="xs">
+          <Icon icon={MODE_ICONS[mode]} size={16} color="primary" />
+          <Text variant="smallMedium" color="primary">
+            {t(`detail.modes.${mode}`)}
+          </Text>
+        </Row>
+      </CounterpartItem>
     </Card>
   );
 }

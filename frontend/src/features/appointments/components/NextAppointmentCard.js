@@ -13,6 +13,7 @@ import { ROUTES } from '@/navigation/routes';
 import { AppointmentStatusBadge } from './AppointmentStatusBadge';
 import { CounterpartItem } from './CounterpartItem';
 import { PayButton } from './PayButton';
+import { PaymentTerms } from './PaymentTerms';
 import { useAppointmentsQuery } from '../api/appointmentQueries';
 import { getDisplayStatus } from '../appointmentRules';
 import { formatAppointmentTime, formatTimeUntil } from '../formatAppointment';
@@ -27,7 +28,14 @@ function UpcomingAppointment({ appointment }) {
 
   function renderAction() {
     if (isCallOpen(appointment, now)) return <JoinCallButton appointment={appointment} />;
-    if (status === 'awaitingPayment') return <PayButton appointment={appointment} />;
+    if (status === 'awaitingPayment') {
+      return (
+        <>
+          <PaymentTerms start={appointment.start} />
+          <PayButton appointment={appointment} />
+        </>
+      );
+    }
     return <Button variant="tonal" label={t('viewVisit')} onPress={openDetail} />;
   }
 

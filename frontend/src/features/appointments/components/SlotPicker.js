@@ -89,7 +89,7 @@ function PeriodSlots({ period, selection }) {
   );
 }
 
-function SlotCalendar({ slots, selection }) {
+function SlotCalendar({ slots, selection, emptyAction }) {
   const { t } = useTranslation('appointments');
   const [date, setDate] = useState(selection.slot && toPakistanDate(selection.slot.start));
   const days = slots.length > 0 ? groupSlotsByDay(slots, getToday()) : [];
@@ -111,6 +111,7 @@ function SlotCalendar({ slots, selection }) {
           tone="warning"
           title={t('slots.emptyTitle')}
           message={t('slots.emptyMessage')}
+          action={emptyAction}
         />
       </Card>
     );
@@ -127,11 +128,13 @@ function SlotCalendar({ slots, selection }) {
   );
 }
 
-/** @param {{ selection: ReturnType<typeof import('../useSlotSelection').useSlotSelection> }} props */
-export function SlotPicker({ selection }) {
+/** `selection` is the result of `useSlotSelection`. `emptyAction` holds `Button` props. */
+export function SlotPicker({ selection, emptyAction }) {
   return (
     <QueryView query={selection.query} skeleton={<SlotsSkeleton />} isCompact>
-      {({ items }) => <SlotCalendar slots={items} selection={selection} />}
+      {({ items }) => (
+        <SlotCalendar slots={items} selection={selection} emptyAction={emptyAction} />
+      )}
     </QueryView>
   );
 }

@@ -6,13 +6,14 @@ import { showToast } from '@/services/toasts';
 import { useAppointmentActionMutation } from '../api/appointmentQueries';
 
 /**
- * Confirms and sends one transition, with `data` as its body. It also takes the props of
- * `ConfirmSheet`.
+ * Confirms and sends one transition, with `data` as its body and `params` as its query. It also
+ * takes the props of `ConfirmSheet`.
  * @param {{ transition: 'cancel' | 'complete' | 'no-show' | 'report' }} props
  */
-export function TransitionSheet({ appointment, transition, data, onClose, ...sheetProps }) {
+export function TransitionSheet({ appointment, transition, data, params, onClose, ...sheetProps }) {
   const { t } = useTranslation('appointments', { keyPrefix: transition });
   const mutation = useAppointmentActionMutation(appointment.id, transition, {
+    params,
     onSuccess() {
       onClose();
       showToast(t('done'));

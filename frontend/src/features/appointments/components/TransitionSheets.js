@@ -35,7 +35,10 @@ export function TransitionSheets({ appointment, now, openTransition, onClose }) 
 
   return (
     <>
-      <TransitionSheet {...buildProps('cancel')}>
+      <TransitionSheet
+        {...buildProps('cancel')}
+        params={{ requiresRefund: terms.key !== 'noRefund' }}
+      >
         {appointment.status !== 'cancelled' && (
           <Notice
             tone={terms.tone}

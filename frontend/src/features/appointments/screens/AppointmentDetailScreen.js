@@ -16,13 +16,14 @@ import { ROUTES } from '@/navigation/routes';
 import { useCurrentUser } from '@/services/currentUser';
 
 import { useAppointmentQuery } from '../api/appointmentQueries';
-import { getAvailableActions, getRefundDeadline } from '../appointmentRules';
+import { getAvailableActions } from '../appointmentRules';
 import { AppointmentNotice } from '../components/AppointmentNotice';
 import { AppointmentStatusBadge } from '../components/AppointmentStatusBadge';
 import { AppointmentSummary } from '../components/AppointmentSummary';
 import { ContactButtons } from '../components/ContactButtons';
 import { ManageActionsCard } from '../components/ManageActionsCard';
 import { PayButton } from '../components/PayButton';
+import { PaymentTerms } from '../components/PaymentTerms';
 import { QueryScreen } from '../components/QueryScreen';
 import { RefundTerms } from '../components/RefundTerms';
 import { TransitionSheets } from '../components/TransitionSheets';
@@ -36,7 +37,7 @@ function PaymentSection({ appointment }) {
   return (
     <>
       <SectionHeader title={t('checkout.title')} />
-      <PaymentCard payment={payment}>
+      <PaymentCard payment={payment} title={t('receipt.title')}>
         {appointment.status === 'confirmed' && (
           <RefundTerms deadline={appointment.refundableUntil} />
         )}
@@ -70,7 +71,7 @@ function AppointmentDetail({ appointment, navigation, onRefresh }) {
     if (actions.canPay) {
       return (
         <>
-          <RefundTerms deadline={getRefundDeadline(appointment.start)} />
+          <PaymentTerms start={appointment.start} />
           <PayButton appointment={appointment} size="large" />
         </>
       );

@@ -23,12 +23,11 @@ import { useActivePatientId } from '@/services/activePatient';
 import { createTextSchema, yup } from '@/utils/schemas';
 
 import { useCreateAppointmentMutation } from '../api/appointmentQueries';
-import { getRefundDeadline } from '../appointmentRules';
 import { IconText } from '../components/IconText';
 import { ParticipantsCard } from '../components/ParticipantsCard';
+import { PaymentTerms } from '../components/PaymentTerms';
 import { PriceBar } from '../components/PriceBar';
 import { QueryScreen } from '../components/QueryScreen';
-import { RefundTerms } from '../components/RefundTerms';
 import { SlotPicker } from '../components/SlotPicker';
 import { useSlotSelection } from '../useSlotSelection';
 
@@ -65,10 +64,13 @@ function BookingForm({ doctor, navigation, params }) {
     },
   });
 
+  const searchAction = {
+    label: t('slots.findAnotherDoctor'),
+    onPress: () => navigation.popTo(ROUTES.DOCTOR_SEARCH, { specialty: doctor.specialty }),
+  };
   const footer = (
     <>
-      {slot && <RefundTerms deadline={getRefundDeadline(slot.start)} />}
-      {slot && <IconText variant="caption" icon={LockKeyhole} text={t('terms.consent')} />}
+      {slot && <PaymentTerms start={slot.start} />}
       <PriceBar
         amountPkr={doctor.fee}
         caption={slot ? formatDateTime(slot.start) : t('slots.choose')}
@@ -94,7 +96,7 @@ function BookingForm({ doctor, navigation, params }) {
           text={formatAddress(doctor.clinicAddress, doctor.city)}
         />
       )}
-      <SlotPicker key={mode} selection={selection} />
+      <SlotPicker key={mode} selection={selection} emptyAction={searchAction} />
       <TextField
         form={form}
         name="reason"

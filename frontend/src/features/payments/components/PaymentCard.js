@@ -11,7 +11,7 @@ import { PurposeIcon } from './PurposeIcon';
 import { formatPaymentTitle } from '../formatPayment';
 
 /** Opens the payment's receipt. */
-export function PaymentCard({ payment, children }) {
+export function PaymentCard({ payment, title = formatPaymentTitle(payment), children }) {
   const { t } = useTranslation('payments');
   const navigation = useNavigation();
   return (
@@ -22,7 +22,7 @@ export function PaymentCard({ payment, children }) {
       <ListItem
         isFlush
         leading={<PurposeIcon purpose={payment.purpose} />}
-        title={formatPaymentTitle(payment)}
+        title={title}
         subtitle={formatRelativeDate(toPakistanDate(payment.createdAt))}
         trailing={
           <Stack gap="xs" align="flex-end">

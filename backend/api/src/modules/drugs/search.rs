@@ -64,17 +64,18 @@ pub async fn get_brand(
 
 pub fn list_classes(page: &PageQuery) -> ApiResult<Page<DrugName>> {
     let cursor: String = page.decode_cursor()?.unwrap_or_default();
-    let classes = VOCABULARY
+    let mut classes: Vec<_> = VOCABULARY
         .classes
         .iter()
-        .filter(|(name, _)| **name > cursor)
+        .filter(|(name, _)| name.to_lowercase() > cursor)
         .map(|(name, members)| DrugName {
             name: name.clone(),
             ingredients: members.clone(),
-        });
-    Ok(Page::from_rows(classes.collect(), page, |class| {
-        class.name.clone()
-    }))
+        })
+        .collect();
+    let get_sort_key = |class: &DrugName| class.name.to_lowercase();
+    classes.sort_by_cached_key(get_sort_key);
+    Ok(Page::from_rows(classes, page, get_sort_key))
 }
 
 fn contains_text(text: &str, query: &str) -> bool {

@@ -18,7 +18,10 @@ use crate::{
     database::Context,
     http::{Created, DOCTOR, Json, Path, Session},
     identity::CurrentUser,
-    modules::prescriptions::{PrescriptionDocument, get_prescription, get_prescription_head},
+    modules::prescriptions::{
+        PrescriptionDocument, authorize_prescription_access, get_prescription,
+        get_prescription_head,
+    },
 };
 
 pub fn create_router() -> OpenApiRouter<AppState> {
@@ -142,8 +145,7 @@ async fn authorize_issuer(
     action: AuditAction,
 ) -> ApiResult<PatientAccess> {
     let head = get_prescription_head(context, prescription_id).await?;
-    let access =
-        authorize_patient_access(context, user, head.patient_id, action, Prescription).await?;
+    let access = authorize_prescription_access(context, user, &head, action).await?;
     if head.doctor_id != user.id {
         return Err(build_access_denied_error(Prescription));
     }

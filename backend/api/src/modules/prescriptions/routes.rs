@@ -49,15 +49,8 @@ async fn get_prescription(
     Path(id): Path<Uuid>,
     Query(query): Query<VersionQuery>,
 ) -> ApiResult<Json<PrescriptionDocument>> {
-    let patient_id = get_prescription_head(&mut context, id).await?.patient_id;
-    let access = authorize_patient_access(
-        &mut context,
-        &user,
-        patient_id,
-        Read,
-        RecordType::Prescription,
-    )
-    .await?;
+    let head = get_prescription_head(&mut context, id).await?;
+    let access = service::authorize_prescription_access(&mut context, &user, &head, Read).await?;
     service::get_document(&mut context, &access, id, query.version)
         .await
         .map(Json)

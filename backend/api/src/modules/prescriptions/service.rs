@@ -1,18 +1,39 @@
 use uuid::Uuid;
 
 use super::{
-    models::{AllergyOverview, PrescriptionDocument, PrescriptionPatient},
+    models::{AllergyOverview, PrescriptionDocument, PrescriptionHead, PrescriptionPatient},
     repository,
 };
 use crate::{
     ApiResult, RecordType,
-    access::{PatientAccess, Relationship, build_access_denied_error},
+    access::{
+        PatientAccess, Relationship, authorize_authored_record_access, build_access_denied_error,
+    },
+    audit::AuditAction,
     database::Context,
+    identity::CurrentUser,
     modules::{
         allergies::get_allergy_summary,
         patients::{Demographics, get_patient},
     },
 };
+
+pub async fn authorize_prescription_access(
+    context: &mut Context,
+    user: &CurrentUser,
+    head: &PrescriptionHead,
+    action: AuditAction,
+) -> ApiResult<PatientAccess> {
+    authorize_authored_record_access(
+        context,
+        user,
+        head.patient_id,
+        Some(head.doctor_id),
+        action,
+        RecordType::Prescription,
+    )
+    .await
+}
 
 /// The latest version, also of a deleted prescription.
 pub async fn get_prescription(

@@ -78,6 +78,7 @@ async fn after_the_appointment_a_doctor_keeps_only_their_own_prescriptions() {
     );
     let other_path = format!("/prescriptions/{}", other["id"].as_str().unwrap());
     fixture.doctor.get(&other_path).await.expect_status(403);
+    assert_eq!(app.count_rows("audit_entries WHERE is_denied").await, 1);
 }
 
 #[tokio::test]

@@ -1,6 +1,7 @@
 mod access;
 mod editing;
 mod issuing;
+mod orders;
 mod safety;
 
 use nabz_dev::client::ApiResponse;

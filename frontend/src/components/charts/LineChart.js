@@ -30,6 +30,7 @@ function getTickAnchor(tick, minX, maxX) {
  * @param {number[]} [props.xTicks] By default, both ends and the middle of `xDomain`.
  */
 export function LineChart({ series, bands = [], xDomain, xTicks, formatX, ...frameProps }) {
+  const { colors } = useTheme();
   const points = series.flatMap((entry) => entry.points);
   const [minX, maxX] = xDomain ?? getExtent(points.map((point) => point.x));
   const ticks = xTicks ?? [minX, (minX + maxX) / 2, maxX];

@@ -1,0 +1,63 @@
+use anyhow::{Context, Result, ensure};
+use async_trait::async_trait;
+use clap::Args;
+use lettre::{
+    AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor,
+    message::{Mailbox, header::ContentType},
+};
+use nabz_api::ports::{Mail, Mailer};
+use url::Url;
+
+#[derive(Args)]
+pub struct SmtpSettings {
+    /// smtps://user:password@host, or smtp://user:password@host?tls=required for STARTTLS.
+    #[arg(long, env, hide_env_values = true)]
+    smtp_url: String,
+    /// The sender, as in `Nabz <no-reply@example.com>`.
+    #[arg(long, env)]
+    mail_from: Mailbox,
+}
+
+pub struct SmtpMailer {
+    transport: AsyncSmtpTransport<Tokio1Executor>,
+    sender: Mailbox,
+}
+
+impl SmtpMailer {
+    pub fn new(settings: SmtpSettings) -> Result<Self> {
+        let url = Url::parse(&settings.smtp_url).context("SMTP_URL is not a URL")?;
+        let requires_tls = url.scheme() == "smtps" || url.query() == Some("tls=required");
+        ensure!(
+            requires_tls || url.host_str() == Some("127.0.0.1"),
+            "SMTP_URL must use smtps or tls=required"
+        );
+        let builder = AsyncSmtpTransport::<Tokio1Executor>::from_url(url.as_str())
+            .context("SMTP_URL is invalid")?;
+        Ok(Self {
+            transport: builder.build(),
+            sender: settings.mail_from,
+        })
+    }
+}
+
+#[async_trait]
+impl Mailer for SmtpMailer {
+    async fn send_mail(&self, mail: Mail) -> Result<()> {
+        let message = Message::builder()
+            .message_id(None)
+            .from(self.sender.clone())
+            .to(Mailbox::new(None, mail.to.parse()?))
+            .subject(mail.subject)
+            .header(ContentType::TEXT_PLAIN)
+            .body(mail.body)?;
+        // The server's reply can quote the recipient, so the error keeps only its status code.
+        self.transport
+            .send(message)
+            .await
+            .map_err(|error| match error.status() {
+                Some(code) => anyhow::anyhow!("the SMTP server replied {code}"),
+                None => error.into(),
+            })?;
+        Ok(())
+    }
+}

@@ -10,15 +10,38 @@ use crate::accounts::Account;
 
 const LAB_REPORT: &[u8] = include_bytes!("../../sample-files/lab-report.pdf");
 
-/// Patient, diagnosis and advice. The complaint is the appointment's reason.
-#[rustfmt::skip]
-const NOTES: [(&str, &str, &str); 6] = [
-    ("Sana Tariq", "Hypertension and type 2 diabetes", "Less salt, and a 30-minute walk daily."),
-    ("Abdul Ghani", "Mild heart failure", "Weigh yourself every morning. Limit fluids."),
-    ("Kamran Javed", "Stable angina", "Rest when the pain starts. Call 1122 if it lasts."),
-    ("Farah Naz", "Benign ectopic beats", "No tea after 5 pm. Note when the episodes come."),
-    ("Yousuf Memon", "Coronary artery disease, stented", "Don't miss any dose."),
-    ("Tahir Abbas", "Stage 1 hypertension", "Record your blood pressure twice a day."),
+/// Patient, complaint, diagnosis and advice.
+const NOTES: [(&str, &str, &str, &str); 5] = [
+    (
+        "Sana Tariq",
+        "High readings at home, with morning headaches",
+        "Hypertension and type 2 diabetes",
+        "Less salt, and a 30-minute walk daily.",
+    ),
+    (
+        "Abdul Ghani",
+        "Short of breath when walking",
+        "Mild heart failure",
+        "Weigh yourself every morning. Limit fluids.",
+    ),
+    (
+        "Kamran Javed",
+        "Chest tightness on stairs",
+        "Stable angina",
+        "Rest when the pain starts. Call 1122 if it lasts.",
+    ),
+    (
+        "Farah Naz",
+        "Palpitations at night",
+        "Benign ectopic beats",
+        "No tea after 5 pm. Note when the episodes come.",
+    ),
+    (
+        "Tahir Abbas",
+        "Headaches in the morning",
+        "Stage 1 hypertension",
+        "Record your blood pressure twice a day.",
+    ),
 ];
 
 pub async fn seed_labs(seeder: &mut Seeder) -> Result<()> {
@@ -34,7 +57,7 @@ async fn seed_visit_notes(seeder: &Seeder, doctor: &Account) -> Result<()> {
         .get("/appointments?scope=past&limit=100")
         .await
         .expect_status(200);
-    for (patient_name, diagnosis, advice) in NOTES {
+    for (patient_name, complaint, diagnosis, advice) in NOTES {
         let appointments = page["items"]
             .as_array()
             .into_iter()
@@ -47,7 +70,7 @@ async fn seed_visit_notes(seeder: &Seeder, doctor: &Account) -> Result<()> {
             let end: DateTime<Utc> = serde_json::from_value(appointment["end"].clone())?;
             seeder.fakes.clock.freeze_at(end);
             let note = json!({
-                "complaint": appointment["reason"].as_str().unwrap_or("Routine review"),
+                "complaint": complaint,
                 "diagnosis": diagnosis,
                 "advice": advice,
                 "followUpDate": to_pakistan_date(end + TimeDelta::days(30)),

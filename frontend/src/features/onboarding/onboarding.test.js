@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { act, cleanup, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import PagerView from 'react-native-pager-view';
 
@@ -86,7 +86,7 @@ test('a restart opens the native pager on the same page with the typed text', as
   await continueToSteps(2, 3);
   await fillField('Allergic to', 'Shellf');
 
-  cleanup();
+  await screen.unmountAsync();
   await renderApp();
 
   expect(await screen.findByLabelText('Allergic to')).toHaveDisplayValue('Shellf');

@@ -38,9 +38,10 @@ export function useWizardNavigation() {
     await deleteDraft();
     showToast(t('saved'));
     if (mode === 'self') await completeOnboarding(user, patient);
-    else if (mode === 'doctor')
-      navigation.replace(ROUTES.PATIENT_PROFILE, { patientId: patient.id });
-    else navigation.goBack();
+    // The user can leave the wizard while the request is in flight.
+    if (!navigation.isFocused()) return;
+    if (mode === 'doctor') navigation.replace(ROUTES.PATIENT_PROFILE, { patientId: patient.id });
+    if (mode === 'family') navigation.goBack();
   });
 
   function openStep(index) {

@@ -16,6 +16,7 @@ import {
   SkeletonList,
 } from '@/components';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { isolateText } from '@/i18n';
 import { formatDate, formatDoctorName } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
 import { toPakistanDate } from '@/utils/dates';
@@ -47,7 +48,9 @@ function LabOrderSummary({ labOrder }) {
         </>
       )}
       {testedOn !== null && <DetailRow label={t('fields.testedOn')} value={formatDate(testedOn)} />}
-      {instructions !== '' && <Notice title={t('fields.instructions')} message={instructions} />}
+      {instructions !== '' && (
+        <Notice title={t('fields.instructions')} message={isolateText(instructions)} />
+      )}
     </Card>
   );
 }

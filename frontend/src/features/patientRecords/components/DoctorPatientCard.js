@@ -16,10 +16,7 @@ export function DoctorPatientCard({ patient }) {
   const { t } = useTranslation('patientRecords');
   const navigation = useNavigation();
   const { id, activity, activityAt, isClaimed } = patient;
-  const isBooked = activity === 'confirmed';
-  const date = isBooked
-    ? formatDateTime(activityAt)
-    : formatRelativeDate(toPakistanDate(activityAt));
+  const date = formatRelativeDate(toPakistanDate(activityAt));
   return (
     <Card onPress={() => navigation.navigate(ROUTES.PATIENT_PROFILE, { patientId: id })}>
       <PatientRow
@@ -28,11 +25,11 @@ export function DoctorPatientCard({ patient }) {
         isFlush
       >
         <Row gap="xs" wrap style={styles.badges}>
-          <Badge
-            tone={isBooked ? 'primary' : 'neutral'}
-            icon={isBooked ? CalendarCheck : undefined}
-            label={t(`list.activities.${activity}`, { date })}
-          />
+          {activity === 'confirmed' ? (
+            <Badge tone="primary" icon={CalendarCheck} label={formatDateTime(activityAt)} />
+          ) : (
+            <Badge label={t(`list.activities.${activity}`, { date })} />
+          )}
           {!isClaimed && <Badge tone="info" label={t('list.unclaimed')} />}
         </Row>
       </PatientRow>

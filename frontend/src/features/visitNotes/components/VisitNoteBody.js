@@ -2,6 +2,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useTranslation } from 'react-i18next';
 
 import { Notice, Stack, Text } from '@/components';
+import { isolateText } from '@/i18n';
 import { formatDate, joinDetails } from '@/i18n/format';
 
 const TEXT_FIELDS = ['complaint', 'diagnosis', 'advice'];
@@ -16,7 +17,7 @@ export function VisitNoteBody({ note }) {
           <Text variant="captionStrong" color="secondary">
             {t(`fields.${field}`)}
           </Text>
-          <Text>{note[field]}</Text>
+          <Text>{isolateText(note[field])}</Text>
         </Stack>
       ))}
       {Boolean(note.followUpDate) && (

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { Camera } from 'expo-camera';
+import { Camera, CameraView } from 'expo-camera';
 import { Directory, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { startActivityAsync } from 'expo-intent-launcher';
@@ -16,8 +16,6 @@ import { uploadFile } from './api/uploadFile';
 import { preparePickedFile } from './preparePickedFile';
 import { loadPickedFile, storePickedFile } from './storedFiles';
 import { SAMPLE_IMAGE, SAMPLE_PDF, uploadSampleFile } from '../../../dev/testData/files';
-
-const { mockTakePicture } = jest.requireMock('expo-camera');
 
 const TEN_MIB = 10 * 1024 * 1024;
 
@@ -48,7 +46,9 @@ describe('picking', () => {
   });
 
   test('a camera photo is uploaded once it is confirmed', async () => {
-    mockTakePicture.mockImplementationOnce(async () => createPickerAsset(SAMPLE_IMAGE, 'Camera'));
+    CameraView.mockTakePicture.mockImplementationOnce(async () =>
+      createPickerAsset(SAMPLE_IMAGE, 'Camera'),
+    );
     await openFiles();
     await pressButton('Add a file');
     await chooseFileSource('Take a photo');

@@ -3,7 +3,9 @@ use uuid::Uuid;
 use super::models::FileRow;
 use crate::{
     ApiResult, RecordType,
-    access::{authorize_patient_access, build_access_denied_error},
+    access::{
+        authorize_authored_record_access, authorize_patient_access, build_access_denied_error,
+    },
     audit::{AuditAction::Read, NewAuditEntry, write_audit_entry},
     database::Context,
     identity::{CurrentUser, Role, UserStatus},
@@ -27,13 +29,17 @@ pub async fn authorize_download(
             true
         }
         (Some(RecordType::LabOrder), Some(lab_order_id), Some(patient_id)) => {
-            let access =
-                authorize_patient_access(context, user, patient_id, Read, RecordType::LabOrder)
-                    .await?;
-            match access.author_filter() {
-                Some(doctor_id) => is_lab_order_author(context, lab_order_id, doctor_id).await?,
-                None => true,
-            }
+            let doctor_id = get_ordering_doctor_id(context, lab_order_id).await?;
+            authorize_authored_record_access(
+                context,
+                user,
+                patient_id,
+                doctor_id,
+                Read,
+                RecordType::LabOrder,
+            )
+            .await?;
+            true
         }
         (Some(RecordType::Thread), Some(thread_id), _) => {
             is_thread_member(context, thread_id, user.id).await?
@@ -47,17 +53,15 @@ pub async fn authorize_download(
     }
 }
 
-async fn is_lab_order_author(
+async fn get_ordering_doctor_id(
     context: &mut Context,
     lab_order_id: Uuid,
-    doctor_id: Uuid,
-) -> ApiResult<bool> {
-    let query = sqlx::query!(
-        "SELECT id FROM lab_orders WHERE id = ? AND doctor_id = ?",
-        lab_order_id,
-        doctor_id
+) -> ApiResult<Option<Uuid>> {
+    let query = sqlx::query_scalar!(
+        "SELECT doctor_id FROM lab_orders WHERE id = ?",
+        lab_order_id
     );
-    Ok(query.fetch_optional(context.connection()).await?.is_some())
+    Ok(query.fetch_optional(context.connection()).await?.flatten())
 }
 
 async fn is_thread_member(

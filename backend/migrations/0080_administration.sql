@@ -1,4 +1,4 @@
-ALTER TABLE users ADD KEY users_phone (phone);
+ALTER TABLE users ADD KEY users_phone (phone), ADD KEY users_status (status);
 
 CREATE TABLE suspensions (
     user_id BINARY(16) NOT NULL PRIMARY KEY,

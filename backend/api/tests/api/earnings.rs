@@ -130,3 +130,19 @@ async fn consultation_list_holds_only_the_doctors_own_visits_of_the_period() {
     }]);
     assert_eq!(page["items"], expected);
 }
+
+#[tokio::test]
+async fn reading_the_consultation_list_is_audited() {
+    let app = TestApp::start().await;
+
+    app.create_doctor()
+        .await
+        .get("/earnings/consultations")
+        .await
+        .expect_status(200);
+
+    assert_eq!(
+        app.count_rows("audit_entries WHERE action = 'read'").await,
+        1
+    );
+}

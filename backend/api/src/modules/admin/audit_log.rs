@@ -41,7 +41,7 @@ struct AuditEntry {
     action: AuditAction,
     target_type: RecordType,
     target_id: Uuid,
-    /// Present when the target is an account that still exists.
+    /// Present when the target is another account that still exists.
     target_name: Option<String>,
     is_denied: bool,
     reason: Option<String>,
@@ -81,6 +81,7 @@ async fn list_audit_entries(
          FROM audit_entries entry
          LEFT JOIN users actor ON actor.id = actor_id
          LEFT JOIN users target ON target.id = target_id AND target.status <> 'deleted'
+            AND target.id <> actor_id
          WHERE (? IS NULL OR actor_id = ?) AND (? IS NULL OR action = ?)
             AND entry.created_at BETWEEN ? AND ? AND (entry.created_at < ? OR entry.id < ?)
          ORDER BY entry.created_at DESC, entry.id DESC LIMIT ?",

@@ -10,7 +10,8 @@ use super::{
     repository,
 };
 use crate::{
-    ApiResult, AppState,
+    ApiResult, AppState, RecordType,
+    audit::{AuditAction, NewAuditEntry, write_audit_entry},
     http::{DOCTOR, Json, Page, PageQuery, Query, Session},
 };
 
@@ -57,6 +58,9 @@ async fn list_paid_consultations(
     Query(query): Query<EarningsQuery>,
     Query(page): Query<PageQuery>,
 ) -> ApiResult<Json<Page<PaidConsultation>>> {
+    // The list names patients, so it is audited like the appointment list.
+    let entry = NewAuditEntry::new(user.id, AuditAction::Read, RecordType::Appointment, user.id);
+    write_audit_entry(&mut context, entry).await?;
     let dates = query.get_date_range(context.today());
     repository::list_paid_consultations(&mut context, user.id, &dates, &page)
         .await

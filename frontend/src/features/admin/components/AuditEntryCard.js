@@ -12,9 +12,10 @@ const DENIED_ICON_PROPS = { icon: ShieldAlert, tone: 'danger' };
 /** @param {{ entry: import('@/services/apiTypes').AuditEntry }} props */
 export function AuditEntryCard({ entry }) {
   const { t } = useTranslation('admin');
-  const actorName = entry.actorName
-    ? formatUserName({ name: entry.actorName, role: entry.actorRole })
-    : t('common:deletedUser');
+  const actorName =
+    entry.actorName && entry.actorStatus !== 'deleted'
+      ? formatUserName({ name: entry.actorName, role: entry.actorRole })
+      : t('common:deletedUser');
   return (
     <Card accessible>
       <Row align="flex-start">

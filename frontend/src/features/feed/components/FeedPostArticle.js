@@ -9,6 +9,7 @@ import { toPakistanDate } from '@/utils/dates';
 
 import { estimateReadingMinutes, formatSource } from '../markdown';
 import { MarkdownBody } from './MarkdownBody';
+import { PostDirection } from './PostDirection';
 
 /** A post as professionals read it. A draft has no `publishedAt`. */
 export function FeedPostArticle({ post: { title, body, source, publishedAt, editedAt } }) {
@@ -22,9 +23,11 @@ export function FeedPostArticle({ post: { title, body, source, publishedAt, edit
     <>
       <Card gap="lg">
         <Stack gap="xs">
-          <Text role="heading" variant="title">
-            {title}
-          </Text>
+          <PostDirection title={title}>
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+          </PostDirection>
           <Text variant="small" color="secondary">
             {joinDetails(
               publishedAt && formatDate(toPakistanDate(publishedAt)),
@@ -34,7 +37,9 @@ export function FeedPostArticle({ post: { title, body, source, publishedAt, edit
           </Text>
         </Stack>
         <Divider />
-        <MarkdownBody markdown={body} />
+        <PostDirection title={title}>
+          <MarkdownBody markdown={body} />
+        </PostDirection>
       </Card>
       {Boolean(source) && (
         <ListCard>

@@ -8,6 +8,7 @@ import { ROUTES } from '@/navigation/routes';
 import { countDaysBetween, getToday, toPakistanDate } from '@/utils/dates';
 
 import { extractPlainText, formatSource } from '../markdown';
+import { PostDirection } from './PostDirection';
 
 const NEW_POST_DAY_COUNT = 3;
 
@@ -27,10 +28,12 @@ export function FeedPostCard({ post }) {
           <Badge tone="primary" label={t('new')} />
         )}
       </Row>
-      <Text variant="heading">{post.title}</Text>
-      <Text variant="small" color="secondary" numberOfLines={3}>
-        {extractPlainText(post.excerpt)}
-      </Text>
+      <PostDirection title={post.title} gap="sm">
+        <Text variant="heading">{post.title}</Text>
+        <Text variant="small" color="secondary" numberOfLines={3}>
+          {extractPlainText(post.excerpt)}
+        </Text>
+      </PostDirection>
     </Card>
   );
 }

@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Badge,
   Button,
   Card,
   ConfirmSheet,
@@ -81,9 +80,7 @@ export function SignedInDevicesScreen() {
 function SessionCard({ session, onSignOut }) {
   const { t } = useTranslation('settings');
   const name = session.deviceName || t('devices.unknown');
-  const trailing = session.isCurrent ? (
-    <Badge tone="success" label={t('devices.current')} />
-  ) : (
+  const signOutButton = (
     <IconButton
       variant="danger"
       icon={LogOut}
@@ -100,8 +97,14 @@ function SessionCard({ session, onSignOut }) {
         tone={session.isCurrent ? 'primary' : 'neutral'}
         title={name}
         subtitle={formatDateTime(session.createdAt)}
-        trailing={trailing}
-      />
+        trailing={!session.isCurrent && signOutButton}
+      >
+        {session.isCurrent && (
+          <Text variant="smallStrong" color="success">
+            {t('devices.current')}
+          </Text>
+        )}
+      </ListItem>
     </Card>
   );
 }

@@ -26,6 +26,12 @@ struct SearchRow {
     doctor: DoctorSummary,
 }
 
+struct SortOrder {
+    column: &'static str,
+    index: &'static str,
+    is_descending: bool,
+}
+
 pub async fn search_doctors(
     context: &mut Context,
     query: &DoctorSearchQuery,
@@ -49,10 +55,15 @@ async fn list_matches(
     text: &SearchText,
     page_query: &PageQuery,
 ) -> ApiResult<Vec<SearchRow>> {
-    let (column, direction, comparison) = match query.sort.unwrap_or_default() {
-        DoctorSort::Rating => ("rating_rank", "DESC", "<"),
-        DoctorSort::Experience => ("experience_years", "DESC", "<"),
-        DoctorSort::Fee => (get_fee_column(query), "ASC", ">"),
+    let SortOrder {
+        column,
+        is_descending,
+        ..
+    } = get_sort_order(query);
+    let (direction, comparison) = if is_descending {
+        ("DESC", "<")
+    } else {
+        ("ASC", ">")
     };
     let mut sql = QueryBuilder::new(format!(
         "SELECT user_id, name, specialty, fee, home_visit_fee, offers_virtual, offers_clinic,
@@ -95,10 +106,13 @@ async fn count_matches(
 
 /// Appends the `FROM` and `WHERE` clauses.
 fn push_source(sql: &mut QueryBuilder<MySql>, query: &DoctorSearchQuery, text: &SearchText) {
+    sql.push(" FROM doctor_profiles");
+    if !has_indexed_filter(query, text) {
+        // Without the hint, MySQL reads and sorts the whole table.
+        sql.push(format!(" FORCE INDEX ({})", get_sort_order(query).index));
+    }
     // STRAIGHT_JOIN reads the profiles first, in index order, so the scan stops at the limit.
-    sql.push(
-        " FROM doctor_profiles STRAIGHT_JOIN users ON users.id = user_id WHERE status = 'active'",
-    );
+    sql.push(" STRAIGHT_JOIN users ON users.id = user_id WHERE status = 'active'");
     // A profile offers a mode only once it is complete.
     sql.push(match query.mode {
         Some(VisitMode::Virtual) => " AND offers_virtual",
@@ -143,6 +157,29 @@ fn push_text_conditions(sql: &mut QueryBuilder<MySql>, text: &SearchText) {
             .push(" OR term = ")
             .push_bind(build_phonetic_key(word))
             .push(")");
+    }
+}
+
+fn has_indexed_filter(query: &DoctorSearchQuery, text: &SearchText) -> bool {
+    query.specialty.is_some()
+        || query.city.or(text.city).is_some()
+        || !text.specialties.is_empty()
+        || !text.name_words.is_empty()
+}
+
+fn get_sort_order(query: &DoctorSearchQuery) -> SortOrder {
+    let (column, index, is_descending) = match (query.sort.unwrap_or_default(), query.mode) {
+        (DoctorSort::Rating, _) => ("rating_rank", "doctor_profiles_rating", true),
+        (DoctorSort::Experience, _) => ("experience_years", "doctor_profiles_experience", true),
+        (DoctorSort::Fee, Some(VisitMode::Home)) => {
+            ("home_visit_fee", "doctor_profiles_home_visit_fee", false)
+        }
+        (DoctorSort::Fee, _) => ("fee", "doctor_profiles_fee", false),
+    };
+    SortOrder {
+        column,
+        index,
+        is_descending,
     }
 }
 

@@ -92,7 +92,8 @@ function NextSlotButton({ doctor, slot }) {
       size="small"
       style={styles.action}
       icon={CalendarCheck}
-      label={label}
+      // On a narrow phone the label wraps before the time, not inside it.
+      label={label.replace(/ (?=[ap]m$)/, '\u00A0')}
       aria-label={t('card.bookSlot', { time: label, doctor: formatDoctorName(doctor.name) })}
       onPress={() =>
         navigation.navigate(ROUTES.BOOKING, {

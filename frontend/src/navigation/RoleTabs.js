@@ -12,9 +12,10 @@ const Tab = createBottomTabNavigator();
 export function RoleTabs() {
   const { role } = useCurrentUser();
   const isMotionReduced = useReducedMotion();
-  const tabs = TABS_BY_ROLE[role]
-    .map((tab) => ({ ...tab, ...SCREENS.find((screen) => screen.name === tab.name) }))
-    .filter((tab) => tab.component);
+  const tabs = TABS_BY_ROLE[role].map((tab) => ({
+    ...tab,
+    ...SCREENS.find((screen) => screen.name === tab.name),
+  }));
 
   return (
     <Tab.Navigator

@@ -1,5 +1,4 @@
 import admin from '@/features/admin/feature';
-import allergies from '@/features/allergies/feature';
 import appointments from '@/features/appointments/feature';
 import appVersions from '@/features/appVersions/feature';
 import auth from '@/features/auth/feature';
@@ -11,7 +10,6 @@ import deletions from '@/features/deletions/feature';
 import doctors from '@/features/doctors/feature';
 import drugs from '@/features/drugs/feature';
 import earnings from '@/features/earnings/feature';
-import familyHistory from '@/features/familyHistory/feature';
 import feed from '@/features/feed/feature';
 import files from '@/features/files/feature';
 import growth from '@/features/growth/feature';
@@ -28,7 +26,6 @@ import patients from '@/features/patients/feature';
 import payments from '@/features/payments/feature';
 import pharmacies from '@/features/pharmacies/feature';
 import prescriptions from '@/features/prescriptions/feature';
-import ratings from '@/features/ratings/feature';
 import realtime from '@/features/realtime/feature';
 import reminders from '@/features/reminders/feature';
 import schedules from '@/features/schedules/feature';
@@ -52,7 +49,6 @@ import vitals from '@/features/vitals/feature';
 /** @type {Feature[]} */
 const FEATURES = [
   admin,
-  allergies,
   appointments,
   appVersions,
   auth,
@@ -64,7 +60,6 @@ const FEATURES = [
   doctors,
   drugs,
   earnings,
-  familyHistory,
   feed,
   files,
   growth,
@@ -81,7 +76,6 @@ const FEATURES = [
   payments,
   pharmacies,
   prescriptions,
-  ratings,
   realtime,
   reminders,
   schedules,

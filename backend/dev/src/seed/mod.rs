@@ -18,6 +18,7 @@ mod subscriptions;
 use std::path::PathBuf;
 
 use anyhow::Result;
+use chrono::{TimeDelta, Utc};
 use nabz_api::server::serve_requests;
 use sqlx::MySqlPool;
 use tokio::net::TcpListener;
@@ -65,6 +66,10 @@ pub async fn seed_empty_database(
 
     // The seed's own sessions and its pending mail are not sample data.
     sqlx::raw_sql("DELETE FROM sessions; DELETE FROM outbox_jobs WHERE kind LIKE 'send%'")
+        .execute(&state.pool)
+        .await?;
+    sqlx::query("UPDATE notifications SET read_at = created_at WHERE created_at < ?")
+        .bind(Utc::now() - TimeDelta::days(1))
         .execute(&state.pool)
         .await?;
     state.shutdown.cancel();

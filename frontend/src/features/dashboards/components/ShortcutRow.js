@@ -12,7 +12,7 @@ export function ShortcutRow({ shortcuts }) {
       {shortcuts.map(({ name, icon, tone, onPress }) => (
         <Touchable key={name} onPress={() => onPress()} style={styles.shortcut}>
           <IconCircle icon={icon} tone={tone} size={56} />
-          <Text variant="captionMedium" isCentered maxFontSizeMultiplier={1.2}>
+          <Text variant="captionMedium" isCentered maxFontSizeMultiplier={1.1} style={styles.label}>
             {t(`shortcuts.${name}`)}
           </Text>
         </Touchable>
@@ -25,4 +25,5 @@ const styles = StyleSheet.create({
   // "Prescriptions" needs a full quarter of a 320-point screen.
   row: { marginHorizontal: -spacing.md, paddingTop: spacing.sm },
   shortcut: { flex: 1, alignItems: 'center', gap: 6 },
+  label: { maxWidth: 86 },
 });

@@ -1,0 +1,47 @@
+const { createThread, sendMessages } = require('../../dev/testData/chat');
+const { getButton, getText, openTab } = require('../support/actions');
+const { openThread, sendText } = require('../support/chat');
+const { test } = require('../support/fixtures');
+const { captureQueryStates, captureScreen } = require('../support/screenshots');
+
+test('chat list and a thread with a photo', async ({ api, openApp }) => {
+  const page = await openApp(await api.signInAs('doctor'));
+  await openTab(page, 'Chats');
+  await captureScreen(page, 'chat-list');
+  await page.getByRole('button', { name: /^Sana Tariq, You/ }).click();
+  await getButton(page, 'Open photo').waitFor();
+  await captureScreen(page, 'chat-thread');
+  await captureQueryStates(page, 'chat-thread');
+});
+
+test('empty, queued and refused messages', async ({ api, openApp }) => {
+  const { patient, doctor, threadId, appointmentId } = await createThread(api);
+  const page = await openThread(await openApp(patient), threadId);
+  await captureScreen(page, 'chat-thread-empty');
+
+  await sendMessages(api, doctor, threadId, ['Please send me the lab report before our visit.']);
+  await sendText(page, 'جی، ابھی بھیجتی ہوں۔');
+  await page.getByRole('img', { name: 'Sent' }).waitFor();
+  await page.context().setOffline(true);
+  await sendText(page, "Should I take today's tablet first?");
+  await captureScreen(page, 'chat-thread-offline');
+
+  await doctor.post(`/appointments/${appointmentId}/cancel`);
+  await page.context().setOffline(false);
+  await getText(page, 'Not sent').waitFor();
+  await captureScreen(page, 'chat-thread-closed');
+
+  await getButton(page, 'Back').click();
+  await openTab(page, 'More');
+  await getButton(page, 'Sign out').click();
+  await captureScreen(page, 'chat-sign-out-warning');
+});
+
+test('empty chat list', async ({ api, openApp }) => {
+  const page = await openApp(await api.createPatient());
+  await page.evaluate(() => localStorage.setItem('preview:notificationPermission', 'undetermined'));
+  await page.reload();
+  await openTab(page, 'Chats');
+  await captureScreen(page, 'chat-list-empty');
+  await captureQueryStates(page, 'chat-list');
+});

@@ -1,0 +1,70 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { ROUTES } from '@/navigation/routes';
+import { encryptedStorage } from '@/services/encryptedStorage';
+import { pressButton } from '@test/actions';
+import { restartApp, setAirplaneMode, waitForSynchronization } from '@test/connection';
+import { api, openScreen, renderApp } from '@test/renderApp';
+
+import { buildNumberedTexts, createThread, sendMessages } from '../../../dev/testData/chat';
+
+const ALLERGY = { substance: 'Penicillin', reaction: 'Rash', severity: 'severe' };
+
+async function readStoredJson() {
+  const keys = await encryptedStorage.listKeys();
+  return JSON.stringify(await Promise.all(keys.map(encryptedStorage.getItem)));
+}
+
+function openOwnAllergies() {
+  return openScreen(ROUTES.TABS, {
+    screen: ROUTES.MEDICAL_HISTORY,
+    params: { section: 'allergies' },
+  });
+}
+
+test("shows a patient's records and the time of their update on a cold start in airplane mode", async () => {
+  await renderApp(await api.createPatient({ allergies: [ALLERGY] }));
+  await openOwnAllergies();
+  await screen.findByText('Penicillin');
+  await setAirplaneMode(true);
+
+  await restartApp();
+  await openOwnAllergies();
+
+  expect(await screen.findByText('Penicillin')).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/^You're offline. Last updated: \w+, \d+:\d\d [ap]m$/),
+  ).toBeOnTheScreen();
+});
+
+test("stores a doctor's chats but no patient record", async () => {
+  const { patient, doctor, threadId } = await createThread(api);
+  const { patientId } = patient.user;
+  await patient.post(`/patients/${patientId}/allergies`, ALLERGY);
+  await sendMessages(api, patient, threadId, ['Should I fast?']);
+  await renderApp(doctor);
+
+  await userEvent.press(await screen.findByRole('tab', { name: /^Chats/ }));
+  await screen.findByText('Should I fast?');
+  await openScreen(ROUTES.PATIENT_HISTORY, { patientId, section: 'allergies' });
+  await screen.findByText('Penicillin');
+
+  expect(await readStoredJson()).toContain('Should I fast?');
+  expect(await readStoredJson()).not.toContain('Penicillin');
+});
+
+test('stores only the first page of a list', async () => {
+  const { patient, doctor, threadId } = await createThread(api);
+  await sendMessages(api, doctor, threadId, buildNumberedTexts(101));
+  await renderApp(patient);
+  await openScreen(ROUTES.THREAD, { threadId });
+  await screen.findByText('Message 101');
+  await waitForSynchronization();
+
+  await pressButton('Show earlier messages');
+  await waitForSynchronization();
+
+  expect(screen.queryByText('Show earlier messages')).not.toBeOnTheScreen();
+  expect(await readStoredJson()).toContain('"Message 2"');
+  expect(await readStoredJson()).not.toContain('"Message 1"');
+});

@@ -1,6 +1,7 @@
 import { setIsConnected } from '@react-native-community/netinfo';
 import { act, cleanup, waitFor } from '@testing-library/react-native';
 
+import { encryptedStorage } from '@/services/encryptedStorage';
 import { queryClient } from '@/services/queryClient';
 import { socket } from '@/services/socket';
 
@@ -18,12 +19,14 @@ export function waitForSynchronization() {
 }
 
 /** Only what the app has stored survives. */
-export function closeApp() {
+export async function restartApp() {
   cleanup();
   queryClient.clear();
+  await renderApp();
 }
 
-export async function restartApp() {
-  closeApp();
-  await renderApp();
+/** Every row of encrypted storage, decrypted. */
+export async function readStoredJson() {
+  const keys = await encryptedStorage.listKeys();
+  return JSON.stringify(await Promise.all(keys.map(encryptedStorage.getItem)));
 }

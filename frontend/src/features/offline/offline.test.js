@@ -1,19 +1,18 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { ROUTES } from '@/navigation/routes';
-import { encryptedStorage } from '@/services/encryptedStorage';
 import { pressButton } from '@test/actions';
-import { restartApp, setAirplaneMode, waitForSynchronization } from '@test/connection';
+import {
+  readStoredJson,
+  restartApp,
+  setAirplaneMode,
+  waitForSynchronization,
+} from '@test/connection';
 import { api, openScreen, renderApp } from '@test/renderApp';
 
 import { buildNumberedTexts, createThread, sendMessages } from '../../../dev/testData/chat';
 
 const ALLERGY = { substance: 'Penicillin', reaction: 'Rash', severity: 'severe' };
-
-async function readStoredJson() {
-  const keys = await encryptedStorage.listKeys();
-  return JSON.stringify(await Promise.all(keys.map(encryptedStorage.getItem)));
-}
 
 function openOwnAllergies() {
   return openScreen(ROUTES.TABS, {

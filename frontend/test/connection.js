@@ -1,5 +1,5 @@
 import { setIsConnected } from '@react-native-community/netinfo';
-import { act, cleanup, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { encryptedStorage } from '@/services/encryptedStorage';
 import { queryClient } from '@/services/queryClient';
@@ -20,7 +20,7 @@ export function waitForSynchronization() {
 
 /** Only what the app has stored survives. */
 export async function restartApp() {
-  cleanup();
+  await screen.unmountAsync();
   queryClient.clear();
   await renderApp();
 }

@@ -95,5 +95,5 @@ test('a long thread opens with one page and loads older messages on scroll', asy
   await expect(async () => {
     await page.mouse.wheel(0, -3000);
     await expect(getText(page, 'Message 1')).toBeInViewport({ timeout: 300 });
-  }).toPass({ intervals: [0] });
+  }).toPass({ intervals: [0], timeout: 30_000 });
 });

@@ -33,8 +33,9 @@ const UNKNOWN_KIND = defineKind(Bell, 'neutral', ROUTES.NOTIFICATIONS);
 
 export const NOTIFICATION_KINDS = {
   verification_submitted: defineKind(BadgeCheck, 'warning', ROUTES.VERIFICATION_REVIEW, 'userId'),
+  // The account's status selects the first screen, which shows the decision.
   verification_approved: defineKind(BadgeCheck, 'success', ROUTES.TABS),
-  verification_rejected: defineKind(BadgeCheck, 'danger', ROUTES.VERIFICATION_STATUS),
+  verification_rejected: defineKind(BadgeCheck, 'danger', ROUTES.TABS),
   appointment_booked: { ...APPOINTMENT, icon: CalendarCheck },
   appointment_confirmed: { ...APPOINTMENT, icon: CalendarCheck },
   appointment_rescheduled: { ...APPOINTMENT, tone: 'warning' },

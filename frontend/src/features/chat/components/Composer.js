@@ -1,7 +1,7 @@
 import Camera from 'lucide-react-native/icons/camera';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { IconButton, Input, Row, Stack, Text } from '@/components';
 import { FilePicker } from '@/features/files/components/FilePicker';
@@ -14,11 +14,15 @@ import { enqueueImage, enqueueText } from '../outgoingMessages';
 import { useDraft } from '../useDraft';
 
 const MAX_MESSAGE_CHARACTERS = 4000;
+const LINE_HEIGHT = 22;
+const INPUT_PADDING = 10;
 
 export function Composer({ threadId, onSend }) {
   const { t } = useTranslation('chat');
   const [draft, setDraft] = useDraft(threadId);
   const picker = useDisclosure();
+  const { fontScale } = useWindowDimensions();
+  const singleLineStyle = { height: LINE_HEIGHT * fontScale + 2 * INPUT_PADDING };
   const text = draft.trim();
   const isTooLong = [...text].length > MAX_MESSAGE_CHARACTERS;
 
@@ -48,7 +52,7 @@ export function Composer({ threadId, onSend }) {
           hasError={isTooLong}
           multiline
           style={styles.box}
-          inputStyle={styles.input}
+          inputStyle={[styles.input, !draft && singleLineStyle]}
         />
         <IconButton
           icon={SendHorizontal}

@@ -50,6 +50,7 @@ export function MessageList({ ref, rows, query }) {
       renderItem={renderRow}
       ListFooterComponent={query.hasNextPage ? loadOlderButton : null}
       onEndReached={loadOlderMessages}
+      onEndReachedThreshold={1}
       initialNumToRender={14}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"

@@ -54,6 +54,15 @@ const CONVERSATIONS: &[Conversation] = &[
         ],
     },
     Conversation {
+        patient_name: "Sana Tariq",
+        professional_name: "Imran Sheikh",
+        age: TimeDelta::minutes(15),
+        lines: &[
+            Professional("We have your order. Is a generic brand all right?"),
+            Patient("Yes, that's fine. Thank you."),
+        ],
+    },
+    Conversation {
         patient_name: "Tahir Abbas",
         professional_name: "Mehwish Anwar",
         age: TimeDelta::hours(3),

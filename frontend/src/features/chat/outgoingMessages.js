@@ -18,6 +18,11 @@ const STORAGE_KEY = 'sendQueue';
 const useQueueStore = create(() => ({ messages: [] }));
 let sendQueue = null;
 
+/** An unreadable row must not stop new messages from being sent. */
+async function loadMessages() {
+  return (await encryptedStorage.getItem(STORAGE_KEY).catch(noop)) ?? [];
+}
+
 function storeMessages(messages) {
   useQueueStore.setState({ messages });
   encryptedStorage
@@ -33,7 +38,7 @@ function stopSendQueue() {
 /** Returns the function that stops the queue. */
 export function startSendQueue() {
   sendQueue = new SendQueue({
-    loadMessages: async () => (await encryptedStorage.getItem(STORAGE_KEY)) ?? [],
+    loadMessages,
     storeMessages,
     uploadImage: uploadStoredImage,
     // Sign-out deletes a file that is left behind.

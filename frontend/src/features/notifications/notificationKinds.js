@@ -58,10 +58,7 @@ export const NOTIFICATION_KINDS = {
   lab_resulted: { ...LAB_ORDER, isClinical: true },
   prescription_issued: { ...PRESCRIPTION, isClinical: true },
   prescription_changed: { ...PRESCRIPTION, tone: 'warning', isClinical: true },
-  prescription_deleted: {
-    ...defineKind(FileText, 'danger', ROUTES.PRESCRIPTIONS),
-    isClinical: true,
-  },
+  prescription_deleted: { ...PRESCRIPTION, tone: 'danger', isClinical: true },
   order_received: ORDER,
   order_updated: ORDER,
   order_ready: { ...ORDER, tone: 'success' },

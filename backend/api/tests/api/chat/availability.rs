@@ -2,7 +2,10 @@ use nabz_dev::socket_client::SocketClient;
 use serde_json::json;
 use uuid::Uuid;
 
-use crate::support::{TestApp, socket::list_field};
+use crate::support::{
+    TestApp,
+    socket::{list_field, open_thread},
+};
 
 async fn set_appointment_status(app: &TestApp, appointment_id: Uuid, status: &str) {
     sqlx::query("UPDATE appointments SET status = ?, completed_at = ? WHERE id = ?")
@@ -79,4 +82,20 @@ async fn resent_message_is_acknowledged_after_the_thread_closed() {
     thread.patient_socket = SocketClient::connect(&thread.patient).await;
 
     assert_eq!(thread.send_fields(fields).await, Ok(stored.unwrap()));
+}
+
+#[tokio::test]
+async fn pharmacy_thread_is_open_only_while_an_order_is() {
+    let app = TestApp::start().await;
+    let order = app.create_order().await;
+    let request = json!({ "orderId": order.get_detail().await["id"] });
+    let thread_id = open_thread(&order.prescribed.patient, request).await;
+    let mut socket = SocketClient::connect(&order.pharmacist).await;
+
+    let reply_while_open = socket.send_message(thread_id, "Hello").await;
+    order.request_status("rejected").await;
+    let reply_after_rejection = socket.send_message(thread_id, "Hello").await;
+
+    assert!(reply_while_open.is_ok());
+    assert_eq!(reply_after_rejection.unwrap_err()["code"], "thread_closed");
 }

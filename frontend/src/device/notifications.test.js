@@ -1,10 +1,7 @@
-import {
-  pressNotification,
-  requestPermissionsAsync,
-  setNotificationChannelAsync,
-  setPermissionStatus,
-} from 'expo-notifications';
+import { requestPermissionsAsync, setNotificationChannelAsync } from 'expo-notifications';
 import { Platform } from 'react-native';
+
+import { pressNotification, setPermissionStatus } from '@test/__mocks__/expo-notifications';
 
 import { notifications } from './notifications';
 

@@ -1,16 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import {
-  dismissAllNotificationsAsync,
-  getPresentedNotificationsAsync,
-  pressNotification,
-  setPermissionStatus,
-} from 'expo-notifications';
+import { dismissAllNotificationsAsync, getPresentedNotificationsAsync } from 'expo-notifications';
 
 import { ROUTES } from '@/navigation/routes';
 import { getAdapters } from '@/services/adapters';
 import { runBackgroundJobs } from '@/services/backgroundJobs';
 import { updatePreferences } from '@/services/preferences';
 import { startSession } from '@/services/session';
+import { pressNotification, setPermissionStatus } from '@test/__mocks__/expo-notifications';
 import { pressButton } from '@test/actions';
 import { api, openScreen, renderApp } from '@test/renderApp';
 

@@ -1,5 +1,3 @@
-import { StackActions } from '@react-navigation/native';
-
 import { ROUTES } from '@/navigation/routes';
 import { navigationRef } from '@/services/navigationRef';
 
@@ -9,6 +7,6 @@ export function openTarget({ routeName, params }) {
   if (stackState?.routeNames.includes(routeName)) {
     navigationRef.navigate(routeName, params, { pop: routeName === ROUTES.TABS });
   } else if (stackState?.routeNames.includes(ROUTES.TABS)) {
-    navigationRef.dispatch(StackActions.popTo(ROUTES.TABS, { screen: routeName, params }));
+    navigationRef.navigate(ROUTES.TABS, { screen: routeName, params }, { pop: true });
   }
 }

@@ -38,7 +38,8 @@ export function NotificationSync() {
   useEffect(
     () =>
       getAdapters().notifications.subscribeToPresses(({ notificationId, ...target }) => {
-        openTarget(target);
+        // On a cold start this runs in the navigator's first commit, which loses a change of tab.
+        setTimeout(() => openTarget(target));
         if (notificationId) markRead(notificationId);
       }),
     [markRead],

@@ -20,10 +20,9 @@ export function formatAvailability(thread, user) {
   return i18n.t('chat:availability.followUp', { date });
 }
 
-export function formatPreview({ lastMessage }, user) {
+export function formatPreview({ lastMessage }) {
   if (!lastMessage) return i18n.t('chat:deletedMessage');
-  const text = lastMessage.text?.replace(/\s+/g, ' ') ?? i18n.t('chat:photo');
-  return lastMessage.senderId === user.id ? i18n.t('chat:ownPreview', { text }) : text;
+  return lastMessage.text?.replace(/\s+/g, ' ') ?? i18n.t('chat:photo');
 }
 
 export function formatLastActivity({ lastMessageAt }) {

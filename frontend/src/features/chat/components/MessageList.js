@@ -74,7 +74,12 @@ export function MessageListSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: spacing.lg },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
   row: { paddingBottom: spacing.md },
   skeleton: { padding: spacing.lg },
 });

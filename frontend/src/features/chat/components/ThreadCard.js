@@ -17,12 +17,13 @@ export function ThreadCard({ thread, onPress }) {
   const user = useCurrentUser();
   const unsentCount = useQueuedMessages().filter(({ threadId }) => threadId === thread.id).length;
   const { peer, unreadCount, isOpen } = thread;
-  const preview = unsentCount ? t('unsent', { count: unsentCount }) : formatPreview(thread, user);
+  const preview = unsentCount ? t('unsent', { count: unsentCount }) : formatPreview(thread);
+  const isOwnPreview = !unsentCount && thread.lastMessage?.senderId === user.id;
   const previewColor = unreadCount ? 'text' : 'secondary';
   const labelParts = [
     formatPeerName(peer),
     unreadCount && t('unread', { count: unreadCount }),
-    preview,
+    isOwnPreview ? `${t('ownPrefix')} ${preview}` : preview,
     formatLastActivity(thread),
     !isOpen && t('availability.closed'),
   ];
@@ -39,12 +40,17 @@ export function ThreadCard({ thread, onPress }) {
             <Text
               variant={unreadCount ? 'captionStrong' : 'caption'}
               color={unreadCount ? 'primary' : 'secondary'}
-              style={styles.time}
+              style={styles.fixedText}
             >
               {formatLastActivity(thread)}
             </Text>
           </Row>
           <Row gap="xs">
+            {isOwnPreview && (
+              <Text variant="small" color="secondary" style={styles.fixedText}>
+                {t('ownPrefix')}
+              </Text>
+            )}
             {!unsentCount && thread.lastMessage?.text === null && (
               <Icon icon={ImageIcon} size={16} color={previewColor} />
             )}
@@ -52,10 +58,11 @@ export function ThreadCard({ thread, onPress }) {
               variant={unreadCount ? 'smallMedium' : 'small'}
               color={unsentCount ? 'warning' : previewColor}
               numberOfLines={1}
-              fill
+              style={styles.preview}
             >
               {preview}
             </Text>
+            <Stack fill />
             {!isOpen && <Icon icon={Lock} size={14} color="secondary" />}
             <CountBadge count={unreadCount} />
           </Row>
@@ -65,4 +72,8 @@ export function ThreadCard({ thread, onPress }) {
   );
 }
 
-const styles = StyleSheet.create({ time: { flexShrink: 0 } });
+const styles = StyleSheet.create({
+  fixedText: { flexShrink: 0 },
+  // Truncates at the end of the message's own direction.
+  preview: { writingDirection: 'auto' },
+});

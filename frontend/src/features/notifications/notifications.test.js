@@ -79,9 +79,10 @@ test('opens the screen of the notification that launched the app', async () => {
 });
 
 test('opens a tab that a notification names', async () => {
+  await startSession(await api.createPatient());
   pressNotification({ content: { data: { routeName: ROUTES.THREADS } } });
 
-  await renderApp(await api.createPatient());
+  await renderApp();
 
   expect(await screen.findByText('No chats yet')).toBeOnTheScreen();
 });

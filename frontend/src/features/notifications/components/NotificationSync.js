@@ -38,7 +38,7 @@ export function NotificationSync() {
   useEffect(
     () =>
       getAdapters().notifications.subscribeToPresses(({ notificationId, ...target }) => {
-        // On a cold start this runs in the navigator's first commit, which loses a change of tab.
+        // On a cold start the press arrives while the navigators are still mounting.
         setTimeout(() => openTarget(target));
         if (notificationId) markRead(notificationId);
       }),

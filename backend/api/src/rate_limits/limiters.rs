@@ -9,10 +9,13 @@ use crate::{ApiError, ApiResult};
 
 const UPLOADS_PER_MINUTE: u32 = 30;
 const MESSAGES_PER_MINUTE: u32 = 120;
+/// A call sends 20 presence signals a minute, and a few dozen candidates for each attempt.
+const CALL_FRAMES_PER_MINUTE: u32 = 300;
 
 pub struct RateLimiters {
     pub uploads: RateLimiter,
     pub messages: RateLimiter,
+    pub call_frames: RateLimiter,
 }
 
 impl RateLimiters {
@@ -20,11 +23,12 @@ impl RateLimiters {
         Self {
             uploads: RateLimiter::new("upload", UPLOADS_PER_MINUTE, accounts_per_ip),
             messages: RateLimiter::new("message", MESSAGES_PER_MINUTE, accounts_per_ip),
+            call_frames: RateLimiter::new("call frame", CALL_FRAMES_PER_MINUTE, accounts_per_ip),
         }
     }
 
     pub fn remove_idle_keys(&self) {
-        for limiter in [&self.uploads, &self.messages] {
+        for limiter in [&self.uploads, &self.messages, &self.call_frames] {
             limiter.by_account.retain_recent();
             limiter.by_ip.retain_recent();
         }

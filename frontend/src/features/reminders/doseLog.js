@@ -10,9 +10,8 @@ import {
 const EARLY_DOSE_MS = HOUR_MS;
 const LATE_DOSE_MS = 6 * HOUR_MS;
 
-/** The period that an hourly dose falls in, or the one that the schedule names. */
-export function getDosePeriod({ period, scheduledAt }) {
-  if (period) return period;
+/** The period of the day that the dose's time falls in. */
+export function getDosePeriod({ scheduledAt }) {
   const time = toPakistanTime(scheduledAt);
   if (time < '04:00' || time >= '20:00') return 'night';
   if (time < '12:00') return 'morning';

@@ -2,7 +2,6 @@ import { cleanup, fireEvent, screen, waitFor } from '@testing-library/react-nati
 import {
   cancelAllScheduledNotificationsAsync,
   getAllScheduledNotificationsAsync,
-  setPermissionStatus,
 } from 'expo-notifications';
 
 import { ROUTES } from '@/navigation/routes';
@@ -14,6 +13,9 @@ import { api, openScreen, renderApp } from '@test/renderApp';
 import { addDueMedication, addMedication } from '../../../dev/testData/medications';
 import { editPrescribedItem } from '../../../dev/testData/orders';
 import { buildItem, createPrescribedPatient } from '../../../dev/testData/prescriptions';
+
+// Only the mock exports this.
+const { setPermissionStatus } = require('expo-notifications');
 
 const COURSE_DATE = addDaysToDate(getToday(), 2);
 const ONE_DAY_COURSE = { startDate: COURSE_DATE, stopDate: COURSE_DATE };

@@ -6,8 +6,7 @@ use utoipa::ToSchema;
 const AMOUNT_RANGE: std::ops::RangeInclusive<f64> = 0.01..=500.0;
 const TIME_FORMAT: &str = "%H:%M";
 
-#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
-#[serde(rename_all = "snake_case")]
+#[derive(Clone, Copy)]
 pub enum DayPeriod {
     Morning,
     Noon,

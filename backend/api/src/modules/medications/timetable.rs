@@ -21,8 +21,6 @@ pub struct ScheduledDose {
     pub date: NaiveDate,
     /// Identifies the dose within its date: 0 to 3 are the periods, and hourly doses follow.
     pub slot: u8,
-    /// Null on an hourly schedule.
-    pub period: Option<DayPeriod>,
     pub scheduled_at: DateTime<Utc>,
     pub amount: f64,
 }
@@ -69,7 +67,6 @@ fn list_period_doses(
         .map(|(period, amount)| ScheduledDose {
             date,
             slot: period as u8,
-            period: Some(period),
             scheduled_at: to_instant(date, times.get_time(period)),
             amount,
         })
@@ -93,7 +90,6 @@ fn list_hourly_doses(
         .map(|(minute, slot)| ScheduledDose {
             date,
             slot,
-            period: None,
             scheduled_at: midnight + TimeDelta::minutes(minute),
             amount,
         })

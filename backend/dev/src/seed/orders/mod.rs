@@ -13,13 +13,14 @@ use crate::accounts::Account;
 /// The order type, its age in minutes, and the statuses that it passes through.
 type OrderPlan = (&'static str, i64, &'static [&'static str]);
 
+/// For her current prescription and the one before it.
 const SANA_PLANS: [OrderPlan; 2] = [
+    ("pickup", 150, &["preparing", "ready"]),
     (
         "delivery",
-        30 * 24 * 60,
+        120 * 24 * 60,
         &["preparing", "out_for_delivery", "completed"],
     ),
-    ("pickup", 150, &["preparing", "ready"]),
 ];
 const OTHER_PLANS: [OrderPlan; 6] = [
     ("pickup", 200, &["preparing", "ready", "completed"]),
@@ -41,15 +42,16 @@ pub async fn seed_orders(seeder: &mut Seeder) -> Result<()> {
         .iter()
         .filter(|account| account.details.role == Role::Patient)
     {
-        let Some(prescription) = find_current_prescription(seeder, account).await else {
+        let prescriptions = list_prescriptions(seeder, account).await;
+        if !prescriptions.first().is_some_and(has_ongoing_item) {
             continue;
-        };
+        }
         let plans = match account.details.name.as_str() {
             "Sana Tariq" => &SANA_PLANS,
             _ => other_plans.next().unwrap_or_default(),
         };
-        for plan in plans {
-            place_order(seeder, account, &prescription, *plan).await?;
+        for (prescription, plan) in prescriptions.iter().zip(plans).rev() {
+            place_order(seeder, account, prescription, *plan).await?;
         }
     }
     Ok(())
@@ -59,20 +61,21 @@ fn read_id(value: &Value) -> &str {
     value.as_str().expect("an id is a string")
 }
 
-async fn find_current_prescription(seeder: &Seeder, account: &Account) -> Option<Value> {
+/// The account holder's prescriptions, newest first.
+async fn list_prescriptions(seeder: &Seeder, account: &Account) -> Vec<Value> {
     seeder.set_clock_days_ago(0);
     let user = account.get("/me").await.body;
-    let path = format!("/patients/{}/prescriptions", user["patientId"].as_str()?);
-    let page = account.get(&path).await.expect_status(200);
-    let has_ongoing_item = |prescription: &&Value| {
-        let mut items = prescription["items"].as_array().into_iter().flatten();
-        items.any(|item| item["status"] == "ongoing")
+    let Some(patient_id) = user["patientId"].as_str() else {
+        return Vec::new();
     };
-    page["items"]
-        .as_array()?
-        .iter()
-        .find(has_ongoing_item)
-        .cloned()
+    let path = format!("/patients/{patient_id}/prescriptions");
+    let page = account.get(&path).await.expect_status(200);
+    page["items"].as_array().cloned().unwrap_or_default()
+}
+
+fn has_ongoing_item(prescription: &Value) -> bool {
+    let mut items = prescription["items"].as_array().into_iter().flatten();
+    items.any(|item| item["status"] == "ongoing")
 }
 
 async fn place_order(
@@ -82,6 +85,7 @@ async fn place_order(
     (order_type, age_minutes, statuses): OrderPlan,
 ) -> Result<()> {
     let issued_at: DateTime<Utc> = serde_json::from_value(prescription["updatedAt"].clone())?;
+    // An order is never older than its prescription.
     let mut age = TimeDelta::minutes(age_minutes).min(Utc::now() - issued_at);
     let step_duration = MAX_STEP_DURATION.min(age / 4);
     seeder.fakes.clock.set_offset(-age);

@@ -4,14 +4,25 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar, Badge, Card, Divider, Icon, IconCircle, ListItem, Row, Text } from '@/components';
 import { isolateText } from '@/i18n';
-import { formatDateTime, formatMoney, formatRelativeDate, joinDetails } from '@/i18n/format';
+import {
+  formatDateTime,
+  formatMoney,
+  formatRelativeDate,
+  formatTime,
+  joinDetails,
+} from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
 import { useCurrentUser } from '@/services/currentUser';
-import { toPakistanDate } from '@/utils/dates';
+import { getToday, toPakistanDate } from '@/utils/dates';
 
 import { ORDER_STATUS_STYLES, ORDER_TYPE_ICONS } from '../orderLabels';
 import { isOrderOpen } from '../orderRules';
 import { OrderStatusBadge } from './OrderStatusBadge';
+
+function formatPlacementTime(createdAt) {
+  const date = toPakistanDate(createdAt);
+  return date === getToday() ? formatTime(createdAt) : formatRelativeDate(date);
+}
 
 /** @param {{ order: import('@/services/apiTypes').OrderSummary }} props */
 export function OrderCard({ order }) {
@@ -36,7 +47,7 @@ export function OrderCard({ order }) {
         title={isolateText(title || t('common:deletedUser'))}
         subtitle={joinDetails(
           t('title', { number: order.number }),
-          formatRelativeDate(toPakistanDate(order.createdAt)),
+          formatPlacementTime(order.createdAt),
           familyMemberName,
         )}
         trailing={<OrderStatusBadge order={order} />}

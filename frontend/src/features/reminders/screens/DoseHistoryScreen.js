@@ -60,17 +60,17 @@ function DoseHistory({ log }) {
           </Text>
         </Stack>
         <Divider />
-        <Row justify="space-between" wrap>
+        <Row gap="sm" align="flex-start">
           {TOTALS.map(({ status, icon, tone }) => (
-            <Row key={status} accessible gap="sm">
-              <IconCircle icon={icon} tone={tone} size={32} />
-              <Stack gap="none">
-                <Text variant="bodyStrong">{counts[status]}</Text>
-                <Text variant="caption" color="secondary">
-                  {t(`statuses.${status}`)}
-                </Text>
-              </Stack>
-            </Row>
+            <Stack key={status} accessible gap="xs" fill>
+              <Row gap="sm">
+                <IconCircle icon={icon} tone={tone} size={32} />
+                <Text variant="heading">{counts[status]}</Text>
+              </Row>
+              <Text variant="caption" color="secondary">
+                {t(`statuses.${status}`)}
+              </Text>
+            </Stack>
           ))}
         </Row>
       </Card>

@@ -17,15 +17,15 @@ import {
   Text,
 } from '@/components';
 import { NotificationPermissionBanner } from '@/features/notifications/components/NotificationPermissionBanner';
+import { usePatientsQuery } from '@/features/patients/api/patientQueries';
 import { useNow } from '@/hooks/useNow';
-import { formatDateTime } from '@/i18n/format';
+import { formatDateTime, joinDetails } from '@/i18n/format';
 import { getAdapters } from '@/services/adapters';
 import { useCurrentUser } from '@/services/currentUser';
 import { updatePreferences, usePreferences } from '@/services/preferences';
 
 import { useRemindersQuery } from '../api/reminderQueries';
 import { openExactAlarmSetting } from '../components/ExactAlarmNotice';
-import { buildReminderContent } from '../reminderContent';
 import { planReminderWindow, selectEnabledPages } from '../reminderWindow';
 
 const PREVIEW_COUNT = 3;
@@ -34,6 +34,16 @@ const TOGGLES = {
   medication: { preference: 'medicationReminders', icon: Pill, tone: 'primary' },
   update: { preference: 'updateReminders', icon: FileHeart, tone: 'accent' },
 };
+
+function MedicationReminderSubtitle({ patientId }) {
+  const { t } = useTranslation('reminders');
+  const patient = usePatientsQuery().data?.items.find(({ id }) => id === patientId);
+  return (
+    <Text variant="small" color="secondary">
+      {joinDetails(t('settings.medicationTitle'), patient?.name)}
+    </Text>
+  );
+}
 
 function NextReminders({ pages }) {
   const { t } = useTranslation('reminders');
@@ -61,8 +71,15 @@ function NextReminders({ pages }) {
           icon={TOGGLES[reminder.kind].icon}
           tone={TOGGLES[reminder.kind].tone}
           title={formatDateTime(reminder.fireAt)}
-          subtitle={buildReminderContent(reminder).title}
-        />
+        >
+          {reminder.kind === 'medication' ? (
+            <MedicationReminderSubtitle patientId={reminder.refId} />
+          ) : (
+            <Text variant="small" color="secondary">
+              {t('settings.appointmentAt', { time: formatDateTime(reminder.dueAt) })}
+            </Text>
+          )}
+        </ListItem>
       ))}
     </ListCard>
   );

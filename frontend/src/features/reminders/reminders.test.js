@@ -1,8 +1,4 @@
-import { cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import {
-  cancelAllScheduledNotificationsAsync,
-  getAllScheduledNotificationsAsync,
-} from 'expo-notifications';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { ROUTES } from '@/navigation/routes';
 import { getAdapters } from '@/services/adapters';
@@ -13,6 +9,11 @@ import { api, openScreen, renderApp } from '@test/renderApp';
 import { addDueMedication, addMedication } from '../../../dev/testData/medications';
 import { editPrescribedItem } from '../../../dev/testData/orders';
 import { buildItem, createPrescribedPatient } from '../../../dev/testData/prescriptions';
+
+import {
+  cancelAllScheduledNotificationsAsync,
+  getAllScheduledNotificationsAsync,
+} from 'expo-notifications';
 
 // Only the mock exports this.
 const { setPermissionStatus } = require('expo-notifications');
@@ -55,14 +56,14 @@ test("a doctor's dose edit reaches the patient's pending reminders", async () =>
 
 test('two launches restore an emptied schedule without duplicates', async () => {
   await launchWithOneDayCourse();
-  cleanup();
+  screen.unmount();
   await cancelAllScheduledNotificationsAsync();
 
   for (let launchCount = 0; launchCount < 2; launchCount += 1) {
     await renderApp();
     await screen.findByRole('tab', { name: 'More' });
     await expectPendingDoseTimes(['08:00', '22:00']);
-    cleanup();
+    screen.unmount();
   }
 });
 

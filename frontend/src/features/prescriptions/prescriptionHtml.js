@@ -15,6 +15,7 @@ const STYLES = `
   table { table-layout: fixed; }
   tr, footer { break-inside: avoid; }
   th, tbody td { padding: 7pt 8pt 7pt 0; border-bottom: 0.5pt solid #94A3B8; }
+  tbody td:nth-child(2) { padding-right: 18pt; }
   th, small { font-size: 8pt; font-weight: normal; color: #475569; }
   .issue { text-align: end; white-space: nowrap; }
   .patient { padding: 8pt 10pt; border: 0.5pt solid #94A3B8; border-radius: 6pt; }
@@ -95,13 +96,14 @@ function renderDirections(item) {
 
 /** Each row names the patient, because iOS does not repeat a table's header on later pages. */
 function renderItem({ patient, items }, item, index) {
+  const position = t('printing.position', { number: index + 1, total: items.length });
   const hasQuantity = item.quantity != null && !item.discontinuedAt;
   return html`<tr>
     <td>
       <p class="name"><bdi>${item.discontinuedAt ? html`<s>${item.drug}</s>` : item.drug}</bdi></p>
-      <p><bdi>${item.dose}</bdi></p>
+      <p class="name"><bdi>${item.dose}</bdi></p>
       <p>
-        <small>${index + 1}/${items.length} · <bdi>${patient.name}</bdi></small>
+        <small>${position} · <bdi>${patient.name}</bdi></small>
       </p>
     </td>
     <td>${renderDirections(item)}</td>
@@ -116,7 +118,7 @@ function renderItem({ patient, items }, item, index) {
   </tr>`;
 }
 
-function renderFooter({ prescriber, patient, refillCount, notes }) {
+function renderFooter({ prescriber, patient, refillCount, remainingFillCount, notes }) {
   return html`<div class="notes">
       ${
         notes &&
@@ -126,7 +128,9 @@ function renderFooter({ prescriber, patient, refillCount, notes }) {
     </div>
     <footer>
       <div>
-        <p><b>${t('refills')}: ${refillCount}</b></p>
+        <p>
+          <b>${t('refills')}: ${refillCount}</b> · ${t('printing.fillsLeft')}: ${remainingFillCount}
+        </p>
         <p>
           <small>${t('printing.end')} <bdi>${patient.name}</bdi></small>
         </p>

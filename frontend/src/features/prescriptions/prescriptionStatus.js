@@ -11,6 +11,12 @@ export function isInEffect({ deleted, version, latestVersion }) {
   return !deleted && version === latestVersion;
 }
 
+/** An item of a deleted or replaced version must never read as ongoing. */
+export function getDisplayedStatus(prescription, { status }) {
+  if (prescription.deleted || status === 'stopped') return 'stopped';
+  return isInEffect(prescription) ? status : null;
+}
+
 /** `Issued 4 Jan 2027 · 1 refill left`. */
 export function formatIssueDetails({ createdAt, refillCount, remainingFillCount }) {
   return joinDetails(

@@ -8,7 +8,7 @@ import { toPakistanDate } from '@/utils/dates';
 
 import { PatientSummary } from './PatientSummary';
 import { PrescriptionItemCard } from './PrescriptionItemCard';
-import { formatIssueDetails } from '../prescriptionStatus';
+import { formatIssueDetails, getDisplayedStatus } from '../prescriptionStatus';
 
 function VersionNotice({ prescription: { deleted, version, latestVersion, updatedAt } }) {
   const { t } = useTranslation('prescriptions');
@@ -41,7 +41,7 @@ export function PrescriptionView({ prescription, renderItemAction }) {
       {items.map((item) => (
         <PrescriptionItemCard
           key={item.id}
-          item={prescription.deleted ? { ...item, status: 'stopped' } : item}
+          item={{ ...item, status: getDisplayedStatus(prescription, item) }}
           isExpanded={isDoctor && !item.discontinuedAt}
         >
           {renderItemAction?.(item)}

@@ -53,7 +53,7 @@ export function ItemAlerts({ form, index, canOverride }) {
           {...describeAlert(alert, t)}
         />
       ))}
-      {!isKnown && (
+      {!isKnown && checkedItem.drug === drug.trim() && (
         <Notice tone="neutral" icon={CircleQuestionMark} message={t('alerts.unknownDrug')} />
       )}
       {needsReason && reasonField.isOpen && <OverrideReasonField form={form} />}

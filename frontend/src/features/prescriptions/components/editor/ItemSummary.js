@@ -41,7 +41,8 @@ export function ItemSummary({ form, index, ...listItemProps }) {
   const quantity = calculateItemQuantity(values) ?? itemSchema.cast(values).quantity;
   return (
     <ListItem icon={Pill} title={title} isFlush {...listItemProps}>
-      <Text variant="small">{formatDoseSchedule(item)}</Text>
+      <Text variant="small">{isolateText(formatDoseSchedule(item))}</Text>
+      {item.directions !== '' && <Text variant="small">{isolateText(item.directions)}</Text>}
       <Text variant="small" color="secondary">
         {joinDetails(formatCourseDates(item), formatDoseAmount(quantity, item.doseUnit))}
       </Text>

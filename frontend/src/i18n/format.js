@@ -14,6 +14,8 @@ import {
 
 import { i18n, isolateText } from './index';
 
+// What the server stores in place of a deleted user's name.
+const DELETED_USER_NAME = 'Deleted account';
 const RELATIVE_DAY_KEYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 
 /** `1,500` or `72.5`. */
@@ -102,7 +104,7 @@ export function formatAge(dob) {
 
 /** `Dr. Mehwish Anwar`. */
 export function formatDoctorName(name) {
-  return i18n.t('format.doctorName', { name });
+  return name === DELETED_USER_NAME ? i18n.t('deletedUser') : i18n.t('format.doctorName', { name });
 }
 
 /** `+923001234567` becomes `0300 1234567`. */

@@ -173,6 +173,10 @@ async fn generated_bad_requests_cause_no_server_error() {
     }
 
     assert_eq!(failures, BTreeMap::new());
+    // An ended session would have turned every later request into a harmless 401.
+    for caller in callers {
+        caller.client.get("/me").await.expect_status(200);
+    }
 }
 
 #[tokio::test]

@@ -189,6 +189,23 @@ async fn repeated_ring_notifies_once() {
 }
 
 #[tokio::test]
+async fn burst_of_call_frames_is_rate_limited() {
+    let call = TestCall::start().await;
+    let mut socket = SocketClient::connect(&call.patient).await;
+    let data = json!({ "appointmentId": call.appointment_id });
+
+    let mut reply = Ok(Value::Null);
+    for _ in 0..1000 {
+        reply = socket.send_request("call:ring", data.clone()).await;
+        if reply.is_err() {
+            break;
+        }
+    }
+
+    assert_eq!(reply.unwrap_err()["code"], "rate_limited");
+}
+
+#[tokio::test]
 async fn unknown_signal_type_is_refused() {
     let call = TestCall::start().await;
 

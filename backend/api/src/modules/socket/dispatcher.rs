@@ -77,6 +77,7 @@ pub async fn dispatch_frame(
             Ok(None)
         }
         event if event.starts_with("call:") => {
+            state.rate_limiters.call_frames.count_request(user.id, ip)?;
             calls::handle_call_frame(&context.release(), &user, event, frame.data).await?;
             Ok(None)
         }

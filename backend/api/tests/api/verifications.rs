@@ -2,7 +2,9 @@ use nabz_api::identity::{Role, UserStatus};
 use nabz_dev::{accounts::Account, client::ApiResponse};
 use serde_json::{Value, json};
 
-use crate::support::{PNG_CONTENT, TestApp, professionals::submit_licence};
+use crate::support::{
+    PNG_CONTENT, TestApp, appointments::start_booking_app, professionals::submit_licence,
+};
 
 fn build_licence(licence_no: &str) -> Value {
     json!({ "licenceNo": licence_no, "specialty": "cardiology" })
@@ -180,6 +182,45 @@ async fn changed_licence_unlists_the_doctor_until_approval() {
     let profile = admin.get(&profile_path).await.expect_status(200);
     assert_eq!(profile["licenceNo"], "777-S");
     assert_eq!(profile["fee"], 2000);
+}
+
+#[tokio::test]
+async fn rejecting_a_changed_licence_refunds_future_appointments() {
+    let (app, patient, doctor) = start_booking_app().await;
+    let booking = app
+        .book_confirmed_appointment(&patient, &doctor, "2027-03-01 15:00:00")
+        .await;
+    submit_licence(&doctor, build_licence("777-S"))
+        .await
+        .expect_status(200);
+
+    reject_licence(&app.create_admin().await, &doctor, "Expired")
+        .await
+        .expect_status(204);
+
+    let payment = patient.get_payment(booking.payment_id).await;
+    assert_eq!(payment["status"], "refund_pending");
+}
+
+#[tokio::test]
+async fn rejecting_a_changed_licence_rejects_open_orders() {
+    let app = TestApp::start().await;
+    let pharmacist = app.create_order().await.pharmacist;
+    let licence = json!({
+        "licenceNo": "DSL-9000",
+        "pharmacyName": "Sehat Pharmacy",
+        "address": "3 Link Road, Model Town",
+        "city": "lahore",
+    });
+    submit_licence(&pharmacist, licence)
+        .await
+        .expect_status(200);
+
+    reject_licence(&app.create_admin().await, &pharmacist, "Expired")
+        .await
+        .expect_status(204);
+
+    assert_eq!(app.count_rows("orders WHERE status = 'rejected'").await, 1);
 }
 
 #[tokio::test]

@@ -91,12 +91,6 @@ pub async fn is_duplicate_licence(
     Ok(query.fetch_optional(context.connection()).await?.is_some())
 }
 
-pub async fn list_admin_ids(context: &mut Context) -> ApiResult<Vec<Uuid>> {
-    let query =
-        sqlx::query_scalar!("SELECT id FROM users WHERE role = 'admin' AND status = 'active'");
-    Ok(query.fetch_all(context.connection()).await?)
-}
-
 pub async fn upsert_submission(
     context: &mut Context,
     user_id: Uuid,

@@ -15,9 +15,10 @@ use crate::{
     http::PageQuery,
     identity::{CurrentUser, Role, UserStatus},
     modules::{
+        admin::cancel_open_activity,
         doctors,
         files::{self, File, FileParent},
-        notifications::{NotificationKind, create_notification},
+        notifications::{NotificationKind, create_notification, notify_admins},
         pharmacies::{self, VerifiedPharmacy},
         users,
     },
@@ -77,9 +78,7 @@ pub async fn submit_verification(
     // A correction to a submission that is already in the queue needs no second notice.
     if previous.is_none_or(|previous| previous.status != VerificationStatus::Pending) {
         let kind = NotificationKind::VerificationSubmitted;
-        for admin_id in repository::list_admin_ids(transaction).await? {
-            create_notification(transaction, admin_id, kind, user.id).await?;
-        }
+        notify_admins(transaction, kind, user.id).await?;
     }
     Ok(())
 }
@@ -115,6 +114,8 @@ pub async fn reject_verification(
     let reason = Some(request.reason.as_str());
     repository::update_status(transaction, user_id, VerificationStatus::Rejected, reason).await?;
     set_account_status(transaction, user_id, UserStatus::Rejected).await?;
+    // A previously verified professional can have appointments or orders that they cannot open.
+    cancel_open_activity(transaction, user_id).await?;
     let entry = NewAuditEntry {
         reason: Some(request.reason.clone()),
         ..NewAuditEntry::new(

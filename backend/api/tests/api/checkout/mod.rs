@@ -1,3 +1,4 @@
 mod callbacks;
+mod fake_gateway;
 mod late_payments;
 mod random_operations;

@@ -10,6 +10,7 @@ use std::{
         Mutex,
         atomic::{AtomicUsize, Ordering},
     },
+    time::Duration,
 };
 
 use anyhow::{Result, ensure};
@@ -27,6 +28,9 @@ pub use signed_result::SignedResult;
 
 use crate::client::{ApiClient, ApiResponse};
 
+/// Longer than the app's 2 minutes of polling, and shorter than a hold.
+const DEFAULT_PAYMENT_DELAY: Duration = Duration::from_secs(150);
+
 #[derive(Clone, Copy, Debug, PartialEq, Eq)]
 pub enum GatewayFault {
     ChargeRefused,
@@ -42,6 +46,7 @@ pub struct FakePaymentGateway {
     statuses: Mutex<HashMap<String, ChargeStatus>>,
     refunds: Mutex<Vec<ChargeDetails>>,
     fault: Mutex<Option<GatewayFault>>,
+    payment_delay: Mutex<Duration>,
 }
 
 #[derive(Template)]
@@ -59,6 +64,7 @@ impl FakePaymentGateway {
             statuses: Mutex::default(),
             refunds: Mutex::default(),
             fault: Mutex::default(),
+            payment_delay: Mutex::new(DEFAULT_PAYMENT_DELAY),
         }
     }
 
@@ -73,6 +79,11 @@ impl FakePaymentGateway {
 
     pub fn set_fault(&self, fault: Option<GatewayFault>) {
         *self.fault.lock().unwrap() = fault;
+    }
+
+    /// Sets the time between the checkout of a delayed payment and its callback.
+    pub fn set_payment_delay(&self, payment_delay: Duration) {
+        *self.payment_delay.lock().unwrap() = payment_delay;
     }
 
     /// Changes what an inquiry reports, and sends no callback. Money that has arrived stays.

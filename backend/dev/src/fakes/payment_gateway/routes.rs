@@ -1,4 +1,4 @@
-use std::{sync::Arc, time::Duration};
+use std::sync::Arc;
 
 use askama::Template;
 use axum::{
@@ -13,9 +13,6 @@ use serde::Deserialize;
 use serde_json::{Value, json};
 
 use super::{FakePaymentGateway, SignedResult};
-
-/// Longer than the app's 2 minutes of polling, and shorter than a hold.
-const PAYMENT_DELAY: Duration = Duration::from_secs(150);
 
 #[derive(Deserialize)]
 struct CallbackRequest {
@@ -76,8 +73,9 @@ async fn submit_checkout(
         result: json!(SignedResult::new(&gateway_ref, status, Some(amount_paisa))),
     };
     if status == ChargeStatus::Pending {
+        let payment_delay = *gateway.payment_delay.lock().unwrap();
         tokio::spawn(async move {
-            tokio::time::sleep(PAYMENT_DELAY).await;
+            tokio::time::sleep(payment_delay).await;
             gateway
                 .send_callback(&gateway_ref, ChargeStatus::Paid)
                 .await

@@ -18,6 +18,7 @@ export { EmailField, NumberField, PasswordField, PhoneField, TextField } from '.
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { IconCircle } from './IconCircle';
+export { IconText } from './IconText';
 export { ListItem } from './ListItem';
 export { Notice } from './Notice';
 export { ConfirmSheet } from './overlays/ConfirmSheet';
@@ -27,6 +28,7 @@ export { ToastHost } from './overlays/ToastHost';
 export { UnsavedChangesGuard } from './overlays/UnsavedChangesGuard';
 export { ProgressSteps } from './ProgressSteps';
 export { HeroHeading, HeroScreen } from './screen/HeroScreen';
+export { QueryScreen } from './screen/QueryScreen';
 export { Screen } from './screen/Screen';
 export { ScreenBannersContext } from './screen/ScreenBanners';
 export { useBottomInset, useIsTabScreen } from './screen/useBottomInset';

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Divider, ListItem } from '@/components';
 import { MODE_ICONS } from '@/features/doctors/labels';
+import { isolateText } from '@/i18n';
 import { joinDetails } from '@/i18n/format';
 
 import { CounterpartItem } from './CounterpartItem';
@@ -14,6 +15,7 @@ export function AppointmentSummary({ appointment, children }) {
   const { t } = useTranslation('appointments');
   const { mode, reason, durationMin, requestExpiresAt } = appointment;
   const addressByMode = { clinic: appointment.doctor.clinicAddress, home: appointment.address };
+  const address = addressByMode[mode];
   const duration = requestExpiresAt
     ? t('detail.preferredWindow')
     : t('common:format.minutes', { count: durationMin });
@@ -32,7 +34,7 @@ export function AppointmentSummary({ appointment, children }) {
         icon={MODE_ICONS[mode]}
         tone="info"
         title={t(`detail.modes.${mode}`)}
-        subtitle={addressByMode[mode]}
+        subtitle={address && isolateText(address)}
       />
       {Boolean(reason) && (
         <ListItem
@@ -40,7 +42,7 @@ export function AppointmentSummary({ appointment, children }) {
           icon={FileText}
           tone="accent"
           title={t('common:fields.reason')}
-          subtitle={reason}
+          subtitle={isolateText(reason)}
         />
       )}
       {children}

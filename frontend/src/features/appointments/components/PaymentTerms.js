@@ -1,9 +1,8 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useTranslation } from 'react-i18next';
 
-import { Stack } from '@/components';
+import { IconText, Stack } from '@/components';
 
-import { IconText } from './IconText';
 import { RefundTerms } from './RefundTerms';
 import { getRefundDeadline } from '../appointmentRules';
 

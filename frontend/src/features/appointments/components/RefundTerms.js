@@ -2,11 +2,11 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
+import { IconText } from '@/components';
 import { useNow } from '@/hooks/useNow';
 import { formatDateWithWeekday, formatTime } from '@/i18n/format';
 import { toPakistanDate } from '@/utils/dates';
 
-import { IconText } from './IconText';
 import { isWithinDeadline } from '../appointmentRules';
 
 /** What the patient's cancellation would refund. `deadline` is null when nothing would be. */

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Screen, SectionHeader } from '@/components';
+import { Button, QueryScreen, Screen, SectionHeader } from '@/components';
 import { isCallOpen } from '@/features/calls/callWindow';
 import { JoinCallButton } from '@/features/calls/components/JoinCallButton';
 import { AnswerButtons } from '@/features/homeVisits/components/AnswerButtons';
@@ -24,7 +24,6 @@ import { ContactButtons } from '../components/ContactButtons';
 import { ManageActionsCard } from '../components/ManageActionsCard';
 import { PayButton } from '../components/PayButton';
 import { PaymentTerms } from '../components/PaymentTerms';
-import { QueryScreen } from '../components/QueryScreen';
 import { RefundTerms } from '../components/RefundTerms';
 import { TransitionSheets } from '../components/TransitionSheets';
 

@@ -7,6 +7,8 @@ import { useTranslation } from 'react-i18next';
 import {
   Card,
   EmergencyNotice,
+  IconText,
+  QueryScreen,
   Screen,
   SegmentedControl,
   Text,
@@ -23,11 +25,9 @@ import { useActivePatientId } from '@/services/activePatient';
 import { createTextSchema, yup } from '@/utils/schemas';
 
 import { useCreateAppointmentMutation } from '../api/appointmentQueries';
-import { IconText } from '../components/IconText';
 import { ParticipantsCard } from '../components/ParticipantsCard';
 import { PaymentTerms } from '../components/PaymentTerms';
 import { PriceBar } from '../components/PriceBar';
-import { QueryScreen } from '../components/QueryScreen';
 import { SlotPicker } from '../components/SlotPicker';
 import { useSlotSelection } from '../useSlotSelection';
 

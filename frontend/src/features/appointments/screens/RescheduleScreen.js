@@ -1,14 +1,13 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Button, Card, ListItem, Notice, Screen } from '@/components';
+import { Avatar, Button, Card, ListItem, Notice, QueryScreen, Screen } from '@/components';
 import { useNow } from '@/hooks/useNow';
 import { formatDateTime, formatDoctorName } from '@/i18n/format';
 import { showToast } from '@/services/toasts';
 
 import { useAppointmentActionMutation, useAppointmentQuery } from '../api/appointmentQueries';
 import { getRefundDeadline, isWithinDeadline } from '../appointmentRules';
-import { QueryScreen } from '../components/QueryScreen';
 import { RefundTerms } from '../components/RefundTerms';
 import { SlotPicker } from '../components/SlotPicker';
 import { useSlotSelection } from '../useSlotSelection';

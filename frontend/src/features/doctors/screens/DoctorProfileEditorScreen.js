@@ -8,12 +8,11 @@ import {
   Card,
   ChipGroupField,
   NumberField,
-  QueryView,
+  QueryScreen,
   Screen,
   SectionHeader,
   SegmentedField,
   SelectField,
-  SkeletonList,
   TextField,
   UnsavedChangesGuard,
 } from '@/components';
@@ -39,11 +38,10 @@ const LANGUAGES = [
 export function DoctorProfileEditorScreen() {
   const { t } = useTranslation('doctors');
   const query = useOwnDoctorProfileQuery();
-  if (query.data) return <DoctorProfileForm profile={query.data} />;
   return (
-    <Screen title={t('editor.title')}>
-      <QueryView query={query} skeleton={<SkeletonList count={2} bodyHeight={200} />} />
-    </Screen>
+    <QueryScreen query={query} title={t('editor.title')}>
+      {(profile) => <DoctorProfileForm profile={profile} />}
+    </QueryScreen>
   );
 }
 

@@ -11,12 +11,12 @@ import {
   Card,
   ChipGroupField,
   EmergencyNotice,
+  IconText,
   Screen,
   Text,
   TextField,
   UnsavedChangesGuard,
 } from '@/components';
-import { IconText } from '@/features/appointments/components/IconText';
 import { ParticipantsCard } from '@/features/appointments/components/ParticipantsCard';
 import { PriceBar } from '@/features/appointments/components/PriceBar';
 import { useNow } from '@/hooks/useNow';

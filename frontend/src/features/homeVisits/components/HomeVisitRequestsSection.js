@@ -3,11 +3,11 @@ import HousePlus from 'lucide-react-native/icons/house-plus';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 
-import { Card, ListItem, QueryView, SectionHeader, Text } from '@/components';
+import { Card, IconText, ListItem, QueryView, SectionHeader, Text } from '@/components';
 import { useAppointmentsQuery } from '@/features/appointments/api/appointmentQueries';
 import { AppointmentCard } from '@/features/appointments/components/AppointmentCard';
-import { IconText } from '@/features/appointments/components/IconText';
 import { formatAppointmentTime } from '@/features/appointments/formatAppointment';
+import { isolateText } from '@/i18n';
 import { formatAge, joinList } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
 
@@ -26,8 +26,8 @@ function RequestCard({ appointment }) {
         subtitle={formatAppointmentTime(appointment)}
         onPress={() => navigation.navigate(ROUTES.APPOINTMENT_DETAIL, { appointmentId: id })}
       />
-      <Text variant="small">{reason}</Text>
-      <IconText icon={MapPin} text={address} />
+      <Text variant="small">{isolateText(reason)}</Text>
+      <IconText icon={MapPin} text={isolateText(address)} />
       <AnswerButtons appointment={appointment} />
     </Card>
   );

@@ -2,8 +2,7 @@ import HousePlus from 'lucide-react-native/icons/house-plus';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, Screen } from '@/components';
-import { QueryScreen } from '@/features/appointments/components/QueryScreen';
+import { EmptyState, QueryScreen, Screen } from '@/components';
 import { useDoctorQuery } from '@/features/doctors/api/doctorQueries';
 import { useSubscriptionsQuery } from '@/features/subscriptions/api/subscriptionQueries';
 import { hasHomeVisitPlan } from '@/features/subscriptions/planRules';

@@ -37,7 +37,7 @@ function Countdown({ payment, now }) {
     >
       <Icon icon={Timer} size={18} color="warning" />
       <Text variant="smallMedium" color="warning">
-        {t(`checkout.countdown.${payment.purpose}`)}
+        {t('checkout.countdown')}
       </Text>
       <Text variant="bodyStrong" color="warning" style={styles.digits}>
         {formatCountdown(new Date(payment.expiresAt) - now)}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryScreen } from '@/features/appointments/components/QueryScreen';
+import { QueryScreen } from '@/components';
 
 import { ConsultationCheckout } from '../components/ConsultationCheckout';
 import { SubscriptionCheckout } from '../components/SubscriptionCheckout';

@@ -12,10 +12,9 @@ import {
   Card,
   Divider,
   ListItem,
-  QueryView,
+  QueryScreen,
   Row,
   Screen,
-  SkeletonList,
   SwitchRow,
   Text,
   TextField,
@@ -34,11 +33,10 @@ const schema = yup.object({ offersDelivery: yup.boolean(), openingHours: createT
 export function PharmacyProfileEditorScreen() {
   const { t } = useTranslation('pharmacies');
   const query = useOwnPharmacyQuery();
-  if (query.data) return <PharmacyProfileForm pharmacy={query.data} />;
   return (
-    <Screen title={t('title')}>
-      <QueryView query={query} skeleton={<SkeletonList count={2} bodyHeight={100} />} />
-    </Screen>
+    <QueryScreen query={query} title={t('title')}>
+      {(pharmacy) => <PharmacyProfileForm pharmacy={pharmacy} />}
+    </QueryScreen>
   );
 }
 

@@ -10,9 +10,8 @@ import {
   ChipGroupField,
   EmptyState,
   FieldError,
-  QueryView,
+  QueryScreen,
   Screen,
-  SkeletonList,
   UnsavedChangesGuard,
 } from '@/components';
 import { useOwnDoctorProfileQuery } from '@/features/doctors/api/doctorQueries';
@@ -31,11 +30,10 @@ export function WeeklyHoursEditorScreen({ route }) {
   const { weekday } = route.params;
   const query = useWeeklyHoursQuery();
   const title = t('editor.title', { weekday: formatWeekday(weekday) });
-  if (query.data) return <DayForm title={title} weekday={weekday} weeklyHours={query.data.items} />;
   return (
-    <Screen title={title}>
-      <QueryView query={query} skeleton={<SkeletonList count={2} bodyHeight={180} />} />
-    </Screen>
+    <QueryScreen query={query} title={title}>
+      {({ items }) => <DayForm title={title} weekday={weekday} weeklyHours={items} />}
+    </QueryScreen>
   );
 }
 

@@ -4,8 +4,7 @@ import HousePlus from 'lucide-react-native/icons/house-plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, Row, Text } from '@/components';
-import { IconText } from '@/features/appointments/components/IconText';
+import { Icon, IconText, Row, Text } from '@/components';
 import { createStyles, radius, spacing, useTheme } from '@/theme';
 
 const BENEFITS = ['doctor', 'family', 'noRenewal'];

@@ -10,13 +10,13 @@ import {
   ListCard,
   Notice,
   NumberField,
+  QueryScreen,
   Row,
   Screen,
   SwitchRow,
   TextField,
   UnsavedChangesGuard,
 } from '@/components';
-import { QueryScreen } from '@/features/appointments/components/QueryScreen';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { showToast } from '@/services/toasts';
 import { createTextSchema, numberSchema, yup } from '@/utils/schemas';

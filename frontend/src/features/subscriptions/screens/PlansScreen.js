@@ -6,13 +6,13 @@ import { useTranslation } from 'react-i18next';
 import {
   Card,
   EmptyState,
+  IconText,
   QueryView,
   Screen,
   SectionHeader,
   SkeletonList,
   Stack,
 } from '@/components';
-import { IconText } from '@/features/appointments/components/IconText';
 import { PriceBar } from '@/features/appointments/components/PriceBar';
 import { useNow } from '@/hooks/useNow';
 import { formatDate } from '@/i18n/format';

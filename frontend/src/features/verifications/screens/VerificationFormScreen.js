@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryView, Screen, SkeletonList } from '@/components';
+import { QueryScreen } from '@/components';
 
 import { useOwnVerificationQuery } from '../api/verificationQueries';
 import { LicenceForm } from '../components/LicenceForm';
@@ -8,13 +8,15 @@ import { LicenceForm } from '../components/LicenceForm';
 export function VerificationFormScreen({ navigation }) {
   const { t } = useTranslation('verifications');
   const query = useOwnVerificationQuery();
-  if (query.data)
-    return (
-      <LicenceForm title={t('form.title')} verification={query.data} onSent={navigation.goBack} />
-    );
   return (
-    <Screen title={t('form.title')}>
-      <QueryView query={query} skeleton={<SkeletonList count={2} bodyHeight={140} />} />
-    </Screen>
+    <QueryScreen query={query} title={t('form.title')}>
+      {(verification) => (
+        <LicenceForm
+          title={t('form.title')}
+          verification={verification}
+          onSent={navigation.goBack}
+        />
+      )}
+    </QueryScreen>
   );
 }

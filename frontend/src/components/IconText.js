@@ -1,4 +1,6 @@
-import { Icon, Row, Text } from '@/components';
+import { Icon } from './Icon';
+import { Row } from './Stack';
+import { Text } from './Text';
 
 /** One line of terms or detail. */
 export function IconText({

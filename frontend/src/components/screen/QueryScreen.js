@@ -1,4 +1,6 @@
-import { getVisibleData, QueryView, Screen, SkeletonList } from '@/components';
+import { Screen } from './Screen';
+import { getVisibleData, QueryView } from '../states/QueryView';
+import { SkeletonList } from '../states/Skeleton';
 
 /** For a screen whose footer needs the query's data: `children(data)` renders its own `Screen`. */
 export function QueryScreen({ query, title, children }) {

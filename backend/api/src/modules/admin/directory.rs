@@ -15,7 +15,8 @@ use crate::{
 
 #[derive(Deserialize, ToSchema, Validate)]
 struct UserSearchRequest {
-    /// Part of a name or an email, or a whole mobile number in any usual spelling.
+    /// The start of an email, or of a name from its first, second or last word, or a whole mobile
+    /// number in any usual spelling.
     #[garde(length(chars, max = 100))]
     query: Option<String>,
     #[garde(skip)]
@@ -72,20 +73,22 @@ async fn search_users(
     let phone = users::normalize_mobile_number(&query)
         .ok()
         .filter(|_| !query.contains(char::is_alphabetic));
-    let pattern = match phone {
-        Some(_) => "%".to_owned(),
-        None => build_contains_pattern(&users::normalize_name(&query, Role::Doctor)),
-    };
+    // Without its leading wildcard the pattern can use an index.
+    let pattern =
+        build_contains_pattern(&users::normalize_name(&query, Role::Doctor)).replacen('%', "", 1);
     let users = sqlx::query_as!(
         UserSummary,
         "SELECT id, role AS `role: Role`, status AS `status: UserStatus`, name, email FROM users
-         WHERE id < ? AND status <> 'deleted' AND (name LIKE ? OR email LIKE ?)
-            AND (? IS NULL OR phone = ?) AND (? IS NULL OR role = ?) AND (? IS NULL OR status = ?)
+         WHERE id < ? AND status <> 'deleted'
+            AND (name LIKE ? OR name_from_second_word LIKE ? OR name_last_word LIKE ?
+                OR email LIKE ? OR phone = ?)
+            AND (? IS NULL OR role = ?) AND (? IS NULL OR status = ?)
          ORDER BY id DESC LIMIT ?",
         page.decode_cursor()?.unwrap_or(Uuid::max()),
         pattern,
         pattern,
-        phone,
+        pattern,
+        pattern,
         phone,
         request.role,
         request.role,

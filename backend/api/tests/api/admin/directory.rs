@@ -20,7 +20,7 @@ async fn search_matches_a_name_email_or_phone_as_typed() {
     let admin = app.create_admin().await;
     let account = json!({
         "role": "patient",
-        "name": "Hina Baig",
+        "name": "Hina Noor Baig",
         "email": "hina@example.com",
         "phone": "03217654321",
         "password": PASSWORD,
@@ -32,14 +32,15 @@ async fn search_matches_a_name_email_or_phone_as_typed() {
 
     for query in [
         "baig",
-        " HINA  baig ",
+        "noor b",
+        " HINA  noor ",
         "Hina@Example",
         "+92 321 7654321",
         "۰۳۲۱۷۶۵۴۳۲۱",
     ] {
         assert_eq!(
             search_names(&admin, json!({ "query": query })).await,
-            json!(["Hina Baig"]),
+            json!(["Hina Noor Baig"]),
             "{query}"
         );
     }

@@ -57,7 +57,7 @@ async fn list_failing_jobs(
     Ok(Json(Page::from_rows(jobs, &page, |job| job.id)))
 }
 
-/// Makes the job due now.
+/// Makes the job due now, unless an attempt is running.
 #[utoipa::path(post, path = "/failing-jobs/{id}/retry", responses((status = NO_CONTENT)))]
 async fn retry_failing_job(
     Session { user, mut context }: Session<ADMIN>,
@@ -74,8 +74,11 @@ async fn reschedule_job(
     admin_id: Uuid,
     job_id: Uuid,
 ) -> ApiResult<()> {
+    // last_error is NULL during an attempt. Ending its lease would let another instance send the
+    // same refund concurrently.
     let result = sqlx::query!(
-        "UPDATE outbox_jobs SET run_at = ? WHERE id = ? AND attempt_count >= ?",
+        "UPDATE outbox_jobs SET run_at = IF(last_error IS NULL, run_at, ?)
+         WHERE id = ? AND attempt_count >= ?",
         transaction.now(),
         job_id,
         MIN_FAILING_ATTEMPT_COUNT,

@@ -1,4 +1,5 @@
 use chrono::TimeDelta;
+use nabz_dev::accounts::Account;
 use serde_json::json;
 
 use super::collect_field;
@@ -13,6 +14,16 @@ async fn fail_mail_job(app: &TestApp, attempt_count: u32) {
         app.run_due_jobs().await;
     }
     app.fakes.mailer.set_failing(false);
+}
+
+async fn retry_mail_job(admin: &Account) {
+    let page = admin.get("/failing-jobs").await.expect_status(200);
+    assert_eq!(collect_field(&page, "kind"), json!(["send_mail"]));
+    let job_id = page["items"][0]["id"].as_str().unwrap();
+    admin
+        .post(&format!("/failing-jobs/{job_id}/retry"), json!({}))
+        .await
+        .expect_status(204);
 }
 
 #[tokio::test]
@@ -70,14 +81,8 @@ async fn retry_runs_a_failing_job_before_its_backoff_ends() {
     let app = TestApp::start().await;
     let admin = app.create_admin().await;
     fail_mail_job(&app, 3).await;
-    let page = admin.get("/failing-jobs").await.expect_status(200);
-    assert_eq!(collect_field(&page, "kind"), json!(["send_mail"]));
 
-    let path = format!(
-        "/failing-jobs/{}/retry",
-        page["items"][0]["id"].as_str().unwrap()
-    );
-    admin.post(&path, json!({})).await.expect_status(204);
+    retry_mail_job(&admin).await;
     app.run_due_jobs().await;
 
     assert_eq!(app.fakes.mailer.list_sent_mail().len(), 1);
@@ -85,4 +90,20 @@ async fn retry_runs_a_failing_job_before_its_backoff_ends() {
         app.count_rows("audit_entries WHERE action = 'retry'").await,
         1
     );
+}
+
+#[tokio::test]
+async fn retry_does_not_start_a_job_that_another_instance_is_running() {
+    let app = TestApp::start().await;
+    fail_mail_job(&app, 3).await;
+    // The state of a claimed job: no error, and a run_at in the future.
+    sqlx::query("UPDATE outbox_jobs SET last_error = NULL")
+        .execute(&app.state.pool)
+        .await
+        .unwrap();
+
+    retry_mail_job(&app.create_admin().await).await;
+    app.run_due_jobs().await;
+
+    assert_eq!(app.fakes.mailer.list_sent_mail().len(), 0);
 }

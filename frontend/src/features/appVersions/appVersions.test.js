@@ -31,3 +31,14 @@ test('the editor names a latest version that is below the minimum', async () => 
   const [fieldError] = await screen.findAllByText("The minimum can't be above the latest version");
   expect(fieldError).toBeOnTheScreen();
 });
+
+test('raising the minimum asks first, also when it is typed with a stray space', async () => {
+  setInstalledVersion('1.0.0');
+  await renderApp(await api.signInAs('admin'));
+  await openScreen(ROUTES.ADMIN_APP_VERSION);
+
+  await fillField('Minimum version', '2. 0');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Block older versions?')).toBeOnTheScreen();
+});

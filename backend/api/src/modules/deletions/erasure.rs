@@ -1,9 +1,10 @@
 //! The inventory of what deleting an account removes. Plain columns are cleared here, so that the
-//! whole policy reads in one place. A ciphertext is rewritten by the module that owns its format.
+//! whole policy reads in one place. Each ciphertext format has its own function.
 
 use sqlx::{MySql, mysql::MySqlArguments, query, query::Query};
 use uuid::Uuid;
 
+use super::prescriber::erase_prescriber_address;
 use crate::{
     ApiResult,
     database::Transaction,
@@ -27,6 +28,7 @@ pub async fn erase_account(
         Role::Patient => erase_patient_account(transaction, user_id).await?,
         Role::Doctor | Role::Pharmacist => {
             execute_statements(transaction, build_professional_statements(user_id)).await?;
+            erase_prescriber_address(transaction, user_id).await?;
         }
         Role::Admin => {}
     }
@@ -113,7 +115,8 @@ fn build_professional_statements(user_id: Uuid) -> Vec<Statement> {
         query!(
             "UPDATE doctor_profiles
              SET licence_no = '', biography = '', clinic_address = NULL, city = NULL,
-                gender = NULL, fee = NULL, home_visit_fee = NULL
+                gender = NULL, languages = '[]', experience_years = 0, fee = NULL,
+                home_visit_fee = NULL
              WHERE user_id = ?",
             user_id,
         ),

@@ -3,10 +3,11 @@
 mod erasure;
 mod mail;
 mod models;
+mod prescriber;
 mod repository;
 mod routes;
 mod service;
 
 pub fn create_module() -> crate::Module {
-    crate::Module::new(routes::create_router())
+    crate::Module::new(routes::create_router()).with_job::<mail::SendDeletionMail>()
 }

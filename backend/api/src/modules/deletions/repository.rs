@@ -45,7 +45,7 @@ pub async fn list_open_requests(
     page: &PageQuery,
 ) -> ApiResult<Page<QueuedDeletionRequest>> {
     let cursor = page.decode_time_cursor()?.unwrap_or(TimeCursor::MIN);
-    // Appointments are counted in two subqueries, because an OR of both columns uses no index.
+    // Each count has two subqueries, because an OR of both columns uses no index.
     let requests = sqlx::query_as!(
         QueuedDeletionRequest,
         "SELECT request.id, request.user_id, name AS `name!`, email AS `email!`,
@@ -58,10 +58,10 @@ pub async fn list_open_requests(
             (SELECT COUNT(*) FROM orders WHERE orders.user_id = users.id AND closed_at IS NULL)
             + (SELECT COUNT(*) FROM orders WHERE pharmacy_id = users.id AND closed_at IS NULL)
                 AS `open_order_count!`,
-            (SELECT COUNT(*) FROM payments LEFT JOIN appointments ON appointments.id = ref_id
-                WHERE users.id IN (payments.user_id, appointments.doctor_id)
-                AND (payments.status = 'refund_pending'
-                    OR (payments.status = 'pending' AND payments.expires_at > ?)))
+            (SELECT COUNT(*) FROM payments WHERE payments.user_id = users.id
+                AND (status = 'refund_pending' OR (status = 'pending' AND expires_at > ?)))
+            + (SELECT COUNT(*) FROM payments JOIN appointments ON appointments.id = ref_id
+                WHERE appointments.doctor_id = users.id AND payments.status = 'refund_pending')
                 AS `open_payment_count!`
          FROM deletion_requests request JOIN users ON users.id = request.user_id
          WHERE request.status = 'open' AND (? IS NULL OR request.id = ?)
@@ -81,12 +81,6 @@ pub async fn list_open_requests(
         at: request.due_at,
         id: request.id,
     }))
-}
-
-pub async fn list_admin_ids(context: &mut Context) -> ApiResult<Vec<Uuid>> {
-    let query =
-        sqlx::query_scalar!("SELECT id FROM users WHERE role = 'admin' AND status = 'active'");
-    Ok(query.fetch_all(context.connection()).await?)
 }
 
 pub async fn insert_request(

@@ -1,7 +1,7 @@
 use chrono::TimeDelta;
 use uuid::Uuid;
 
-use super::{erasure::erase_account, mail::compose_confirmation_mail, repository};
+use super::{erasure::erase_account, mail::SendDeletionMail, repository};
 use crate::{
     ApiError, ApiResult, RecordType,
     audit::{AuditAction, NewAuditEntry, write_audit_entry},
@@ -12,7 +12,7 @@ use crate::{
     jobs::enqueue_job,
     modules::{
         admin,
-        notifications::{NotificationKind::DeletionRequested, create_notification},
+        notifications::{NotificationKind::DeletionRequested, notify_admins},
         users,
     },
 };
@@ -33,9 +33,7 @@ pub async fn create_request(
         }
         result => result?,
     }
-    for admin_id in repository::list_admin_ids(transaction).await? {
-        create_notification(transaction, admin_id, DeletionRequested, request_id).await?;
-    }
+    notify_admins(transaction, DeletionRequested, request_id).await?;
     record_change(transaction, user_id, AuditAction::Create, request_id).await
 }
 
@@ -70,9 +68,9 @@ pub async fn complete_request(
     admin::ensure_not_last_admin(transaction, user_id).await?;
     ensure_request_is_settled(transaction, request_id).await?;
 
-    // The job holds the last copy of the address, and its row is deleted once the mail is sent.
     let user = users::get_user(transaction, user_id).await?;
-    enqueue_job(transaction, &compose_confirmation_mail(&user)).await?;
+    let mail_job = SendDeletionMail::new(&user, transaction.now());
+    enqueue_job(transaction, &mail_job).await?;
     erase_account(transaction, user_id, user.role).await?;
 
     repository::set_done(transaction, request_id).await?;

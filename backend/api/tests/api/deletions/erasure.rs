@@ -1,3 +1,4 @@
+use chrono::TimeDelta;
 use serde_json::json;
 use uuid::Uuid;
 
@@ -138,6 +139,45 @@ async fn deleted_doctors_name_and_licence_stay_only_on_prescriptions() {
         let columns = find_columns_with_text(&scenario.app, text).await;
         assert_eq!(columns, ["prescription_versions.ciphertext"], "{text}");
     }
+}
+
+#[tokio::test]
+async fn deleted_doctors_clinic_address_stays_in_no_column() {
+    let scenario = Scenario::start().await;
+    assert_eq!(
+        find_columns_with_text(&scenario.app, "14 Main Boulevard").await,
+        [
+            "doctor_profiles.clinic_address",
+            "prescription_versions.ciphertext"
+        ]
+    );
+
+    scenario.delete_account(&scenario.doctor).await;
+
+    assert_eq!(
+        find_columns_with_text(&scenario.app, "14 Main Boulevard").await,
+        NO_COLUMNS
+    );
+}
+
+#[tokio::test]
+async fn undeliverable_confirmation_keeps_the_email_for_only_3_days() {
+    let scenario = Scenario::start().await;
+    let Scenario { app, patient, .. } = &scenario;
+    app.fakes.mailer.set_failing(true);
+    scenario.delete_account(patient).await;
+    assert_eq!(
+        find_columns_with_text(app, &patient.details.email).await,
+        ["outbox_jobs.ciphertext"]
+    );
+
+    app.advance_time(TimeDelta::days(3));
+    app.run_due_jobs().await;
+
+    assert_eq!(
+        find_columns_with_text(app, &patient.details.email).await,
+        NO_COLUMNS
+    );
 }
 
 #[tokio::test]

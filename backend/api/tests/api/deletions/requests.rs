@@ -110,3 +110,19 @@ async fn admin_who_became_the_last_one_cannot_be_deleted() {
         .await
         .expect_problem(409, "last_admin");
 }
+
+#[tokio::test]
+async fn completion_waits_for_a_refund_to_the_patient() {
+    let (app, patient, doctor) = start_booking_app().await;
+    let admin = app.create_admin().await;
+    app.book_confirmed_appointment(&patient, &doctor, "2027-03-03 10:00:00")
+        .await;
+    let request_id = request_deletion(&patient).await;
+    post_transition(&admin, request_id, "settle")
+        .await
+        .expect_status(204);
+
+    let response = post_transition(&admin, request_id, "complete").await;
+
+    response.expect_problem(409, "account_not_settled");
+}

@@ -203,6 +203,14 @@ async fn sign_in_refuses_a_suspended_account() {
 }
 
 #[tokio::test]
+async fn sign_up_succeeds_after_ten_failed_sign_ins_with_its_email() {
+    let app = TestApp::start().await;
+    fail_sign_in_ten_times(&app, "sana@example.com").await;
+
+    sign_up(&app, json!({})).await.expect_status(201);
+}
+
+#[tokio::test]
 async fn sign_in_is_limited_after_ten_failures() {
     let app = TestApp::start().await;
     sign_up(&app, json!({})).await.expect_status(201);

@@ -3,6 +3,7 @@ use std::net::IpAddr;
 use axum::http::StatusCode;
 use chrono::TimeDelta;
 use futures_util::FutureExt;
+use uuid::Uuid;
 
 use super::models::{AuthResponse, SignInRequest, SignUpRequest};
 use crate::{
@@ -48,7 +49,7 @@ pub async fn sign_up(
     context.idempotency_key = idempotency_key;
     context
         .run_idempotent_transaction(|transaction, user_id| {
-            users::create_user(transaction, user_id, &new_user).boxed()
+            create_account(transaction, user_id, &new_user).boxed()
         })
         .await?;
     drop(context);
@@ -98,6 +99,18 @@ pub async fn sign_in(
         .await?;
     let user = users::get_user(&mut context, credentials.id).await?;
     Ok(AuthResponse { token, user })
+}
+
+async fn create_account(
+    transaction: &mut Transaction<'_>,
+    user_id: Uuid,
+    new_user: &NewUser,
+) -> ApiResult<()> {
+    users::create_user(transaction, user_id, new_user).await?;
+    // Attempts made before the account existed must not refuse its first sign-in.
+    SIGN_IN_LIMIT
+        .reset_attempts(transaction, &new_user.email)
+        .await
 }
 
 async fn open_session(

@@ -2,7 +2,15 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { i18n } from '@/i18n';
 import { ApiError, findErrorKey } from '@/services/apiError';
+import { showToast } from '@/services/toasts';
+
+/** An invalid picker cannot take the focus, and its error can be scrolled out of view. */
+function reportInvalidFields(errors) {
+  const hasFocusableField = Object.values(errors).some((error) => error.ref?.focus);
+  if (!hasFocusableField) showToast(i18n.t('errors:invalid_fields'), 'danger');
+}
 
 /**
  * react-hook-form with a yup `schema`. `submit` validates, awaits `onSubmit` with the parsed
@@ -12,7 +20,7 @@ import { ApiError, findErrorKey } from '@/services/apiError';
 export function useValidatedForm({
   schema,
   onSubmit,
-  onInvalid,
+  onInvalid = reportInvalidFields,
   fieldByErrorCode = {},
   ...formOptions
 }) {

@@ -6,6 +6,11 @@ import { createStyles, getTextStyle, spacing, useTheme } from '@/theme';
 import { Icon } from '../Icon';
 import { useControlStyle } from './useControlStyle';
 
+// Digits have no direction, so an Urdu screen would show `0300 1234567` as `1234567 0300`.
+const LEFT_TO_RIGHT_MODES = ['decimal', 'email', 'numeric', 'tel', 'url'];
+// Android reads `direction`, and iOS reads `writingDirection`.
+const LEFT_TO_RIGHT_STYLE = { direction: 'ltr', writingDirection: 'ltr' };
+
 /** A controlled text box without a label. A form uses `TextField`. */
 export function Input({
   label,
@@ -46,6 +51,7 @@ export function Input({
           styles.input,
           { fontFamily, fontSize },
           inputProps.multiline && styles.multiline,
+          LEFT_TO_RIGHT_MODES.includes(inputProps.inputMode) && LEFT_TO_RIGHT_STYLE,
           inputStyle,
         ]}
         {...inputProps}

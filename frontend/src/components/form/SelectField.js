@@ -105,6 +105,7 @@ const styles = StyleSheet.create({
     start: 0,
     width: '100%',
     height: '100%',
-    opacity: 0,
+    // TalkBack skips a view whose opacity is 0.
+    opacity: 0.001,
   },
 });

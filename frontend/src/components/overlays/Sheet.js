@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { createContext, use, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Modal,
@@ -25,9 +25,14 @@ import { IconButton } from '../IconButton';
 import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
 import { ToastHost } from './ToastHost';
+import { useRevealFocusedInput } from './useRevealFocusedInput';
 
 const SLIDE_TIMING = { duration: 280, easing: Easing.out(Easing.cubic) };
 const CLOSING_DRAG_DISTANCE = 80;
+
+// A nested sheet is hidden before its parent. Asked to dismiss a modal that presents another, iOS
+// dismisses only the inner one, and the empty outer one then blocks every touch.
+const IsParentOpenContext = createContext(true);
 
 /**
  * A bottom sheet. Its children are mounted only while it shows.
@@ -37,6 +42,7 @@ const CLOSING_DRAG_DISTANCE = 80;
  *   picker from here: iOS ignores a presentation that starts during a dismissal.
  */
 export function Sheet({ isOpen, onClose, onClosed, ...panelProps }) {
+  const isParentOpen = use(IsParentOpenContext);
   const [isMounted, setIsMounted] = useState(isOpen);
   if (isOpen && !isMounted) setIsMounted(true);
 
@@ -55,7 +61,7 @@ export function Sheet({ isOpen, onClose, onClosed, ...panelProps }) {
   return (
     <Modal
       aria-label={panelProps.title}
-      visible={isMounted}
+      visible={isMounted && isParentOpen}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -63,7 +69,9 @@ export function Sheet({ isOpen, onClose, onClosed, ...panelProps }) {
       onDismiss={onClosed}
     >
       <GestureHandlerRootView>
-        <SheetPanel isOpen={isOpen} onClose={onClose} {...panelProps} />
+        <IsParentOpenContext value={isOpen}>
+          <SheetPanel isOpen={isOpen} onClose={onClose} {...panelProps} />
+        </IsParentOpenContext>
         {isOpen && <ToastHost />}
       </GestureHandlerRootView>
     </Modal>
@@ -77,6 +85,8 @@ function SheetPanel({ isOpen, onClose, title, footer, children }) {
   const { height } = useWindowDimensions();
   const openProgress = useSharedValue(0);
   const dragDistance = useSharedValue(0);
+  const scrollViewRef = useRef(null);
+  useRevealFocusedInput(scrollViewRef);
 
   useEffect(() => {
     openProgress.set(withTiming(isOpen ? 1 : 0, SLIDE_TIMING));
@@ -97,6 +107,8 @@ function SheetPanel({ isOpen, onClose, title, footer, children }) {
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the home bar, so the panel's own inset is subtracted.
+      keyboardVerticalOffset={-insets.bottom}
       style={[styles.container, { paddingTop: insets.top + spacing.xl }, !isOpen && styles.closing]}
     >
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
@@ -119,7 +131,11 @@ function SheetPanel({ isOpen, onClose, title, footer, children }) {
             <IconButton icon={X} label={t('actions.close')} onPress={onClose} />
           </Row>
         </GestureDetector>
-        <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+        <ScrollView
+          ref={scrollViewRef}
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+        >
           <Stack style={styles.section}>{children}</Stack>
         </ScrollView>
         {Boolean(footer) && (

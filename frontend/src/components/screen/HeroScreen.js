@@ -25,7 +25,8 @@ export function HeroScreen({ hero, onRefresh, children }) {
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const isFocused = useIsFocused();
-  const refreshControl = useRefreshControl(onRefresh);
+  // The content starts under the status bar, which would cover the spinner.
+  const refreshControl = useRefreshControl(onRefresh, { progressViewOffset: insets.top });
   const [isScrolled, setIsScrolled] = useState(false);
 
   return (

@@ -5,7 +5,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useTheme } from '@/theme';
 
 /** Pull to refresh. Its spinner shows for the user's own pull, not for a background refetch. */
-export function useRefreshControl(onRefresh) {
+export function useRefreshControl(onRefresh, controlProps) {
   const { colors } = useTheme();
   const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -25,6 +25,7 @@ export function useRefreshControl(onRefresh) {
       tintColor={colors.primary}
       colors={[colors.primary]}
       progressBackgroundColor={colors.card}
+      {...controlProps}
     />
   );
 }

@@ -1,9 +1,12 @@
+import { randomUUID } from 'node:crypto';
+
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { dismissAllNotificationsAsync, getPresentedNotificationsAsync } from 'expo-notifications';
 
 import { ROUTES } from '@/navigation/routes';
 import { getAdapters } from '@/services/adapters';
 import { runBackgroundJobs } from '@/services/backgroundJobs';
+import { encryptedStorage } from '@/services/encryptedStorage';
 import { updatePreferences } from '@/services/preferences';
 import { startSession } from '@/services/session';
 import { pressNotification, setPermissionStatus } from '@test/__mocks__/expo-notifications';
@@ -85,6 +88,31 @@ test('opens a tab that a notification names', async () => {
   await renderApp();
 
   expect(await screen.findByText('No chats yet')).toBeOnTheScreen();
+});
+
+test('returns to the open record after a notification about another of its type', async () => {
+  const { patient, threadId } = await createThread(api);
+  await renderApp(patient);
+  await openScreen(ROUTES.THREAD, { threadId });
+  await screen.findByText('No messages yet');
+
+  pressNotification({
+    content: { data: { routeName: ROUTES.THREAD, params: { threadId: randomUUID() } } },
+  });
+  await screen.findByText("You're not allowed to open or change this.");
+  await pressButton('Back');
+
+  expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
+});
+
+test("shows a push when the phone's storage is full", async () => {
+  const patient = await api.createPatient();
+  await startSession(patient);
+  jest.spyOn(encryptedStorage, 'setItem').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+
+  await receivePush(patient, 'order_ready', 'Your order is ready');
+
+  expect(await listPresentedTitles()).toEqual(['Your order is ready']);
 });
 
 test('silences only clinical updates when update reminders are off', async () => {

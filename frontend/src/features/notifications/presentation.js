@@ -1,5 +1,5 @@
 /** Shows each notification once, whether a push or the background task delivers it. */
-import { focusManager } from '@tanstack/react-query';
+import { focusManager, noop } from '@tanstack/react-query';
 
 import { getAdapters } from '@/services/adapters';
 import { registerBackgroundJob } from '@/services/backgroundJobs';
@@ -22,13 +22,16 @@ const MAX_BACKGROUND_AGE_MS = 2 * DAY_MS;
 const mutedTargetIds = new Set();
 let presentedIdsPromise = null;
 
-/** Returns false when the id was already recorded. */
+/** Returns false when the id was already recorded. A storage failure must not hide a notification. */
 async function recordPresentedId(id) {
-  presentedIdsPromise ??= encryptedStorage.getItem(STORAGE_KEY).then((ids) => new Set(ids));
+  presentedIdsPromise ??= encryptedStorage
+    .getItem(STORAGE_KEY)
+    .catch(noop)
+    .then((ids) => new Set(ids));
   const presentedIds = await presentedIdsPromise;
   if (presentedIds.has(id)) return false;
   presentedIds.add(id);
-  await encryptedStorage.setItem(STORAGE_KEY, [...presentedIds].slice(-MAX_STORED_IDS));
+  await encryptedStorage.setItem(STORAGE_KEY, [...presentedIds].slice(-MAX_STORED_IDS)).catch(noop);
   return true;
 }
 

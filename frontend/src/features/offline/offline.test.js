@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { ROUTES } from '@/navigation/routes';
 import { pressButton } from '@test/actions';
@@ -58,12 +58,15 @@ test('stores only the first page of a list', async () => {
   await renderApp(patient);
   await openScreen(ROUTES.THREAD, { threadId });
   await screen.findByText('Message 101');
+  // A read receipt that arrives during a fetch restarts it with the pages already loaded.
+  await waitFor(async () =>
+    expect(await patient.get('/threads/unread-count')).toEqual({ count: 0 }),
+  );
   await waitForSynchronization();
 
   await pressButton('Show earlier messages');
-  await waitForSynchronization();
+  await waitFor(() => expect(screen.queryByText('Show earlier messages')).not.toBeOnTheScreen());
 
-  expect(screen.queryByText('Show earlier messages')).not.toBeOnTheScreen();
   expect(await readStoredJson()).toContain('"Message 2"');
   expect(await readStoredJson()).not.toContain('"Message 1"');
 });

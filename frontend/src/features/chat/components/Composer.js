@@ -70,5 +70,10 @@ export function Composer({ threadId, onSend }) {
 
 const styles = StyleSheet.create({
   box: { flex: 1, minHeight: MIN_TOUCH_SIZE, borderRadius: MIN_TOUCH_SIZE / 2 },
-  input: { minHeight: 0, maxHeight: 120, paddingVertical: 10, textAlignVertical: 'center' },
+  input: {
+    minHeight: 0,
+    maxHeight: 120,
+    paddingVertical: INPUT_PADDING,
+    textAlignVertical: 'center',
+  },
 });

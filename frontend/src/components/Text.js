@@ -6,14 +6,14 @@ import { getTextStyle, useTheme } from '@/theme';
 import { hasUrduLetter } from '@/utils/typedInput';
 
 const MAX_FONT_SCALE = 2;
-const LEFT_TO_RIGHT_RUN = /(\u2066[^\u2066-\u2069]*\u2069)/;
+const ASCII_RUN = /([!-~]+(?: [!-~]+)*)/;
 
 /** On an Urdu screen, English keeps its own direction and font, also inside an Urdu sentence. */
 function renderMixedScripts(text, variant) {
   if (!hasUrduLetter(text)) return isolateText(text);
   const latinFont = { fontFamily: getTextStyle(variant).fontFamily };
-  return text.split(LEFT_TO_RIGHT_RUN).map((run, index) => (
-    <NativeText key={index} style={LEFT_TO_RIGHT_RUN.test(run) && latinFont}>
+  return text.split(ASCII_RUN).map((run, index) => (
+    <NativeText key={index} style={ASCII_RUN.test(run) && latinFont}>
       {run}
     </NativeText>
   ));

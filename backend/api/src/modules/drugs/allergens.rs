@@ -4,6 +4,10 @@ use super::{
     shipped::{AllergyGroup, VOCABULARY},
 };
 
+/// Words in a recorded allergy that name no substance.
+const GENERIC_WORDS: &str =
+    "all allergic allergy antibiotic antibiotics class drug drugs group medicine medicines or to";
+
 /// The ingredients and allergy groups that a recorded allergy names.
 pub struct Allergen {
     drug: ResolvedDrug,
@@ -22,6 +26,21 @@ impl Allergen {
             .filter(|group| group.names.iter().any(is_named) || contains_drug(group, &drug))
             .collect();
         (!groups.is_empty() || !drug.ingredients.is_empty()).then_some(Self { drug, groups })
+    }
+
+    /// Whether the text also names something unknown, such as a second, misspelled drug.
+    pub fn has_unknown_part(&self, names: &NameIndex) -> bool {
+        let group_names = self.groups.iter().flat_map(|group| &group.names);
+        let known_words: Vec<_> = group_names
+            .flat_map(|name| name.split(' '))
+            .chain(GENERIC_WORDS.split(' '))
+            .collect();
+        let key = build_name_key(&self.drug.name);
+        let other_words: Vec<_> = key
+            .split(' ')
+            .filter(|word| !known_words.contains(word))
+            .collect();
+        !other_words.is_empty() && !names.resolve_drug(&other_words.join(" ")).is_known
     }
 
     pub fn find_conflict_severity(&self, drug: &ResolvedDrug) -> Option<InteractionSeverity> {

@@ -17,6 +17,9 @@ pub fn check_interactions(
         .collect();
     let mut check = InteractionCheck::default();
     for (index, drug) in drugs.iter().enumerate() {
+        check
+            .interactions
+            .extend(rules.find_internal_interactions(names, drug));
         for other in &drugs[index + 1..] {
             add_pair_findings(&mut check, rules, drug, other);
         }

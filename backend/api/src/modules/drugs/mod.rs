@@ -14,7 +14,7 @@ mod search;
 mod shipped;
 
 pub use allergens::Allergen;
-pub use models::{InteractionSeverity, ResolvedDrug};
+pub use models::{Interaction, InteractionSeverity, ResolvedDrug};
 pub use names::NameIndex;
 pub use rules::RuleSet;
 

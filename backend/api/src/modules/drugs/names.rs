@@ -98,6 +98,16 @@ impl NameIndex {
         }
     }
 
+    /// True for two spellings of a name, and for two known names with the same ingredients.
+    pub fn is_same_drug(&self, first_name: &str, second_name: &str) -> bool {
+        let [first, second] = [first_name, second_name].map(|name| {
+            let drug = self.resolve_drug(name);
+            drug.is_known.then(|| BTreeSet::from_iter(drug.ingredients))
+        });
+        (first.is_some() && first == second)
+            || build_name_key(first_name) == build_name_key(second_name)
+    }
+
     pub fn suggest_names(&self, query: &str) -> DrugSuggestions {
         let drug = self.resolve_drug(query);
         let mut suggestions = self.list_completions(query);
@@ -182,6 +192,9 @@ fn split_words(text: &str) -> Vec<String> {
     normalize_digits(text)
         .to_lowercase()
         .replace(['\'', '’'], "")
+        // An Arabic keyboard's yeh and kaf look like the Urdu letters, but are other code points.
+        .replace('\u{064A}', "\u{06CC}")
+        .replace('\u{0643}', "\u{06A9}")
         .split(|character: char| !character.is_alphanumeric())
         .map(remove_strength)
         .filter(|word| !word.is_empty() && !FORM_WORDS.contains(*word))

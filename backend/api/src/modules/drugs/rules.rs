@@ -1,5 +1,6 @@
 use super::{
     models::{DrugPair, Interaction, InteractionRuleDetails, ResolvedDrug},
+    names::NameIndex,
     repository,
     shipped::VOCABULARY,
 };
@@ -25,6 +26,26 @@ impl RuleSet {
             .iter()
             .filter_map(|rule| match_rule(rule, first, second))
             .collect()
+    }
+
+    /// The interactions among several drugs typed as one name, such as `warfarin + aspirin`. A
+    /// combination brand has none.
+    pub fn find_internal_interactions(
+        &self,
+        names: &NameIndex,
+        drug: &ResolvedDrug,
+    ) -> Vec<Interaction> {
+        if names.find_name(&drug.name).is_some() {
+            return Vec::new();
+        }
+        let mut interactions = self.find_interactions(drug, drug);
+        for interaction in &mut interactions {
+            interaction.pair = DrugPair {
+                drug_a: interaction.ingredient_a.clone(),
+                drug_b: interaction.ingredient_b.clone(),
+            };
+        }
+        interactions
     }
 }
 

@@ -4,7 +4,8 @@ use serde::{Deserialize, Deserializer};
 
 use crate::validation::normalize_digits;
 
-const ARABIC_DECIMAL_SEPARATOR: char = '\u{066B}';
+/// The Arabic decimal separator, and the full stop of an Urdu keyboard.
+const DECIMAL_SEPARATORS: [char; 2] = ['\u{066B}', '\u{06D4}'];
 
 pub fn deserialize_dose_text<'de, D: Deserializer<'de>>(
     deserializer: D,
@@ -13,7 +14,7 @@ pub fn deserialize_dose_text<'de, D: Deserializer<'de>>(
 }
 
 fn normalize_dose_text(text: &str) -> String {
-    let text = normalize_digits(text).replace(ARABIC_DECIMAL_SEPARATOR, ".");
+    let text = normalize_digits(text).replace(DECIMAL_SEPARATORS, ".");
     let words: Vec<String> = text.split_whitespace().map(normalize_word).collect();
     words.join(" ")
 }

@@ -44,6 +44,8 @@ pub enum MedicationStatus {
 #[derive(Clone, Debug, PartialEq, Serialize, Deserialize, ToSchema, Validate)]
 #[serde(rename_all = "camelCase")]
 pub struct MedicationDetails {
+    /// A strength in the name is normalized like `dose`.
+    #[serde(deserialize_with = "deserialize_dose_text")]
     #[garde(length(chars, min = 1, max = 100))]
     pub drug: String,
     /// Stored with a leading zero and without a trailing zero: `0.5 tablet`, `5 mg`.

@@ -3,14 +3,14 @@
 use uuid::Uuid;
 
 use super::{
-    models::MedicationDetails,
+    models::{Medication, MedicationDetails},
     repository,
     service::{publish_medication_change, save_and_publish},
 };
 use crate::{ApiResult, access::PatientAccess, database::Transaction};
 
 /// `items` pairs each medication id with its details. An existing medication keeps its reminder
-/// times. One that is absent from `items` is deleted, or discontinued when it has dose records.
+/// times. One that is absent from `items` is deleted, or discontinued if it may have been taken.
 pub async fn replace_prescribed_medications(
     transaction: &mut Transaction<'_>,
     access: &PatientAccess,
@@ -35,7 +35,7 @@ pub async fn replace_prescribed_medications(
                 repository::save_medication(transaction, medication).await?;
             }
             None if medication.discontinued_at.is_some() => {}
-            None if repository::has_dose_records(transaction, medication.id).await? => {
+            None if may_have_been_taken(transaction, &medication).await? => {
                 medication.discontinued_at = Some(now);
                 repository::save_medication(transaction, medication).await?;
             }
@@ -43,6 +43,16 @@ pub async fn replace_prescribed_medications(
         }
     }
     publish_medication_change(transaction, access, prescription_id).await
+}
+
+/// Many patients record no doses, so a course that started before today also counts.
+async fn may_have_been_taken(
+    transaction: &mut Transaction<'_>,
+    medication: &Medication,
+) -> ApiResult<bool> {
+    Ok(medication.details.start_date < transaction.today()
+        || medication.patient_stopped_at.is_some()
+        || repository::has_dose_records(transaction, medication.id).await?)
 }
 
 pub async fn discontinue_medication(

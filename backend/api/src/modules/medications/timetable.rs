@@ -1,6 +1,6 @@
 //! Expands a schedule into doses. Quantities, reminders and the dose record all derive from it.
 
-use chrono::{DateTime, Datelike, NaiveDate, TimeDelta, Utc};
+use chrono::{DateTime, Datelike, NaiveDate, NaiveTime, TimeDelta, Utc};
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
@@ -10,7 +10,9 @@ use super::{
 };
 use crate::time::{get_start_of_day, to_instant};
 
-const FIRST_HOURLY_SLOT: u8 = 4;
+/// Hourly slots count from the morning time, so a dose keeps its slot when that time moves. Up to
+/// 24 earlier doses fit above the periods' slots.
+const MORNING_HOURLY_SLOT: i64 = 28;
 const MINUTES_PER_DAY: i64 = 24 * 60;
 /// A longer course is dispensed in parts, so its quantity is typed.
 const MAX_CALCULATED_COURSE_DAYS: i64 = 366;
@@ -50,8 +52,14 @@ pub fn list_scheduled_doses(
             interval_hours,
             amount,
         }) => {
-            let origin = to_instant(details.start_date, times.get_time(DayPeriod::Morning));
-            list_hourly_doses(origin, *interval_hours, *amount, date)
+            let morning_time = times.get_time(DayPeriod::Morning);
+            list_hourly_doses(
+                details.start_date,
+                morning_time,
+                *interval_hours,
+                *amount,
+                date,
+            )
         }
         _ => Vec::new(),
     }
@@ -74,22 +82,24 @@ fn list_period_doses(
 }
 
 fn list_hourly_doses(
-    origin: DateTime<Utc>,
+    start_date: NaiveDate,
+    morning_time: NaiveTime,
     interval_hours: u32,
     amount: f64,
     date: NaiveDate,
 ) -> Vec<ScheduledDose> {
     let midnight = get_start_of_day(date);
-    let interval_minutes = interval_hours * 60;
-    let first_minute = (origin - midnight)
+    let interval_minutes = i64::from(interval_hours) * 60;
+    let morning_minute = (to_instant(date, morning_time) - midnight).num_minutes();
+    let first_minute = (to_instant(start_date, morning_time) - midnight)
         .num_minutes()
-        .rem_euclid(interval_minutes.into());
+        .rem_euclid(interval_minutes);
     (first_minute..MINUTES_PER_DAY)
         .step_by(interval_minutes as usize)
-        .zip(FIRST_HOURLY_SLOT..)
-        .map(|(minute, slot)| ScheduledDose {
+        .map(|minute| ScheduledDose {
             date,
-            slot,
+            slot: (MORNING_HOURLY_SLOT + (minute - morning_minute).div_euclid(interval_minutes))
+                as u8,
             scheduled_at: midnight + TimeDelta::minutes(minute),
             amount,
         })

@@ -3,6 +3,7 @@
 
 mod models;
 mod publication;
+mod renewal;
 mod repository;
 mod routes;
 mod safety;

@@ -20,9 +20,12 @@ const MAX_REFILL_COUNT: u32 = 12;
 const QUANTITY_RANGE: RangeInclusive<u32> = 1..=100_000;
 
 #[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
 pub struct PrescriptionItemRequest {
     /// In an edit, the item that this one continues. Absent for a new item.
     pub id: Option<Uuid>,
+    /// In a new prescription, the doctor's earlier open-ended item that this one renews.
+    pub renewed_item_id: Option<Uuid>,
     #[serde(flatten)]
     pub details: MedicationDetails,
     /// Used only when the schedule and the dates do not give a quantity.
@@ -111,6 +114,8 @@ pub struct DrugCourse {
     pub start_date: NaiveDate,
     #[garde(inner(custom(validate_year)))]
     pub stop_date: Option<NaiveDate>,
+    #[garde(skip)]
+    pub renewed_item_id: Option<Uuid>,
 }
 
 impl DrugCourse {
@@ -126,6 +131,7 @@ impl From<&MedicationDetails> for DrugCourse {
             drug: details.drug.clone(),
             start_date: details.start_date,
             stop_date: details.stop_date,
+            renewed_item_id: None,
         }
     }
 }
@@ -175,7 +181,7 @@ pub struct CheckedItem {
 pub struct SafetyCheck {
     /// In the order of the request.
     pub items: Vec<CheckedItem>,
-    /// Allergies that name no known drug. Each is null for a doctor without an active appointment.
+    /// Allergies with an unknown name. Each is null for a doctor without an active appointment.
     pub unchecked_allergies: Vec<Option<String>>,
     /// Current medications with an unknown name, withheld in the same way.
     pub unchecked_medications: Vec<Option<String>>,

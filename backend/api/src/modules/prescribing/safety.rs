@@ -10,7 +10,7 @@ use crate::{
     access::PatientAccess,
     database::Context,
     modules::{
-        drugs::{Allergen, InteractionSeverity, NameIndex, ResolvedDrug, RuleSet},
+        drugs::{Allergen, Interaction, InteractionSeverity, NameIndex, ResolvedDrug, RuleSet},
         medications::list_current_medications,
         prescriptions::{SafetyOverride, get_allergy_overview},
     },
@@ -40,6 +40,16 @@ pub async fn check_safety(
     let substances = get_allergy_overview(context, access).await?.substances;
     let mut medications = list_current_medications(context, access).await?;
     medications.retain(|medication| edited_id.is_none() || medication.prescription_id != edited_id);
+    for medication in &mut medications {
+        // Issuing ends a renewed item on the day before its renewal, so the two are no duplicate.
+        if let Some(renewal) = items
+            .iter()
+            .find(|item| item.renewed_item_id == Some(medication.id))
+        {
+            let details = &mut medication.details;
+            details.stop_date = details.stop_date.or(renewal.start_date.pred_opt());
+        }
+    }
 
     let allergies: Vec<_> = substances
         .into_iter()
@@ -59,9 +69,12 @@ pub async fn check_safety(
         .collect();
 
     let disclose_name = |name: &String| access.author_filter().is_none().then(|| name.clone());
-    let unchecked_allergies = allergies
-        .iter()
-        .filter(|allergy| allergy.allergen.is_none());
+    let unchecked_allergies = allergies.iter().filter(|allergy| {
+        allergy
+            .allergen
+            .as_ref()
+            .is_none_or(|allergen| allergen.has_unknown_part(&names))
+    });
     let unchecked_medications = others.iter().filter(|other| !other.drug.is_known);
     let mut check = SafetyCheck {
         items: Vec::new(),
@@ -76,7 +89,7 @@ pub async fn check_safety(
         let item = resolve_course(course, false);
         check
             .items
-            .push(check_item(&rules, &item, &allergies, &others));
+            .push(check_item(&names, &rules, &item, &allergies, &others));
         others.push(item);
     }
     Ok(check)
@@ -122,6 +135,7 @@ pub async fn require_override_reason(
 }
 
 fn check_item(
+    names: &NameIndex,
     rules: &RuleSet,
     item: &ResolvedCourse,
     allergies: &[ResolvedAllergy],
@@ -133,8 +147,12 @@ fn check_item(
     let pair_alerts = others
         .iter()
         .flat_map(|other| list_pair_alerts(rules, item, other));
+    let internal_alerts = rules
+        .find_internal_interactions(names, &item.drug)
+        .into_iter()
+        .map(|interaction| build_interaction_alert(interaction, item));
     let mut alerts = Vec::new();
-    for alert in allergy_alerts.chain(pair_alerts) {
+    for alert in allergy_alerts.chain(pair_alerts).chain(internal_alerts) {
         // Each step of a tapering course would raise the same alert.
         if !alerts.contains(&alert) {
             alerts.push(alert);
@@ -166,13 +184,9 @@ fn list_pair_alerts(
     other: &ResolvedCourse,
 ) -> Vec<SafetyAlert> {
     let interactions = rules.find_interactions(&item.drug, &other.drug);
-    let interaction_alerts = interactions.into_iter().map(|interaction| SafetyAlert {
-        kind: SafetyAlertKind::Interaction,
-        severity: interaction.severity,
-        substance: interaction.ingredient_b,
-        is_current_medication: other.is_current_medication,
-        note: Some(interaction.note),
-    });
+    let interaction_alerts = interactions
+        .into_iter()
+        .map(|interaction| build_interaction_alert(interaction, other));
     let duplicate_alert = item
         .drug
         .find_shared_ingredient(&other.drug)
@@ -185,4 +199,14 @@ fn list_pair_alerts(
             note: None,
         });
     interaction_alerts.chain(duplicate_alert).collect()
+}
+
+fn build_interaction_alert(interaction: Interaction, other: &ResolvedCourse) -> SafetyAlert {
+    SafetyAlert {
+        kind: SafetyAlertKind::Interaction,
+        severity: interaction.severity,
+        substance: interaction.ingredient_b,
+        is_current_medication: other.is_current_medication,
+        note: Some(interaction.note),
+    }
 }

@@ -8,6 +8,7 @@ use super::{
         UpdatePrescriptionRequest,
     },
     publication::{FIRST_VERSION, publish_deletion, publish_version},
+    renewal::end_renewed_items,
     repository,
     safety::require_override_reason,
 };
@@ -16,6 +17,7 @@ use crate::{
     access::PatientAccess,
     database::Transaction,
     modules::{
+        drugs::NameIndex,
         medications::discontinue_medication,
         prescriptions::{
             IssuedItem, PrescriptionContent, get_allergy_overview, get_current_content,
@@ -38,7 +40,7 @@ pub async fn create_prescription(
     }
     let reason = &request.override_reason;
     let content = PrescriptionContent {
-        items: merge_items(Vec::new(), &request.items)?,
+        items: merge_items(&[], &request.items)?,
         safety_override: require_override_reason(transaction, access, id, &request.items, reason)
             .await?,
         prescriber: repository::get_prescriber(transaction, access.user_id()).await?,
@@ -46,6 +48,7 @@ pub async fn create_prescription(
         notes: request.notes.clone(),
         refill_count: request.refill_count,
     };
+    end_renewed_items(transaction, access, &request.items).await?;
     insert_prescription(transaction, access, id, request.appointment_id).await?;
     publish_version(transaction, access, id, FIRST_VERSION, content).await
 }
@@ -65,9 +68,12 @@ pub async fn update_prescription(
         return Err(ApiError::conflict("stale_prescription_version", detail));
     }
     let previous = get_current_content(transaction, access, id).await?;
+    let mut items = merge_items(&previous.items, &request.items)?;
+    let names = NameIndex::load(transaction).await?;
+    assign_ids_to_changed_drugs(&names, &previous.items, &mut items);
     let reason = &request.override_reason;
     let content = PrescriptionContent {
-        items: merge_items(previous.items, &request.items)?,
+        items,
         safety_override: require_override_reason(transaction, access, id, &request.items, reason)
             .await?,
         prescriber: repository::get_prescriber(transaction, access.user_id()).await?,
@@ -110,13 +116,30 @@ pub async fn delete_prescription(
     publish_deletion(transaction, access, id).await
 }
 
+/// Another drug is another medication. Under the same id it would inherit the previous drug's dose
+/// records, and the patient's stop, which suppresses its reminders.
+fn assign_ids_to_changed_drugs(
+    names: &NameIndex,
+    previous: &[IssuedItem],
+    items: &mut [IssuedItem],
+) {
+    for item in items {
+        if let Some(original) = previous.iter().find(|original| original.id == item.id)
+            && !names.is_same_drug(&original.details.drug, &item.details.drug)
+        {
+            item.id = Uuid::now_v7();
+        }
+    }
+}
+
 /// The requested items, followed by the discontinued ones, which an edit cannot change or remove.
 fn merge_items(
-    previous: Vec<IssuedItem>,
+    previous: &[IssuedItem],
     requested: &[PrescriptionItemRequest],
 ) -> ApiResult<Vec<IssuedItem>> {
     let (discontinued, active): (Vec<_>, Vec<_>) = previous
-        .into_iter()
+        .iter()
+        .cloned()
         .partition(|item| item.discontinued_at.is_some());
     let mut unused_ids: HashSet<_> = active.iter().map(|item| item.id).collect();
     let mut items = Vec::new();

@@ -56,7 +56,7 @@ pub async fn get_dose_log(
     });
 
     medications.retain(|medication| {
-        medication.status == MedicationStatus::Ongoing
+        medication.status != MedicationStatus::Stopped
             || doses.iter().any(|dose| dose.medication_id == medication.id)
     });
     Ok(DoseLog {

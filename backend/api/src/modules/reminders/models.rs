@@ -69,7 +69,8 @@ pub struct DoseLog {
     pub from_date: NaiveDate,
     /// Today.
     pub to_date: NaiveDate,
-    /// Every medication that is ongoing or has one of `doses`.
+    /// Every medication that is not stopped or has one of `doses`. A scheduled one can start while
+    /// the app is offline.
     pub medications: Vec<Medication>,
     /// In time order.
     pub doses: Vec<Dose>,

@@ -52,6 +52,12 @@ async fn typed_names_resolve_to_their_ingredients() {
         ("amlodipine/valsartan", json!(["amlodipine", "valsartan"])),
         ("Klaricid (clarithromycin)", json!(["clarithromycin"])),
         ("St. John’s Wort", json!(["st john's wort"])),
+        (
+            "Calcium with Vitamin D3",
+            json!(["calcium carbonate", "colecalciferol"]),
+        ),
+        ("iron tablets", json!(["iron"])),
+        ("وارفرين", json!(["warfarin"])),
         ("Vitamin B12", json!(["cyanocobalamin"])),
         ("ڈسپرین", json!(["aspirin"])),
     ];
@@ -78,6 +84,21 @@ async fn brand_with_an_unknown_suffix_is_checked_and_also_listed_as_unknown() {
 
     assert_eq!(check["interactions"][0]["severity"], "major");
     assert_eq!(check["unknownDrugs"], json!(["Brufen Night"]));
+}
+
+#[tokio::test]
+async fn two_drugs_typed_as_one_name_are_checked_against_each_other() {
+    let check = check_as_patient(&["warfarin and Disprin", "Panadol"]).await;
+
+    assert_eq!(check["interactions"][0]["drugA"], "warfarin");
+    assert_eq!(check["interactions"][0]["drugB"], "aspirin");
+}
+
+#[tokio::test]
+async fn combination_brand_does_not_interact_with_itself() {
+    let check = check_as_patient(&["Lowplat Plus", "Panadol"]).await;
+
+    assert_eq!(check["interactions"], json!([]));
 }
 
 #[tokio::test]

@@ -15,10 +15,18 @@ fn dose_gains_a_leading_zero_and_loses_trailing_zeros() {
         ("10.00mg", "10mg"),
         ("2.50 mg/.5 ml", "2.5 mg/0.5 ml"),
         ("0.250 mg", "0.25 mg"),
+        ("۔۵ mg", "0.5 mg"),
         ("۲٫۵۰   ml", "2.5 ml"),
     ] {
         assert_eq!(parse_details(json!({ "dose": typed })).dose, expected);
     }
+}
+
+#[test]
+fn strength_in_a_drug_name_is_normalized() {
+    let details = parse_details(json!({ "drug": "Tab. Xanax .50 mg" }));
+
+    assert_eq!(details.drug, "Tab. Xanax 0.5 mg");
 }
 
 #[test]

@@ -39,6 +39,61 @@ async fn edit_updates_the_same_medication_and_notifies_the_patient() {
 }
 
 #[tokio::test]
+async fn replacement_of_a_drug_that_the_patient_stopped_is_ongoing() {
+    let app = TestApp::start().await;
+    let fixture = app.create_prescribed_patient().await;
+    let medication = fixture
+        .patient
+        .get_prescribed_medication(&fixture.prescription);
+    let stop_path = format!("{}/stop", medication.path);
+    fixture
+        .patient
+        .post(&stop_path, json!({}))
+        .await
+        .expect_status(204);
+
+    fixture.edit_item(json!({ "drug": "Januvia" })).await;
+
+    let medications = json!(fixture.list_records("medications").await);
+    assert_eq!(
+        collect_field(&medications, "drug"),
+        ["Januvia", "Metformin"]
+    );
+    assert_eq!(
+        collect_field(&medications, "status"),
+        ["ongoing", "stopped"]
+    );
+}
+
+#[tokio::test]
+async fn edit_to_a_brand_of_the_same_ingredient_keeps_the_medication() {
+    let app = TestApp::start().await;
+    let fixture = app.create_prescribed_patient().await;
+
+    fixture.edit_item(json!({ "drug": "Glucophage" })).await;
+
+    let medications = fixture.list_records("medications").await;
+    assert_eq!(medications[0]["id"], fixture.prescription["items"][0]["id"]);
+}
+
+#[tokio::test]
+async fn item_removed_after_its_first_day_stays_in_the_history_as_stopped() {
+    let app = TestApp::start().await;
+    let fixture = app.create_prescribed_patient().await;
+    app.set_time("2027-03-02 09:00:00");
+
+    let body = json!({ "version": 1, "items": [build_item("Januvia")] });
+    fixture
+        .doctor
+        .patch(&fixture.path, body)
+        .await
+        .expect_status(200);
+
+    let stopped = json!(fixture.list_records("medications?status=stopped").await);
+    assert_eq!(collect_field(&stopped, "drug"), ["Metformin"]);
+}
+
+#[tokio::test]
 async fn edit_of_a_stale_version_returns_409_and_changes_nothing() {
     let app = TestApp::start().await;
     let fixture = app.create_prescribed_patient().await;

@@ -2,6 +2,7 @@ mod access;
 mod editing;
 mod issuing;
 mod orders;
+mod renewal;
 mod safety;
 
 use nabz_dev::client::ApiResponse;
@@ -13,6 +14,12 @@ impl PrescribedPatient {
     async fn post_prescription(&self, body: Value) -> ApiResponse {
         self.doctor
             .post(&self.patient.build_path("prescriptions"), body)
+            .await
+    }
+
+    async fn post_safety_check(&self, body: Value) -> ApiResponse {
+        self.doctor
+            .post(&self.patient.build_path("safety-checks"), body)
             .await
     }
 

@@ -1,4 +1,3 @@
-use nabz_dev::client::ApiResponse;
 use serde_json::{Value, json};
 
 use super::collect_field;
@@ -8,12 +7,6 @@ use crate::support::{
 };
 
 impl PrescribedPatient {
-    async fn post_safety_check(&self, body: Value) -> ApiResponse {
-        self.doctor
-            .post(&self.patient.build_path("safety-checks"), body)
-            .await
-    }
-
     async fn check_drugs(&self, drugs: &[&str]) -> Value {
         let items: Vec<_> = drugs.iter().copied().map(build_item).collect();
         self.post_safety_check(json!({ "items": items }))
@@ -196,4 +189,27 @@ async fn after_the_appointment_a_check_needs_the_doctors_own_prescription() {
         .await;
 
     response.expect_problem(403, "access_denied");
+}
+
+#[tokio::test]
+async fn allergy_with_a_misspelled_second_drug_is_reported_as_not_checked() {
+    let app = TestApp::start().await;
+    let fixture = app.create_prescribed_patient().await;
+    for substance in ["Sulpha drugs", "NSAIDs and Flagyl", "Brufen, ogmentin"] {
+        fixture.add_allergy(substance).await;
+    }
+
+    let check = fixture.check_drugs(&["Amoxil"]).await;
+
+    assert_eq!(check["uncheckedAllergies"], json!(["Brufen, ogmentin"]));
+}
+
+#[tokio::test]
+async fn two_drugs_in_one_item_are_checked_against_each_other() {
+    let app = TestApp::start().await;
+    let fixture = app.create_prescribed_patient().await;
+
+    let check = fixture.check_drugs(&["Tramal + Xanax"]).await;
+
+    assert_eq!(check["items"][0]["alerts"][0]["severity"], "major");
 }

@@ -91,6 +91,27 @@ async fn taken_dose_is_not_offered_again_after_its_time_moves() {
 }
 
 #[tokio::test]
+async fn hourly_dose_keeps_its_record_when_an_earlier_dose_moves_across_midnight() {
+    let app = TestApp::start().await;
+    let patient = app.create_patient().await;
+    let schedule = json!({ "type": "every_n_hours", "intervalHours": 8, "amount": 1 });
+    let medication = patient
+        .add_medication(json!({ "schedule": schedule }))
+        .await;
+    let mut morning_dose = get_dose_log(&patient, 1).await["doses"][1].take();
+    morning_dose["status"] = json!("taken");
+    patient
+        .put(&patient.build_path("doses"), morning_dose)
+        .await
+        .expect_status(204);
+
+    patient.move_reminder(&medication, "morning", "07:00").await;
+
+    let doses = &get_dose_log(&patient, 1).await["doses"];
+    assert_eq!(pluck_field(doses, "status"), json!(["taken", null, null]));
+}
+
+#[tokio::test]
 async fn record_dose_refuses_a_future_date_and_an_empty_slot() {
     let app = TestApp::start().await;
     let patient = app.create_patient().await;
@@ -138,7 +159,7 @@ async fn log_has_no_dose_before_the_medication_was_entered_or_after_it_was_stopp
 }
 
 #[tokio::test]
-async fn log_lists_as_needed_and_unscheduled_medications() {
+async fn log_lists_as_needed_unscheduled_and_future_medications() {
     let app = TestApp::start().await;
     let patient = app.create_patient().await;
     patient
@@ -157,7 +178,7 @@ async fn log_lists_as_needed_and_unscheduled_medications() {
 
     assert_eq!(
         pluck_field(&log["medications"], "drug"),
-        json!(["Panadol", "Ispaghol"])
+        json!(["Panadol", "Ispaghol", "Metformin"])
     );
 }
 

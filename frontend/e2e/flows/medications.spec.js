@@ -60,7 +60,7 @@ test('a patient adds, edits and deletes a medication', async ({ api, openApp }) 
   await selectOption(page, 'Repeats', 'Every few hours');
   await fillField(page, 'Every how many hours', '۸');
   await getButton(page, 'Save medicine').click();
-  await expect(getText(page, '1 tablet every 8 hours.')).toBeVisible();
+  await expect(getText(page, '0.5 tablet every 8 hours.')).toBeVisible();
   await expect(getText(page, 'Amlodipine 5 mg')).toBeVisible();
 
   await getButton(page, 'Delete medicine').click();

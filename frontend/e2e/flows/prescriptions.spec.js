@@ -1,3 +1,4 @@
+const { getDateAhead } = require('../../dev/testData/appointments');
 const {
   buildItem,
   createBookedPatient,
@@ -81,6 +82,36 @@ test('repeats the last prescription in three taps from a visit', async ({ api, o
     { appointmentId: appointment.id, items: [{ drug: 'Metformin', status: 'scheduled' }] },
     { appointmentId: null },
   ]);
+});
+
+test('repeating an open-ended item ends the earlier one', async ({ api, openApp }) => {
+  const items = [buildItem({ startDate: getDateAhead(-30), stopDate: null, quantity: 60 })];
+  const { patient, doctor, appointment } = await createPrescribedPatient(api, { items });
+  const page = await openApp(doctor);
+  await openScreen(page, 'AppointmentDetail', { appointmentId: appointment.id });
+
+  await page.getByRole('button', { name: /^Repeat last/ }).click();
+  await getButton(page, 'Review and issue').click();
+  await expect(getText(page, 'The earlier Metformin 500 mg ends when this starts.')).toBeVisible();
+  await getButton(page, 'Issue prescription').click();
+
+  await expect(getButton(page, 'Print')).toBeVisible();
+  expect(await listPrescriptions(patient)).toMatchObject([
+    { items: [{ stopDate: null }] },
+    { items: [{ stopDate: expect.any(String) }] },
+  ]);
+});
+
+test('a preset fills the schedule with a dose typed in millilitres', async ({ api, openApp }) => {
+  const { patient, doctor } = await createBookedPatient(api);
+  const page = await openApp(doctor);
+  await openScreen(page, 'PrescriptionEditor', { patientId: patient.user.patientId });
+
+  await fillField(page, 'Medicine', 'Syp. Calpol');
+  await fillCourse(page, '5 ml');
+  await getButton(page, 'Review and issue').click();
+
+  await expect(getText(page, '5 ml morning and night, daily.')).toBeVisible();
 });
 
 test('offers the latest version after an edit conflicts', async ({ api, openApp }) => {

@@ -30,6 +30,19 @@ export function listDosePeriods(schedule) {
   return DAY_PERIODS.filter((period) => schedule?.amounts?.[period] > 0);
 }
 
+/** The amount of each dose of a day. `schedule` may be null. */
+export function listDoseAmounts(schedule) {
+  const amounts = schedule?.amounts ? Object.values(schedule.amounts) : [schedule?.amount];
+  return amounts.filter((amount) => amount > 0);
+}
+
+/** The preset `name` with `amount` at each of its doses. */
+export function createPresetSchedule(name, amount) {
+  const preset = SCHEDULE_PRESETS[name];
+  if (!preset.amounts) return { ...preset, amount };
+  return createDailySchedule(...DAY_PERIODS.map((period) => preset.amounts[period] * amount));
+}
+
 /** The preset with the same type and periods, whatever the amounts. */
 export function findPresetName(schedule) {
   const getSignature = (candidate) => [candidate?.type, ...listDosePeriods(candidate)].join();
@@ -96,7 +109,7 @@ export function calculateQuantity({ schedule, startDate, stopDate }) {
   const dayCount = countDaysBetween(startDate, stopDate) + 1;
   if (dayCount < 1 || dayCount > MAX_CALCULATED_COURSE_DAYS) return null;
 
-  const amounts = schedule.amounts ? Object.values(schedule.amounts) : [schedule.amount];
+  const amounts = listDoseAmounts(schedule);
   const hundredths = amounts.reduce((sum, amount) => sum + Math.round(amount * 100), 0);
   const quantity = Math.ceil((hundredths * countRepetitions(schedule, startDate, dayCount)) / 100);
   return Number.isFinite(quantity) && quantity > 0 ? quantity : null;

@@ -2,7 +2,14 @@
 import { getToday } from '@/utils/dates';
 import { createTextSchema, numberSchema, yup } from '@/utils/schemas';
 
-import { DAY_PERIODS, parseDoseAmount, toFrequencyText } from './doseSchedule';
+import {
+  createPresetSchedule,
+  DAY_PERIODS,
+  listDoseAmounts,
+  parseDoseAmount,
+  toFrequencyText,
+} from './doseSchedule';
+import { hasStrengthConflict, hasUnitConflict, parseCountedDose } from './doseText';
 
 const MAX_DOSE_AMOUNT = 500;
 
@@ -49,9 +56,36 @@ const amountsSchema = yup.mixed().test('isValid', (amounts, { createError }) => 
 
 const intervalSchema = numberSchema.required().integer();
 
+function hasAmountConflict(values) {
+  const countedDose = parseCountedDose(values.dose);
+  if (!countedDose) return false;
+  return listDoseAmounts(toDoseSchedule(values)).some((amount) => amount !== countedDose.amount);
+}
+
+const doseSchema = createTextSchema(100)
+  .test(
+    'matchesName',
+    'medications:validation.strengthConflict',
+    (_, { parent }) => !hasStrengthConflict(parent),
+  )
+  .test(
+    'matchesSchedule',
+    'medications:validation.amountConflict',
+    (_, { parent }) => !hasAmountConflict(parent),
+  );
+
+const doseUnitSchema = yup
+  .string()
+  .required()
+  .test(
+    'matchesText',
+    'medications:validation.unitConflict',
+    (_, { parent }) => !hasUnitConflict(parent),
+  );
+
 export const medicationSchema = yup.object({
   drug: createTextSchema(100).required(),
-  dose: createTextSchema(100),
+  dose: doseSchema,
   frequency: createTextSchema(100),
   directions: createTextSchema(2000),
   startDate: yup.string().required(),
@@ -63,7 +97,10 @@ export const medicationSchema = yup.object({
       'medications:validation.stopBeforeStart',
       (stopDate, { parent }) => !stopDate || stopDate >= parent.startDate,
     ),
-  doseUnit: yup.string().required(),
+  // Without a schedule or a quantity, the unit is never shown.
+  doseUnit: yup
+    .string()
+    .when('scheduleType', ([scheduleType], schema) => (scheduleType ? doseUnitSchema : schema)),
   mealTiming: yup.string().nullable(),
   scheduleType: yup.string().nullable(),
   amounts: createScheduleFieldSchema('amounts', amountsSchema),
@@ -75,7 +112,8 @@ export const medicationSchema = yup.object({
 
 /** A patient may not know a dose or a frequency, but a pharmacy cannot dispense without them. */
 export const prescribedMedicationSchema = medicationSchema.shape({
-  dose: createTextSchema(100).required(),
+  dose: doseSchema.required(),
+  doseUnit: doseUnitSchema,
   frequency: createTextSchema(100).when('scheduleType', ([scheduleType], schema) =>
     scheduleType ? schema : schema.required('medications:validation.noFrequency'),
   ),
@@ -124,6 +162,21 @@ export function toDoseSchedule(values) {
     parsedValues[name],
   ]);
   return { type: values.scheduleType, ...Object.fromEntries(fields) };
+}
+
+/** The amount for a new schedule. Of unequal amounts it is the lowest, so that no dose rises. */
+export function getAmountPerDose(values) {
+  const amounts = listDoseAmounts(toDoseSchedule(values));
+  return parseCountedDose(values.dose)?.amount ?? (amounts.length > 0 ? Math.min(...amounts) : 1);
+}
+
+/** The values that the preset `name` changes. It sets how often, and keeps how much. */
+export function createPresetValues(name, values) {
+  return {
+    ...createScheduleValues(createPresetSchedule(name, getAmountPerDose(values))),
+    doseUnit: parseCountedDose(values.dose)?.doseUnit ?? values.doseUnit,
+    frequency: '',
+  };
 }
 
 /** @returns {import('@/services/apiTypes').MedicationDetails} */

@@ -1,3 +1,5 @@
+import { hasCurrentItem } from '@/features/prescriptions/prescriptionStatus';
+
 const STEPS_BY_TYPE = {
   pickup: ['received', 'preparing', 'ready', 'completed'],
   delivery: ['received', 'preparing', 'ready', 'out_for_delivery', 'completed'],
@@ -24,9 +26,8 @@ export function needsAcknowledgement(order) {
 }
 
 export function canOrderAgain({ prescription }) {
-  const { deleted, openOrderId, remainingFillCount, items } = prescription;
-  const hasCurrentItem = items.some((item) => item.status !== 'stopped');
-  return !deleted && !openOrderId && remainingFillCount > 0 && hasCurrentItem;
+  const { deleted, openOrderId, remainingFillCount } = prescription;
+  return !deleted && !openOrderId && remainingFillCount > 0 && hasCurrentItem(prescription);
 }
 
 /** The items that differ. An added one has no `before`, and a withdrawn one has no `after`. */

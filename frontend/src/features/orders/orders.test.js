@@ -38,5 +38,15 @@ test('the pharmacist opens the shared prescription from the dashboard', async ()
   await pressButton(/Amna Riaz/);
   await pressButton('View prescription');
 
+  expect(await screen.findByRole('button', { name: 'Print' })).toBeOnTheScreen();
+});
+
+test("the pharmacist's order shows the doctor's directions and notes", async () => {
+  const { pharmacist, order } = await createOrder(api, { notes: 'Do not substitute.' });
+  await renderApp(pharmacist);
+
+  await openScreen(ROUTES.ORDER_DETAIL, { orderId: order.id });
+
   expect(await screen.findByText('Take with a full glass of water.')).toBeOnTheScreen();
+  expect(screen.getByText('Do not substitute.')).toBeOnTheScreen();
 });

@@ -4,6 +4,7 @@ import {
   prescribedMedicationSchema,
   toMedicationRequest,
 } from '@/features/medications/medicationForm';
+import { formatMedicationName } from '@/features/medications/medicationText';
 import { addDaysToDate, countDaysBetween } from '@/utils/dates';
 import { createTextSchema, numberSchema, yup } from '@/utils/schemas';
 
@@ -39,6 +40,7 @@ export function createItemValues(item = {}) {
   return {
     ...createMedicationValues(item),
     itemId: item.id ?? null,
+    renewedItem: item.renewedItem ?? null,
     quantity: hasTypedQuantity ? String(item.quantity) : '',
   };
 }
@@ -59,16 +61,24 @@ export function createPrescriptionValues({
   };
 }
 
+/**
+ * The first dose day after a course. An open-ended one counts through today, whose doses may
+ * already be taken. Whole intervals keep a weekly drug from being taken twice in a week.
+ */
+function calculateNextDoseDate({ startDate, stopDate, schedule }, today) {
+  const dayCount = Math.max(countDaysBetween(startDate, stopDate ?? today) + 1, 0);
+  const intervalDays = schedule?.intervalDays ?? 1;
+  return addDaysToDate(startDate, Math.ceil(dayCount / intervalDays) * intervalDays);
+}
+
 /** The courses of one drug move together, so a taper keeps its steps. */
 function calculateRepeatOffsetDays(courses, today) {
   const [firstStartDate] = courses.map((course) => course.startDate).sort();
-  const daysAfterStop = courses
-    .filter((course) => course.stopDate)
-    .map((course) => addDaysToDate(course.stopDate, 1));
-  return countDaysBetween(firstStartDate, [today, ...daysAfterStop].sort().at(-1));
+  const nextDoseDates = courses.map((course) => calculateNextDoseDate(course, today));
+  return countDaysBetween(firstStartDate, [today, ...nextDoseDates].sort().at(-1));
 }
 
-/** Each drug starts today, or the day after its last course ends if that is later. */
+/** Each drug starts today, or after its running course. The server ends a `renewedItem`. */
 export function createRepeatValues({ items, notes, refillCount }, today) {
   const activeItems = items.filter((item) => !item.discontinuedAt);
   const repeatedItems = activeItems.map((item) => {
@@ -79,6 +89,7 @@ export function createRepeatValues({ items, notes, refillCount }, today) {
     return {
       ...item,
       id: null,
+      renewedItem: item.stopDate ? null : { id: item.id, name: formatMedicationName(item) },
       startDate: addDaysToDate(item.startDate, offsetDays),
       stopDate: item.stopDate && addDaysToDate(item.stopDate, offsetDays),
     };
@@ -90,6 +101,7 @@ function toItemRequest(values) {
   return {
     ...toMedicationRequest(values),
     id: values.itemId,
+    renewedItemId: values.renewedItem?.id,
     quantity: calculateItemQuantity(values) ? null : values.quantity,
   };
 }

@@ -35,11 +35,27 @@ test('a repeated course that is still running starts the day after it ends', () 
   expect(listRepeatedDates([buildItem()], '2027-03-02')).toEqual([['2027-03-04', '2027-03-06']]);
 });
 
-test('a repeated open-ended item is a new item with the same quantity', () => {
+test.each([
+  ['2027-03-08', '2027-03-22'],
+  [null, null],
+])(
+  'a repeated weekly course with the stop date %s keeps its interval',
+  (stopDate, expectedStopDate) => {
+    const schedule = { type: 'every_n_days', intervalDays: 7, amounts: { morning: 1 } };
+
+    expect(listRepeatedDates([buildItem({ schedule, stopDate })], '2027-03-09')).toEqual([
+      ['2027-03-15', expectedStopDate],
+    ]);
+  },
+);
+
+test('a repeated open-ended item renews the earlier one from tomorrow', () => {
   const items = [buildItem({ stopDate: null, quantity: 30 })];
 
-  expect(createRepeatValues({ items }, '2027-04-10').items).toMatchObject([
-    { itemId: null, startDate: '2027-04-10', stopDate: null, quantity: '30' },
+  const values = prescriptionSchema.cast(createRepeatValues({ items }, '2027-04-10'));
+
+  expect(toPrescriptionRequest(values).items).toMatchObject([
+    { id: null, renewedItemId: 'item-1', startDate: '2027-04-11', stopDate: null, quantity: 30 },
   ]);
 });
 

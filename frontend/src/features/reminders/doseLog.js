@@ -18,13 +18,30 @@ export function getDosePeriod({ scheduledAt }) {
   return time < '16:00' ? 'noon' : 'evening';
 }
 
-export function isDoseDue(dose, now) {
-  return !dose.status && Date.parse(dose.scheduledAt) - EARLY_DOSE_MS <= now.getTime();
+/**
+ * `upcoming`, `due` or `overdue`. A dose is overdue from halfway to the medication's next one, so
+ * two doses of a medication are never due together.
+ */
+function getDoseTiming(dose, doses, now) {
+  const scheduledMs = Date.parse(dose.scheduledAt);
+  const halfGapsMs = doses
+    .filter((other) => other.medicationId === dose.medicationId)
+    .map((other) => (Date.parse(other.scheduledAt) - scheduledMs) / 2);
+  const delayMs = now - scheduledMs;
+  if (delayMs < Math.max(-EARLY_DOSE_MS, ...halfGapsMs.filter((gap) => gap < 0))) return 'upcoming';
+  return delayMs < Math.min(LATE_DOSE_MS, ...halfGapsMs.filter((gap) => gap > 0))
+    ? 'due'
+    : 'overdue';
+}
+
+function wasEndedEarly({ discontinuedAt, patientStoppedAt }) {
+  return Boolean(discontinuedAt ?? patientStoppedAt);
 }
 
 /**
  * Today's `doses`, after those of yesterday that are recent enough to take, each with its
- * `medication`. `otherMedications` are ongoing but have no dose today.
+ * `medication` and `timing`. A medication that was ended early keeps only its recorded doses.
+ * `otherMedications` are ongoing but have no dose today.
  */
 export function selectTodaysDoses(log, now) {
   const today = toPakistanDate(now);
@@ -33,11 +50,14 @@ export function selectTodaysDoses(log, now) {
     .map((dose) => ({
       ...dose,
       medication: log.medications.find(({ id }) => id === dose.medicationId),
-    }));
+      timing: getDoseTiming(dose, log.doses, now),
+    }))
+    .filter(({ status, medication }) => status || !wasEndedEarly(medication));
   const otherMedications = log.medications.filter(
-    ({ id, status, stopDate }) =>
+    ({ id, status, startDate, stopDate }) =>
       // A cached log can be days old, so its status alone is not enough.
-      status === 'ongoing' &&
+      status !== 'stopped' &&
+      startDate <= today &&
       (!stopDate || stopDate >= today) &&
       !doses.some((dose) => dose.medicationId === id),
   );

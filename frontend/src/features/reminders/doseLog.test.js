@@ -9,8 +9,8 @@ function buildLog(statuses) {
   return {
     doses,
     medications: [
-      { id: 'nightly', status: 'ongoing' },
-      { id: 'as-needed', status: 'ongoing' },
+      { id: 'nightly', status: 'ongoing', startDate: '2027-03-01' },
+      { id: 'as-needed', status: 'ongoing', startDate: '2027-03-01' },
     ],
   };
 }
@@ -31,6 +31,51 @@ test('lists an ongoing medication that has no dose today', () => {
   );
 
   expect(otherMedications).toMatchObject([{ id: 'as-needed' }]);
+});
+
+test.each([
+  ['06:30', ['upcoming', 'upcoming', 'upcoming']],
+  ['10:59', ['due', 'upcoming', 'upcoming']],
+  ['13:30', ['overdue', 'due', 'upcoming']],
+  ['22:00', ['overdue', 'overdue', 'due']],
+])('at %s the doses of 08:00, 14:00 and 22:00 are %j', (time, expected) => {
+  const doses = ['08:00', '14:00', '22:00'].map((doseTime) => ({
+    medicationId: 'antibiotic',
+    date: '2027-03-01',
+    scheduledAt: `2027-03-01T${doseTime}+05:00`,
+  }));
+
+  const today = selectTodaysDoses(
+    { doses, medications: [{ id: 'antibiotic' }] },
+    new Date(`2027-03-01T${time}+05:00`),
+  );
+
+  expect(today.doses.map(({ timing }) => timing)).toEqual(expected);
+});
+
+test("a log cached days ago lists only today's step of a taper", () => {
+  const medications = [
+    { dose: '20 mg', status: 'ongoing', startDate: '2027-03-01', stopDate: '2027-03-03' },
+    { dose: '10 mg', status: 'scheduled', startDate: '2027-03-04', stopDate: '2027-03-06' },
+    { dose: '5 mg', status: 'scheduled', startDate: '2027-03-07', stopDate: '2027-03-09' },
+  ];
+
+  const today = selectTodaysDoses({ doses: [], medications }, new Date('2027-03-04T09:00+05:00'));
+
+  expect(today.otherMedications).toMatchObject([{ dose: '10 mg' }]);
+});
+
+test('does not offer the unrecorded dose of a medication that was then discontinued', () => {
+  const medications = [
+    { id: 'nightly', status: 'stopped', discontinuedAt: '2027-03-01T18:35:00Z' },
+  ];
+
+  const today = selectTodaysDoses(
+    { ...buildLog([null]), medications },
+    new Date('2027-03-01T23:40+05:00'),
+  );
+
+  expect(today).toEqual({ doses: [], otherMedications: [] });
 });
 
 test('does not count a dose that is still ahead', () => {

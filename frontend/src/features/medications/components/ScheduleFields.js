@@ -19,7 +19,13 @@ import {
   SCHEDULE_PRESETS,
   SCHEDULE_TYPES,
 } from '../doseSchedule';
-import { createScheduleValues, hasScheduleField, toDoseSchedule } from '../medicationForm';
+import {
+  createPresetValues,
+  createScheduleValues,
+  getAmountPerDose,
+  hasScheduleField,
+  toDoseSchedule,
+} from '../medicationForm';
 import { DoseAmountsField } from './DoseAmountsField';
 
 const CUSTOM_OPTION = 'custom';
@@ -47,6 +53,10 @@ export function ScheduleFields({ form, namePrefix }) {
     label: isDoctor ? name : t(`presets.${name}`),
   }));
 
+  function getValues() {
+    return namePrefix ? form.getValues(namePrefix.replace(/\.$/, '')) : form.getValues();
+  }
+
   function setValues(values) {
     for (const [field, value] of Object.entries(values)) {
       form.setValue(getName(field), value, { shouldDirty: true });
@@ -57,11 +67,12 @@ export function ScheduleFields({ form, namePrefix }) {
   function selectPreset(name) {
     setHasChosenCustom(name === CUSTOM_OPTION);
     if (name === CUSTOM_OPTION || name === presetName) return;
-    setValues({ ...createScheduleValues(SCHEDULE_PRESETS[name]), frequency: '' });
+    setValues(createPresetValues(name, getValues()));
   }
 
   function selectScheduleType(type) {
-    const scheduleValues = type ? { scheduleType: type } : createScheduleValues(null);
+    const amount = String(getAmountPerDose(getValues()));
+    const scheduleValues = type ? { scheduleType: type, amount } : createScheduleValues(null);
     setValues({ ...scheduleValues, frequency: '' });
   }
 

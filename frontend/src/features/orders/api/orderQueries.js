@@ -15,7 +15,7 @@ export function useOrderCountsQuery() {
 export function useOrderQuery(orderId) {
   return useApiQuery({
     path: `/orders/${orderId}`,
-    recordTypes,
+    recordTypes: ['order', 'prescription', 'allergy'],
     meta: { offlineRoles: ['patient'] },
   });
 }

@@ -3,7 +3,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import Pill from 'lucide-react-native/icons/pill';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, ListCard, ListItem, SectionHeader, Text } from '@/components';
+import { Badge, ListCard, ListItem, Notice, SectionHeader, Text } from '@/components';
 import { toFrequencyText } from '@/features/medications/doseSchedule';
 import {
   formatCourseDates,
@@ -51,13 +51,23 @@ function OrderItemRow({ item, isWithdrawn }) {
           <Text variant="smallStrong">{formatDoseAmount(item.quantity, item.doseUnit)}</Text>
         )
       }
-    />
+    >
+      {item.status === 'scheduled' && (
+        <Text variant="small" color="secondary">
+          {formatCourseDates(item)}
+        </Text>
+      )}
+      {isPharmacist && item.directions !== '' && (
+        <Text variant="small">{isolateText(item.directions)}</Text>
+      )}
+    </ListItem>
   );
 }
 
 export function OrderItemsSection({ order }) {
   const { t } = useTranslation('orders');
   const navigation = useNavigation();
+  const { items, notes } = order.prescription;
   return (
     <>
       <SectionHeader
@@ -68,7 +78,7 @@ export function OrderItemsSection({ order }) {
         }}
       />
       <ListCard>
-        {order.prescription.items.map((item) => (
+        {items.map((item) => (
           <OrderItemRow
             key={item.id}
             item={item}
@@ -79,6 +89,7 @@ export function OrderItemsSection({ order }) {
           />
         ))}
       </ListCard>
+      {notes !== '' && <Notice title={t('items.notes')} message={isolateText(notes)} />}
     </>
   );
 }

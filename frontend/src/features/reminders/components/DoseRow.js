@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Button, ListItem, Row, Sheet, Stack, Text } from '@/components';
+import { Badge, Button, ListItem, Notice, Row, Sheet, Stack, Text } from '@/components';
 import { PERIOD_ICONS } from '@/features/medications/components/DosePictograms';
 import { formatDoseAmount, formatMedicationName } from '@/features/medications/medicationText';
 import { useDisclosure } from '@/hooks/useDisclosure';
@@ -11,7 +11,7 @@ import { formatDateTime, formatTime, joinDetails } from '@/i18n/format';
 import { toPakistanDate } from '@/utils/dates';
 
 import { useRecordDoseMutation } from '../api/doseQueries';
-import { getDosePeriod, isDoseDue } from '../doseLog';
+import { getDosePeriod } from '../doseLog';
 
 const TONE_BY_PERIOD = { morning: 'warning', noon: 'warning', evening: 'accent', night: 'info' };
 const BADGE_BY_STATUS = {
@@ -24,10 +24,11 @@ const ACTIONS = [
   { status: null, labelKey: 'dose.undo', variant: 'neutral' },
 ];
 
-/** One dose. "Take" records it at once, and the row opens a sheet to skip it or undo. */
+/** One dose. "Take" records a due one at once, and the row opens a sheet with every action. */
 export function DoseRow({ dose, now }) {
   const { t } = useTranslation('reminders');
-  const { medication, status, scheduledAt } = dose;
+  const { medication, status, scheduledAt, timing } = dose;
+  const isOverdue = !status && timing === 'overdue';
   const sheet = useDisclosure();
   const mutation = useRecordDoseMutation(medication.patientId, dose, { onSuccess: sheet.close });
 
@@ -57,14 +58,14 @@ export function DoseRow({ dose, now }) {
           title={name}
           subtitle={joinDetails(amount, time)}
           trailing={
-            Boolean(status) && (
-              <Badge label={t(`statuses.${status}`)} {...BADGE_BY_STATUS[status]} />
+            (Boolean(status) || isOverdue) && (
+              <Badge label={t(`statuses.${status ?? 'unrecorded'}`)} {...BADGE_BY_STATUS[status]} />
             )
           }
           onPress={sheet.open}
         />
       </Stack>
-      {isDoseDue(dose, now) && (
+      {!status && timing === 'due' && (
         <Button
           variant="tonal"
           size="small"
@@ -81,6 +82,7 @@ export function DoseRow({ dose, now }) {
           subtitle={joinDetails(formatDateTime(scheduledAt), mealTiming)}
           isFlush
         />
+        {isOverdue && <Notice tone="warning" message={t('dose.overdueAdvice')} />}
         {Boolean(medication.directions) && (
           <Text color="secondary">{isolateText(medication.directions)}</Text>
         )}

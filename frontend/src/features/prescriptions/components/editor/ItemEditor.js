@@ -15,29 +15,24 @@ import { ItemSummary } from './ItemSummary';
 import { calculateItemQuantity } from '../../prescriptionForm';
 
 function selectCalculatedQuantity(item) {
-  const quantity = item && calculateItemQuantity(item);
-  return quantity ? { quantity, doseUnit: item.doseUnit } : null;
+  return { quantity: item && calculateItemQuantity(item), doseUnit: item?.doseUnit };
 }
 
 function QuantityField({ form, index }) {
   const { t } = useTranslation('prescriptions');
-  const calculated = useWatch({
+  const { quantity, doseUnit } = useWatch({
     control: form.control,
     name: `items.${index}`,
     compute: selectCalculatedQuantity,
   });
-  if (calculated)
-    return (
-      <DetailRow
-        label={t('quantity')}
-        value={formatDoseAmount(calculated.quantity, calculated.doseUnit)}
-      />
-    );
+  if (quantity)
+    return <DetailRow label={t('quantity')} value={formatDoseAmount(quantity, doseUnit)} />;
   return (
     <NumberField
       form={form}
       name={`items.${index}.quantity`}
       label={t('quantity')}
+      unit={doseUnit && t(`medications:units.${doseUnit}`)}
       hint={t('editor.quantityHint')}
       inputMode="numeric"
     />

@@ -46,6 +46,11 @@ export function ItemSummary({ form, index, ...listItemProps }) {
       <Text variant="small" color="secondary">
         {joinDetails(formatCourseDates(item), formatDoseAmount(quantity, item.doseUnit))}
       </Text>
+      {values.renewedItem && (
+        <Text variant="small" color="info">
+          {t('editor.renews', { name: values.renewedItem.name })}
+        </Text>
+      )}
     </ListItem>
   );
 }

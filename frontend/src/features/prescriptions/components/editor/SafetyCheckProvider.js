@@ -10,7 +10,12 @@ const CHECK_DELAY_MS = 400;
 const SafetyCheckContext = createContext(null);
 
 function selectCourses(items) {
-  return items.map(({ drug, startDate, stopDate }) => ({ drug: drug.trim(), startDate, stopDate }));
+  return items.map(({ drug, startDate, stopDate, renewedItem }) => ({
+    drug: drug.trim(),
+    startDate,
+    stopDate,
+    renewedItemId: renewedItem?.id,
+  }));
 }
 
 /** Runs the safety check whenever a drug name or a date of `form` changes. */

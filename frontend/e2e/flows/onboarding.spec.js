@@ -1,5 +1,6 @@
 const { PASSWORD } = require('../../dev/testApi');
 const { createUnclaimedPatient } = require('../../dev/testData/patients');
+const { createDoctor } = require('../../dev/testData/professionals');
 const {
   fillField,
   getButton,
@@ -71,12 +72,8 @@ test('step 5 returns with everything typed after the app is killed', async ({ ap
   await expect(getText(page, 'Shellfish')).toBeVisible();
 });
 
-test('a retry after a lost reply and a restart adds the family member once', async ({
-  api,
-  openApp,
-}) => {
-  const account = await api.createPatient();
-  const page = await openApp(account);
+/** Fills the wizard for Hania Riaz and saves. The server stores her, and its reply is lost. */
+async function saveWithLostReply(page, api) {
   await openScreen(page, 'PatientWizard');
   await fillDemographics(page, { name: 'Hania Riaz', dob: '2020-03-01' });
   await continueToSteps(page, 2, 3, 4, 5);
@@ -89,14 +86,64 @@ test('a retry after a lost reply and a restart adds the family member once', asy
     .first()
     .waitFor();
   await page.unrouteAll({ behavior: 'ignoreErrors' });
+}
 
+async function restartInWizard(page) {
   await page.reload();
   await openScreen(page, 'PatientWizard');
+}
+
+test("a retry after a lost reply and a restart adds the doctor's patient once", async ({
+  api,
+  openApp,
+}) => {
+  const doctor = await createDoctor(api);
+  const page = await openApp(doctor);
+  await saveWithLostReply(page, api);
+
+  await restartInWizard(page);
   await getButton(page, 'Save profile').click();
 
   await getText(page, 'Profile saved').waitFor();
-  const { items } = await account.get('/patients');
-  expect(items.map(({ name }) => name)).toEqual(['Amna Riaz', 'Hania Riaz']);
+  const { items } = await doctor.post('/patient-searches', {});
+  expect(items.map(({ name }) => name)).toEqual(['Hania Riaz']);
+});
+
+for (const [choice, expectedPatientCount] of [
+  ['Finish without these changes', 2],
+  ['Save as a different person', 3],
+]) {
+  test(`a draft edited after a lost reply closes with "${choice}"`, async ({ api, openApp }) => {
+    const account = await api.createPatient();
+    const page = await openApp(account);
+    await saveWithLostReply(page, api);
+    await restartInWizard(page);
+    await getButton(page, 'Add a medicine').click();
+    await fillField(page, 'Medicine', 'Zinc');
+    await getButton(page, 'Save profile').click();
+
+    await getButton(page, choice).click();
+
+    await expect(getText(page, 'Step 5 of 5')).toBeHidden();
+    expect((await account.get('/patients')).items).toHaveLength(expectedPatientCount);
+  });
+}
+
+test('asks before leaving with a file that has not uploaded', async ({ api, openApp }) => {
+  const page = await openApp(await api.createPatient());
+  await openScreen(page, 'PatientWizard');
+  await fillDemographics(page, { name: 'Hania Riaz' });
+  await continueToSteps(page, 2, 3, 4, 5);
+  await page.route(`${api.url}/files`, (route) => route.abort());
+  await attachFile(page);
+  await getText(page, 'lab-report').waitFor();
+
+  for (const stepNumber of [5, 4, 3, 2, 1]) {
+    await getText(page, `Step ${stepNumber} of 5`).waitFor();
+    await getButton(page, 'Back').click();
+  }
+
+  await expect(getButton(page, 'Keep editing')).toBeVisible();
 });
 
 test('saves edited entries and leaves out removed ones', async ({ api, openApp }) => {

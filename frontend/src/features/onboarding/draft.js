@@ -9,17 +9,28 @@ import { getDemographicsFormValues } from '@/features/patients/demographicsForm'
 
 export function createDraft(name) {
   return {
+    id: randomUUID(),
     // Stored with the draft, so a retry after a restart cannot create the patient twice.
     idempotencyKey: randomUUID(),
     isRestored: false,
     stepIndex: 0,
     demographics: getDemographicsFormValues({ name }),
-    dismissedDuplicateId: null,
+    // The `formatIdentity` that passed the duplicate check, or that the doctor said is someone else.
+    checkedIdentity: null,
     hasNoKnownAllergies: false,
     entries: { vitals: [], allergies: [], familyHistory: [], medications: [], labResults: [] },
     editors: {},
     files: [],
   };
+}
+
+export function formatIdentity({ demographics: { name, dob, sex } }) {
+  return [name, dob, sex].join('|');
+}
+
+/** Whether the section's editor holds a record that was typed but not added. */
+export function hasPendingInput({ editors }, section) {
+  return Boolean(editors[section.name]) && section.hasInput(editors[section.name].values);
 }
 
 export function setEditor(draft, sectionName, editor) {

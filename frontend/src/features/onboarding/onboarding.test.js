@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, Switch } from 'react-native';
 import PagerView from 'react-native-pager-view';
 
 import { fillField, pickDateTime, pressButton } from '@test/actions';
@@ -102,4 +102,48 @@ test('the hardware back button returns to the previous step', async () => {
   await act(async () => handleBackPress());
 
   expect(screen.getByText('Step 1 of 5')).toBeOnTheScreen();
+});
+
+test('choosing another vital type adds the complete reading that was typed', async () => {
+  await renderWizardWithDemographics();
+  await continueToSteps(2);
+  await fillField('Upper (systolic)', '120');
+  await fillField('Lower (diastolic)', '80');
+
+  await chooseRadio('Weight');
+
+  expect(await screen.findByText('120/80 mmHg')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Weight' })).toBeChecked();
+});
+
+test('a dangerous reading keeps its advice after it is added', async () => {
+  await renderWizardWithDemographics();
+  await continueToSteps(2);
+  await fillField('Upper (systolic)', '70');
+  await fillField('Lower (diastolic)', '40');
+
+  await pressButton('Add reading');
+
+  await screen.findByText('70/40 mmHg');
+  expect(screen.getByRole('button', { name: /1122/ })).toBeOnTheScreen();
+});
+
+test('"No known allergies" cannot be switched on over a typed allergy', async () => {
+  await renderWizardWithDemographics();
+  await continueToSteps(2, 3);
+
+  await fillField('Allergic to', 'Penicillin');
+
+  expect(screen.UNSAFE_getByType(Switch).props.disabled).toBe(true);
+});
+
+test('offers no claim code once a later step has input that a claim would discard', async () => {
+  await renderWizardWithDemographics();
+  const claimButton = screen.getByRole('button', { name: /^Enter a code/ });
+  await continueToSteps(2);
+  await fillField('Upper (systolic)', '120');
+
+  await pressButton('Back');
+
+  expect(claimButton).not.toBeOnTheScreen();
 });

@@ -31,6 +31,7 @@ export function useWizardNavigation() {
   const stepIndex = useDraft((state) => state.stepIndex);
   const isLastStep = stepIndex === STEPS.length - 1;
   const [isBusy, setIsBusy] = useState(false);
+  const [isAlreadySaved, setIsAlreadySaved] = useState(false);
   // A second tap can arrive before the next render.
   const isInFlight = useRef(false);
 
@@ -58,12 +59,15 @@ export function useWizardNavigation() {
   }
 
   function showRequestError(error) {
-    const wasSaved = error.code === 'idempotency_key_reused';
-    showToast(wasSaved ? t('alreadySaved') : getErrorMessage(error), 'danger');
+    if (error.code !== 'idempotency_key_reused') showToast(getErrorMessage(error), 'danger');
+    // The conflict refetches the user, whose new patient then ends onboarding.
+    else if (mode === 'self') showToast(t('alreadySaved.message'), 'danger');
+    else setIsAlreadySaved(true);
     if (error.fieldErrors?.length > 0) openStep(findStepIndex(error.fieldErrors[0].field));
   }
 
   async function submitDraft() {
+    Keyboard.dismiss();
     // A skipped step can still hold input.
     for (const index of STEPS.keys()) {
       if (!(await commitStep(index))) return openStep(index);
@@ -84,5 +88,13 @@ export function useWizardNavigation() {
     }
   }
 
-  return { stepIndex, isLastStep, isBusy, openStep, submitStep };
+  return {
+    stepIndex,
+    isLastStep,
+    isBusy,
+    isAlreadySaved,
+    openStep,
+    submitStep,
+    dismissAlreadySaved: () => setIsAlreadySaved(false),
+  };
 }

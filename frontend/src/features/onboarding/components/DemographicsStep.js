@@ -10,15 +10,25 @@ import { demographicsSchema } from '@/features/patients/demographicsForm';
 import { ROUTES } from '@/navigation/routes';
 
 import { useFindDuplicatesMutation } from '../api/onboardingQueries';
+import { formatIdentity, hasPendingInput } from '../draft';
+import { RECORD_SECTIONS } from '../sections';
 import { useDraftForm } from '../useDraftForm';
-import { useCommitHandler, useWizard } from '../wizardContext';
+import { useCommitHandler, useDraft, useWizard } from '../wizardContext';
 import { DuplicatePatientSheet } from './DuplicatePatientSheet';
 import { RestoredDraftNotice } from './RestoredDraftNotice';
+
+function hasRecordInput(draft) {
+  const hasSectionInput = (section) =>
+    draft.entries[section.name].length > 0 || hasPendingInput(draft, section);
+  return draft.files.length > 0 || RECORD_SECTIONS.some(hasSectionInput);
+}
 
 export function DemographicsStep() {
   const { t } = useTranslation('onboarding');
   const navigation = useNavigation();
   const { mode, draft } = useWizard();
+  // A claim ends onboarding without saving the draft. A saved profile can still be merged with one.
+  const canClaim = !useDraft(hasRecordInput);
   const findDuplicates = useFindDuplicatesMutation();
   const [duplicate, setDuplicate] = useState(null);
   const form = useDraftForm({
@@ -28,10 +38,13 @@ export function DemographicsStep() {
   });
 
   async function checkDuplicates(demographics) {
+    // A second check would find the draft's own patient after a lost reply.
+    const identity = formatIdentity(draft.getState());
+    if (identity === draft.getState().checkedIdentity) return true;
     const [match] = (await findDuplicates.mutateAsync(demographics)).items;
-    if (!match || match.id === draft.getState().dismissedDuplicateId) return true;
-    setDuplicate(match);
-    return false;
+    if (match) setDuplicate(match);
+    else draft.setState({ checkedIdentity: identity });
+    return !match;
   }
 
   useCommitHandler('demographics', async () => {
@@ -49,12 +62,14 @@ export function DemographicsStep() {
       </Card>
       {mode === 'self' && (
         <Stack gap="none">
-          <Button
-            variant="link"
-            icon={KeyRound}
-            label={t('patients:family.claim')}
-            onPress={() => navigation.navigate(ROUTES.CLAIM_RECORD)}
-          />
+          {canClaim && (
+            <Button
+              variant="link"
+              icon={KeyRound}
+              label={t('patients:family.claim')}
+              onPress={() => navigation.navigate(ROUTES.CLAIM_RECORD)}
+            />
+          )}
           <SignOutButton variant="plain" />
         </Stack>
       )}

@@ -6,6 +6,7 @@ import { Button, Card, Notice, Sheet } from '@/components';
 import { PatientRow } from '@/features/patients/components/PatientRow';
 import { ROUTES } from '@/navigation/routes';
 
+import { formatIdentity } from '../draft';
 import { useWizard } from '../wizardContext';
 
 /** Warns a doctor that `patient`, one of their own, matches the demographics. It opens on mount. */
@@ -17,7 +18,9 @@ export function DuplicatePatientSheet({ patient, onClosed }) {
 
   function applyChoice() {
     onClosed();
-    if (choice === 'continue') draft.setState({ dismissedDuplicateId: patient.id, stepIndex: 1 });
+    if (choice === 'continue') {
+      draft.setState((state) => ({ checkedIdentity: formatIdentity(state), stepIndex: 1 }));
+    }
     if (choice === 'open') {
       navigation.replace(ROUTES.PATIENT_PROFILE, { patientId: patient.id });
     }

@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, Row } from '@/components';
 import { showToast } from '@/services/toasts';
 
-import { removeEntry, saveEntry, setEditor } from '../draft';
+import { hasPendingInput, removeEntry, saveEntry, setEditor } from '../draft';
 import { useDraftForm } from '../useDraftForm';
-import { useCommitHandler, useDraft, useWizard } from '../wizardContext';
+import { useCommitHandler, useDraft, useUploadState, useWizard } from '../wizardContext';
 
 /** The form for one record of a section. `entryId` is null for a new record. */
 export function RecordEditor({ section, entryId, isCollapsible, onClose }) {
@@ -17,13 +17,11 @@ export function RecordEditor({ section, entryId, isCollapsible, onClose }) {
   const { name, Fields } = section;
   const { draft } = useWizard();
   const dob = useDraft((state) => state.demographics.dob);
-  const hasInput = useDraft(
-    ({ editors }) => Boolean(editors[name]) && section.hasInput(editors[name].values),
-  );
+  const hasInput = useDraft((state) => hasPendingInput(state, section));
   const isNew = entryId === null;
   // Fixed for the life of the form, so a double tap saves one entry.
   const [id] = useState(() => entryId ?? randomUUID());
-  const [isUploading, setIsUploading] = useState(false);
+  const [isUploading, setIsUploading] = useUploadState(name);
   const form = useDraftForm({
     schema: section.schema,
     defaultValues: draft.getState().editors[name]?.values ?? section.createValues(),
@@ -35,11 +33,12 @@ export function RecordEditor({ section, entryId, isCollapsible, onClose }) {
     onClose();
   }
 
-  async function saveRecord() {
+  /** `nextEditor` opens in place of a blank form. */
+  async function saveRecord(nextEditor = null) {
     const parsedValues = isUploading ? null : await form.parseValues();
     if (!parsedValues) return false;
     const entry = { id, values: form.getValues(), record: section.toRecord(parsedValues) };
-    closeEditor((state) => saveEntry(state, name, entry));
+    closeEditor((state) => setEditor(saveEntry(state, name, entry), name, nextEditor));
     return true;
   }
 
@@ -52,7 +51,12 @@ export function RecordEditor({ section, entryId, isCollapsible, onClose }) {
 
   return (
     <Card>
-      <Fields form={form} dob={dob} onBusyChange={setIsUploading} />
+      <Fields
+        form={form}
+        dob={dob}
+        onBusyChange={setIsUploading}
+        onAddAnother={isNew && ((values) => saveRecord({ entryId: null, values }))}
+      />
       <Button
         variant="tonal"
         icon={isNew ? Plus : Check}

@@ -1,11 +1,12 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard, SectionHeader, SwitchRow } from '@/components';
 import { FileAttachments } from '@/features/files/components/FileAttachments';
+import { UrgentCareNotice } from '@/features/vitals/components/UrgentCareNotice';
 import { showToast } from '@/services/toasts';
 
+import { hasPendingInput } from '../draft';
 import {
   ALLERGIES_SECTION,
   FAMILY_HISTORY_SECTION,
@@ -13,17 +14,27 @@ import {
   MEDICATIONS_SECTION,
   VITALS_SECTION,
 } from '../sections';
-import { useCommitHandler, useDraft, useWizard } from '../wizardContext';
+import { useCommitHandler, useDraft, useUploadState, useWizard } from '../wizardContext';
 import { RecordSection } from './RecordSection';
 
 export function VitalsStep() {
-  return <RecordSection section={VITALS_SECTION} />;
+  const dob = useDraft((state) => state.demographics.dob);
+  const entries = useDraft((state) => state.entries.vitals);
+  return (
+    <>
+      {entries.map(({ id, record }) => (
+        <UrgentCareNotice key={id} vital={record} dob={dob} />
+      ))}
+      <RecordSection section={VITALS_SECTION} />
+    </>
+  );
 }
 
 export function AllergiesStep() {
   const { t } = useTranslation('allergies');
   const { draft } = useWizard();
   const hasAllergies = useDraft((state) => state.entries.allergies.length > 0);
+  const hasTypedAllergy = useDraft((state) => hasPendingInput(state, ALLERGIES_SECTION));
   const hasNoKnownAllergies = useDraft((state) => state.hasNoKnownAllergies);
   return (
     <>
@@ -34,6 +45,7 @@ export function AllergiesStep() {
             tone="success"
             title={t('noneKnown')}
             value={hasNoKnownAllergies}
+            isDisabled={hasTypedAllergy}
             onChange={(value) => draft.setState({ hasNoKnownAllergies: value })}
           />
         </ListCard>
@@ -51,7 +63,7 @@ export function RecordsStep() {
   const { t } = useTranslation('onboarding');
   const { draft } = useWizard();
   const files = useDraft((state) => state.files);
-  const [isUploading, setIsUploading] = useState(false);
+  const [isUploading, setIsUploading] = useUploadState('fileIds');
 
   useCommitHandler('fileIds', () => {
     if (isUploading) showToast(t('uploadPending'), 'info');

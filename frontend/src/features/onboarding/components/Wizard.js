@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { Button, Screen, Stack, Text } from '@/components';
+import { Button, Screen, Stack, Text, UnsavedChangesGuard } from '@/components';
 import { getAdapters } from '@/services/adapters';
 import { spacing } from '@/theme';
 
 import { STEPS } from '../steps';
 import { useWizardNavigation } from '../useWizardNavigation';
-import { useDraft, useWizard } from '../wizardContext';
+import { useDraft, useHasPendingUpload, useWizard } from '../wizardContext';
+import { AlreadySavedSheet } from './AlreadySavedSheet';
 import { WizardProgress } from './WizardProgress';
 
 // The pinned button rides on the keyboard, and a focused field stays above both.
@@ -18,14 +19,26 @@ export function Wizard() {
   const { t } = useTranslation('onboarding');
   const { pager } = getAdapters();
   const { mode } = useWizard();
-  const draftKey = useDraft((draft) => draft.idempotencyKey);
-  const { stepIndex, isLastStep, isBusy, openStep, submitStep } = useWizardNavigation();
+  const draftId = useDraft((draft) => draft.id);
+  // A restored draft opens on its last step, which must show whose it is.
+  const patientName = useDraft((draft) => draft.stepIndex > 0 && draft.demographics.name);
+  const hasPendingUpload = useHasPendingUpload();
+  const {
+    stepIndex,
+    isLastStep,
+    isBusy,
+    isAlreadySaved,
+    openStep,
+    submitStep,
+    dismissAlreadySaved,
+  } = useWizardNavigation();
   const openPreviousStep = stepIndex > 0 ? () => openStep(stepIndex - 1) : undefined;
   const canSkip = stepIndex > 0 && !isLastStep;
 
   return (
     <Screen
       title={t(`titles.${mode}`)}
+      subtitle={mode !== 'self' && patientName}
       isScrollable={false}
       onBack={openPreviousStep}
       action={
@@ -48,13 +61,13 @@ export function Wizard() {
       }
     >
       <WizardProgress step={stepIndex + 1} stepCount={STEPS.length} />
-      <pager.Pager key={draftKey} pageIndex={stepIndex} onBack={openPreviousStep}>
+      <pager.Pager key={draftId} pageIndex={stepIndex} onBack={openPreviousStep}>
         {STEPS.map(({ name, Content }, index) => (
           <View
             key={name}
             aria-hidden={index !== stepIndex}
             collapsable={false}
-            style={styles.page}
+            style={[styles.page, isBusy && styles.busyPage]}
           >
             <KeyboardAwareScrollView
               enabled={index === stepIndex}
@@ -76,11 +89,17 @@ export function Wizard() {
           </View>
         ))}
       </pager.Pager>
+      {isAlreadySaved && (
+        <AlreadySavedSheet onResubmit={submitStep} onClosed={dismissAlreadySaved} />
+      )}
+      <UnsavedChangesGuard hasUnsavedChanges={hasPendingUpload} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
+  // An edit during the request would be deleted with the draft.
+  busyPage: { pointerEvents: 'none' },
   content: { padding: spacing.lg, paddingTop: spacing.xs },
 });

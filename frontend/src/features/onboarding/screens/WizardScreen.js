@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { createStore } from 'zustand';
 
 import { Screen, SkeletonList } from '@/components';
 import { useCurrentUser } from '@/services/currentUser';
@@ -23,7 +24,13 @@ export function WizardScreen() {
 
   useEffect(() => {
     openDraftStore(mode, defaultName).then((store) =>
-      setWizard({ ...store, mode, defaultName, commitHandlers: new Map() }),
+      setWizard({
+        ...store,
+        mode,
+        defaultName,
+        commitHandlers: new Map(),
+        uploadStates: createStore(() => ({})),
+      }),
     );
   }, [mode, defaultName]);
 

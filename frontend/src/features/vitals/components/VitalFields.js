@@ -20,13 +20,18 @@ import { UrgentCareNotice } from './UrgentCareNotice';
 // A partly typed value, such as the 14 of 142, must not raise an alarm.
 const ADVICE_DELAY_MS = 1000;
 
-/** The fields of `vitalSchema`. With `dob`, a dangerous reading shows advice before it is saved. */
-export function VitalFields({ form, dob, hasTypeChoice = true, hasTime = true }) {
+/**
+ * The fields of `vitalSchema`. With `dob`, a dangerous reading shows advice before it is saved.
+ * Choosing another type keeps the typed number. With `onAddAnother`, a complete reading is instead
+ * left for the caller to save, and the callback receives the values of the next form.
+ */
+export function VitalFields({ form, dob, onAddAnother }) {
   const { t } = useTranslation('vitals');
   const values = useWatch({ control: form.control });
   const { type, unit, date, time } = values;
   const typedValue = `${values.value}/${values.diastolic}`;
   const isTyping = useDebouncedValue(typedValue, ADVICE_DELAY_MS) !== typedValue;
+  const isComplete = vitalSchema.isValidSync(values);
   const typeOptions = Object.entries(VITAL_TYPES).map(([value, { icon }]) => ({
     value,
     icon,
@@ -38,7 +43,14 @@ export function VitalFields({ form, dob, hasTypeChoice = true, hasTime = true })
   }));
 
   function changeType(newType) {
-    if (newType !== type) form.reset({ ...getVitalFormValues({ type: newType }), date, time });
+    if (newType === type) return;
+    const nextValues = { ...getVitalFormValues({ type: newType }), date, time };
+    if (onAddAnother && isComplete) {
+      onAddAnother(nextValues);
+    } else {
+      form.setValue('type', newType);
+      changeUnit(nextValues.unit);
+    }
   }
 
   function changeUnit(newUnit) {
@@ -48,14 +60,12 @@ export function VitalFields({ form, dob, hasTypeChoice = true, hasTime = true })
 
   return (
     <>
-      {hasTypeChoice && (
-        <ChipGroup
-          label={t('fields.type')}
-          options={typeOptions}
-          value={type}
-          onChange={changeType}
-        />
-      )}
+      <ChipGroup
+        label={t('fields.type')}
+        options={typeOptions}
+        value={type}
+        onChange={changeType}
+      />
       {unitOptions.length > 1 && (
         <SegmentedControl
           label={t('fields.unit')}
@@ -65,7 +75,7 @@ export function VitalFields({ form, dob, hasTypeChoice = true, hasTime = true })
         />
       )}
       <ValueFields form={form} type={type} unit={unit} />
-      {!isTyping && vitalSchema.isValidSync(values) && (
+      {!isTyping && isComplete && (
         <UrgentCareNotice vital={toVitalRequest(vitalSchema.cast(values))} dob={dob} />
       )}
       {type === 'glucose' && (
@@ -79,18 +89,16 @@ export function VitalFields({ form, dob, hasTypeChoice = true, hasTime = true })
           ]}
         />
       )}
-      {hasTime && (
-        <Row align="flex-start">
-          <DateTimeField
-            form={form}
-            name="date"
-            label={t('fields.date')}
-            maximumDate={getToday()}
-            fill
-          />
-          <DateTimeField form={form} name="time" mode="time" label={t('fields.time')} fill />
-        </Row>
-      )}
+      <Row align="flex-start">
+        <DateTimeField
+          form={form}
+          name="date"
+          label={t('fields.date')}
+          maximumDate={getToday()}
+          fill
+        />
+        <DateTimeField form={form} name="time" mode="time" label={t('fields.time')} fill />
+      </Row>
     </>
   );
 }

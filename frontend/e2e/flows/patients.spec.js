@@ -93,3 +93,18 @@ test("the patient reads the doctor's note as the visit summary", async ({ api, o
   await openScreen(patientPage, 'AppointmentDetail', { appointmentId });
   await expect(getText(patientPage, 'Migraine')).toBeVisible();
 });
+
+test('deletes a family member that was added by mistake', async ({ api, openApp }) => {
+  const account = await api.createPatient();
+  await account.post('/patients', { name: 'Hania Riaz', dob: '2020-03-01', sex: 'female' });
+  const page = await openApp(account);
+  await openScreen(page, 'Family');
+  await getButton(page, /Hania Riaz/).click();
+
+  await getButton(page, 'Delete profile').click();
+  await getButton(page, 'Delete').click();
+
+  await getText(page, 'Profile deleted').waitFor();
+  await getButton(page, /Amna Riaz/).waitFor();
+  await expect(getText(page, 'Hania Riaz')).toBeHidden();
+});

@@ -1,8 +1,5 @@
 const { openTab } = require('./actions');
-
-function chooseRadio(scope, name) {
-  return scope.getByRole('radio', { name, exact: true }).click();
-}
+const { chooseRadio } = require('./patients');
 
 async function openHistorySection(page, sectionName) {
   await openTab(page, 'Health');

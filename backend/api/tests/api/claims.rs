@@ -360,3 +360,39 @@ async fn merge_into_another_accounts_profile_is_403() {
     response.expect_problem(403, "access_denied");
     assert_eq!(app.count_rows("patients").await, 3);
 }
+
+#[tokio::test]
+async fn deleting_a_merged_allergy_does_not_restore_the_targets_declaration() {
+    let (_app, unclaimed, claimant) = start_claim_app().await;
+    let child = json!({ "name": "Zoya", "dob": DOB, "sex": "female", "hasNoKnownAllergies": true });
+    let child_id = claimant.post("/patients", child).await.expect_created_id();
+    unclaimed
+        .merge_as(&claimant, child_id)
+        .await
+        .expect_status(201);
+    let summary_path = format!("/patients/{child_id}/allergy-summary");
+    let summary = claimant.get(&summary_path).await.body;
+    let allergy_id = summary["items"][0]["id"].as_str().unwrap();
+
+    claimant
+        .delete(&format!("/patients/{child_id}/allergies/{allergy_id}"))
+        .await
+        .expect_status(204);
+
+    assert_eq!(
+        claimant.get(&summary_path).await.body["hasNoKnownAllergies"],
+        false
+    );
+}
+
+#[tokio::test]
+async fn claimed_family_member_cannot_be_deleted() {
+    let (_app, unclaimed, claimant) = start_claim_app().await;
+    unclaimed.claim_as(&claimant, DOB).await.expect_status(201);
+
+    let response = claimant
+        .delete(&format!("/patients/{}", unclaimed.id))
+        .await;
+
+    response.expect_problem(409, "patient_not_deletable");
+}

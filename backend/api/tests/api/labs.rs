@@ -193,6 +193,32 @@ async fn file_left_out_of_a_corrected_result_is_deleted() {
 }
 
 #[tokio::test]
+async fn patients_report_that_a_doctor_removes_moves_to_the_patients_files() {
+    let OrderedLab {
+        patient,
+        doctor,
+        path,
+        ..
+    } = &start_app_with_order().await;
+    let file_id = patient
+        .upload_file("Report", PDF_CONTENT)
+        .await
+        .expect_created_id();
+    patient
+        .put(&format!("{path}/result"), json!({ "fileIds": [file_id] }))
+        .await
+        .expect_status(200);
+
+    doctor
+        .put(&format!("{path}/result"), build_result("HbA1c"))
+        .await
+        .expect_status(200);
+
+    let page = patient.get(&patient.build_path("files")).await.body;
+    assert_eq!(collect_item_fields(&page, "label"), ["Report"]);
+}
+
+#[tokio::test]
 async fn status_cannot_move_back_from_resulted() {
     let OrderedLab { patient, path, .. } = &start_app_with_order().await;
     patient

@@ -1,8 +1,9 @@
+use nabz_dev::client::ApiResponse;
 use serde_json::{Value, json};
 
 use crate::support::{
     TestApp,
-    patients::{TreatedPatient, collect_item_fields},
+    patients::{TestPatient, TreatedPatient, build_full_patient_request, collect_item_fields},
 };
 
 fn build_child() -> Value {
@@ -103,4 +104,52 @@ async fn treating_doctor_cannot_edit_the_demographics_of_an_accounts_patient() {
 
     response.expect_problem(403, "access_denied");
     assert_eq!(patient.get(&path).await.body["name"], "Sana Tariq");
+}
+
+async fn create_family_member(holder: &TestPatient) -> TestPatient {
+    let request = build_full_patient_request(holder, "Zoya").await;
+    TestPatient {
+        account: holder.account.clone(),
+        patient_id: holder.post("/patients", request).await.expect_created_id(),
+    }
+}
+
+async fn delete_patient(patient: &TestPatient) -> ApiResponse {
+    patient
+        .delete(&format!("/patients/{}", patient.patient_id))
+        .await
+}
+
+#[tokio::test]
+async fn deleting_a_family_member_deletes_their_records_and_files() {
+    let app = TestApp::start().await;
+    let member = create_family_member(&app.create_patient().await).await;
+
+    delete_patient(&member).await.expect_status(204);
+
+    app.run_due_jobs().await;
+    assert_eq!(app.count_rows("patients").await, 1);
+    assert_eq!(app.count_rows("medications").await, 0);
+    assert_eq!(std::fs::read_dir(&app.file_directory).unwrap().count(), 0);
+}
+
+#[tokio::test]
+async fn family_member_with_an_appointment_cannot_be_deleted() {
+    let app = TestApp::start().await;
+    let member = create_family_member(&app.create_patient().await).await;
+    app.insert_appointment(&member, &app.create_doctor().await, "completed")
+        .await;
+
+    let response = delete_patient(&member).await;
+
+    response.expect_problem(409, "patient_not_deletable");
+}
+
+#[tokio::test]
+async fn account_holder_cannot_be_deleted() {
+    let app = TestApp::start().await;
+
+    let response = delete_patient(&app.create_patient().await).await;
+
+    response.expect_problem(409, "patient_not_deletable");
 }

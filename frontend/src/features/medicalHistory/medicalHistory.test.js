@@ -7,6 +7,8 @@ import { addDaysToDate, getToday } from '@/utils/dates';
 import { fillField, pressButton } from '@test/actions';
 import { api, openScreen, renderApp } from '@test/renderApp';
 
+import { createTreatedPatient } from '../../../dev/testData/patients';
+
 async function chooseRadio(name) {
   await userEvent.press(await screen.findByRole('radio', { name }));
 }
@@ -36,6 +38,33 @@ test('a reading added on the detail screen joins its list', async () => {
   await pressButton('Save');
 
   expect(await screen.findByRole('button', { name: '72.5 kg' })).toBeOnTheScreen();
+});
+
+test('a typed reading stays when its type is changed', async () => {
+  const patient = await api.createPatient();
+  await renderApp(patient);
+  await openScreen(ROUTES.VITAL_DETAIL, { patientId: patient.user.patientId, type: 'weight' });
+  await pressButton('Add a reading');
+  await fillField('Reading', '72');
+
+  await chooseRadio('Heart rate');
+
+  expect(screen.getByLabelText('Reading')).toHaveDisplayValue('72');
+});
+
+test("a doctor can open their own allergy entry for editing, but not the patient's", async () => {
+  const buildAllergy = (substance) => ({ substance, reaction: '', severity: 'mild' });
+  const { doctor, patientId } = await createTreatedPatient(api, {
+    allergies: [buildAllergy('Latex')],
+  });
+  await doctor.post(`/patients/${patientId}/allergies`, buildAllergy('Iodine'));
+  await renderApp(doctor);
+
+  await openScreen(ROUTES.PATIENT_HISTORY, { patientId, section: 'allergies' });
+
+  await screen.findByText('Latex');
+  expect(screen.getByRole('button', { name: /^Iodine/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Latex/ })).not.toBeOnTheScreen();
 });
 
 test('the server accepts the lowest and highest value that the form accepts', async () => {

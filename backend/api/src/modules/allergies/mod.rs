@@ -6,7 +6,6 @@ mod routes;
 mod service;
 
 pub use models::{Allergy, AllergyDetails, AllergySeverity, AllergySummary};
-pub use repository::list_allergies;
 pub use service::{create_allergy, declare_no_known_allergies, get_allergy_summary};
 
 pub fn create_module() -> crate::Module {

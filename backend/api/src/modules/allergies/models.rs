@@ -1,7 +1,8 @@
 use garde::Validate;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
-use uuid::Uuid;
+
+use crate::access::RecordIds;
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
@@ -22,17 +23,17 @@ pub struct AllergyDetails {
     pub severity: AllergySeverity,
 }
 
-#[derive(Clone, Serialize, Deserialize, ToSchema)]
+#[derive(Clone, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct Allergy {
-    pub id: Uuid,
-    pub patient_id: Uuid,
+    #[serde(flatten)]
+    pub ids: RecordIds,
     #[serde(flatten)]
     pub details: AllergyDetails,
 }
 
 /// Every allergy. With no items and no declaration, allergies are "not recorded".
-#[derive(Clone, Serialize, Deserialize, ToSchema)]
+#[derive(Clone, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct AllergySummary {
     pub items: Vec<Allergy>,

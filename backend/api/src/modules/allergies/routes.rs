@@ -5,11 +5,12 @@ use uuid::Uuid;
 
 use super::{
     models::{Allergy, AllergyDeclaration, AllergyDetails, AllergySummary},
-    repository, service,
+    repository::ALLERGIES,
+    service,
 };
 use crate::{
     ApiResult, AppState, RecordType,
-    access::authorize_patient_access,
+    access::{RecordIds, authorize_patient_access},
     audit::AuditAction::{Create, Delete, Read, Update},
     http::{Created, DOCTOR, Json, PATIENT, Page, PageQuery, Path, Query, Session},
 };
@@ -34,7 +35,8 @@ async fn list_allergies(
 ) -> ApiResult<Json<Page<Allergy>>> {
     let access =
         authorize_patient_access(&mut context, &user, id, Read, RecordType::Allergy).await?;
-    repository::list_allergies(&mut context, &access, &page)
+    ALLERGIES
+        .list_page(&mut context, &access, &page)
         .await
         .map(Json)
 }
@@ -56,11 +58,8 @@ async fn create_allergy(
             service::create_allergy(transaction, &access, allergy_id, &details).boxed()
         })
         .await?;
-    Ok(Created(Allergy {
-        id: allergy_id,
-        patient_id: id,
-        details,
-    }))
+    let ids = RecordIds::new(allergy_id, &access);
+    Ok(Created(Allergy { ids, details }))
 }
 
 #[utoipa::path(
@@ -77,14 +76,12 @@ async fn update_allergy(
         authorize_patient_access(&mut context, &user, id, Update, RecordType::Allergy).await?;
     context
         .run_transaction(|transaction| {
-            service::update_allergy(transaction, &access, allergy_id, &details).boxed()
+            ALLERGIES
+                .update_record(transaction, &access, allergy_id, &details)
+                .boxed()
         })
-        .await?;
-    Ok(Json(Allergy {
-        id: allergy_id,
-        patient_id: id,
-        details,
-    }))
+        .await
+        .map(Json)
 }
 
 #[utoipa::path(

@@ -2,7 +2,7 @@ use uuid::Uuid;
 
 use super::{
     models::{AllergyDetails, AllergySummary},
-    repository,
+    repository::{self, ALLERGIES},
 };
 use crate::{
     ApiError, ApiResult,
@@ -18,7 +18,7 @@ pub async fn get_allergy_summary(
     context: &mut Context,
     access: &PatientAccess,
 ) -> ApiResult<AllergySummary> {
-    let items = repository::list_all_allergies(context, access).await?;
+    let items = ALLERGIES.list_all_records(context, access).await?;
     let has_no_known_allergies =
         items.is_empty() && repository::has_declaration(context, access).await?;
     Ok(AllergySummary {
@@ -33,24 +33,15 @@ pub async fn create_allergy(
     allergy_id: Uuid,
     details: &AllergyDetails,
 ) -> ApiResult<()> {
-    let allergies = repository::list_all_allergies(transaction, access).await?;
+    let allergies = ALLERGIES.list_all_records(transaction, access).await?;
     if allergies.len() >= MAX_ALLERGIES {
         let detail = format!("a patient has at most {MAX_ALLERGIES} allergies");
         return Err(ApiError::conflict("too_many_allergies", detail));
     }
     repository::delete_declarations(transaction, access).await?;
-    repository::insert_allergy(transaction, access, allergy_id, details).await?;
-    publish_patient_change(transaction, access.patient_id(), Allergy, allergy_id).await
-}
-
-pub async fn update_allergy(
-    transaction: &mut Transaction<'_>,
-    access: &PatientAccess,
-    allergy_id: Uuid,
-    details: &AllergyDetails,
-) -> ApiResult<()> {
-    repository::update_allergy(transaction, access, allergy_id, details).await?;
-    publish_patient_change(transaction, access.patient_id(), Allergy, allergy_id).await
+    ALLERGIES
+        .create_record(transaction, access, allergy_id, details)
+        .await
 }
 
 pub async fn delete_allergy(
@@ -58,8 +49,11 @@ pub async fn delete_allergy(
     access: &PatientAccess,
     allergy_id: Uuid,
 ) -> ApiResult<()> {
-    repository::delete_allergy(transaction, access, allergy_id).await?;
-    publish_patient_change(transaction, access.patient_id(), Allergy, allergy_id).await
+    ALLERGIES
+        .delete_record(transaction, access, allergy_id)
+        .await?;
+    // A merge can leave a declaration beside an allergy that contradicted it.
+    repository::delete_declarations(transaction, access).await
 }
 
 pub async fn declare_no_known_allergies(

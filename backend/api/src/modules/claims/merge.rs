@@ -29,25 +29,15 @@ pub async fn merge_patient(
     patients::update_patient(transaction, &target).await?;
 
     move_records(transaction, source.id, target.id).await?;
-    sqlx::query!("DELETE FROM patients WHERE id = ?", source.id)
-        .execute(transaction.connection())
-        .await?;
-    Ok(())
+    patients::delete_patient_row(transaction, source.id).await
 }
 
-/// The tables come from the schema, so a new record type cannot be left behind.
 async fn move_records(
     transaction: &mut Transaction<'_>,
     source_id: Uuid,
     target_id: Uuid,
 ) -> ApiResult<()> {
-    let tables: Vec<String> = sqlx::query_scalar(
-        "SELECT CAST(table_name AS CHAR) FROM information_schema.columns
-         WHERE table_schema = DATABASE() AND column_name = 'patient_id' ORDER BY table_name",
-    )
-    .fetch_all(transaction.connection())
-    .await?;
-    for table in tables {
+    for table in patients::list_record_tables(transaction).await? {
         let statement = format!("UPDATE `{table}` SET patient_id = ? WHERE patient_id = ?");
         sqlx::query(AssertSqlSafe(statement))
             .bind(target_id)

@@ -3,10 +3,9 @@
 mod models;
 mod repository;
 mod routes;
-mod service;
 
 pub use models::FamilyHistoryDetails;
-pub use service::create_family_history;
+pub use repository::FAMILY_HISTORY;
 
 pub fn create_module() -> crate::Module {
     crate::Module::new(routes::create_router())

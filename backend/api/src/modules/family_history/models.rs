@@ -1,7 +1,8 @@
 use garde::Validate;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
-use uuid::Uuid;
+
+use crate::access::RecordIds;
 
 /// What a client writes, and the encrypted part of the row.
 #[derive(Clone, Serialize, Deserialize, ToSchema, Validate)]
@@ -15,8 +16,8 @@ pub struct FamilyHistoryDetails {
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct FamilyHistory {
-    pub id: Uuid,
-    pub patient_id: Uuid,
+    #[serde(flatten)]
+    pub ids: RecordIds,
     #[serde(flatten)]
     pub details: FamilyHistoryDetails,
 }

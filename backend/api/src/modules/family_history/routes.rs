@@ -5,11 +5,11 @@ use uuid::Uuid;
 
 use super::{
     models::{FamilyHistory, FamilyHistoryDetails},
-    repository, service,
+    repository::FAMILY_HISTORY,
 };
 use crate::{
     ApiResult, AppState, RecordType,
-    access::authorize_patient_access,
+    access::{RecordIds, authorize_patient_access},
     audit::AuditAction::{Create, Delete, Read, Update},
     http::{Created, DOCTOR, Json, PATIENT, Page, PageQuery, Path, Query, Session},
 };
@@ -33,7 +33,8 @@ async fn list_family_history(
 ) -> ApiResult<Json<Page<FamilyHistory>>> {
     let access =
         authorize_patient_access(&mut context, &user, id, Read, RecordType::FamilyHistory).await?;
-    repository::list_family_history(&mut context, &access, &page)
+    FAMILY_HISTORY
+        .list_page(&mut context, &access, &page)
         .await
         .map(Json)
 }
@@ -53,14 +54,13 @@ async fn create_family_history(
             .await?;
     let entry_id = context
         .run_idempotent_transaction(|transaction, entry_id| {
-            service::create_family_history(transaction, &access, entry_id, &details).boxed()
+            FAMILY_HISTORY
+                .create_record(transaction, &access, entry_id, &details)
+                .boxed()
         })
         .await?;
-    Ok(Created(FamilyHistory {
-        id: entry_id,
-        patient_id: id,
-        details,
-    }))
+    let ids = RecordIds::new(entry_id, &access);
+    Ok(Created(FamilyHistory { ids, details }))
 }
 
 #[utoipa::path(
@@ -78,14 +78,12 @@ async fn update_family_history(
             .await?;
     context
         .run_transaction(|transaction| {
-            service::update_family_history(transaction, &access, entry_id, &details).boxed()
+            FAMILY_HISTORY
+                .update_record(transaction, &access, entry_id, &details)
+                .boxed()
         })
-        .await?;
-    Ok(Json(FamilyHistory {
-        id: entry_id,
-        patient_id: id,
-        details,
-    }))
+        .await
+        .map(Json)
 }
 
 #[utoipa::path(
@@ -102,7 +100,9 @@ async fn delete_family_history(
             .await?;
     context
         .run_transaction(|transaction| {
-            service::delete_family_history(transaction, &access, entry_id).boxed()
+            FAMILY_HISTORY
+                .delete_record(transaction, &access, entry_id)
+                .boxed()
         })
         .await?;
     Ok(StatusCode::NO_CONTENT)

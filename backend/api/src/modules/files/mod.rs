@@ -12,6 +12,7 @@ mod service;
 use futures_util::FutureExt;
 
 pub use models::{File, FileParent};
+pub use patient_service::{delete_files_of_patient, detach_file};
 pub use repository::list_files_of_parent;
 pub use service::{CONTENT_NAMESPACE, attach_file, delete_file};
 

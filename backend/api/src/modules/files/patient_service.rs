@@ -8,7 +8,7 @@ use super::{
 };
 use crate::{
     ApiError, ApiResult, RecordType,
-    access::{PatientAccess, Relationship, build_access_denied_error, publish_patient_change},
+    access::{PatientAccess, publish_patient_change},
     database::{Context, Transaction},
 };
 
@@ -49,7 +49,31 @@ pub async fn delete_patient_file(
     publish_patient_change(transaction, access.patient_id(), RecordType::File, file_id).await
 }
 
-/// A doctor changes only their own uploads: the patient may have no other copy of theirs.
+/// Removes a file from one of the patient's records. The user's own upload is deleted. Another
+/// user's moves to the patient's files, because it can be the only copy.
+pub async fn detach_file(
+    transaction: &mut Transaction<'_>,
+    access: &PatientAccess,
+    file_id: Uuid,
+) -> ApiResult<()> {
+    if repository::move_foreign_upload_to_patient(transaction, access, file_id).await? {
+        publish_patient_change(transaction, access.patient_id(), RecordType::File, file_id).await
+    } else {
+        service::delete_file(transaction, file_id).await
+    }
+}
+
+/// Includes the files of the patient's lab results.
+pub async fn delete_files_of_patient(
+    transaction: &mut Transaction<'_>,
+    access: &PatientAccess,
+) -> ApiResult<()> {
+    for file_id in repository::list_patient_file_ids(transaction, access).await? {
+        service::delete_file(transaction, file_id).await?;
+    }
+    Ok(())
+}
+
 async fn get_editable_file(
     context: &mut Context,
     access: &PatientAccess,
@@ -59,8 +83,6 @@ async fn get_editable_file(
     if row.parent_id != Some(access.patient_id()) {
         return Err(ApiError::not_found(RecordType::File, file_id));
     }
-    if access.relationship() != Relationship::Owner && row.uploader_id != access.user_id() {
-        return Err(build_access_denied_error(RecordType::File));
-    }
+    access.authorize_change(row.uploader_id, RecordType::File)?;
     row.decrypt(context.keyring())
 }

@@ -4,6 +4,7 @@ use uuid::Uuid;
 use super::models::{File, FileParent, FileRow, FileUpload};
 use crate::{
     ApiError, ApiResult, RecordType,
+    access::PatientAccess,
     database::{Context, Transaction},
     encryption::Keyring,
     http::{Page, PageQuery},
@@ -58,6 +59,17 @@ pub async fn list_files_of_parent(
     Page::from_rows(rows, page, |row| row.id).try_map(|row| row.decrypt(context.keyring()))
 }
 
+pub async fn list_patient_file_ids(
+    context: &mut Context,
+    access: &PatientAccess,
+) -> ApiResult<Vec<Uuid>> {
+    let query = sqlx::query_scalar!(
+        "SELECT id FROM files WHERE patient_id = ?",
+        access.patient_id()
+    );
+    Ok(query.fetch_all(context.connection()).await?)
+}
+
 pub async fn insert_file(
     context: &mut Context,
     file_id: Uuid,
@@ -107,6 +119,25 @@ pub async fn set_parent(
         file_id,
         parent_id,
         uploader_id,
+    )
+    .execute(context.connection())
+    .await?;
+    Ok(result.rows_affected() == 1)
+}
+
+/// Returns false when the user of `access` uploaded the file, or when it no longer exists.
+pub async fn move_foreign_upload_to_patient(
+    context: &mut Context,
+    access: &PatientAccess,
+    file_id: Uuid,
+) -> ApiResult<bool> {
+    let result = sqlx::query!(
+        "UPDATE files SET parent_type = ?, parent_id = patient_id
+         WHERE id = ? AND patient_id = ? AND uploader_id <> ?",
+        RecordType::Patient,
+        file_id,
+        access.patient_id(),
+        access.user_id(),
     )
     .execute(context.connection())
     .await?;

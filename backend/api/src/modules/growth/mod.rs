@@ -1,8 +1,7 @@
 //! A child's measurements and milestones. The app plots them on the WHO curves.
 
-mod entry_repository;
-mod milestone_repository;
 mod models;
+mod repository;
 mod routes;
 mod service;
 

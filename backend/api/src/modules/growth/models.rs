@@ -2,9 +2,8 @@ use chrono::NaiveDate;
 use garde::Validate;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
-use uuid::Uuid;
 
-use crate::validation::validate_year;
+use crate::{access::RecordIds, validation::validate_year};
 
 #[derive(Clone, Copy, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
@@ -33,8 +32,8 @@ pub struct GrowthEntryDetails {
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct GrowthEntry {
-    pub id: Uuid,
-    pub patient_id: Uuid,
+    #[serde(flatten)]
+    pub ids: RecordIds,
     #[serde(flatten)]
     pub details: GrowthEntryDetails,
 }
@@ -55,8 +54,8 @@ pub struct MilestoneDetails {
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct Milestone {
-    pub id: Uuid,
-    pub patient_id: Uuid,
+    #[serde(flatten)]
+    pub ids: RecordIds,
     #[serde(flatten)]
     pub details: MilestoneDetails,
 }

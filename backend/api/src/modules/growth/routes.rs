@@ -5,11 +5,12 @@ use uuid::Uuid;
 
 use super::{
     models::{GrowthEntry, GrowthEntryDetails, GrowthRecord, Milestone, MilestoneDetails},
+    repository::{GROWTH_ENTRIES, MILESTONES},
     service,
 };
 use crate::{
     ApiResult, AppState, RecordType,
-    access::authorize_patient_access,
+    access::{RecordIds, authorize_patient_access},
     audit::AuditAction::{Create, Delete, Read, Update},
     http::{Created, DOCTOR, Json, PATIENT, Path, Session},
 };
@@ -56,11 +57,8 @@ async fn create_growth_entry(
             service::create_growth_entry(transaction, &access, entry_id, &details).boxed()
         })
         .await?;
-    Ok(Created(GrowthEntry {
-        id: entry_id,
-        patient_id: id,
-        details,
-    }))
+    let ids = RecordIds::new(entry_id, &access);
+    Ok(Created(GrowthEntry { ids, details }))
 }
 
 #[utoipa::path(
@@ -79,12 +77,8 @@ async fn update_growth_entry(
         .run_transaction(|transaction| {
             service::update_growth_entry(transaction, &access, entry_id, &details).boxed()
         })
-        .await?;
-    Ok(Json(GrowthEntry {
-        id: entry_id,
-        patient_id: id,
-        details,
-    }))
+        .await
+        .map(Json)
 }
 
 #[utoipa::path(
@@ -100,7 +94,9 @@ async fn delete_growth_entry(
         authorize_patient_access(&mut context, &user, id, Delete, RecordType::GrowthEntry).await?;
     context
         .run_transaction(|transaction| {
-            service::delete_growth_entry(transaction, &access, entry_id).boxed()
+            GROWTH_ENTRIES
+                .delete_record(transaction, &access, entry_id)
+                .boxed()
         })
         .await?;
     Ok(StatusCode::NO_CONTENT)
@@ -123,11 +119,8 @@ async fn create_milestone(
             service::create_milestone(transaction, &access, milestone_id, &details).boxed()
         })
         .await?;
-    Ok(Created(Milestone {
-        id: milestone_id,
-        patient_id: id,
-        details,
-    }))
+    let ids = RecordIds::new(milestone_id, &access);
+    Ok(Created(Milestone { ids, details }))
 }
 
 #[utoipa::path(
@@ -146,12 +139,8 @@ async fn update_milestone(
         .run_transaction(|transaction| {
             service::update_milestone(transaction, &access, milestone_id, &details).boxed()
         })
-        .await?;
-    Ok(Json(Milestone {
-        id: milestone_id,
-        patient_id: id,
-        details,
-    }))
+        .await
+        .map(Json)
 }
 
 #[utoipa::path(
@@ -167,7 +156,9 @@ async fn delete_milestone(
         authorize_patient_access(&mut context, &user, id, Delete, RecordType::Milestone).await?;
     context
         .run_transaction(|transaction| {
-            service::delete_milestone(transaction, &access, milestone_id).boxed()
+            MILESTONES
+                .delete_record(transaction, &access, milestone_id)
+                .boxed()
         })
         .await?;
     Ok(StatusCode::NO_CONTENT)

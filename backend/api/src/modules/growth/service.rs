@@ -2,13 +2,12 @@ use chrono::NaiveDate;
 use uuid::Uuid;
 
 use super::{
-    entry_repository, milestone_repository,
-    models::{GrowthEntryDetails, GrowthRecord, MilestoneDetails},
+    models::{GrowthEntry, GrowthEntryDetails, GrowthRecord, Milestone, MilestoneDetails},
+    repository::{GROWTH_ENTRIES, MILESTONES},
 };
 use crate::{
     ApiError, ApiResult,
-    RecordType::{GrowthEntry, Milestone},
-    access::{PatientAccess, publish_patient_change},
+    access::PatientAccess,
     database::{Context, Transaction},
     modules::patients,
 };
@@ -19,9 +18,9 @@ pub async fn get_growth_record(
     context: &mut Context,
     access: &PatientAccess,
 ) -> ApiResult<GrowthRecord> {
-    let mut entries = entry_repository::list_growth_entries(context, access).await?;
+    let mut entries = GROWTH_ENTRIES.list_all_records(context, access).await?;
     entries.sort_by_key(|entry| entry.details.date);
-    let milestones = milestone_repository::list_milestones(context, access).await?;
+    let milestones = MILESTONES.list_all_records(context, access).await?;
     Ok(GrowthRecord {
         entries,
         milestones,
@@ -35,10 +34,11 @@ pub async fn create_growth_entry(
     details: &GrowthEntryDetails,
 ) -> ApiResult<()> {
     validate_entry(transaction, access, details).await?;
-    let entries = entry_repository::list_growth_entries(transaction, access).await?;
+    let entries = GROWTH_ENTRIES.list_all_records(transaction, access).await?;
     check_capacity(entries.len())?;
-    entry_repository::insert_growth_entry(transaction, access, entry_id, details).await?;
-    publish_patient_change(transaction, access.patient_id(), GrowthEntry, entry_id).await
+    GROWTH_ENTRIES
+        .create_record(transaction, access, entry_id, details)
+        .await
 }
 
 pub async fn update_growth_entry(
@@ -46,19 +46,11 @@ pub async fn update_growth_entry(
     access: &PatientAccess,
     entry_id: Uuid,
     details: &GrowthEntryDetails,
-) -> ApiResult<()> {
+) -> ApiResult<GrowthEntry> {
     validate_entry(transaction, access, details).await?;
-    entry_repository::update_growth_entry(transaction, access, entry_id, details).await?;
-    publish_patient_change(transaction, access.patient_id(), GrowthEntry, entry_id).await
-}
-
-pub async fn delete_growth_entry(
-    transaction: &mut Transaction<'_>,
-    access: &PatientAccess,
-    entry_id: Uuid,
-) -> ApiResult<()> {
-    entry_repository::delete_growth_entry(transaction, access, entry_id).await?;
-    publish_patient_change(transaction, access.patient_id(), GrowthEntry, entry_id).await
+    GROWTH_ENTRIES
+        .update_record(transaction, access, entry_id, details)
+        .await
 }
 
 pub async fn create_milestone(
@@ -68,7 +60,7 @@ pub async fn create_milestone(
     details: &MilestoneDetails,
 ) -> ApiResult<()> {
     validate_milestone(transaction, access, details).await?;
-    let milestones = milestone_repository::list_milestones(transaction, access).await?;
+    let milestones = MILESTONES.list_all_records(transaction, access).await?;
     check_capacity(milestones.len())?;
     if milestones
         .iter()
@@ -77,8 +69,9 @@ pub async fn create_milestone(
         let detail = "the patient already has a milestone with this name";
         return Err(ApiError::conflict("milestone_exists", detail));
     }
-    milestone_repository::insert_milestone(transaction, access, milestone_id, details).await?;
-    publish_patient_change(transaction, access.patient_id(), Milestone, milestone_id).await
+    MILESTONES
+        .create_record(transaction, access, milestone_id, details)
+        .await
 }
 
 pub async fn update_milestone(
@@ -86,19 +79,11 @@ pub async fn update_milestone(
     access: &PatientAccess,
     milestone_id: Uuid,
     details: &MilestoneDetails,
-) -> ApiResult<()> {
+) -> ApiResult<Milestone> {
     validate_milestone(transaction, access, details).await?;
-    milestone_repository::update_milestone(transaction, access, milestone_id, details).await?;
-    publish_patient_change(transaction, access.patient_id(), Milestone, milestone_id).await
-}
-
-pub async fn delete_milestone(
-    transaction: &mut Transaction<'_>,
-    access: &PatientAccess,
-    milestone_id: Uuid,
-) -> ApiResult<()> {
-    milestone_repository::delete_milestone(transaction, access, milestone_id).await?;
-    publish_patient_change(transaction, access.patient_id(), Milestone, milestone_id).await
+    MILESTONES
+        .update_record(transaction, access, milestone_id, details)
+        .await
 }
 
 fn check_capacity(row_count: usize) -> ApiResult<()> {

@@ -134,7 +134,8 @@ async fn mark_lab_sample_taken(
         .map(Json)
 }
 
-/// Adds or replaces the result. A file that `fileIds` no longer lists is deleted.
+/// Adds or replaces the result. A file that `fileIds` no longer lists is deleted if the caller
+/// uploaded it, and otherwise moves to the patient's files.
 #[utoipa::path(
     put,
     path = "/lab-orders/{id}/result",

@@ -214,7 +214,7 @@ async fn replace_files(
 ) -> ApiResult<()> {
     for file_id in &record.content.file_ids {
         if !file_ids.contains(file_id) {
-            files::delete_file(transaction, *file_id).await?;
+            files::detach_file(transaction, access, *file_id).await?;
         }
     }
     let parent = FileParent::LabOrder {

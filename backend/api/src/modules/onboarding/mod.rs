@@ -10,7 +10,7 @@ use uuid::Uuid;
 
 use super::{
     allergies::{self, AllergyDetails},
-    family_history::{self, FamilyHistoryDetails},
+    family_history::{FAMILY_HISTORY, FamilyHistoryDetails},
     files::{self, FileParent},
     labs::{self, NewLabResult},
     medications::{self, MedicationDetails},
@@ -120,7 +120,9 @@ async fn insert_records(
         allergies::declare_no_known_allergies(transaction, access).await?;
     }
     for entry in &request.family_history {
-        family_history::create_family_history(transaction, access, Uuid::now_v7(), entry).await?;
+        FAMILY_HISTORY
+            .create_record(transaction, access, Uuid::now_v7(), entry)
+            .await?;
     }
     for medication in &request.medications {
         medications::create_medication(transaction, access, Uuid::now_v7(), medication).await?;

@@ -146,3 +146,20 @@ pub async fn update_patient(context: &mut Context, patient: &Patient) -> ApiResu
     .await?;
     Ok(())
 }
+
+/// The caller has deleted or moved the patient's records.
+pub async fn delete_patient_row(context: &mut Context, patient_id: Uuid) -> ApiResult<()> {
+    sqlx::query!("DELETE FROM patients WHERE id = ?", patient_id)
+        .execute(context.connection())
+        .await?;
+    Ok(())
+}
+
+/// Every table with a `patient_id`. They come from the schema, so a new one cannot be missed.
+pub async fn list_record_tables(context: &mut Context) -> ApiResult<Vec<String>> {
+    let query = sqlx::query_scalar(
+        "SELECT CAST(table_name AS CHAR) FROM information_schema.columns
+         WHERE table_schema = DATABASE() AND column_name = 'patient_id' ORDER BY table_name",
+    );
+    Ok(query.fetch_all(context.connection()).await?)
+}

@@ -1,22 +1,23 @@
+use axum::http::StatusCode;
 use futures_util::FutureExt;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
 use super::{
     models::{Patient, UpdatePatientRequest},
-    repository, service,
+    removal, repository, service,
 };
 use crate::{
     ApiResult, AppState, RecordType,
     access::authorize_patient_access,
-    audit::AuditAction::{Read, Update},
+    audit::AuditAction::{Delete, Read, Update},
     http::{DOCTOR, Json, PATIENT, Page, PageQuery, Path, Query, Session},
 };
 
 pub fn create_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .routes(routes!(list_patients))
-        .routes(routes!(get_patient, update_patient))
+        .routes(routes!(get_patient, update_patient, delete_patient))
 }
 
 /// The account holder and their family members.
@@ -61,4 +62,18 @@ async fn update_patient(
         })
         .await
         .map(Json)
+}
+
+/// Deletes a family member with all their records, unless a doctor has been involved.
+#[utoipa::path(delete, path = "/patients/{id}", responses((status = NO_CONTENT)))]
+async fn delete_patient(
+    Session { user, mut context }: Session<PATIENT>,
+    Path(id): Path<Uuid>,
+) -> ApiResult<StatusCode> {
+    let access =
+        authorize_patient_access(&mut context, &user, id, Delete, RecordType::Patient).await?;
+    context
+        .run_transaction(|transaction| removal::delete_family_member(transaction, &access).boxed())
+        .await?;
+    Ok(StatusCode::NO_CONTENT)
 }

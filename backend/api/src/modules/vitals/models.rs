@@ -84,6 +84,14 @@ pub struct Vital {
 }
 
 #[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct AuthoredVital {
+    #[serde(flatten)]
+    pub vital: Vital,
+    pub author_id: Uuid,
+}
+
+#[derive(Serialize, ToSchema)]
 pub struct LatestVitals {
     /// The newest reading of each type that has one.
     pub items: Vec<Vital>,

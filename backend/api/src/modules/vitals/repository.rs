@@ -3,7 +3,7 @@ use std::ops::Range;
 use chrono::{DateTime, Utc};
 use uuid::Uuid;
 
-use super::models::{Vital, VitalDetails, VitalType};
+use super::models::{AuthoredVital, Vital, VitalDetails, VitalType};
 use crate::{
     ApiError, ApiResult, RecordType,
     access::PatientAccess,
@@ -44,21 +44,19 @@ pub async fn get_vital(
     context: &mut Context,
     access: &PatientAccess,
     vital_id: Uuid,
-) -> ApiResult<Vital> {
-    let ciphertext = sqlx::query_scalar!(
-        "SELECT ciphertext FROM vitals WHERE id = ? AND patient_id = ?",
+) -> ApiResult<AuthoredVital> {
+    let row = sqlx::query!(
+        "SELECT patient_id, author_id, ciphertext FROM vitals WHERE id = ? AND patient_id = ?",
         vital_id,
         access.patient_id(),
     )
     .fetch_optional(context.connection())
     .await?
     .ok_or_else(|| ApiError::not_found(RecordType::Vital, vital_id))?;
-    decrypt_vital(
-        context.keyring(),
-        vital_id,
-        access.patient_id(),
-        &ciphertext,
-    )
+    Ok(AuthoredVital {
+        vital: decrypt_vital(context.keyring(), vital_id, row.patient_id, &row.ciphertext)?,
+        author_id: row.author_id,
+    })
 }
 
 /// Newest first.
@@ -67,11 +65,10 @@ pub async fn list_vitals(
     access: &PatientAccess,
     vital_type: Option<VitalType>,
     page: &PageQuery,
-) -> ApiResult<Page<Vital>> {
+) -> ApiResult<Page<AuthoredVital>> {
     let cursor = page.decode_time_cursor()?.unwrap_or(TimeCursor::MAX);
-    let rows = sqlx::query_as!(
-        VitalRow,
-        "SELECT id, patient_id, ciphertext FROM vitals
+    let rows = sqlx::query!(
+        "SELECT id, patient_id, author_id, taken_at, ciphertext FROM vitals
          WHERE patient_id = ? AND (? OR type = ?) AND taken_at <= ? AND (taken_at < ? OR id < ?)
          ORDER BY taken_at DESC, id DESC LIMIT ?",
         access.patient_id(),
@@ -84,11 +81,16 @@ pub async fn list_vitals(
     )
     .fetch_all(context.connection())
     .await?;
-    let vitals = decrypt_rows(context.keyring(), rows)?;
-    Ok(Page::from_rows(vitals, page, |vital| TimeCursor {
-        at: vital.details.taken_at,
-        id: vital.id,
-    }))
+    let rows = Page::from_rows(rows, page, |row| TimeCursor {
+        at: row.taken_at,
+        id: row.id,
+    });
+    rows.try_map(|row| {
+        Ok(AuthoredVital {
+            vital: decrypt_vital(context.keyring(), row.id, row.patient_id, &row.ciphertext)?,
+            author_id: row.author_id,
+        })
+    })
 }
 
 pub async fn list_latest_vitals(

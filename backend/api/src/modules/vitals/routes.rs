@@ -4,7 +4,9 @@ use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
 use super::{
-    models::{LatestVitals, TrendQuery, Vital, VitalDetails, VitalFilter, VitalTrend},
+    models::{
+        AuthoredVital, LatestVitals, TrendQuery, Vital, VitalDetails, VitalFilter, VitalTrend,
+    },
     repository, service,
 };
 use crate::{
@@ -26,14 +28,14 @@ pub fn create_router() -> OpenApiRouter<AppState> {
     get,
     path = "/patients/{id}/vitals",
     params(VitalFilter, PageQuery),
-    responses((status = OK, body = Page<Vital>)),
+    responses((status = OK, body = Page<AuthoredVital>)),
 )]
 async fn list_vitals(
     Session { user, mut context }: Session<{ PATIENT | DOCTOR }>,
     Path(id): Path<Uuid>,
     Query(filter): Query<VitalFilter>,
     Query(page): Query<PageQuery>,
-) -> ApiResult<Json<Page<Vital>>> {
+) -> ApiResult<Json<Page<AuthoredVital>>> {
     let access = authorize_patient_access(&mut context, &user, id, Read, RecordType::Vital).await?;
     repository::list_vitals(&mut context, &access, filter.vital_type, &page)
         .await
@@ -74,12 +76,12 @@ async fn get_vital_trend(
 #[utoipa::path(
     get,
     path = "/patients/{id}/vitals/{vital_id}",
-    responses((status = OK, body = Vital)),
+    responses((status = OK, body = AuthoredVital)),
 )]
 async fn get_vital(
     Session { user, mut context }: Session<{ PATIENT | DOCTOR }>,
     Path((id, vital_id)): Path<(Uuid, Uuid)>,
-) -> ApiResult<Json<Vital>> {
+) -> ApiResult<Json<AuthoredVital>> {
     let access = authorize_patient_access(&mut context, &user, id, Read, RecordType::Vital).await?;
     repository::get_vital(&mut context, &access, vital_id)
         .await

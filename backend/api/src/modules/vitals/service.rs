@@ -36,10 +36,9 @@ pub async fn update_vital(
     details: &VitalDetails,
 ) -> ApiResult<()> {
     validate_vital(details, transaction.now())?;
-    repository::lock_vitals(transaction, access).await?;
-    let previous = repository::get_vital(transaction, access, vital_id).await?;
+    let previous = lock_editable_vital(transaction, access, vital_id).await?;
     repository::update_vital(transaction, vital_id, details).await?;
-    mark_daily_extremes(transaction, access, &previous.details).await?;
+    mark_daily_extremes(transaction, access, &previous).await?;
     mark_daily_extremes(transaction, access, details).await?;
     publish_patient_change(transaction, access.patient_id(), Vital, vital_id).await
 }
@@ -49,10 +48,9 @@ pub async fn delete_vital(
     access: &PatientAccess,
     vital_id: Uuid,
 ) -> ApiResult<()> {
-    repository::lock_vitals(transaction, access).await?;
-    let previous = repository::get_vital(transaction, access, vital_id).await?;
+    let previous = lock_editable_vital(transaction, access, vital_id).await?;
     repository::delete_vital(transaction, vital_id).await?;
-    mark_daily_extremes(transaction, access, &previous.details).await?;
+    mark_daily_extremes(transaction, access, &previous).await?;
     publish_patient_change(transaction, access.patient_id(), Vital, vital_id).await
 }
 
@@ -83,6 +81,17 @@ pub async fn get_trend(
         points,
         is_downsampled,
     })
+}
+
+async fn lock_editable_vital(
+    transaction: &mut Transaction<'_>,
+    access: &PatientAccess,
+    vital_id: Uuid,
+) -> ApiResult<VitalDetails> {
+    repository::lock_vitals(transaction, access).await?;
+    let stored = repository::get_vital(transaction, access, vital_id).await?;
+    access.authorize_change(stored.author_id, Vital)?;
+    Ok(stored.vital.details)
 }
 
 /// Recomputes `is_daily_extreme` for the type and day of `details`.

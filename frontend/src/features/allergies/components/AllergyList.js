@@ -1,9 +1,9 @@
-import Pencil from 'lucide-react-native/icons/pencil';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, EmptyState, Icon, Notice, QueryView } from '@/components';
+import { Button, EmptyState, Notice, QueryView } from '@/components';
+import { RecordCard } from '@/features/medicalHistory/components/RecordCard';
 import { RecordEditorSheet } from '@/features/medicalHistory/components/RecordEditorSheet';
 import { SectionScrollView } from '@/features/medicalHistory/components/SectionScrollView';
 
@@ -33,13 +33,9 @@ export function AllergyList({ patientId, editor }) {
     return (
       <>
         {items.map((allergy) => (
-          <Card key={allergy.id} onPress={() => editor.open(allergy)}>
-            <AllergyRow
-              allergy={allergy}
-              trailing={<Icon icon={Pencil} color="secondary" />}
-              isFlush
-            />
-          </Card>
+          <RecordCard key={allergy.id} record={allergy} onEdit={editor.open}>
+            {(editIcon) => <AllergyRow allergy={allergy} trailing={editIcon} isFlush />}
+          </RecordCard>
         ))}
         <Notice icon={ShieldCheck} message={t('checkedNote')} />
       </>

@@ -1,8 +1,8 @@
-import Pencil from 'lucide-react-native/icons/pencil';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Icon, QueryList } from '@/components';
+import { QueryList } from '@/components';
+import { RecordCard } from '@/features/medicalHistory/components/RecordCard';
 import { RecordEditorSheet } from '@/features/medicalHistory/components/RecordEditorSheet';
 
 import { useFamilyHistoryQuery } from '../api/familyHistoryQueries';
@@ -33,13 +33,9 @@ export function FamilyHistoryList({ patientId, editor }) {
           action: { label: t('editor.add'), onPress: editor.open },
         }}
         renderItem={(entry) => (
-          <Card onPress={() => editor.open(entry)}>
-            <FamilyHistoryRow
-              entry={entry}
-              trailing={<Icon icon={Pencil} color="secondary" />}
-              isFlush
-            />
-          </Card>
+          <RecordCard record={entry} onEdit={editor.open}>
+            {(editIcon) => <FamilyHistoryRow entry={entry} trailing={editIcon} isFlush />}
+          </RecordCard>
         )}
       />
       <RecordEditorSheet editor={editor} config={EDITOR_CONFIG} patientId={patientId} />

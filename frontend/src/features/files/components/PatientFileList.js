@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton, ListCard, Notice, QueryList, SkeletonList, TextField } from '@/components';
 import { RecordEditorSheet } from '@/features/medicalHistory/components/RecordEditorSheet';
-import { useCurrentUser } from '@/services/currentUser';
+import { useCanEditRecord } from '@/features/medicalHistory/useCanEditRecord';
 import { showToast } from '@/services/toasts';
 import { createTextSchema, yup } from '@/utils/schemas';
 
@@ -105,8 +105,7 @@ export function PatientFileList({ patientId, editor, picker, uploader }) {
 
 function PatientFileCard({ file, onEdit }) {
   const { t } = useTranslation('files');
-  const user = useCurrentUser();
-  const isEditable = user.role === 'patient' || file.uploaderId === user.id;
+  const canEdit = useCanEditRecord(file.uploaderId);
   const editButton = (
     <IconButton
       icon={Pencil}
@@ -117,7 +116,7 @@ function PatientFileCard({ file, onEdit }) {
   );
   return (
     <ListCard>
-      <FileRow file={file} trailing={isEditable && editButton} />
+      <FileRow file={file} trailing={canEdit && editButton} />
     </ListCard>
   );
 }

@@ -3,12 +3,30 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, ChipGroup, Icon, ListCard, ListItem, SectionHeader, Text } from '@/components';
+import { useCanEditRecord } from '@/features/medicalHistory/useCanEditRecord';
 import { formatDate, joinDetails } from '@/i18n/format';
 
 import { formatChildAge } from '../formatChildAge';
 import { INDICATOR_UNITS, listGrowthPoints } from '../growthPoints';
 import { GrowthChart } from './GrowthChart';
 import { GrowthAssessment, LatestMeasurement } from './GrowthReading';
+
+function GrowthEntryRow({ entry, dob, onEdit }) {
+  const { t } = useTranslation('growth');
+  const canEdit = useCanEditRecord(entry.authorId);
+  return (
+    <ListItem
+      title={joinDetails(formatChildAge(dob, entry.date), formatDate(entry.date))}
+      subtitle={joinDetails(
+        entry.weightKg && `${entry.weightKg} kg`,
+        entry.heightCm && `${entry.heightCm} cm`,
+        entry.headCm && t('headSize', { size: `${entry.headCm} cm` }),
+      )}
+      trailing={canEdit && <Icon icon={Pencil} color="secondary" />}
+      onPress={canEdit ? () => onEdit(entry) : undefined}
+    />
+  );
+}
 
 export function GrowthMeasurements({ child, entries, onEdit }) {
   const { t } = useTranslation('growth');
@@ -44,17 +62,7 @@ export function GrowthMeasurements({ child, entries, onEdit }) {
           <SectionHeader title={t('allMeasurements')} />
           <ListCard>
             {[...entries].reverse().map((entry) => (
-              <ListItem
-                key={entry.id}
-                title={joinDetails(formatChildAge(child.dob, entry.date), formatDate(entry.date))}
-                subtitle={joinDetails(
-                  entry.weightKg && `${entry.weightKg} kg`,
-                  entry.heightCm && `${entry.heightCm} cm`,
-                  entry.headCm && t('headSize', { size: `${entry.headCm} cm` }),
-                )}
-                trailing={<Icon icon={Pencil} color="secondary" />}
-                onPress={() => onEdit(entry)}
-              />
+              <GrowthEntryRow key={entry.id} entry={entry} dob={child.dob} onEdit={onEdit} />
             ))}
           </ListCard>
         </>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Icon, IconButton, Row, Stack, Text, Touchable } from '@/components';
+import { useCanEditRecord } from '@/features/medicalHistory/useCanEditRecord';
 import { formatDate } from '@/i18n/format';
 import { CONTROL_HEIGHT, spacing } from '@/theme';
 
@@ -16,6 +17,7 @@ export function MilestoneRow({ patientId, name, milestone, onEdit }) {
   const createMilestone = useCreateMilestoneMutation(patientId);
   const deleteMilestone = useDeleteMilestoneMutation(patientId);
   const isChecked = createMilestone.isPending || (Boolean(milestone) && !deleteMilestone.isPending);
+  const canEdit = useCanEditRecord(milestone?.authorId) || !milestone;
   const label = t(`milestones.${name}`);
 
   function toggleMilestone() {
@@ -30,6 +32,7 @@ export function MilestoneRow({ patientId, name, milestone, onEdit }) {
       <Touchable
         role="checkbox"
         aria-checked={isChecked}
+        isDisabled={!canEdit}
         isBusy={createMilestone.isPending || deleteMilestone.isPending}
         onPress={toggleMilestone}
         style={styles.checkbox}
@@ -48,7 +51,7 @@ export function MilestoneRow({ patientId, name, milestone, onEdit }) {
           )}
         </Stack>
       </Touchable>
-      {milestone && (
+      {milestone && canEdit && (
         <IconButton
           icon={Calendar}
           variant="plain"

@@ -20,7 +20,7 @@ export function DeleteLabOrderSheet({ labOrderId, isOpen, onClose }) {
 
   return (
     <ConfirmSheet
-      isOpen={isOpen}
+      isOpen={isOpen || deleteLabOrder.isPending}
       title={t('delete.title')}
       message={t('delete.message')}
       confirmLabel={t('common:actions.delete')}

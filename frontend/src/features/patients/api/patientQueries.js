@@ -20,6 +20,14 @@ export function useUpdatePatientMutation(patientId) {
   });
 }
 
+export function useDeletePatientMutation(patientId, onSuccess) {
+  return useApiMutation({
+    buildRequest: () => ({ method: 'delete', url: `/patients/${patientId}` }),
+    recordTypes: ['patient'],
+    onSuccess,
+  });
+}
+
 /** Once the session's user has a patient, the navigator replaces onboarding with the tabs. */
 export function completeOnboarding(user, patient) {
   return updateSessionUser({ ...user, patientId: patient.id });

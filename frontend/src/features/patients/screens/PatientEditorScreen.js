@@ -1,18 +1,24 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   Button,
   Card,
   getVisibleData,
+  IconButton,
   QueryView,
   Screen,
   SkeletonList,
   UnsavedChangesGuard,
 } from '@/components';
+import { useDisclosure } from '@/hooks/useDisclosure';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
+import { useCurrentUser } from '@/services/currentUser';
 import { showToast } from '@/services/toasts';
 
 import { usePatientQuery, useUpdatePatientMutation } from '../api/patientQueries';
+import { DeletePatientSheet } from '../components/DeletePatientSheet';
 import { DemographicsFields } from '../components/DemographicsFields';
 import { demographicsSchema, getDemographicsFormValues } from '../demographicsForm';
 
@@ -21,6 +27,10 @@ export function PatientEditorScreen({ navigation, route }) {
   const { patientId } = route.params;
   const query = usePatientQuery(patientId);
   const patient = getVisibleData(query);
+  const user = useCurrentUser();
+  const isFamilyMember = patient?.ownerUserId === user.id && !patient.isAccountHolder;
+  const deleteSheet = useDisclosure();
+  const [isDeleted, setIsDeleted] = useState(false);
   const updatePatient = useUpdatePatientMutation(patientId);
   const form = useValidatedForm({
     schema: demographicsSchema,
@@ -36,6 +46,11 @@ export function PatientEditorScreen({ navigation, route }) {
   return (
     <Screen
       title={t('editor.title')}
+      action={
+        isFamilyMember && (
+          <IconButton icon={Trash2} label={t('delete.action')} onPress={deleteSheet.open} />
+        )
+      }
       footer={
         patient && (
           <Button
@@ -54,7 +69,13 @@ export function PatientEditorScreen({ navigation, route }) {
           </Card>
         )}
       </QueryView>
-      <UnsavedChangesGuard hasUnsavedChanges={form.hasUnsavedChanges} />
+      <DeletePatientSheet
+        patientId={patientId}
+        isOpen={deleteSheet.isOpen}
+        onClose={deleteSheet.close}
+        onDeleted={() => setIsDeleted(true)}
+      />
+      <UnsavedChangesGuard hasUnsavedChanges={form.hasUnsavedChanges && !isDeleted} />
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, getVisibleData, QueryList, Screen, SectionHeader } from '@/components';
+import { Button, getVisibleData, QueryList, Screen, SectionHeader } from '@/components';
+import { RecordCard } from '@/features/medicalHistory/components/RecordCard';
 import { useRecordEditor } from '@/features/medicalHistory/components/RecordEditorSheet';
 import { usePatientQuery } from '@/features/patients/api/patientQueries';
 import { formatDateTime, joinDetails } from '@/i18n/format';
@@ -56,17 +57,19 @@ export function VitalDetailScreen({ route }) {
           message: t('empty.typeMessage'),
         }}
         renderItem={(vital) => (
-          <Card onPress={() => editor.open(vital)}>
-            <VitalRow
-              vital={vital}
-              dob={dob}
-              subtitle={joinDetails(
-                formatDateTime(vital.takenAt),
-                vital.isFasting && t('fields.fasting'),
-              )}
-              isFlush
-            />
-          </Card>
+          <RecordCard record={vital} onEdit={editor.open}>
+            {() => (
+              <VitalRow
+                vital={vital}
+                dob={dob}
+                subtitle={joinDetails(
+                  formatDateTime(vital.takenAt),
+                  vital.isFasting && t('fields.fasting'),
+                )}
+                isFlush
+              />
+            )}
+          </RecordCard>
         )}
       />
       <VitalEditorSheet editor={editor} patientId={patientId} dob={dob} />

@@ -1,7 +1,11 @@
 //! Who may open a patient's records. Record queries take a [`PatientAccess`], which only this
 //! module constructs, so no handler can skip the check or its audit entry.
 
+mod record_table;
+
 use uuid::Uuid;
+
+pub use record_table::{RecordIds, RecordTable};
 
 use crate::{
     ApiError, ApiResult, RecordType,
@@ -47,6 +51,16 @@ impl PatientAccess {
     /// When set, a query returns only rows that this doctor authored.
     pub fn author_filter(&self) -> Option<Uuid> {
         (self.relationship == Relationship::Author).then_some(self.user_id)
+    }
+
+    /// The managing account edits or deletes any entry of the medical history. A doctor changes
+    /// only their own, because an entry keeps no earlier version.
+    pub fn authorize_change(&self, author_id: Uuid, record_type: RecordType) -> ApiResult<()> {
+        if self.relationship == Relationship::Owner || author_id == self.user_id {
+            Ok(())
+        } else {
+            Err(build_access_denied_error(record_type))
+        }
     }
 }
 

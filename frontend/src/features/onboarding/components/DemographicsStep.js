@@ -71,6 +71,11 @@ export function DemographicsStep() {
             />
           )}
           <SignOutButton variant="plain" />
+          <Button
+            variant="plain"
+            label={t('deletions:request.title')}
+            onPress={() => navigation.navigate(ROUTES.DELETION_REQUEST)}
+          />
         </Stack>
       )}
       {duplicate && (

@@ -30,6 +30,7 @@ test('medication editor', async ({ api, openApp }) => {
   await captureScreen(page, 'medications-editor');
   await page.getByRole('radio', { name: 'Other' }).click();
   await selectOption(page, 'Repeats', 'On chosen days of the week');
+  await fillField(page, 'Dose', '5 ml');
   await fillField(page, 'Night', '1,5');
   await getButton(page, 'Save medicine').click();
   await captureScreen(page, 'medications-editor-errors');

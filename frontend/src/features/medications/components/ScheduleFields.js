@@ -62,6 +62,9 @@ export function ScheduleFields({ form, namePrefix }) {
       form.setValue(getName(field), value, { shouldDirty: true });
       form.clearErrors(getName(field));
     }
+    // A conflict with the schedule is shown under the dose.
+    if (form.getFieldState(getName('dose')).error?.type === 'matchesSchedule')
+      form.clearErrors(getName('dose'));
   }
 
   function selectPreset(name) {

@@ -4,7 +4,14 @@ const {
   createPendingProfessional,
   createVerifiedProfessional,
 } = require('../../dev/testData/professionals');
-const { fillField, getButton, getText, openScreen, openTab } = require('../support/actions');
+const {
+  fillField,
+  getButton,
+  getText,
+  openScreen,
+  openTab,
+  selectOption,
+} = require('../support/actions');
 const { test } = require('../support/fixtures');
 const { captureQueryStates, captureScreen } = require('../support/screenshots');
 
@@ -17,7 +24,7 @@ test('doctor search', async ({ api, openApp }) => {
   await captureScreen(page, 'doctors-sort');
   await getButton(page, 'Close').click();
   await getButton(page, 'Filters').click();
-  await page.getByRole('radio', { name: 'At home' }).click();
+  await selectOption(page, 'Visit type', 'At home');
   await captureScreen(page, 'doctors-filters');
   await getButton(page, 'Show doctors').click();
   await captureScreen(page, 'doctors-search-home');

@@ -1,10 +1,11 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ChipGroup, Field, Row, Select, Sheet, Stack } from '@/components';
 import { formatMoney } from '@/i18n/format';
 
-import { listCityOptions, listModeOptions } from '../labels';
+import { listCityOptions, listModeOptions, MODE_ICONS } from '../labels';
 
 export const NO_FILTERS = { mode: null, city: null, gender: null, maxFee: null };
 
@@ -41,8 +42,10 @@ export function DoctorFilterSheet({ isOpen, onClose, filters, onChange }) {
       }
     >
       <Stack gap="lg">
-        <FilterChips
+        <Select
           label={t('filters.mode')}
+          icon={MODE_ICONS[filters.mode] ?? Stethoscope}
+          placeholder={t('filters.any')}
           options={listModeOptions()}
           {...bindFilter('mode')}
         />

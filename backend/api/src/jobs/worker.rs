@@ -66,8 +66,10 @@ async fn claim_due_jobs(transaction: &mut Transaction<'_>) -> ApiResult<Vec<Clai
     .fetch_all(transaction.connection())
     .await?;
     for job in &jobs {
+        // A NULL last_error marks the attempt as running, so an admin's retry leaves it alone.
         sqlx::query!(
-            "UPDATE outbox_jobs SET run_at = ?, attempt_count = attempt_count + 1 WHERE id = ?",
+            "UPDATE outbox_jobs SET run_at = ?, attempt_count = attempt_count + 1, last_error = NULL
+             WHERE id = ?",
             now + LEASE_DURATION,
             job.id,
         )

@@ -86,7 +86,7 @@ pub async fn update_user(
     sqlx::query!(
         "UPDATE users
          SET name = COALESCE(?, name), phone = COALESCE(?, phone), language = COALESCE(?, language)
-         WHERE id = ?",
+         WHERE id = ? AND status <> 'deleted'",
         changes.name,
         changes.phone,
         changes.language,

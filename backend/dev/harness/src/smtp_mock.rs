@@ -1,4 +1,4 @@
-//! An SMTP server that accepts every message and keeps it.
+//! An SMTP server that keeps every message, and refuses only [`UNKNOWN_MAILBOX`].
 
 use std::sync::{Arc, Mutex};
 
@@ -7,6 +7,8 @@ use tokio::{
     io::{AsyncBufReadExt, AsyncWriteExt, BufReader},
     net::{TcpListener, TcpStream},
 };
+
+pub const UNKNOWN_MAILBOX: &str = "unknown@example.com";
 
 #[derive(Clone)]
 pub struct SmtpMock {
@@ -40,6 +42,10 @@ impl SmtpMock {
         let mut lines = BufReader::new(reader).lines();
         writer.write_all(b"220 ready\r\n").await?;
         while let Some(command) = lines.next_line().await? {
+            if command.contains(UNKNOWN_MAILBOX) {
+                writer.write_all(b"550 5.1.1 no such user\r\n").await?;
+                continue;
+            }
             if command == "DATA" {
                 writer.write_all(b"354 continue\r\n").await?;
                 let mut message_lines = Vec::new();

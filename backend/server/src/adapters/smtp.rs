@@ -8,6 +8,9 @@ use lettre::{
 use nabz_api::ports::{Mail, Mailer};
 use url::Url;
 
+/// The enhanced status code of RFC 3463.
+const UNKNOWN_MAILBOX_CODE: &str = "5.1.1";
+
 #[derive(Args)]
 pub struct SmtpSettings {
     /// smtps://user:password@host, or smtp://user:password@host?tls=required for STARTTLS.
@@ -50,14 +53,20 @@ impl Mailer for SmtpMailer {
             .subject(mail.subject)
             .header(ContentType::TEXT_PLAIN)
             .body(mail.body)?;
-        // The server's reply can quote the recipient, so the error keeps only its status code.
-        self.transport
-            .send(message)
-            .await
-            .map_err(|error| match error.status() {
-                Some(code) => anyhow::anyhow!("the SMTP server replied {code}"),
-                None => error.into(),
-            })?;
-        Ok(())
+        let Err(error) = self.transport.send(message).await else {
+            return Ok(());
+        };
+        // The server's reply can quote the recipient, so only its status code is reported.
+        match error.status() {
+            // Sign-up does not verify an address, and no retry can deliver to this one.
+            Some(code)
+                if error.is_permanent() && error.to_string().contains(UNKNOWN_MAILBOX_CODE) =>
+            {
+                tracing::warn!("mail dropped: the SMTP server replied {code}, unknown mailbox");
+                Ok(())
+            }
+            Some(code) => anyhow::bail!("the SMTP server replied {code}"),
+            None => Err(error.into()),
+        }
     }
 }

@@ -24,6 +24,12 @@ pub struct Settings {
     file_store: FileStoreSettings,
 }
 
+#[derive(Default)]
+struct FileCounts {
+    rotated: u64,
+    skipped: u64,
+}
+
 pub async fn run_command(settings: Settings) -> Result<()> {
     let keyring = settings.encryption.parse_keyring()?;
     let pool = settings.database.connect_pool().await?;
@@ -33,8 +39,9 @@ pub async fn run_command(settings: Settings) -> Result<()> {
         let row_count = rotate_column(&pool, &keyring, &table, &column).await?;
         println!("{table}.{column}: {row_count} re-encrypted");
     }
-    let file_count = rotate_files(&pool, &keyring, file_store.as_ref()).await?;
-    println!("file contents: {file_count} re-encrypted");
+    let FileCounts { rotated, skipped } =
+        rotate_files(&pool, &keyring, file_store.as_ref()).await?;
+    println!("file contents: {rotated} re-encrypted, {skipped} skipped");
     Ok(())
 }
 
@@ -101,8 +108,8 @@ async fn rotate_files(
     pool: &MySqlPool,
     keyring: &Keyring,
     file_store: &dyn FileStore,
-) -> Result<u64> {
-    let mut rotated_count = 0;
+) -> Result<FileCounts> {
+    let mut counts = FileCounts::default();
     let mut last_id = Uuid::nil();
     loop {
         let files: Vec<(Uuid, Option<Uuid>)> =
@@ -112,15 +119,17 @@ async fn rotate_files(
                 .fetch_all(pool)
                 .await?;
         if files.is_empty() {
-            return Ok(rotated_count);
+            return Ok(counts);
         }
         for (id, parent_id) in files {
             last_id = id;
             match rotate_file(pool, keyring, file_store, id).await {
-                Ok(was_rotated) => rotated_count += u64::from(was_rotated),
+                Ok(was_rotated) => counts.rotated += u64::from(was_rotated),
+                Err(_) if is_file_deleted(pool, id).await? => {}
                 // An upload that failed leaves an unattached row without content.
                 Err(error) if parent_id.is_none() => {
-                    eprintln!("skipped unattached file {id}: {error:#}")
+                    eprintln!("skipped unattached file {id}: {error:#}");
+                    counts.skipped += 1;
                 }
                 Err(error) => {
                     return Err(error).with_context(|| format!("cannot re-encrypt file {id}"));
@@ -142,13 +151,13 @@ async fn rotate_file(
     };
     call_with_timeout(file_store.put_object(id, rotated)).await?;
     // The write must not bring back a file that its owner deleted after the read.
-    if sqlx::query("SELECT 1 FROM files WHERE id = ?")
-        .bind(id)
-        .fetch_optional(pool)
-        .await?
-        .is_none()
-    {
+    if is_file_deleted(pool, id).await? {
         call_with_timeout(file_store.delete_object(id)).await?;
     }
     Ok(true)
+}
+
+async fn is_file_deleted(pool: &MySqlPool, id: Uuid) -> sqlx::Result<bool> {
+    let query = sqlx::query("SELECT 1 FROM files WHERE id = ?").bind(id);
+    Ok(query.fetch_optional(pool).await?.is_none())
 }

@@ -1,6 +1,8 @@
 use anyhow::Result;
 use nabz_dev::{client::send_request, socket_client::SocketClient};
-use nabz_harness::{accounts::create_patient, deployment::Instance, process::wait_until};
+use nabz_harness::{
+    accounts::create_patient, deployment::Instance, process::wait_until, smtp_mock::UNKNOWN_MAILBOX,
+};
 use reqwest::Method;
 use serde_json::{Value, json};
 
@@ -188,5 +190,33 @@ async fn reset_code_is_sent_over_smtp() -> Result<()> {
         message.contains(&format!("To: {}", patient.email)) && message.contains("Your code is"),
         "{message}"
     );
+    Ok(())
+}
+
+#[tokio::test]
+async fn mail_to_an_unknown_mailbox_is_not_retried() -> Result<()> {
+    let deployment = create_deployment().await?;
+    let instance = deployment.start_instance().await?;
+    create_patient(&instance).await;
+    let pool = deployment.connect_pool().await?;
+    sqlx::query("UPDATE users SET email = ?")
+        .bind(UNKNOWN_MAILBOX)
+        .execute(&pool)
+        .await?;
+
+    instance
+        .client
+        .post("/auth/reset-code", json!({ "email": UNKNOWN_MAILBOX }))
+        .await
+        .expect_status(204);
+    wait_until("the outbox is empty", async || {
+        Ok(sqlx::query("SELECT 1 FROM outbox_jobs")
+            .fetch_optional(&pool)
+            .await?
+            .is_none())
+    })
+    .await?;
+
+    assert!(instance.process.read_log()?.contains("mail dropped"));
     Ok(())
 }

@@ -88,6 +88,21 @@ async fn rotated_records_open_without_the_old_key() -> Result<()> {
 }
 
 #[tokio::test]
+async fn rotation_counts_an_unreadable_upload_as_skipped() -> Result<()> {
+    let deployment = create_deployment().await?;
+    StoredRecords::write(&deployment).await?;
+    std::fs::remove_dir_all(deployment.directory.path().join("files"))?;
+
+    let output = deployment.run_command(&["rotate-key"], "")?;
+
+    assert!(
+        output.ends_with("file contents: 0 re-encrypted, 1 skipped\n"),
+        "{output}"
+    );
+    Ok(())
+}
+
+#[tokio::test]
 async fn dump_restores_a_dropped_database() -> Result<()> {
     let deployment = create_deployment().await?;
     let records = StoredRecords::write(&deployment).await?;

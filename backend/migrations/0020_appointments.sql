@@ -17,8 +17,6 @@ CREATE TABLE payments (
     refunded_at DATETIME(6),
     created_at DATETIME(6) NOT NULL,
     UNIQUE KEY payments_gateway_ref (gateway_ref),
-    KEY payments_ref (ref_id),
-    KEY payments_created_at (created_at),
     KEY payments_user (user_id, created_at),
     KEY payments_status (status, created_at),
     FOREIGN KEY (user_id) REFERENCES users (id)
@@ -57,7 +55,7 @@ CREATE TABLE appointments (
     created_at DATETIME(6) NOT NULL,
     KEY appointments_doctor (doctor_id, start_at),
     KEY appointments_user (user_id, start_at),
-    KEY appointments_patient (patient_id, doctor_id, status),
+    KEY appointments_patient (patient_id, doctor_id, status, start_at),
     KEY appointments_status (status, end_at),
     KEY appointments_report (report_status, reported_at),
     KEY appointments_created_at (created_at),

@@ -5,7 +5,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::{
-    models::{AppointmentDetails, AppointmentStatus, Interval, NewAppointment},
+    models::{AppointmentDetails, AppointmentStatus, Interval, NewAppointment, Reservation},
     repository,
     service::{
         build_transition_error, ensure_interval_is_free, lock_own_appointment,
@@ -85,7 +85,14 @@ pub async fn create_appointment(
     payments::lock_active_payer(transaction, user_id).await?;
     repository::cancel_replaced_hold(transaction, user_id).await?;
     let slot = lock_slot(transaction, request.doctor_id, request.start, request.mode).await?;
-    ensure_interval_is_free(transaction, request.doctor_id, slot.interval, id).await?;
+    let reservation = Reservation {
+        appointment_id: id,
+        user_id,
+        patient_id: access.patient_id(),
+        doctor_id: request.doctor_id,
+        interval: slot.interval,
+    };
+    ensure_interval_is_free(transaction, &reservation).await?;
 
     let payment = NewPayment {
         id: Uuid::now_v7(),

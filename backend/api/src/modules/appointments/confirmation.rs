@@ -74,7 +74,7 @@ pub async fn lock_free_interval(
         let detail = format!("start {} overlaps a blocked date", interval.start);
         return Err(ApiError::conflict("date_blocked", detail));
     }
-    ensure_interval_is_free(transaction, doctor_id, interval, appointment.id).await
+    ensure_interval_is_free(transaction, &appointment.to_reservation(interval)).await
 }
 
 /// An accepted home visit keeps its hold, because the patient cannot simply book it again.

@@ -68,6 +68,16 @@ impl Interval {
     }
 }
 
+/// An interval that an appointment is about to occupy.
+#[derive(Clone, Copy)]
+pub struct Reservation {
+    pub appointment_id: Uuid,
+    pub user_id: Uuid,
+    pub patient_id: Uuid,
+    pub doctor_id: Uuid,
+    pub interval: Interval,
+}
+
 /// The encrypted part of the row.
 #[derive(Default, Serialize, Deserialize, ToSchema)]
 pub struct AppointmentDetails {
@@ -128,6 +138,16 @@ pub struct Appointment {
 }
 
 impl Appointment {
+    pub fn to_reservation(&self, interval: Interval) -> Reservation {
+        Reservation {
+            appointment_id: self.id,
+            user_id: self.user_id,
+            patient_id: self.patient_id,
+            doctor_id: self.doctor_id,
+            interval,
+        }
+    }
+
     pub fn is_refundable_at(&self, instant: DateTime<Utc>) -> bool {
         self.refundable_until
             .is_some_and(|deadline| instant <= deadline)

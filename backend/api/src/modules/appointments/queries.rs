@@ -63,7 +63,7 @@ struct AppointmentRow {
 
 /// SQLx checks only literal SQL, so the queries share their columns through a macro.
 macro_rules! select_appointments {
-    ($($clause:literal)+; $($argument:expr),+ $(,)?) => {
+    ($index:literal, $($clause:literal)+; $($argument:expr),+ $(,)?) => {
         sqlx::query_as!(
             AppointmentRow,
             "SELECT STRAIGHT_JOIN appointments.id, appointments.user_id, patient_id, doctor_id,
@@ -74,7 +74,7 @@ macro_rules! select_appointments {
                     report_status AS `report_status: ReportStatus`, payment_id,
                     appointments.ciphertext, patients.ciphertext AS patient_ciphertext,
                     users.name AS doctor_name, specialty AS `specialty?: Specialty`, clinic_address
-             FROM appointments
+             FROM appointments FORCE INDEX (" + $index + ")
              JOIN patients ON patients.id = patient_id
              JOIN users ON users.id = doctor_id
              LEFT JOIN doctor_profiles ON doctor_profiles.user_id = doctor_id"
@@ -84,40 +84,45 @@ macro_rules! select_appointments {
     };
 }
 
-/// An index serves the list only when the participant's column and the order are literal.
+/// An index serves the list only when its first column and the order are literal. Naming the
+/// index spares MySQL a row estimate for each of the others.
 macro_rules! fetch_page_rows {
-    ($participant:literal, $user_id:expr, $context:expr, $criteria:expr, $page:expr) => {
+    (
+        $index:literal, $key_condition:literal, $key:expr;
+        $user:expr, $context:expr, $criteria:expr, $page:expr
+    ) => {
         if $criteria.is_ascending {
             fetch_page_rows!(
-                $participant, $user_id, $context, $criteria, $page, TimeCursor::MIN,
+                $index, $key_condition, $key; $user, $context, $criteria, $page, TimeCursor::MIN,
                 "AND start_at >= ? AND (start_at > ? OR appointments.id > ?)
                  ORDER BY start_at, appointments.id LIMIT ?"
             )
         } else {
             fetch_page_rows!(
-                $participant, $user_id, $context, $criteria, $page, TimeCursor::MAX,
+                $index, $key_condition, $key; $user, $context, $criteria, $page, TimeCursor::MAX,
                 "AND start_at <= ? AND (start_at < ? OR appointments.id < ?)
                  ORDER BY start_at DESC, appointments.id DESC LIMIT ?"
             )
         }
     };
     (
-        $participant:literal, $user_id:expr, $context:expr, $criteria:expr, $page:expr,
-        $first_cursor:expr, $order:literal
+        $index:literal, $key_condition:literal, $key:expr;
+        $user:expr, $context:expr, $criteria:expr, $page:expr, $first_cursor:expr, $order:literal
     ) => {{
         let cursor = $page.decode_time_cursor()?.unwrap_or($first_cursor);
         let now = $context.now();
         select_appointments!(
-            $participant
+            $index,
+            $key_condition
             "AND start_at >= ? AND start_at < ? AND FIND_IN_SET(appointments.status, ?)
-             AND (? OR NOT is_unpaid_hold) AND patient_id = COALESCE(?, patient_id)
+             AND (? OR NOT is_unpaid_hold) AND (appointments.user_id = ? OR doctor_id = ?)
              AND (? IS NULL OR ? = CASE appointments.status
                  WHEN 'confirmed' THEN end_at > ?
                  WHEN 'requested' THEN COALESCE(hold_expires_at, request_expires_at) > ?
                  ELSE FALSE END)"
             $order;
-            $user_id, $criteria.starts.start, $criteria.starts.end, $criteria.statuses,
-            $criteria.includes_unpaid_holds, $criteria.patient_id,
+            $key, $criteria.starts.start, $criteria.starts.end, $criteria.statuses,
+            $criteria.includes_unpaid_holds, $user.id, $user.id,
             $criteria.is_upcoming, $criteria.is_upcoming, now - OVERRUN_ALLOWANCE, now,
             cursor.at, cursor.at, cursor.id, $page.fetch_limit(),
         )
@@ -128,7 +133,7 @@ macro_rules! fetch_page_rows {
 
 /// Performs no authorization.
 pub async fn get_appointment(context: &mut Context, id: Uuid) -> ApiResult<Appointment> {
-    select_appointments!("WHERE appointments.id = ?"; id)
+    select_appointments!("PRIMARY", "WHERE appointments.id = ?"; id)
         .fetch_optional(context.connection())
         .await?
         .ok_or_else(|| ApiError::not_found(RecordType::Appointment, id))?
@@ -141,16 +146,19 @@ pub async fn list_matching_appointments(
     criteria: &ListCriteria,
     page: &PageQuery,
 ) -> ApiResult<Page<Appointment>> {
-    let rows = if user.role == Role::Doctor {
-        fetch_page_rows!("WHERE doctor_id = ?", user.id, context, criteria, page)
-    } else {
-        fetch_page_rows!(
-            "WHERE appointments.user_id = ?",
-            user.id,
-            context,
-            criteria,
-            page
-        )
+    let rows = match (criteria.patient_id, user.role) {
+        (Some(patient_id), _) => fetch_page_rows!(
+            "appointments_patient", "WHERE patient_id = ?", patient_id;
+            user, context, criteria, page
+        ),
+        (None, Role::Doctor) => fetch_page_rows!(
+            "appointments_doctor", "WHERE doctor_id = ?", user.id;
+            user, context, criteria, page
+        ),
+        (None, _) => fetch_page_rows!(
+            "appointments_user", "WHERE appointments.user_id = ?", user.id;
+            user, context, criteria, page
+        ),
     };
     let get_sort_key = |row: &AppointmentRow| TimeCursor {
         at: row.start_at,

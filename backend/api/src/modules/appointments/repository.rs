@@ -1,7 +1,7 @@
 use chrono::{DateTime, Utc};
 use uuid::Uuid;
 
-use super::models::{AppointmentStatus, CancellationReason, Interval, NewAppointment};
+use super::models::{AppointmentStatus, CancellationReason, Interval, NewAppointment, Reservation};
 use crate::{
     ApiError, ApiResult, RecordType,
     database::Context,
@@ -17,26 +17,35 @@ pub async fn get_payer_id(context: &mut Context, id: Uuid) -> ApiResult<Uuid> {
         .ok_or_else(|| ApiError::not_found(RecordType::Appointment, id))
 }
 
-/// Whether an appointment other than `excluded_id` occupies part of `interval`.
-pub async fn has_overlap(
+/// The doctor of another appointment that occupies the reservation's doctor or patient.
+pub async fn find_overlapping_doctor_id(
     context: &mut Context,
-    doctor_id: Uuid,
-    interval: Interval,
-    excluded_id: Uuid,
-) -> ApiResult<bool> {
-    let query = sqlx::query!(
-        "SELECT id FROM appointments FORCE INDEX (appointments_doctor)
-         WHERE doctor_id = ? AND start_at > ? AND start_at < ? AND end_at > ? AND id <> ?
+    reservation: &Reservation,
+) -> ApiResult<Option<Uuid>> {
+    let Reservation {
+        appointment_id,
+        user_id,
+        patient_id,
+        doctor_id,
+        interval,
+    } = *reservation;
+    let earliest_start = interval.start - MAX_APPOINTMENT_DURATION;
+    let now = context.now();
+    #[rustfmt::skip]
+    let query = sqlx::query_scalar!(
+        "SELECT doctor_id AS `doctor_id!: Uuid` FROM appointments FORCE INDEX (appointments_doctor)
+         WHERE doctor_id = ? AND id <> ? AND start_at > ? AND start_at < ? AND end_at > ?
+           AND status <> 'cancelled' AND (status <> 'requested' OR hold_expires_at > ?)
+         UNION ALL
+         SELECT doctor_id FROM appointments FORCE INDEX (appointments_user)
+         WHERE user_id = ? AND patient_id = ? AND doctor_id <> ?
+           AND start_at > ? AND start_at < ? AND end_at > ?
            AND status <> 'cancelled' AND (status <> 'requested' OR hold_expires_at > ?)
          LIMIT 1",
-        doctor_id,
-        interval.start - MAX_APPOINTMENT_DURATION,
-        interval.end,
-        interval.start,
-        excluded_id,
-        context.now(),
+        doctor_id, appointment_id, earliest_start, interval.end, interval.start, now,
+        user_id, patient_id, doctor_id, earliest_start, interval.end, interval.start, now,
     );
-    Ok(query.fetch_optional(context.connection()).await?.is_some())
+    Ok(query.fetch_optional(context.connection()).await?)
 }
 
 pub async fn count_open_home_requests(context: &mut Context, user_id: Uuid) -> ApiResult<i64> {

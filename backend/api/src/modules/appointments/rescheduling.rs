@@ -44,7 +44,7 @@ pub async fn reschedule_appointment(
         return Err(ApiError::conflict("slot_taken", detail));
     }
     let slot = lock_slot(transaction, appointment.doctor_id, start, appointment.mode).await?;
-    ensure_interval_is_free(transaction, appointment.doctor_id, slot.interval, id).await?;
+    ensure_interval_is_free(transaction, &appointment.to_reservation(slot.interval)).await?;
 
     let is_refund_forfeited = !appointment.is_refundable_at(now);
     repository::set_rescheduled(transaction, id, slot.interval, is_refund_forfeited).await?;

@@ -3,7 +3,7 @@
 use uuid::Uuid;
 
 use super::{
-    models::{Appointment, AppointmentDetails, AppointmentStatus, Interval},
+    models::{Appointment, AppointmentDetails, AppointmentStatus, Reservation},
     queries::get_appointment,
     repository,
 };
@@ -74,18 +74,22 @@ fn authorize_participant(appointment: &Appointment, user: &CurrentUser) -> ApiRe
     }
 }
 
-/// Call it with the doctor's row locked: a unique index does not detect overlapping intervals.
+/// Call it with the account's and the doctor's rows locked: a unique index does not detect
+/// overlapping intervals.
 pub async fn ensure_interval_is_free(
     transaction: &mut Transaction<'_>,
-    doctor_id: Uuid,
-    interval: Interval,
-    appointment_id: Uuid,
+    reservation: &Reservation,
 ) -> ApiResult<()> {
-    if repository::has_overlap(transaction, doctor_id, interval, appointment_id).await? {
-        let detail = format!("start {} overlaps another appointment", interval.start);
-        return Err(ApiError::conflict("slot_taken", detail));
-    }
-    Ok(())
+    let code = match repository::find_overlapping_doctor_id(transaction, reservation).await? {
+        None => return Ok(()),
+        Some(doctor_id) if doctor_id == reservation.doctor_id => "slot_taken",
+        Some(_) => "patient_has_appointment",
+    };
+    let detail = format!(
+        "start {} overlaps another appointment",
+        reservation.interval.start
+    );
+    Err(ApiError::conflict(code, detail))
 }
 
 /// Records that the account agreed to share the patient's data with the appointment's doctor.

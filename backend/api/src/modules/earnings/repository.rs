@@ -24,7 +24,8 @@ pub async fn list_daily_earnings(
         "SELECT DATE(start_at + INTERVAL ? SECOND) AS `date!`, COUNT(*) AS consultation_count,
                 CAST(SUM(amount_pkr) * 100 AS SIGNED) AS `gross_paisa!`,
                 CAST(SUM(platform_fee_paisa) AS SIGNED) AS `platform_fee_paisa!`
-         FROM appointments JOIN payments ON payments.id = appointments.payment_id
+         FROM appointments FORCE INDEX (appointments_doctor)
+         STRAIGHT_JOIN payments ON payments.id = appointments.payment_id
          WHERE appointments.doctor_id = ? AND start_at >= ? AND start_at < ?
             AND payments.status = 'paid'
          GROUP BY 1",
@@ -51,9 +52,9 @@ pub async fn list_paid_consultations(
         "SELECT appointments.id, patient_id, patients.ciphertext, start_at,
                 mode AS `mode: VisitMode`,
                 appointments.status AS `status: AppointmentStatus`, amount_pkr, platform_fee_paisa
-         FROM appointments
-         JOIN payments ON payments.id = appointments.payment_id
-         JOIN patients ON patients.id = appointments.patient_id
+         FROM appointments FORCE INDEX (appointments_doctor)
+         STRAIGHT_JOIN payments ON payments.id = appointments.payment_id
+         STRAIGHT_JOIN patients ON patients.id = appointments.patient_id
          WHERE appointments.doctor_id = ? AND start_at BETWEEN ? AND ?
             AND (start_at < ? OR appointments.id < ?) AND payments.status = 'paid'
          ORDER BY start_at DESC, appointments.id DESC LIMIT ?",

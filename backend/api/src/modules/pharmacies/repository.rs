@@ -22,7 +22,8 @@ pub async fn list_pharmacies(
         Pharmacy,
         "SELECT id, pharmacy_name, licence_no, address, city AS `city: City`, phone,
                 offers_delivery, opening_hours
-         FROM pharmacy_profiles STRAIGHT_JOIN users ON users.id = user_id
+         FROM pharmacy_profiles FORCE INDEX (pharmacy_profiles_name)
+         STRAIGHT_JOIN users ON users.id = user_id
          WHERE status = 'active' AND (pharmacy_name LIKE ? OR address LIKE ?)
            AND (? IS NULL OR city = ?)
            AND (pharmacy_name > ? OR (pharmacy_name = ? AND user_id > ?))

@@ -68,7 +68,8 @@ impl VersionRow {
     }
 }
 
-/// Newest first, without deleted prescriptions.
+/// Newest first, without deleted prescriptions. The row comparison is a filter and not an index
+/// range: a patient has few prescriptions, and planning a range costs more than skipping them.
 pub async fn list_prescriptions(
     context: &mut Context,
     access: &PatientAccess,
@@ -86,17 +87,17 @@ pub async fn list_prescriptions(
                     AS `fill_count!`,
                 (SELECT id FROM orders WHERE prescription_id = p.id AND closed_at IS NULL LIMIT 1)
                     AS `open_order_id: Uuid`
-         FROM prescriptions p JOIN prescription_versions v ON v.id = p.current_version_id
+         FROM prescriptions p FORCE INDEX (prescriptions_patient)
+         STRAIGHT_JOIN prescription_versions v ON v.id = p.current_version_id
          WHERE p.patient_id = ? AND p.deleted_at IS NULL
            AND p.doctor_id = COALESCE(?, p.doctor_id) AND p.doctor_id = COALESCE(?, p.doctor_id)
            AND p.appointment_id <=> COALESCE(?, p.appointment_id)
-           AND (p.created_at < ? OR (p.created_at = ? AND p.id < ?))
+           AND (p.created_at, p.id) < (?, ?)
          ORDER BY p.created_at DESC, p.id DESC LIMIT ?",
         access.patient_id(),
         access.author_filter(),
         filter.doctor_id,
         filter.appointment_id,
-        cursor.at,
         cursor.at,
         cursor.id,
         page.fetch_limit(),

@@ -1,4 +1,4 @@
-use chrono::{DateTime, Utc};
+use chrono::{DateTime, Datelike, Utc};
 use sqlx::{MySql, QueryBuilder, Row, mysql::MySqlRow};
 use uuid::Uuid;
 
@@ -11,6 +11,7 @@ use crate::{
     ApiResult,
     database::{Context, Transaction},
     modules::doctors::VisitMode,
+    time::to_pakistan_date,
 };
 
 pub async fn list_hours(context: &mut Context, doctor_id: Uuid) -> ApiResult<Vec<HoursRow>> {
@@ -31,16 +32,20 @@ pub async fn list_hours_unblocked_at(
     start: DateTime<Utc>,
     mode: VisitMode,
 ) -> ApiResult<Vec<HoursRow>> {
+    // The previous day's hours can run past midnight.
+    let weekday = to_pakistan_date(start).weekday();
     let query = sqlx::query_as!(
         HoursRow,
         "SELECT doctor_id, weekday, start_minute, end_minute, duration_min,
                 mode AS `mode: VisitMode`
          FROM weekly_hours
-         WHERE doctor_id = ? AND mode = ? AND NOT EXISTS (
+         WHERE doctor_id = ? AND weekday IN (?, ?) AND mode = ? AND NOT EXISTS (
              SELECT 1 FROM blocked_dates
              WHERE blocked_dates.doctor_id = ? AND end_at > ?
                AND start_at - INTERVAL duration_min MINUTE < ?)",
         doctor_id,
+        weekday.pred().num_days_from_sunday(),
+        weekday.num_days_from_sunday(),
         mode,
         doctor_id,
         start,
@@ -99,7 +104,7 @@ pub async fn list_busy_intervals(
 ) -> ApiResult<Vec<BusyInterval>> {
     let latest_start = *range.end() + MAX_APPOINTMENT_DURATION;
     let mut sql = QueryBuilder::new(
-        "SELECT doctor_id, start_at, end_at FROM appointments
+        "SELECT doctor_id, start_at, end_at FROM appointments FORCE INDEX (appointments_doctor)
          WHERE (status IN ('confirmed', 'completed', 'no_show')
                 OR (status = 'requested' AND hold_expires_at > ",
     );

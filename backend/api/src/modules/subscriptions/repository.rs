@@ -11,7 +11,8 @@ use crate::{
     http::{Page, PageQuery, TimeCursor},
 };
 
-/// SQLx checks only literal SQL, so the queries share their columns through a macro.
+/// SQLx checks only literal SQL, so the queries share their columns through a macro. Without the
+/// index hint, MySQL sorts the whole table for an unfiltered page.
 macro_rules! select_subscriptions {
     ($clauses:literal, $($argument:expr),+ $(,)?) => {
         sqlx::query_as!(
@@ -20,6 +21,7 @@ macro_rules! select_subscriptions {
                     plans.name AS plan_name, subscriptions.includes_home_visit,
                     subscriptions.status AS `status: SubscriptionStatus`, ends_at
              FROM subscriptions
+                FORCE INDEX (PRIMARY, subscriptions_user, subscriptions_status, subscriptions_ends_at)
              JOIN users ON users.id = user_id
              JOIN plans ON plans.id = plan_id " + $clauses,
             $($argument),+

@@ -1,4 +1,4 @@
-use std::time::Duration;
+use std::time::{Duration, Instant};
 
 use axum::{
     Router,
@@ -8,10 +8,8 @@ use axum::{
     middleware::{Next, from_fn, from_fn_with_state},
     response::Response,
 };
-use tower_http::{
-    set_header::SetResponseHeaderLayer, timeout::RequestBodyTimeoutLayer, trace::TraceLayer,
-};
-use tracing::Span;
+use tower_http::{set_header::SetResponseHeaderLayer, timeout::RequestBodyTimeoutLayer};
+use tracing::Instrument;
 
 use crate::{ApiError, ApiResult, AppState, database::IdempotencyKey};
 
@@ -23,27 +21,32 @@ const REQUEST_TIMEOUT: Duration = Duration::from_secs(15);
 const UPLOAD_TIMEOUT: Duration = Duration::from_mins(10);
 const BODY_IDLE_TIMEOUT: Duration = Duration::from_secs(30);
 
-/// A request passes through the layers from the last to the first.
+/// A request passes through `outer_layers` and then `inner_layers`, each from first to last. They
+/// are grouped because every `Router::layer` call adds a boxed service that each request clones.
 pub fn apply_middleware(router: Router<AppState>, state: &AppState) -> Router {
-    let stats_state = state.clone();
-    let trace_layer = TraceLayer::new_for_http()
-        .make_span_with(create_request_span)
-        .on_request(())
-        .on_failure(())
-        .on_response(move |response: &Response, latency: Duration, _: &Span| {
-            stats_state
-                .request_stats
-                .record_response(response.status(), latency);
-            tracing::info!(
-                status = response.status().as_u16(),
-                latency_us = latency.as_micros() as u64
-            );
-        });
     let clock_state = state.clone();
     let server_time_layer =
         SetResponseHeaderLayer::overriding(SERVER_TIME_HEADER, move |_: &Response| {
             Some(HeaderValue::from(clock_state.now().timestamp_millis()))
         });
+    let outer_layers = (
+        from_fn_with_state(state.clone(), log_request),
+        server_time_layer,
+        SetResponseHeaderLayer::overriding(
+            header::CACHE_CONTROL,
+            HeaderValue::from_static("no-store"),
+        ),
+        SetResponseHeaderLayer::overriding(
+            header::X_CONTENT_TYPE_OPTIONS,
+            HeaderValue::from_static("nosniff"),
+        ),
+        DefaultBodyLimit::max(MAX_JSON_BODY_BYTES),
+        RequestBodyTimeoutLayer::new(BODY_IDLE_TIMEOUT),
+    );
+    let inner_layers = (
+        from_fn_with_state(state.clone(), run_to_completion),
+        from_fn(buffer_request_body),
+    );
     router
         .fallback(async || {
             ApiError::new(
@@ -59,30 +62,33 @@ pub fn apply_middleware(router: Router<AppState>, state: &AppState) -> Router {
                 "the route does not accept this method",
             )
         })
-        .layer(from_fn(buffer_request_body))
-        .layer(from_fn_with_state(state.clone(), run_to_completion))
-        .layer(DefaultBodyLimit::max(MAX_JSON_BODY_BYTES))
-        .layer(RequestBodyTimeoutLayer::new(BODY_IDLE_TIMEOUT))
-        .layer(SetResponseHeaderLayer::overriding(
-            header::CACHE_CONTROL,
-            HeaderValue::from_static("no-store"),
-        ))
-        .layer(SetResponseHeaderLayer::overriding(
-            header::X_CONTENT_TYPE_OPTIONS,
-            HeaderValue::from_static("nosniff"),
-        ))
-        .layer(server_time_layer)
-        .layer(trace_layer)
+        .layer(inner_layers)
+        .layer(outer_layers)
         .with_state(state.clone())
 }
 
 /// Logs the route's template, never the URL: a query string can hold a searched name.
-fn create_request_span(request: &Request) -> Span {
+async fn log_request(State(state): State<AppState>, request: Request, next: Next) -> Response {
+    let started_at = Instant::now();
     let route = request
         .extensions()
         .get::<MatchedPath>()
         .map(MatchedPath::as_str);
-    tracing::info_span!("request", method = %request.method(), route)
+    // A load balancer's probes would dilute the error rate and the latency that admins see.
+    let is_probe = matches!(route, Some("/health" | "/ready"));
+    let span = tracing::info_span!("request", method = %request.method(), route);
+    let response = next.run(request).instrument(span.clone()).await;
+    let (status, latency) = (response.status(), started_at.elapsed());
+    if !is_probe {
+        state.request_stats.record_response(status, latency);
+    }
+    span.in_scope(|| {
+        tracing::info!(
+            status = status.as_u16(),
+            latency_us = latency.as_micros() as u64
+        )
+    });
+    response
 }
 
 /// Runs the handler in its own task. A disconnect or a timeout then ends the reply, but never a
@@ -97,9 +103,7 @@ async fn run_to_completion(
     } else {
         REQUEST_TIMEOUT
     };
-    let task = state
-        .tasks
-        .spawn(tracing::Instrument::in_current_span(next.run(request)));
+    let task = state.tasks.spawn(next.run(request).in_current_span());
     match tokio::time::timeout(timeout, task).await {
         Ok(result) => result.map_err(|panic| ApiError::Internal(panic.into())),
         Err(_) => Err(ApiError::new(

@@ -150,3 +150,17 @@ async fn malformed_cursor_is_refused() {
         .await
         .expect_field_error("cursor", "invalid");
 }
+
+#[tokio::test]
+async fn probes_are_not_counted_in_request_stats() {
+    let (app, patient, _) = start_app_with_patient().await;
+    app.state.request_stats.take_counts();
+
+    for path in ["/health", "/ready", "/me"] {
+        patient.get(path).await.expect_status(200);
+    }
+
+    let counts = app.state.request_stats.take_counts();
+    let request_count: u64 = counts.iter().map(|bucket| bucket.request_count).sum();
+    assert_eq!(request_count, 1);
+}

@@ -7,13 +7,11 @@
 use std::{
     collections::{BTreeMap, BTreeSet},
     str::FromStr,
+    sync::Arc,
 };
 
-use aes_gcm::{
-    Aes256Gcm,
-    aead::{Aead, KeyInit, Payload},
-};
 use anyhow::{Context, Result, anyhow, ensure};
+use aws_lc_rs::aead::{AES_256_GCM, Aad, RandomizedNonceKey};
 use base64::{Engine, prelude::BASE64_STANDARD};
 use serde::{Serialize, de::DeserializeOwned};
 use uuid::Uuid;
@@ -26,7 +24,7 @@ const MIN_DISTINCT_KEY_BYTES: usize = 16;
 #[derive(Clone)]
 pub struct Keyring {
     active_key_id: u8,
-    ciphers: BTreeMap<u8, Aes256Gcm>,
+    ciphers: BTreeMap<u8, Arc<RandomizedNonceKey>>,
 }
 
 impl Keyring {
@@ -36,15 +34,11 @@ impl Keyring {
 
     pub fn encrypt_bytes(&self, table: &str, id: Uuid, plaintext: &[u8]) -> Result<Vec<u8>> {
         let cipher = &self.ciphers[&self.active_key_id];
-        let nonce: [u8; NONCE_LENGTH] = rand::random();
-        let payload = Payload {
-            msg: plaintext,
-            aad: &build_associated_data(table, id),
-        };
-        let encrypted = cipher
-            .encrypt(&nonce.into(), payload)
+        let mut encrypted = plaintext.to_vec();
+        let nonce = cipher
+            .seal_in_place_append_tag(build_associated_data(table, id), &mut encrypted)
             .map_err(|_| anyhow!("cannot encrypt {table} {id}"))?;
-        Ok([&[self.active_key_id], &nonce[..], &encrypted].concat())
+        Ok([&[self.active_key_id][..], nonce.as_ref(), &encrypted].concat())
     }
 
     pub fn decrypt_bytes(&self, table: &str, id: Uuid, ciphertext: &[u8]) -> Result<Vec<u8>> {
@@ -55,13 +49,13 @@ impl Keyring {
             .ciphers
             .get(&key_id)
             .with_context(|| format!("{table} {id} needs key {key_id}, which is not configured"))?;
-        let payload = Payload {
-            msg: encrypted,
-            aad: &build_associated_data(table, id),
-        };
-        cipher
-            .decrypt(nonce.into(), payload)
-            .map_err(|_| anyhow!("the ciphertext of {table} {id} failed authentication"))
+        let mut buffer = encrypted.to_vec();
+        let plaintext_length = cipher
+            .open_in_place(nonce.into(), build_associated_data(table, id), &mut buffer)
+            .map_err(|_| anyhow!("the ciphertext of {table} {id} failed authentication"))?
+            .len();
+        buffer.truncate(plaintext_length);
+        Ok(buffer)
     }
 
     pub fn encrypt_json(&self, table: &str, id: Uuid, value: &impl Serialize) -> Result<Vec<u8>> {
@@ -98,7 +92,7 @@ impl FromStr for Keyring {
             let key = BASE64_STANDARD
                 .decode(key)
                 .map_err(|_| anyhow!("key {key_id} is not base64"))?;
-            let cipher = Aes256Gcm::new_from_slice(&key)
+            let cipher = RandomizedNonceKey::new(&AES_256_GCM, &key)
                 .map_err(|_| anyhow!("key {key_id} has {} bytes, not 32", key.len()))?;
             let distinct_byte_count = key.iter().collect::<BTreeSet<_>>().len();
             ensure!(
@@ -107,7 +101,7 @@ impl FromStr for Keyring {
             );
             active_key_id.get_or_insert(key_id);
             ensure!(
-                ciphers.insert(key_id, cipher).is_none(),
+                ciphers.insert(key_id, Arc::new(cipher)).is_none(),
                 "key id {key_id} is repeated"
             );
         }
@@ -118,6 +112,6 @@ impl FromStr for Keyring {
     }
 }
 
-fn build_associated_data(table: &str, id: Uuid) -> Vec<u8> {
-    [table.as_bytes(), id.as_bytes()].concat()
+fn build_associated_data(table: &str, id: Uuid) -> Aad<Vec<u8>> {
+    Aad::from([table.as_bytes(), id.as_bytes()].concat())
 }

@@ -38,7 +38,7 @@ impl TokenCodec {
         })
     }
 
-    fn encode_token(&self, session_id: Uuid) -> anyhow::Result<String> {
+    pub fn encode_token(&self, session_id: Uuid) -> anyhow::Result<String> {
         let claims = Claims { sid: session_id };
         Ok(jsonwebtoken::encode(
             &Header::new(Algorithm::HS256),

@@ -81,7 +81,7 @@ pub async fn create_admin(deployment: &Deployment, instance: &Instance) -> Resul
     Ok(build_user(instance, &response.expect_status(200)))
 }
 
-async fn sign_up(instance: &Instance, role: &str) -> User {
+pub async fn sign_up(instance: &Instance, role: &str) -> User {
     let email = format!("{}@example.com", Uuid::now_v7().simple());
     let account = json!({ "role": role, "name": "Sara Khan", "email": email, "phone": "03001234567", "password": PASSWORD });
     build_user(

@@ -11,7 +11,7 @@ use nabz_api::{
     server::{build_router, serve_requests, start_background_work},
 };
 use tokio::{
-    net::TcpListener,
+    net::{TcpListener, TcpSocket},
     signal::unix::{SignalKind, signal},
 };
 use url::Url;
@@ -31,6 +31,8 @@ use crate::{
 };
 
 const BCRYPT_COST: u32 = 12;
+/// After a restart every app reconnects at once, and a full queue drops connections.
+const LISTEN_BACKLOG: u32 = 4096;
 
 #[derive(Args)]
 pub struct Settings {
@@ -108,9 +110,7 @@ pub async fn run_command(settings: Settings) -> Result<()> {
     } = settings;
     let state = build_state(settings).await?;
 
-    let listener = TcpListener::bind(listen_address)
-        .await
-        .context("cannot listen on LISTEN_ADDRESS")?;
+    let listener = bind_listener(listen_address).context("cannot listen on LISTEN_ADDRESS")?;
     telemetry::start_metrics_listener(metrics_address)?;
     shut_down_on_signal(state.clone())?;
     start_background_work(&state).await?;
@@ -137,6 +137,16 @@ pub async fn build_state(settings: Settings) -> Result<AppState> {
     let pool = settings.database.connect_pool().await?;
     ensure_schema_is_current(&pool).await?;
     AppState::new(config, pool, ports)
+}
+
+fn bind_listener(address: SocketAddr) -> std::io::Result<TcpListener> {
+    let socket = match address {
+        SocketAddr::V4(_) => TcpSocket::new_v4()?,
+        SocketAddr::V6(_) => TcpSocket::new_v6()?,
+    };
+    socket.set_reuseaddr(true)?;
+    socket.bind(address)?;
+    socket.listen(LISTEN_BACKLOG)
 }
 
 fn shut_down_on_signal(state: AppState) -> Result<()> {

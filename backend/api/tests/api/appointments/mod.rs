@@ -2,5 +2,6 @@ mod booking;
 mod cancellation;
 mod completion;
 mod listing;
+mod patient_overlaps;
 mod reports;
 mod rescheduling;

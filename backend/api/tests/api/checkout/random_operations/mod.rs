@@ -26,7 +26,7 @@ async fn count_overlaps(app: &TestApp) -> i64 {
             SELECT * FROM appointments
             WHERE status = 'confirmed' OR (status = 'requested' AND hold_expires_at > ?))
          SELECT COUNT(*) FROM occupying AS a JOIN occupying AS b
-         WHERE a.id < b.id AND a.doctor_id = b.doctor_id
+         WHERE a.id < b.id AND (a.doctor_id = b.doctor_id OR a.patient_id = b.patient_id)
             AND a.start_at < b.end_at AND b.start_at < a.end_at",
     )
     .bind(app.state.now())

@@ -27,7 +27,7 @@ export { Sheet } from './overlays/Sheet';
 export { ToastHost } from './overlays/ToastHost';
 export { UnsavedChangesGuard } from './overlays/UnsavedChangesGuard';
 export { ProgressSteps } from './ProgressSteps';
-export { HeroHeading, HeroScreen } from './screen/HeroScreen';
+export { HeroHeading, HeroListScreen, HeroScreen } from './screen/HeroScreen';
 export { QueryScreen } from './screen/QueryScreen';
 export { Screen } from './screen/Screen';
 export { ScreenBannersContext } from './screen/ScreenBanners';

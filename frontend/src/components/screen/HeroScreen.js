@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, radius, spacing, useTheme } from '@/theme';
 
 import { Row, Stack } from '../Stack';
+import { QueryList } from '../states/QueryList';
 import { Text } from '../Text';
 import { ScreenBanners } from './ScreenBanners';
 import { useBottomInset } from './useBottomInset';
@@ -18,43 +19,79 @@ const CONTENT_OVERLAP = 52;
 // Keeps the action below a focused field in view.
 const KEYBOARD_CLEARANCE = 150;
 
-/** A screen that opens with `hero` on the brand gradient. Its first child, a card, overlaps it. */
-export function HeroScreen({ hero, onRefresh, children }) {
-  const { colors } = useTheme();
+/** `children(scrollProps)` renders the scroll view. */
+function HeroFrame({ onRefresh, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const bottomInset = useBottomInset();
   const isFocused = useIsFocused();
   // The content starts under the status bar, which would cover the spinner.
   const refreshControl = useRefreshControl(onRefresh, { progressViewOffset: insets.top });
   const [isScrolled, setIsScrolled] = useState(false);
+  const onScroll = (event) => setIsScrolled(event.nativeEvent.contentOffset.y > spacing.md);
 
   return (
     <View style={styles.screen}>
       {isFocused && <StatusBar style="light" />}
-      <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_CLEARANCE}
-        keyboardShouldPersistTaps="handled"
-        refreshControl={refreshControl}
-        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > spacing.md)}
-      >
-        <LinearGradient
-          colors={[colors.heroStart, colors.heroEnd]}
-          start={{ x: 0, y: 0 }}
-          end={{ x: 1, y: 1 }}
-          style={[styles.hero, { paddingTop: insets.top + spacing.xl }]}
-        >
-          <View style={[styles.circle, styles.largeCircle]} />
-          <View style={[styles.circle, styles.smallCircle]} />
-          {hero}
-        </LinearGradient>
-        <Stack style={[styles.content, { paddingBottom: spacing.lg + bottomInset }]}>
-          <ScreenBanners />
-          {children}
-        </Stack>
-      </KeyboardAwareScrollView>
+      {children({ refreshControl, onScroll })}
       {isScrolled && <View style={[styles.statusBarBackground, { height: insets.top }]} />}
     </View>
+  );
+}
+
+function HeroContent({ hero, style, children }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={style}>
+      <LinearGradient
+        colors={[colors.heroStart, colors.heroEnd]}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 1 }}
+        style={[styles.hero, { paddingTop: insets.top + spacing.xl }]}
+      >
+        <View style={[styles.circle, styles.largeCircle]} />
+        <View style={[styles.circle, styles.smallCircle]} />
+        {hero}
+      </LinearGradient>
+      <Stack style={styles.content}>
+        <ScreenBanners />
+        {children}
+      </Stack>
+    </View>
+  );
+}
+
+/** A screen that opens with `hero` on the brand gradient. Its first child, a card, overlaps it. */
+export function HeroScreen({ onRefresh, ...contentProps }) {
+  const contentStyle = { paddingBottom: spacing.lg + useBottomInset() };
+  return (
+    <HeroFrame onRefresh={onRefresh}>
+      {(scrollProps) => (
+        <KeyboardAwareScrollView
+          bottomOffset={KEYBOARD_CLEARANCE}
+          keyboardShouldPersistTaps="handled"
+          {...scrollProps}
+        >
+          <HeroContent style={contentStyle} {...contentProps} />
+        </KeyboardAwareScrollView>
+      )}
+    </HeroFrame>
+  );
+}
+
+/** A `HeroScreen` that continues as a `QueryList`, whose props it also takes. */
+export function HeroListScreen({ hero, onRefresh, children, ...listProps }) {
+  const styles = useStyles();
+  const header = (
+    <HeroContent hero={hero} style={styles.listHeader}>
+      {children}
+    </HeroContent>
+  );
+  return (
+    <HeroFrame onRefresh={onRefresh}>
+      {(scrollProps) => <QueryList header={header} {...scrollProps} {...listProps} />}
+    </HeroFrame>
   );
 }
 
@@ -90,6 +127,7 @@ const useStyles = createStyles(({ colors }) => ({
   largeCircle: { top: -70, end: -60, width: 200, height: 200 },
   smallCircle: { bottom: -70, start: -45, width: 140, height: 140 },
   content: { marginTop: -CONTENT_OVERLAP, paddingHorizontal: spacing.lg },
+  listHeader: { marginTop: -spacing.lg, marginHorizontal: -spacing.lg },
   statusBarBackground: {
     position: 'absolute',
     top: 0,

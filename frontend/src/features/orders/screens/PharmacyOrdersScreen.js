@@ -4,13 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Button,
   ChipGroup,
-  EmptyState,
   HeroHeading,
-  HeroScreen,
+  HeroListScreen,
   Notice,
-  QueryView,
   SectionHeader,
   SkeletonList,
 } from '@/components';
@@ -28,30 +25,6 @@ import { OrderCountTiles } from '../components/OrderCountTiles';
 import { ORDER_STATUS_STYLES } from '../orderLabels';
 
 const ALL_OPEN = null;
-
-function OrderPages({ query, emptyState }) {
-  const { t } = useTranslation();
-  return (
-    <QueryView query={query} skeleton={<SkeletonList count={3} bodyHeight={24} />} isCompact>
-      {({ items }) => (
-        <>
-          {items.length === 0 && <EmptyState icon={Package} {...emptyState} />}
-          {items.map((order) => (
-            <OrderCard key={order.id} order={order} />
-          ))}
-          {query.hasNextPage && (
-            <Button
-              variant="tonal"
-              label={t('actions.loadMore')}
-              isLoading={query.isFetchingNextPage}
-              onPress={query.fetchNextPage}
-            />
-          )}
-        </>
-      )}
-    </QueryView>
-  );
-}
 
 export function PharmacyOrdersScreen() {
   const { t } = useTranslation('orders');
@@ -80,7 +53,7 @@ export function PharmacyOrdersScreen() {
         };
 
   return (
-    <HeroScreen
+    <HeroListScreen
       hero={
         <HeroHeading
           caption={formatDateWithWeekday(today, 'long')}
@@ -89,6 +62,10 @@ export function PharmacyOrdersScreen() {
         />
       }
       onRefresh={() => Promise.all([countsQuery.refetch(), ordersQuery.refetch()])}
+      query={ordersQuery}
+      renderItem={(order) => <OrderCard order={order} />}
+      skeleton={<SkeletonList count={3} bodyHeight={24} />}
+      emptyState={{ icon: Package, ...emptyState }}
     >
       <OrderCountTiles counts={countsQuery.data} onSelect={setStatus} />
       <NotificationPermissionBanner message={t('dashboard.permissionPurpose')} />
@@ -107,7 +84,6 @@ export function PharmacyOrdersScreen() {
         onChange={setStatus}
         isScrollable
       />
-      <OrderPages query={ordersQuery} emptyState={emptyState} />
-    </HeroScreen>
+    </HeroListScreen>
   );
 }

@@ -1,7 +1,7 @@
 //! Keyset pagination. A cursor is the sort key of a page's last row, as base64url JSON.
 
 use base64::{Engine, prelude::BASE64_URL_SAFE_NO_PAD};
-use chrono::{DateTime, Utc};
+use chrono::{DateTime, NaiveDateTime, Utc};
 use garde::Validate;
 use serde::{Deserialize, Serialize, de::DeserializeOwned};
 use serde_json::json;
@@ -27,21 +27,26 @@ pub struct PageQuery {
 /// The sort key of a list that is ordered by an instant, with the id breaking ties.
 #[derive(Clone, Copy, Serialize, Deserialize)]
 pub struct TimeCursor {
-    pub at: DateTime<Utc>,
+    /// UTC. SQLx binds a `DateTime` as TIMESTAMP, which MariaDB compares only from 1970 to 2038.
+    pub at: NaiveDateTime,
     pub id: Uuid,
 }
 
 impl TimeCursor {
     /// Sorts before every row (1900), for the first page of an ascending list.
-    pub const MIN: Self = Self {
-        at: DateTime::from_timestamp_nanos(-2_208_988_800_000_000_000),
-        id: Uuid::nil(),
-    };
+    pub const MIN: Self = Self::new(
+        DateTime::from_timestamp_nanos(-2_208_988_800_000_000_000),
+        Uuid::nil(),
+    );
     /// Sorts after every row (2262), for the first page of a descending list.
-    pub const MAX: Self = Self {
-        at: DateTime::from_timestamp_nanos(i64::MAX),
-        id: Uuid::max(),
-    };
+    pub const MAX: Self = Self::new(DateTime::from_timestamp_nanos(i64::MAX), Uuid::max());
+
+    pub const fn new(at: DateTime<Utc>, id: Uuid) -> Self {
+        Self {
+            at: at.naive_utc(),
+            id,
+        }
+    }
 }
 
 impl PageQuery {

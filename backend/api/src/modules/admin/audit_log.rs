@@ -63,12 +63,11 @@ async fn list_audit_entries(
     Query(filter): Query<AuditFilter>,
     Query(page): Query<PageQuery>,
 ) -> ApiResult<Json<Page<AuditEntry>>> {
-    let start = filter
-        .from_date
-        .map_or(TimeCursor::MIN.at, get_start_of_day);
-    let first_cursor = filter.to_date.map_or(TimeCursor::MAX, |date| TimeCursor {
-        at: get_start_of_day(date + Days::new(1)),
-        id: Uuid::nil(),
+    let start = filter.from_date.map_or(TimeCursor::MIN.at, |date| {
+        get_start_of_day(date).naive_utc()
+    });
+    let first_cursor = filter.to_date.map_or(TimeCursor::MAX, |date| {
+        TimeCursor::new(get_start_of_day(date + Days::new(1)), Uuid::nil())
     });
     let cursor = page.decode_time_cursor()?.unwrap_or(first_cursor);
     let entries = sqlx::query_as!(
@@ -97,8 +96,7 @@ async fn list_audit_entries(
     )
     .fetch_all(context.connection())
     .await?;
-    Ok(Json(Page::from_rows(entries, &page, |entry| TimeCursor {
-        at: entry.at,
-        id: entry.id,
+    Ok(Json(Page::from_rows(entries, &page, |entry| {
+        TimeCursor::new(entry.at, entry.id)
     })))
 }

@@ -69,8 +69,8 @@ fn build_criteria(
 ) -> ListCriteria {
     let all = ListCriteria {
         starts: Interval {
-            start: TimeCursor::MIN.at,
-            end: TimeCursor::MAX.at,
+            start: TimeCursor::MIN.at.and_utc(),
+            end: TimeCursor::MAX.at.and_utc(),
         },
         statuses: "requested,confirmed,completed,cancelled,no_show",
         is_upcoming: None,

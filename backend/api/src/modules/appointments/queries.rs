@@ -121,7 +121,8 @@ macro_rules! fetch_page_rows {
                  WHEN 'requested' THEN COALESCE(hold_expires_at, request_expires_at) > ?
                  ELSE FALSE END)"
             $order;
-            $key, $criteria.starts.start, $criteria.starts.end, $criteria.statuses,
+            $key, $criteria.starts.start.naive_utc(), $criteria.starts.end.naive_utc(),
+            $criteria.statuses,
             $criteria.includes_unpaid_holds, $user.id, $user.id,
             $criteria.is_upcoming, $criteria.is_upcoming, now - OVERRUN_ALLOWANCE, now,
             cursor.at, cursor.at, cursor.id, $page.fetch_limit(),
@@ -160,10 +161,7 @@ pub async fn list_matching_appointments(
             user, context, criteria, page
         ),
     };
-    let get_sort_key = |row: &AppointmentRow| TimeCursor {
-        at: row.start_at,
-        id: row.id,
-    };
+    let get_sort_key = |row: &AppointmentRow| TimeCursor::new(row.start_at, row.id);
     Page::from_rows(rows, page, get_sort_key).try_map(|row| row.into_appointment(context))
 }
 

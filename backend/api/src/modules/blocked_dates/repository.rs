@@ -22,16 +22,12 @@ pub async fn list_blocked_dates(
          ORDER BY end_at LIMIT ?",
         doctor_id,
         page.decode_time_cursor()?
-            .map_or(context.now(), |cursor| cursor.at),
+            .map_or(context.now(), |cursor| cursor.at.and_utc()),
         page.fetch_limit(),
     )
     .fetch_all(context.connection())
     .await?;
-    Page::from_rows(rows, page, |row| TimeCursor {
-        at: row.end_at,
-        id: doctor_id,
-    })
-    .try_map(|row| {
+    Page::from_rows(rows, page, |row| TimeCursor::new(row.end_at, doctor_id)).try_map(|row| {
         Ok(BlockedDate {
             date: to_pakistan_date(row.start_at),
         })

@@ -21,9 +21,8 @@ pub async fn list_threads(
     page: &PageQuery,
 ) -> ApiResult<Page<Thread>> {
     let threads = select_threads(context, user_id, None, page).await?;
-    Ok(Page::from_rows(threads, page, |thread| TimeCursor {
-        at: thread.last_message_at,
-        id: thread.id,
+    Ok(Page::from_rows(threads, page, |thread| {
+        TimeCursor::new(thread.last_message_at, thread.id)
     }))
 }
 

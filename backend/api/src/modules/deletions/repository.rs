@@ -77,9 +77,8 @@ pub async fn list_open_requests(
     )
     .fetch_all(context.connection())
     .await?;
-    Ok(Page::from_rows(requests, page, |request| TimeCursor {
-        at: request.due_at,
-        id: request.id,
+    Ok(Page::from_rows(requests, page, |request| {
+        TimeCursor::new(request.due_at, request.id)
     }))
 }
 

@@ -44,10 +44,9 @@ pub async fn list_paid_consultations(
     dates: &Range<NaiveDate>,
     page: &PageQuery,
 ) -> ApiResult<Page<PaidConsultation>> {
-    let cursor = page.decode_time_cursor()?.unwrap_or(TimeCursor {
-        at: get_start_of_day(dates.end),
-        id: Uuid::nil(),
-    });
+    let cursor = page
+        .decode_time_cursor()?
+        .unwrap_or(TimeCursor::new(get_start_of_day(dates.end), Uuid::nil()));
     let rows = sqlx::query!(
         "SELECT appointments.id, patient_id, patients.ciphertext, start_at,
                 mode AS `mode: VisitMode`,
@@ -67,11 +66,7 @@ pub async fn list_paid_consultations(
     )
     .fetch_all(context.connection())
     .await?;
-    Page::from_rows(rows, page, |row| TimeCursor {
-        at: row.start_at,
-        id: row.id,
-    })
-    .try_map(|row| {
+    Page::from_rows(rows, page, |row| TimeCursor::new(row.start_at, row.id)).try_map(|row| {
         let patient = decrypt_demographics(context.keyring(), row.patient_id, &row.ciphertext)?;
         let gross_paisa = i64::from(row.amount_pkr) * 100;
         Ok(PaidConsultation {

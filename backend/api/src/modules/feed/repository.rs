@@ -24,9 +24,8 @@ pub async fn list_posts(
     )
     .fetch_all(context.connection())
     .await?;
-    Ok(Page::from_rows(posts, page, |post| TimeCursor {
-        at: post.published_at,
-        id: post.id,
+    Ok(Page::from_rows(posts, page, |post| {
+        TimeCursor::new(post.published_at, post.id)
     }))
 }
 

@@ -41,10 +41,7 @@ async fn list_lab_orders(
     let lab_orders =
         repository::list_lab_orders(&mut context, &access, filter.status, &page).await?;
     Ok(Json(Page::from_rows(lab_orders, &page, |order| {
-        TimeCursor {
-            at: order.ordered_at,
-            id: order.id,
-        }
+        TimeCursor::new(order.ordered_at, order.id)
     })))
 }
 

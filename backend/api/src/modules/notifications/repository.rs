@@ -55,10 +55,7 @@ pub async fn list_notifications(
     )
     .fetch_all(context.connection())
     .await?;
-    let rows = Page::from_rows(rows, page, |row| TimeCursor {
-        at: row.created_at,
-        id: row.id,
-    });
+    let rows = Page::from_rows(rows, page, |row| TimeCursor::new(row.created_at, row.id));
     rows.try_map(|row| {
         let text = get_text(row.kind, language.unwrap_or(row.language))?;
         Ok(Notification {

@@ -133,10 +133,7 @@ fn build_summary_page(
     rows: Vec<SummaryRow>,
     page: &PageQuery,
 ) -> ApiResult<Page<OrderSummary>> {
-    let get_sort_key = |row: &SummaryRow| TimeCursor {
-        at: row.created_at,
-        id: row.id,
-    };
+    let get_sort_key = |row: &SummaryRow| TimeCursor::new(row.created_at, row.id);
     Page::from_rows(rows, page, get_sort_key).try_map(|row| {
         let patient =
             decrypt_demographics(context.keyring(), row.patient_id, &row.patient_ciphertext)?;

@@ -70,8 +70,7 @@ async fn list_record_accesses(
     )
     .fetch_all(context.connection())
     .await?;
-    Ok(Json(Page::from_rows(rows, &page, |row| TimeCursor {
-        at: row.at,
-        id: row.id,
+    Ok(Json(Page::from_rows(rows, &page, |row| {
+        TimeCursor::new(row.at, row.id)
     })))
 }

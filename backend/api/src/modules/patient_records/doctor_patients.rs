@@ -62,10 +62,7 @@ struct DoctorPatient {
 
 impl DoctorPatient {
     fn get_sort_key(&self) -> TimeCursor {
-        TimeCursor {
-            at: self.activity_at,
-            id: self.id,
-        }
+        TimeCursor::new(self.activity_at, self.id)
     }
 }
 

@@ -115,8 +115,7 @@ async fn list_timeline_entries(
         entries.extend(sources::list_lab_orders(context, &access, &page).await?);
     }
     entries.sort_by_key(|entry| Reverse((entry.at, entry.id)));
-    Ok(Json(Page::from_rows(entries, &page, |entry| TimeCursor {
-        at: entry.at,
-        id: entry.id,
+    Ok(Json(Page::from_rows(entries, &page, |entry| {
+        TimeCursor::new(entry.at, entry.id)
     })))
 }

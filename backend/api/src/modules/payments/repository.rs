@@ -67,9 +67,8 @@ pub async fn list_payments(
     )
     .fetch_all(context.connection())
     .await?;
-    Ok(Page::from_rows(payments, page, |payment| TimeCursor {
-        at: payment.created_at,
-        id: payment.id,
+    Ok(Page::from_rows(payments, page, |payment| {
+        TimeCursor::new(payment.created_at, payment.id)
     }))
 }
 

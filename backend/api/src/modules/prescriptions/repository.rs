@@ -104,11 +104,8 @@ pub async fn list_prescriptions(
     )
     .fetch_all(context.connection())
     .await?;
-    Page::from_rows(rows, page, |row| TimeCursor {
-        at: row.created_at,
-        id: row.id,
-    })
-    .try_map(|row| Ok(row.decrypt(context)?.prescription))
+    Page::from_rows(rows, page, |row| TimeCursor::new(row.created_at, row.id))
+        .try_map(|row| Ok(row.decrypt(context)?.prescription))
 }
 
 /// The latest version when `version` is `None`.

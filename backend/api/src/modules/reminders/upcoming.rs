@@ -29,10 +29,7 @@ pub async fn list_reminders(
     page: &PageQuery,
 ) -> ApiResult<Page<Reminder>> {
     let lookback = TimeDelta::minutes(filter.lookback_minutes.unwrap_or(0).into());
-    let first_cursor = TimeCursor {
-        at: context.now() - lookback,
-        id: Uuid::max(),
-    };
+    let first_cursor = TimeCursor::new(context.now() - lookback, Uuid::max());
     let cursor = page.decode_time_cursor()?.unwrap_or(first_cursor);
 
     let mut reminders = Vec::new();
@@ -44,9 +41,8 @@ pub async fn list_reminders(
         reminders.extend(list_medication_reminders(context, user, cursor, min_count).await?);
     }
     reminders.sort_by_key(|reminder| (reminder.fire_at, reminder.ref_id));
-    Ok(Page::from_rows(reminders, page, |reminder| TimeCursor {
-        at: reminder.fire_at,
-        id: reminder.ref_id,
+    Ok(Page::from_rows(reminders, page, |reminder| {
+        TimeCursor::new(reminder.fire_at, reminder.ref_id)
     }))
 }
 
@@ -63,7 +59,7 @@ async fn list_appointment_reminders(
         })
     });
     Ok(reminders
-        .filter(|reminder| (reminder.fire_at, reminder.ref_id) > (cursor.at, cursor.id))
+        .filter(|reminder| (reminder.fire_at, reminder.ref_id) > (cursor.at.and_utc(), cursor.id))
         .collect())
 }
 
@@ -74,7 +70,7 @@ async fn list_medication_reminders(
     cursor: TimeCursor,
     min_count: usize,
 ) -> ApiResult<Vec<Reminder>> {
-    let from_date = to_pakistan_date(cursor.at);
+    let from_date = to_pakistan_date(cursor.at.and_utc());
     let medications = list_account_medications(context, user, from_date).await?;
     let recorded_keys = repository::list_recorded_dose_keys(context, user.id, from_date).await?;
 
@@ -85,7 +81,7 @@ async fn list_medication_reminders(
                 .into_iter()
                 .filter(|dose| !recorded_keys.contains(&(medication.id, date, dose.slot)))
                 .map(|dose| (dose.scheduled_at, medication.patient_id))
-                .filter(|key| *key > (cursor.at, cursor.id));
+                .filter(|key| *key > (cursor.at.and_utc(), cursor.id));
             sort_keys.extend(keys);
         }
         if sort_keys.len() >= min_count {

@@ -60,10 +60,7 @@ pub async fn list_subscriptions(
     )
     .fetch_all(context.connection())
     .await?;
-    let get_sort_key = |row: &Subscription| TimeCursor {
-        at: row.ends_at,
-        id: row.id,
-    };
+    let get_sort_key = |row: &Subscription| TimeCursor::new(row.ends_at, row.id);
     Page::from_rows(rows, page, get_sort_key).try_map(|row| Ok(row.apply_expiry(context.now())))
 }
 

@@ -70,10 +70,7 @@ pub async fn list_pending_verifications(
     .await?;
     Ok(Page {
         total_count: Some(total_count),
-        ..Page::from_rows(rows, page, |row| TimeCursor {
-            at: row.submitted_at,
-            id: row.id,
-        })
+        ..Page::from_rows(rows, page, |row| TimeCursor::new(row.submitted_at, row.id))
     })
 }
 

@@ -81,10 +81,7 @@ pub async fn list_vitals(
     )
     .fetch_all(context.connection())
     .await?;
-    let rows = Page::from_rows(rows, page, |row| TimeCursor {
-        at: row.taken_at,
-        id: row.id,
-    });
+    let rows = Page::from_rows(rows, page, |row| TimeCursor::new(row.taken_at, row.id));
     rows.try_map(|row| {
         Ok(AuthoredVital {
             vital: decrypt_vital(context.keyring(), row.id, row.patient_id, &row.ciphertext)?,

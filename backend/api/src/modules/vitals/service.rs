@@ -12,7 +12,6 @@ use crate::{
     RecordType::Vital,
     access::{PatientAccess, publish_patient_change},
     database::{Context, Transaction},
-    http::TimeCursor,
     time::{get_start_of_day, to_pakistan_date},
 };
 
@@ -62,8 +61,8 @@ pub async fn get_trend(
     let to = context.now();
     // Whole days, because the extremes of a partial day could lie outside the interval.
     let from = get_start_of_day(to_pakistan_date(to - query.period.to_duration()));
-    // Open-ended, because a phone's clock can be slightly ahead.
-    let interval = from..TimeCursor::MAX.at;
+    // Past the present, because a phone's clock can be slightly ahead.
+    let interval = from..to + TimeDelta::days(1);
 
     let limit = MAX_TREND_POINTS + 1;
     let mut points =

@@ -35,9 +35,8 @@ pub async fn list_open_reports(
     )
     .fetch_all(context.connection())
     .await?;
-    Ok(Page::from_rows(reports, page, |report| TimeCursor {
-        at: report.reported_at,
-        id: report.id,
+    Ok(Page::from_rows(reports, page, |report| {
+        TimeCursor::new(report.reported_at, report.id)
     }))
 }
 

@@ -41,4 +41,6 @@ module.exports = {
   globalSetup: './test/globalSetup.js',
   globalTeardown: './test/globalTeardown.js',
   testTimeout: 90_000,
+  // Every screen test file loads the whole app, and a worker keeps that memory.
+  workerIdleMemoryLimit: '1500MB',
 };

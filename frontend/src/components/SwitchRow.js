@@ -9,6 +9,7 @@ export function SwitchRow({ title, value, onChange, isDisabled, ...props }) {
   const { colors } = useTheme();
   const control = (
     <Switch
+      accessible
       aria-label={title}
       value={value}
       onValueChange={onChange}

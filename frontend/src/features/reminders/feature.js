@@ -13,7 +13,7 @@ export default {
     {
       name: ROUTES.REMINDER_SETTINGS,
       component: ReminderSettingsScreen,
-      audiences: ['patient', 'doctor'],
+      audiences: ['patient', 'doctor', 'pharmacist'],
     },
   ],
   SessionComponent: ReminderSync,

@@ -34,6 +34,11 @@ const TOGGLES = {
   medication: { preference: 'medicationReminders', icon: Pill, tone: 'primary' },
   update: { preference: 'updateReminders', icon: FileHeart, tone: 'accent' },
 };
+const KINDS_BY_ROLE = {
+  patient: ['appointment', 'medication', 'update'],
+  doctor: ['appointment', 'update'],
+  pharmacist: ['update'],
+};
 
 function MedicationReminderSubtitle({ patientId }) {
   const { t } = useTranslation('reminders');
@@ -85,28 +90,12 @@ function NextReminders({ pages }) {
   );
 }
 
-export function ReminderSettingsScreen() {
+function ScheduledReminders() {
   const { t } = useTranslation('reminders');
-  const isPatient = useCurrentUser().role === 'patient';
   const preferences = usePreferences();
   const query = useRemindersQuery();
-  const toggles = Object.entries(TOGGLES).filter(([kind]) => isPatient || kind !== 'medication');
   return (
-    <Screen title={t('settings.title')} onRefresh={query.refetch}>
-      <NotificationPermissionBanner message={t('permissionPurpose')} />
-      <ListCard>
-        {toggles.map(([kind, { preference, icon, tone }]) => (
-          <SwitchRow
-            key={kind}
-            icon={icon}
-            tone={tone}
-            title={t(`settings.${kind}Title`)}
-            subtitle={t(`settings.${kind}Message`)}
-            value={preferences[preference]}
-            onChange={(isEnabled) => updatePreferences({ [preference]: isEnabled })}
-          />
-        ))}
-      </ListCard>
+    <>
       {getAdapters().reminderScheduler.hasExactAlarmSetting && (
         <ListCard>
           <ListItem
@@ -125,6 +114,32 @@ export function ReminderSettingsScreen() {
       <Text variant="caption" color="secondary" isCentered>
         {t('settings.note')}
       </Text>
+    </>
+  );
+}
+
+export function ReminderSettingsScreen() {
+  const { t } = useTranslation('reminders');
+  const { role } = useCurrentUser();
+  const preferences = usePreferences();
+  const toggles = KINDS_BY_ROLE[role].map((kind) => [kind, TOGGLES[kind]]);
+  return (
+    <Screen title={t('settings.title')}>
+      <NotificationPermissionBanner message={t('permissionPurpose')} />
+      <ListCard>
+        {toggles.map(([kind, { preference, icon, tone }]) => (
+          <SwitchRow
+            key={kind}
+            icon={icon}
+            tone={tone}
+            title={t(`settings.${kind}Title`)}
+            subtitle={t(`settings.${kind}Message`)}
+            value={preferences[preference]}
+            onChange={(isEnabled) => updatePreferences({ [preference]: isEnabled })}
+          />
+        ))}
+      </ListCard>
+      {role !== 'pharmacist' && <ScheduledReminders />}
     </Screen>
   );
 }

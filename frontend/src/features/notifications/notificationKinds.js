@@ -66,7 +66,10 @@ export const NOTIFICATION_KINDS = {
   order_cancelled: { ...ORDER, tone: 'danger' },
   order_prescription_changed: { ...ORDER, tone: 'warning' },
   message_received: defineKind(MessageCircle, 'info', ROUTES.THREAD, 'threadId'),
-  feed_post_published: defineKind(Newspaper, 'info', ROUTES.FEED_POST, 'postId'),
+  feed_post_published: {
+    ...defineKind(Newspaper, 'info', ROUTES.FEED_POST, 'postId'),
+    isClinical: true,
+  },
   deletion_requested: defineKind(UserX, 'danger', ROUTES.ADMIN_DELETIONS),
 };
 

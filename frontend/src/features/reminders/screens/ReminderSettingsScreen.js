@@ -133,7 +133,7 @@ export function ReminderSettingsScreen() {
             icon={icon}
             tone={tone}
             title={t(`settings.${kind}Title`)}
-            subtitle={t(`settings.${kind}Message`)}
+            subtitle={t(`settings.${kind}Message`, { context: role })}
             value={preferences[preference]}
             onChange={(isEnabled) => updatePreferences({ [preference]: isEnabled })}
           />

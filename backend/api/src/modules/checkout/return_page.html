@@ -14,7 +14,9 @@
         margin: 0 24px;
         background: #f8fafc;
         color: #0f172a;
-        font: 16px/1.6 system-ui, sans-serif;
+        font:
+          16px/1.6 system-ui,
+          sans-serif;
         text-align: center;
       }
       a {

@@ -88,7 +88,7 @@ module.exports = defineConfig([
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
   {
-    files: ['**/*.config.js', 'dev/*.js', 'e2e/**'],
+    files: ['**/*.config.js', 'dev/*.js', 'dev/testData/**', 'e2e/**'],
     languageOptions: { globals: globals.node },
     // Playwright's fixtures call a function named `use`, and need an object pattern even if empty.
     rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },

@@ -1,8 +1,10 @@
 use std::{
     fs::File,
     net::TcpListener,
+    ops::Range,
     path::{Path, PathBuf},
     process::{Child, Command, ExitStatus},
+    sync::{LazyLock, Mutex},
     time::{Duration, Instant},
 };
 
@@ -11,9 +13,18 @@ use tokio::net::TcpStream;
 
 const WAIT_TIMEOUT: Duration = Duration::from_secs(180);
 const POLL_INTERVAL: Duration = Duration::from_millis(50);
+const FIRST_EPHEMERAL_PORT: u16 = 32_768;
 
+/// Returns each port once, from below the kernel's ephemeral range. An ephemeral port could be
+/// assigned to another socket before the child process binds it.
 pub fn find_free_port() -> Result<u16> {
-    Ok(TcpListener::bind("127.0.0.1:0")?.local_addr()?.port())
+    static UNUSED_PORTS: LazyLock<Mutex<Range<u16>>> =
+        LazyLock::new(|| Mutex::new(rand::random_range(10_000..30_000)..FIRST_EPHEMERAL_PORT));
+    UNUSED_PORTS
+        .lock()
+        .expect("the port search does not panic")
+        .find(|&port| TcpListener::bind(("127.0.0.1", port)).is_ok())
+        .context("no free port below the ephemeral range")
 }
 
 pub async fn wait_until(

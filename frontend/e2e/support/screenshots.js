@@ -54,8 +54,29 @@ function setPreferences(page, changes) {
 }
 
 /**
- * Checks the current screen with axe, and writes `screenshots/<name>.png`: light, dark, Urdu and
- * 320 wide, side by side.
+ * Approximates a phone's 200% font scale, which a browser lacks. It leaves out the tab bar, and
+ * ignores any other `maxFontSizeMultiplier` and layouts that read `fontScale`.
+ */
+async function takeLargeTextScreenshot(page) {
+  const overrides = await page.evaluateHandle(() =>
+    [...document.querySelectorAll('[dir="auto"]:not([role="tablist"] *), input, textarea, select')]
+      .map((element) => {
+        const { fontSize, lineHeight } = getComputedStyle(element);
+        return [
+          element,
+          { fontSize: `calc(2 * ${fontSize})`, lineHeight: `calc(2 * ${lineHeight})` },
+        ];
+      })
+      .map(([element, style]) => element.animate(style, { fill: 'forwards' })),
+  );
+  const image = await takeScreenshot(page);
+  await overrides.evaluate((animations) => animations.forEach((animation) => animation.cancel()));
+  return image;
+}
+
+/**
+ * Checks the current screen with axe in both themes, and writes `screenshots/<name>.png`: light,
+ * dark, Urdu, 320 wide and large text, side by side.
  */
 async function captureScreen(page, name) {
   const viewport = page.viewportSize();
@@ -64,13 +85,15 @@ async function captureScreen(page, name) {
   await checkAccessibility(page, name);
   await setPreferences(page, { theme: 'dark' });
   const dark = await takeScreenshot(page);
+  await checkAccessibility(page, `${name} in dark mode`);
   await setPreferences(page, { theme: 'system', language: 'ur' });
   const urdu = await takeScreenshot(page);
   await setPreferences(page, { language: 'en' });
   await page.setViewportSize({ ...viewport, width: NARROW_WIDTH });
   const narrow = await takeScreenshot(page);
   await page.setViewportSize(viewport);
-  writeSideBySide(name, [light, dark, urdu, narrow]);
+  const largeText = await takeLargeTextScreenshot(page);
+  writeSideBySide(name, [light, dark, urdu, narrow, largeText]);
 }
 
 const replyWithProblem = (status, code) => (route) =>

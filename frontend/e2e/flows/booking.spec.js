@@ -188,5 +188,5 @@ test('a phone in another zone also shows its own time', async ({ api, openApp })
 
   await openScreen(page, 'AppointmentDetail', { appointmentId: id });
 
-  await expect(page.getByText(/Your time: Mon \d+ \w+, 9:00 am/)).toBeVisible();
+  await expect(page.getByText(/Your time: Mon \d+ \w+, 9:00\sam/)).toBeVisible();
 });

@@ -1,7 +1,7 @@
 /**
  * Values in the user's words. An instant is a Date or an RFC 3339 string, a date is `YYYY-MM-DD`
  * and a time is `HH:mm`. A component that calls these also calls `useTranslation`, so that it
- * renders again when the language changes.
+ * renders again when the language changes. A time and an amount contain a no-break space.
  */
 import {
   calculateAge,

@@ -5,20 +5,20 @@ test('formats a date with its month name', () => {
 });
 
 test('formats an instant in Pakistan time', () => {
-  expect(formatTime('2027-01-11T12:30:00Z')).toBe('5:30 pm');
+  expect(formatTime('2027-01-11T12:30:00Z')).toBe('5:30\u00a0pm');
 });
 
 test.each([
-  ['00:00', '12:00 am'],
-  ['12:00', '12:00 pm'],
-  ['24:00', '12:00 am'],
+  ['00:00', '12:00\u00a0am'],
+  ['12:00', '12:00\u00a0pm'],
+  ['24:00', '12:00\u00a0am'],
 ])('formats %s as %s', (time, expected) => {
   expect(formatClockTime(time)).toBe(expected);
 });
 
 test.each([
-  [2000, 'Rs 2,000'],
-  [2479.5, 'Rs 2,479.50'],
+  [2000, 'Rs\u00a02,000'],
+  [2479.5, 'Rs\u00a02,479.50'],
 ])('formats %p rupees as %s', (rupees, expected) => {
   expect(formatMoney(rupees)).toBe(expected);
 });

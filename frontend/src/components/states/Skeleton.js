@@ -65,3 +65,19 @@ export function SkeletonList({ count = 4, bodyHeight }) {
     </Skeleton>
   );
 }
+
+/** A card of labelled fields. */
+export function SkeletonForm({ fieldCount = 4 }) {
+  return (
+    <Skeleton>
+      <Card gap="lg">
+        {Array.from({ length: fieldCount }, (_, index) => (
+          <Stack key={index} gap="sm">
+            <SkeletonBlock width="35%" />
+            <SkeletonBlock height={52} />
+          </Stack>
+        ))}
+      </Card>
+    </Skeleton>
+  );
+}

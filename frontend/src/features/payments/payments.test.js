@@ -17,5 +17,5 @@ test("shares a payment's receipt as a PDF", async () => {
   await pressButton('Share as PDF');
 
   await waitFor(() => expect(printToFileAsync).toHaveBeenCalled());
-  expect(printToFileAsync.mock.calls[0][0].html).toContain('Rs 990 · Paid');
+  expect(printToFileAsync.mock.calls[0][0].html).toContain('Rs\u00a0990 · Paid');
 });

@@ -94,6 +94,12 @@ export function formatDateTime(instant) {
   });
 }
 
+/** `5:30 pm` for an instant of today, and otherwise its relative date. */
+export function formatTimeOrDate(instant) {
+  const date = toPakistanDate(instant);
+  return date === getToday() ? formatTime(instant) : formatRelativeDate(date);
+}
+
 /** `46 years`, or `18 months` under the age of two. */
 export function formatAge(dob) {
   const { years, months } = calculateAge(dob);
@@ -105,6 +111,10 @@ export function formatAge(dob) {
 /** `Dr. Mehwish Anwar`. */
 export function formatDoctorName(name) {
   return name === DELETED_USER_NAME ? i18n.t('deletedUser') : i18n.t('format.doctorName', { name });
+}
+
+export function formatUserName({ name, role }) {
+  return role === 'doctor' ? formatDoctorName(name) : name;
 }
 
 /** `+923001234567` becomes `0300 1234567`. */

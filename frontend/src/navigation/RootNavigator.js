@@ -1,5 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { ScreenBannersContext } from '@/components';
@@ -62,6 +64,11 @@ export function RootNavigator() {
       card: colors.card,
     },
   };
+
+  // The native root view shows between screens during a transition.
+  useEffect(() => {
+    setBackgroundColorAsync(colors.page);
+  }, [colors.page]);
 
   const navigator = (
     // The key discards the history when the user or their audience changes.

@@ -36,6 +36,10 @@ export class ApiError extends Error {
   get isConnectionFailure() {
     return this.code === 'network' || this.code === 'timeout';
   }
+
+  get hasAccessEnded() {
+    return this.status === 403 || this.status === 404;
+  }
 }
 
 /** The catalogue key of the first of `codes` that has a wording. */

@@ -1,5 +1,4 @@
-import { setBackgroundColorAsync } from 'expo-system-ui';
-import { createContext, use, useEffect, useMemo } from 'react';
+import { createContext, use, useMemo } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
 import { darkColors, lightColors } from './colors';
@@ -14,12 +13,6 @@ export function ThemeProvider({ themeName, isRtl, children }) {
     () => ({ colors: isDark ? darkColors : lightColors, isDark, isRtl }),
     [isDark, isRtl],
   );
-
-  // The native root view shows between screens during a transition.
-  useEffect(() => {
-    setBackgroundColorAsync(theme.colors.page);
-  }, [theme]);
-
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 

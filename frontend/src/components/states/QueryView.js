@@ -8,8 +8,7 @@ const OFFLINE_ERROR = new ApiError({ code: 'network' });
 
 /** Loaded data stays on screen through a failed refetch, unless access to it has ended. */
 export function getVisibleData(query) {
-  const hasAccessEnded = query.error?.status === 403 || query.error?.status === 404;
-  return hasAccessEnded ? undefined : query.data;
+  return query.error?.hasAccessEnded ? undefined : query.data;
 }
 
 /**

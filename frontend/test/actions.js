@@ -5,6 +5,10 @@ export async function pressButton(name) {
   await userEvent.press(await screen.findByRole('button', { name }));
 }
 
+export async function chooseRadio(name) {
+  await userEvent.press(await screen.findByRole('radio', { name }));
+}
+
 export async function fillField(label, text) {
   await userEvent.paste(await screen.findByLabelText(label), text);
 }

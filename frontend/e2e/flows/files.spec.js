@@ -59,17 +59,32 @@ test('retrying an upload whose reply was lost adds the same file once', async ({
   expect(await listFiles()).toHaveLength(1);
 });
 
-test('files are added together, renamed and deleted', async ({ api, openApp }) => {
-  const { page, listFiles } = await openFiles({ api, openApp });
+test('several files are added with one pick', async ({ api, openApp }) => {
+  const { page } = await openFiles({ api, openApp });
+
   await attachFile(page, { file: [SAMPLE_PDF, SAMPLE_IMAGE] });
 
-  await getButton(page, 'Rename or delete ecg').click();
-  await fillField(page, 'File name', 'Resting ECG');
+  await expect(getButton(page, /^Rename or delete/)).toHaveCount(2);
+});
+
+test('a file is renamed', async ({ api, openApp }) => {
+  const { page } = await openFiles({ api, openApp });
+  await attachFile(page);
+
+  await getButton(page, 'Rename or delete lab-report').click();
+  await fillField(page, 'File name', 'Blood tests');
   await getButton(page, 'Save').click();
+
+  await expect(getText(page, 'Blood tests')).toBeVisible();
+});
+
+test('a file is deleted', async ({ api, openApp }) => {
+  const { page } = await openFiles({ api, openApp });
+  await attachFile(page);
+
   await getButton(page, 'Rename or delete lab-report').click();
   await getButton(page, 'Delete').click();
   await getButton(getSheet(page, 'Delete this file?'), 'Delete').click();
 
-  await expect(getText(page, 'File deleted')).toBeVisible();
-  expect(await listFiles()).toMatchObject([{ label: 'Resting ECG' }]);
+  await expect(getText(page, 'No files yet')).toBeVisible();
 });

@@ -36,12 +36,20 @@ async function openViewer(file) {
 }
 
 describe('picking', () => {
-  test('a document is uploaded, and its temporary copy is deleted', async () => {
+  test('a document is uploaded', async () => {
     await openFiles();
 
     await attachFile();
 
     expect(await screen.findByLabelText('Rename or delete lab-report')).toBeOnTheScreen();
+  });
+
+  test("the picker's temporary copy is deleted", async () => {
+    await openFiles();
+
+    await attachFile();
+    await screen.findByLabelText('Rename or delete lab-report');
+
     expect(new Directory(Paths.cache, 'DocumentPicker').exists).toBe(false);
   });
 

@@ -1,5 +1,5 @@
 /**
- * @typedef {object} PickedFile A file that is ready to upload. It exists only in memory.
+ * @typedef {object} PickedFile A file that is ready to upload.
  * @property {string} id Also the idempotency key of its upload.
  * @property {string} name
  * @property {string} mime
@@ -32,6 +32,11 @@ export class RejectedFileError extends Error {
     super(`the picked file was rejected: ${reason}`);
     this.userMessage = i18n.t(`files:rejections.${reason}`, values);
   }
+}
+
+/** Tells a `PickedFile` from the File that its upload creates. */
+export function isPickedFile(file) {
+  return !('createdAt' in file);
 }
 
 function checkSize(name, size) {

@@ -12,8 +12,9 @@ export function createDraft(name) {
     id: randomUUID(),
     // Stored with the draft, so a retry after a restart cannot create the patient twice.
     idempotencyKey: randomUUID(),
-    isRestored: false,
     stepIndex: 0,
+    // The step that a stored draft opened on.
+    restoredStepIndex: null,
     demographics: getDemographicsFormValues({ name }),
     // The `formatIdentity` that passed the duplicate check, or that the doctor said is someone else.
     checkedIdentity: null,

@@ -1,24 +1,23 @@
 import { createStore } from 'zustand';
 
-import { encryptedStorage } from '@/services/encryptedStorage';
-
 import { createDraft } from './draft';
+import { createDraftStorage } from './draftStorage';
 
 /**
  * Loads the encrypted draft of a wizard `mode`, or starts one for `name`. Every change is written
  * at once, because Android can end the app without notice while the camera is open.
  */
 export async function openDraftStore(mode, name) {
-  const storageKey = `wizardDraft:${mode}`;
+  const storage = createDraftStorage(`wizardDraft:${mode}`);
   // An unreadable draft must not lock a new account out of onboarding.
-  const storedDraft = await encryptedStorage.getItem(storageKey).catch(() => null);
+  const storedDraft = await storage.readDraft().catch(() => null);
   const draft = createStore(() =>
-    storedDraft ? { ...storedDraft, isRestored: true } : createDraft(name),
+    storedDraft ? { ...storedDraft, restoredStepIndex: storedDraft.stepIndex } : createDraft(name),
   );
   const saveStatus = createStore(() => (storedDraft ? 'saved' : 'unchanged'));
 
   const stopSaving = draft.subscribe((state) =>
-    encryptedStorage.setItem(storageKey, state).then(
+    storage.writeDraft(state).then(
       () => saveStatus.setState('saved'),
       () => saveStatus.setState('failed'),
     ),
@@ -26,7 +25,7 @@ export async function openDraftStore(mode, name) {
 
   function deleteDraft() {
     stopSaving();
-    return encryptedStorage.removeItem(storageKey);
+    return storage.deleteDraft();
   }
 
   return { draft, saveStatus, deleteDraft };

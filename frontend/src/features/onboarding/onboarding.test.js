@@ -1,18 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Directory, Paths } from 'expo-file-system';
 import { BackHandler, Switch } from 'react-native';
 import PagerView from 'react-native-pager-view';
 
-import { fillField, pickDateTime, pressButton } from '@test/actions';
+import { apiClient } from '@/services/apiClient';
+import { chooseRadio, fillField, pickDateTime, pressButton } from '@test/actions';
+import { readStoredJson, restartApp } from '@test/connection';
 import { attachFile } from '@test/files';
 import { api, renderApp } from '@test/renderApp';
 
 import { PASSWORD } from '../../../dev/testApi';
-
-async function chooseRadio(name) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
-}
 
 async function continueToSteps(...stepNumbers) {
   for (const stepNumber of stepNumbers) {
@@ -86,8 +85,7 @@ test('a restart opens the native pager on the same page with the typed text', as
   await continueToSteps(2, 3);
   await fillField('Allergic to', 'Shellf');
 
-  await screen.unmountAsync();
-  await renderApp();
+  await restartApp();
 
   expect(await screen.findByLabelText('Allergic to')).toHaveDisplayValue('Shellf');
   expect(screen.UNSAFE_getByType(PagerView).props.initialPage).toBe(2);
@@ -146,4 +144,53 @@ test('offers no claim code once a later step has input that a claim would discar
   await pressButton('Back');
 
   expect(claimButton).not.toBeOnTheScreen();
+});
+
+describe('a file that is still uploading', () => {
+  const listStoredFiles = () => new Directory(Paths.document, 'EncryptedFiles').list();
+
+  async function attachStalledFile(options) {
+    const post = jest.spyOn(apiClient, 'post').mockReturnValueOnce(new Promise(() => {}));
+    await attachFile(options);
+    await waitFor(async () => expect(await readStoredJson()).toContain('lab-report'));
+    post.mockRestore();
+  }
+
+  beforeEach(async () => {
+    await renderWizardWithDemographics();
+    await continueToSteps(2, 3, 4, 5);
+  });
+
+  test('uploads after a restart', async () => {
+    await attachStalledFile();
+
+    await restartApp();
+
+    expect(await screen.findByRole('button', { name: 'Remove lab-report' })).toBeOnTheScreen();
+  });
+
+  test("uploads after a restart as a lab result's report", async () => {
+    await pressButton('Add a lab result');
+    await attachStalledFile({ buttonName: 'Attach the report' });
+
+    await restartApp();
+
+    expect(await screen.findByRole('button', { name: 'Remove lab-report' })).toBeOnTheScreen();
+  });
+
+  test('blocks saving the profile', async () => {
+    await attachStalledFile();
+
+    await pressButton('Save profile');
+
+    expect(await screen.findByText(/^A file hasn't uploaded yet/)).toBeOnTheScreen();
+  });
+
+  test('is deleted from the phone when its upload is cancelled', async () => {
+    await attachStalledFile();
+
+    await pressButton('Cancel uploading lab-report');
+
+    await waitFor(() => expect(listStoredFiles()).toEqual([]));
+  });
 });

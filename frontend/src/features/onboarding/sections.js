@@ -34,6 +34,8 @@ import { VitalFields } from '@/features/vitals/components/VitalFields';
 import { VitalRow } from '@/features/vitals/components/VitalRow';
 import { getVitalFormValues, toVitalRequest, vitalSchema } from '@/features/vitals/vitalForm';
 
+import { hasPendingInput } from './draft';
+
 function hasText(...texts) {
   return texts.some((text) => Boolean(text?.trim()));
 }
@@ -103,10 +105,17 @@ export const LAB_RESULTS_SECTION = {
   ),
 };
 
-export const RECORD_SECTIONS = [
+const RECORD_SECTIONS = [
   VITALS_SECTION,
   ALLERGIES_SECTION,
   FAMILY_HISTORY_SECTION,
   MEDICATIONS_SECTION,
   LAB_RESULTS_SECTION,
 ];
+
+/** Whether any step after the first has input. */
+export function hasRecordInput(draft) {
+  const hasSectionInput = (section) =>
+    draft.entries[section.name].length > 0 || hasPendingInput(draft, section);
+  return draft.files.length > 0 || RECORD_SECTIONS.some(hasSectionInput);
+}

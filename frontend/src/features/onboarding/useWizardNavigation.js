@@ -66,7 +66,7 @@ export function useWizardNavigation() {
     if (error.fieldErrors?.length > 0) openStep(findStepIndex(error.fieldErrors[0].field));
   }
 
-  async function submitDraft() {
+  async function saveProfile() {
     Keyboard.dismiss();
     // A skipped step can still hold input.
     for (const index of STEPS.keys()) {
@@ -75,13 +75,16 @@ export function useWizardNavigation() {
     return createPatient.mutateAsync(draft.getState()).catch(showRequestError);
   }
 
-  async function submitStep() {
+  async function advanceStep() {
+    if (await commitStep(stepIndex)) openStep(stepIndex + 1);
+  }
+
+  async function runExclusively(action) {
     if (isInFlight.current) return;
     isInFlight.current = true;
     setIsBusy(true);
     try {
-      if (isLastStep) await submitDraft();
-      else if (await commitStep(stepIndex)) openStep(stepIndex + 1);
+      await action();
     } finally {
       isInFlight.current = false;
       setIsBusy(false);
@@ -94,7 +97,8 @@ export function useWizardNavigation() {
     isBusy,
     isAlreadySaved,
     openStep,
-    submitStep,
+    submitStep: () => runExclusively(isLastStep ? saveProfile : advanceStep),
+    submitDraft: () => runExclusively(saveProfile),
     dismissAlreadySaved: () => setIsAlreadySaved(false),
   };
 }

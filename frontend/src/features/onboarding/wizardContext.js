@@ -1,7 +1,7 @@
 import { createContext, use, useEffect } from 'react';
 import { useStore } from 'zustand';
 
-/** The result of `openDraftStore`, with the wizard's `mode`, `commitHandlers` and `uploadStates`. */
+/** The result of `openDraftStore`, with the wizard's `mode`, `defaultName` and `commitHandlers`. */
 export const WizardContext = createContext(null);
 
 export function useWizard() {
@@ -10,17 +10,6 @@ export function useWizard() {
 
 export function useDraft(selectValue) {
   return useStore(useWizard().draft, selectValue);
-}
-
-/** Like `useState`, for whether a section has a picked file that is not in the draft yet. */
-export function useUploadState(sectionName) {
-  const { uploadStates } = useWizard();
-  const isUploading = useStore(uploadStates, (states) => Boolean(states[sectionName]));
-  return [isUploading, (value) => uploadStates.setState({ [sectionName]: value })];
-}
-
-export function useHasPendingUpload() {
-  return useStore(useWizard().uploadStates, (states) => Object.values(states).includes(true));
 }
 
 /**

@@ -48,7 +48,7 @@ export function usePatientFilesQuery(patientId) {
 export function useAttachPatientFileMutation() {
   return useApiMutation({
     buildRequest: ({ patientId, fileId }) => ({
-      method: 'POST',
+      method: 'post',
       url: `/patients/${patientId}/files`,
       data: { fileId },
     }),

@@ -6,15 +6,17 @@ import { useTranslation } from 'react-i18next';
 import { Button, IconButton, ListCard, Notice, Stack } from '@/components';
 import { useDisclosure } from '@/hooks/useDisclosure';
 
+import { isPickedFile } from '../preparePickedFile';
 import { useUploads } from '../useUploads';
 import { FilePicker } from './FilePicker';
 import { FileRow } from './FileRow';
 import { UploadRow } from './UploadRow';
 
 /**
- * A form's list of uploaded files, with a button that adds more.
+ * A form's list of files, with a button that adds more.
  * @param {object} props
- * @param {import('@/services/apiTypes').File[]} props.value
+ * @param {object[]} props.value Each item is a `PickedFile` until its upload replaces it with a
+ *   File. A `PickedFile` in the initial value, as in a restored draft, starts uploading on mount.
  * @param {(isBusy: boolean) => void} [props.onBusyChange] Busy from a pick until its upload has
  *   succeeded or been removed, so that a form is not sent without a file that failed.
  */
@@ -24,8 +26,9 @@ export function FileAttachments({ value, onChange, maxCount = 10, onBusyChange, 
   const { uploads, startUpload, removeUpload } = useUploads();
   const [isPreparing, setIsPreparing] = useState(false);
   const [rejection, setRejection] = useState(null);
-  const remainingCount = maxCount - value.length - uploads.length;
-  const isBusy = isPreparing || uploads.length > 0;
+  const remainingCount = maxCount - value.length;
+  const isBusy = isPreparing || value.some(isPickedFile);
+  const uploadedFiles = value.filter((file) => !isPickedFile(file));
 
   // An upload ends many renders after it starts.
   const latestProps = useRef(null);
@@ -40,8 +43,34 @@ export function FileAttachments({ value, onChange, maxCount = 10, onBusyChange, 
     return () => reportBusy(false);
   }, [isBusy]);
 
-  function appendFile(file) {
-    latestProps.current.onChange([...latestProps.current.value, file]);
+  function updateFiles(update) {
+    latestProps.current.value = update(latestProps.current.value);
+    latestProps.current.onChange(latestProps.current.value);
+  }
+
+  function uploadPickedFile(pickedFile) {
+    const onUploaded = (uploadedFile) =>
+      updateFiles((files) =>
+        files.map((file) => (file.id === pickedFile.id ? uploadedFile : file)),
+      );
+    startUpload({ pickedFile, onUploaded });
+  }
+
+  const resumeUploads = useEffectEvent(() => value.filter(isPickedFile).forEach(uploadPickedFile));
+  useEffect(() => resumeUploads(), []);
+
+  function addPickedFile(pickedFile) {
+    updateFiles((files) => [...files, pickedFile]);
+    uploadPickedFile(pickedFile);
+  }
+
+  function removeFile(fileId) {
+    updateFiles((files) => files.filter(({ id }) => id !== fileId));
+  }
+
+  function cancelUpload(upload) {
+    removeUpload(upload);
+    removeFile(upload.pickedFile.id);
   }
 
   function openPicker() {
@@ -51,9 +80,9 @@ export function FileAttachments({ value, onChange, maxCount = 10, onBusyChange, 
 
   return (
     <Stack>
-      {remainingCount < maxCount && (
+      {value.length > 0 && (
         <ListCard>
-          {value.map((file) => (
+          {uploadedFiles.map((file) => (
             <FileRow
               key={file.id}
               file={file}
@@ -62,7 +91,7 @@ export function FileAttachments({ value, onChange, maxCount = 10, onBusyChange, 
                   icon={X}
                   variant="plain"
                   label={t('removeFile', { name: file.label })}
-                  onPress={() => onChange(value.filter(({ id }) => id !== file.id))}
+                  onPress={() => removeFile(file.id)}
                 />
               }
             />
@@ -72,7 +101,7 @@ export function FileAttachments({ value, onChange, maxCount = 10, onBusyChange, 
               key={upload.pickedFile.id}
               upload={upload}
               onRetry={startUpload}
-              onRemove={removeUpload}
+              onRemove={cancelUpload}
             />
           ))}
         </ListCard>
@@ -93,7 +122,7 @@ export function FileAttachments({ value, onChange, maxCount = 10, onBusyChange, 
         isOpen={picker.isOpen}
         maxCount={remainingCount}
         onClose={picker.close}
-        onPick={(pickedFile) => startUpload({ pickedFile, onUploaded: appendFile })}
+        onPick={addPickedFile}
         onReject={setRejection}
         onPreparingChange={setIsPreparing}
       />

@@ -10,18 +10,11 @@ import { demographicsSchema } from '@/features/patients/demographicsForm';
 import { ROUTES } from '@/navigation/routes';
 
 import { useFindDuplicatesMutation } from '../api/onboardingQueries';
-import { formatIdentity, hasPendingInput } from '../draft';
-import { RECORD_SECTIONS } from '../sections';
+import { formatIdentity } from '../draft';
+import { hasRecordInput } from '../sections';
 import { useDraftForm } from '../useDraftForm';
 import { useCommitHandler, useDraft, useWizard } from '../wizardContext';
 import { DuplicatePatientSheet } from './DuplicatePatientSheet';
-import { RestoredDraftNotice } from './RestoredDraftNotice';
-
-function hasRecordInput(draft) {
-  const hasSectionInput = (section) =>
-    draft.entries[section.name].length > 0 || hasPendingInput(draft, section);
-  return draft.files.length > 0 || RECORD_SECTIONS.some(hasSectionInput);
-}
 
 export function DemographicsStep() {
   const { t } = useTranslation('onboarding');
@@ -56,7 +49,6 @@ export function DemographicsStep() {
 
   return (
     <>
-      <RestoredDraftNotice />
       <Card gap="lg">
         <DemographicsFields form={form} />
       </Card>

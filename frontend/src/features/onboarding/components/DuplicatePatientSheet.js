@@ -7,13 +7,14 @@ import { PatientRow } from '@/features/patients/components/PatientRow';
 import { ROUTES } from '@/navigation/routes';
 
 import { formatIdentity } from '../draft';
+import { hasRecordInput } from '../sections';
 import { useWizard } from '../wizardContext';
 
 /** Warns a doctor that `patient`, one of their own, matches the demographics. It opens on mount. */
 export function DuplicatePatientSheet({ patient, onClosed }) {
   const { t } = useTranslation('onboarding');
   const navigation = useNavigation();
-  const { draft } = useWizard();
+  const { draft, deleteDraft } = useWizard();
   const [choice, setChoice] = useState(null);
 
   function applyChoice() {
@@ -22,6 +23,8 @@ export function DuplicatePatientSheet({ patient, onClosed }) {
       draft.setState((state) => ({ checkedIdentity: formatIdentity(state), stepIndex: 1 }));
     }
     if (choice === 'open') {
+      // The next new patient must not start with this one's demographics.
+      if (!hasRecordInput(draft.getState())) deleteDraft();
       navigation.replace(ROUTES.PATIENT_PROFILE, { patientId: patient.id });
     }
   }

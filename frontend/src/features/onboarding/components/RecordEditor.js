@@ -9,7 +9,7 @@ import { showToast } from '@/services/toasts';
 
 import { hasPendingInput, removeEntry, saveEntry, setEditor } from '../draft';
 import { useDraftForm } from '../useDraftForm';
-import { useCommitHandler, useDraft, useUploadState, useWizard } from '../wizardContext';
+import { useCommitHandler, useDraft, useWizard } from '../wizardContext';
 
 /** The form for one record of a section. `entryId` is null for a new record. */
 export function RecordEditor({ section, entryId, isCollapsible, onClose }) {
@@ -21,7 +21,7 @@ export function RecordEditor({ section, entryId, isCollapsible, onClose }) {
   const isNew = entryId === null;
   // Fixed for the life of the form, so a double tap saves one entry.
   const [id] = useState(() => entryId ?? randomUUID());
-  const [isUploading, setIsUploading] = useUploadState(name);
+  const [isUploading, setIsUploading] = useState(false);
   const form = useDraftForm({
     schema: section.schema,
     defaultValues: draft.getState().editors[name]?.values ?? section.createValues(),

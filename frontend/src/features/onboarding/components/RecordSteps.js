@@ -1,4 +1,5 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard, SectionHeader, SwitchRow } from '@/components';
@@ -14,7 +15,7 @@ import {
   MEDICATIONS_SECTION,
   VITALS_SECTION,
 } from '../sections';
-import { useCommitHandler, useDraft, useUploadState, useWizard } from '../wizardContext';
+import { useCommitHandler, useDraft, useWizard } from '../wizardContext';
 import { RecordSection } from './RecordSection';
 
 export function VitalsStep() {
@@ -63,7 +64,7 @@ export function RecordsStep() {
   const { t } = useTranslation('onboarding');
   const { draft } = useWizard();
   const files = useDraft((state) => state.files);
-  const [isUploading, setIsUploading] = useUploadState('fileIds');
+  const [isUploading, setIsUploading] = useState(false);
 
   useCommitHandler('fileIds', () => {
     if (isUploading) showToast(t('uploadPending'), 'info');

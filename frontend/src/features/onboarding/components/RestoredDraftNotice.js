@@ -7,11 +7,11 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 import { createDraft } from '../draft';
 import { useDraft, useWizard } from '../wizardContext';
 
-/** A restored draft can be another person's, so it can be discarded as a whole. */
-export function RestoredDraftNotice() {
+/** A restored draft can be another person's, so the step that it opens on offers to discard it. */
+export function RestoredDraftNotice({ stepIndex }) {
   const { t } = useTranslation('onboarding');
   const { draft, defaultName } = useWizard();
-  const isRestored = useDraft((state) => state.isRestored);
+  const isRestored = useDraft((state) => state.restoredStepIndex === stepIndex);
   const sheet = useDisclosure();
   const [isConfirmed, setIsConfirmed] = useState(false);
   if (!isRestored) return null;

@@ -2,14 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { Button, Screen, Stack, Text, UnsavedChangesGuard } from '@/components';
+import { Button, Screen, Stack, Text } from '@/components';
 import { getAdapters } from '@/services/adapters';
 import { spacing } from '@/theme';
 
 import { STEPS } from '../steps';
 import { useWizardNavigation } from '../useWizardNavigation';
-import { useDraft, useHasPendingUpload, useWizard } from '../wizardContext';
+import { useDraft, useWizard } from '../wizardContext';
 import { AlreadySavedSheet } from './AlreadySavedSheet';
+import { RestoredDraftNotice } from './RestoredDraftNotice';
 import { WizardProgress } from './WizardProgress';
 
 // The pinned button rides on the keyboard, and a focused field stays above both.
@@ -22,7 +23,6 @@ export function Wizard() {
   const draftId = useDraft((draft) => draft.id);
   // A restored draft opens on its last step, which must show whose it is.
   const patientName = useDraft((draft) => draft.stepIndex > 0 && draft.demographics.name);
-  const hasPendingUpload = useHasPendingUpload();
   const {
     stepIndex,
     isLastStep,
@@ -30,10 +30,20 @@ export function Wizard() {
     isAlreadySaved,
     openStep,
     submitStep,
+    submitDraft,
     dismissAlreadySaved,
   } = useWizardNavigation();
   const openPreviousStep = stepIndex > 0 ? () => openStep(stepIndex - 1) : undefined;
-  const canSkip = stepIndex > 0 && !isLastStep;
+
+  function getHeaderAction() {
+    if (isLastStep) return null;
+    if (stepIndex > 0) {
+      return { label: t('common:actions.skip'), onPress: () => openStep(stepIndex + 1) };
+    }
+    // A family member or a doctor's patient is often added in the middle of a booking or a visit.
+    return mode === 'self' ? null : { label: t('saveNow'), onPress: submitDraft };
+  }
+  const headerAction = getHeaderAction();
 
   return (
     <Screen
@@ -42,14 +52,7 @@ export function Wizard() {
       isScrollable={false}
       onBack={openPreviousStep}
       action={
-        canSkip && (
-          <Button
-            variant="link"
-            size="small"
-            label={t('common:actions.skip')}
-            onPress={() => openStep(stepIndex + 1)}
-          />
-        )
+        headerAction && <Button variant="link" size="small" isDisabled={isBusy} {...headerAction} />
       }
       footer={
         <Button
@@ -83,6 +86,7 @@ export function Wizard() {
                     {t(`steps.${name}.hint`)}
                   </Text>
                 </Stack>
+                <RestoredDraftNotice stepIndex={index} />
                 <Content />
               </Stack>
             </KeyboardAwareScrollView>
@@ -90,9 +94,8 @@ export function Wizard() {
         ))}
       </pager.Pager>
       {isAlreadySaved && (
-        <AlreadySavedSheet onResubmit={submitStep} onClosed={dismissAlreadySaved} />
+        <AlreadySavedSheet onResubmit={submitDraft} onClosed={dismissAlreadySaved} />
       )}
-      <UnsavedChangesGuard hasUnsavedChanges={hasPendingUpload} />
     </Screen>
   );
 }

@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createStore } from 'zustand';
 
-import { Screen, SkeletonList } from '@/components';
+import { Screen, SkeletonForm } from '@/components';
 import { useCurrentUser } from '@/services/currentUser';
 
 import { Wizard } from '../components/Wizard';
@@ -24,20 +23,14 @@ export function WizardScreen() {
 
   useEffect(() => {
     openDraftStore(mode, defaultName).then((store) =>
-      setWizard({
-        ...store,
-        mode,
-        defaultName,
-        commitHandlers: new Map(),
-        uploadStates: createStore(() => ({})),
-      }),
+      setWizard({ ...store, mode, defaultName, commitHandlers: new Map() }),
     );
   }, [mode, defaultName]);
 
   if (!wizard) {
     return (
       <Screen title={t(`titles.${mode}`)}>
-        <SkeletonList count={1} bodyHeight={320} />
+        <SkeletonForm />
       </Screen>
     );
   }

@@ -51,7 +51,7 @@ test('glucose readings in two units share one chart', async ({ api, openApp }) =
   ).toBeVisible();
 });
 
-test('an allergy replaces "no known allergies", and deleting it leaves "not recorded"', async ({
+test('deleting the only allergy does not restore "no known allergies"', async ({
   api,
   openApp,
 }) => {
@@ -68,6 +68,30 @@ test('an allergy replaces "no known allergies", and deleting it leaves "not reco
   await getButton(getSheet(page, 'Delete this allergy?'), 'Delete').click();
 
   await expect(getText(page, 'Allergies not recorded')).toBeVisible();
+});
+
+test('closing an editor during a save that fails keeps the typed text', async ({
+  api,
+  openApp,
+}) => {
+  const page = await openApp(await api.createPatient());
+  await openHistorySection(page, 'Allergies');
+  await getButton(page, 'Add an allergy').click();
+  await fillField(page, 'Allergic to', 'Latex');
+  await page.route(
+    '**/allergies',
+    async (route) => {
+      await getButton(page, 'Close').click();
+      await route.fulfill({ status: 500, headers: { 'access-control-allow-origin': '*' } });
+    },
+    { times: 1 },
+  );
+  await getButton(page, 'Save').click();
+  await page.getByRole('alert').waitFor();
+
+  await getButton(page, 'Save').click();
+
+  await expect(getButton(page, 'Latex Moderate')).toBeVisible();
 });
 
 test("a doctor adds to their patient's family history", async ({ api, openApp }) => {

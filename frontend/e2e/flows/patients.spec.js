@@ -1,7 +1,7 @@
-const { createTreatedPatient, createUnclaimedPatient } = require('../../dev/testData/patients');
-const { fillField, getButton, getText, openScreen, openTab } = require('../support/actions');
+const { createUnclaimedPatient } = require('../../dev/testData/patients');
+const { getButton, getText, openScreen, openTab } = require('../support/actions');
 const { expect, test } = require('../support/fixtures');
-const { chooseRadio, enterClaimCode } = require('../support/patients');
+const { chooseRadio, enterClaimCode, fillDemographics } = require('../support/patients');
 
 test('a birth date does not move when it is saved three times in Toronto', async ({
   api,
@@ -38,60 +38,18 @@ test("merges a doctor's record into an existing profile", async ({ api, openApp 
   await expect(getText(page, 'Aspirin')).toBeVisible();
 });
 
-test("a doctor orders a test and sees the patient's out-of-range result", async ({
+test('a family member added from the profile switcher becomes the active profile', async ({
   api,
   openApp,
 }) => {
-  const { patient, doctor } = await createTreatedPatient(api);
-  const doctorPage = await openApp(doctor);
-  await openTab(doctorPage, 'Patients');
-  await fillField(doctorPage, 'Search by name', 'riaz');
-  await getButton(doctorPage, /^Amna Riaz/).click();
-  await getButton(doctorPage, 'Order lab').click();
-  await chooseRadio(doctorPage, 'HbA1c');
-  await getButton(doctorPage, 'Order test').click();
-  await getText(doctorPage, 'Ordered').waitFor();
+  const page = await openApp(await api.createPatient());
+  await getButton(page, 'Amna Riaz, switch profile').click();
+  await getButton(page, 'Add a family member').click();
+  await fillDemographics(page, { name: 'Hania Riaz' });
 
-  const patientPage = await openApp(patient);
-  await openScreen(patientPage, 'LabOrders');
-  await getButton(patientPage, /^HbA1c/).click();
-  await getButton(patientPage, 'Add result').click();
-  await fillField(patientPage, 'Result', '۷٫۸');
-  await fillField(patientPage, 'Unit', '%');
-  await fillField(patientPage, 'Normal up to', '5.6');
-  await getButton(patientPage, 'Save result').click();
+  await getButton(page, 'Save now').click();
 
-  await getButton(doctorPage, /1 out of range/).click();
-  await expect(getText(doctorPage, '7.8 %')).toBeVisible();
-  await expect(getText(doctorPage, 'High')).toBeVisible();
-});
-
-test('a patient deletes a result that they entered', async ({ api, openApp }) => {
-  const labResults = [{ testName: 'TSH', resultValues: [{ name: 'TSH', value: '2.1' }] }];
-  const page = await openApp(await api.createPatient({ labResults }));
-  await openScreen(page, 'LabOrders');
-  await getButton(page, /^TSH/).click();
-
-  await getButton(page, 'Delete lab test').click();
-  await getButton(page, 'Delete').click();
-
-  await expect(getText(page, 'No lab tests yet')).toBeVisible();
-});
-
-test("the patient reads the doctor's note as the visit summary", async ({ api, openApp }) => {
-  const { patient, doctor, patientId, appointmentId } = await createTreatedPatient(api);
-  const doctorPage = await openApp(doctor);
-  await openScreen(doctorPage, 'PatientProfile', { patientId });
-
-  await getButton(doctorPage, 'Visit note').click();
-  await fillField(doctorPage, 'Complaint', 'Headache for a week');
-  await fillField(doctorPage, 'Diagnosis', 'Migraine');
-  await getButton(doctorPage, 'Save note').click();
-  await getText(doctorPage, 'Note saved').waitFor();
-
-  const patientPage = await openApp(patient);
-  await openScreen(patientPage, 'AppointmentDetail', { appointmentId });
-  await expect(getText(patientPage, 'Migraine')).toBeVisible();
+  await expect(getButton(page, 'Hania Riaz, switch profile')).toBeVisible();
 });
 
 test('deletes a family member that was added by mistake', async ({ api, openApp }) => {

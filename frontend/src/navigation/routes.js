@@ -49,13 +49,13 @@ export const ROUTES = Object.freeze({
   FAMILY: 'Family',
   PATIENT_EDITOR: 'PatientEditor', // patientId
   CLAIM_RECORD: 'ClaimRecord',
-  RECORD_ACCESS_LOG: 'RecordAccessLog', // patientId?
+  RECORD_ACCESS_LOG: 'RecordAccessLog',
   PATIENT_PROFILE: 'PatientProfile', // patientId, appointmentId?
   PATIENT_HISTORY: 'PatientHistory', // patientId, section?
   VITAL_DETAIL: 'VitalDetail', // patientId, type
   MEDICATION_DETAIL: 'MedicationDetail', // patientId, medicationId
   MEDICATION_EDITOR: 'MedicationEditor', // patientId, medicationId?
-  LAB_ORDERS: 'LabOrders', // patientId?
+  LAB_ORDERS: 'LabOrders',
   LAB_ORDER_DETAIL: 'LabOrderDetail', // labOrderId
   LAB_ORDER_EDITOR: 'LabOrderEditor', // patientId
   LAB_RESULT_EDITOR: 'LabResultEditor', // patientId, labOrderId?

@@ -1,4 +1,5 @@
-import { assessBmi, bmiSchema, calculateNormalWeightRange, readHeightCm } from './bmi';
+import { assessBmi, calculateNormalWeightRange } from './bmi';
+import { bmiSchema, parseMeasurements } from './bmiForm';
 
 const toMetricValues = (heightCm, weightKg) => ({ isAdult: true, unit: 'cm', heightCm, weightKg });
 const toImperialValues = (feet, inches, weightKg) => ({
@@ -19,9 +20,7 @@ test.each([
   [toMetricValues('200', '73.8'), 18.5, 'normal'],
   [toMetricValues('200', '119.8'), 30, 'obese'],
 ])('%j is %d, %s', (typedValues, bmi, name) => {
-  const values = bmiSchema.validateSync(typedValues);
-
-  expect(assessBmi({ ...values, heightCm: readHeightCm(values) })).toMatchObject({
+  expect(assessBmi(parseMeasurements(typedValues))).toMatchObject({
     bmi,
     category: { name },
   });

@@ -1,4 +1,4 @@
-import { createMeasurementSchema } from '@/features/vitals/vitalForm';
+import { createMeasurementSchema } from '@/features/vitals/measurementSchemas';
 import { getToday } from '@/utils/dates';
 import { yup } from '@/utils/schemas';
 

@@ -3,6 +3,7 @@ import { catalogues } from '@/locales';
 import { buildAgeAxis, listPercentileCurves } from './growthCurves';
 import { assessGrowthPoint, listGrowthPoints } from './growthPoints';
 import { findChecklistIndex, MILESTONE_CHECKLISTS } from './milestoneChecklists';
+import { convertVitalsToEntries } from './vitalEntries';
 import { calculatePercentile, calculateZScore } from './zScores';
 
 const GIRL = { dob: '2025-01-01', sex: 'female' };
@@ -56,7 +57,7 @@ describe('points', () => {
     expect(listAges('weight')).toEqual([0, 181, 365]);
   });
 
-  test('leave out an entry without the measurement', () => {
+  test('omit an entry without the measurement', () => {
     expect(listAges('head')).toEqual([0, 365]);
   });
 
@@ -102,6 +103,18 @@ test.each([
   [100, 60],
 ])('a child of %d months starts on the checklist for %d months', (ageMonths, expected) => {
   expect(MILESTONE_CHECKLISTS[findChecklistIndex(ageMonths)].ageMonths).toBe(expected);
+});
+
+test("a day's latest weight and height vitals form one entry, in kg and cm", () => {
+  const vitals = [
+    { type: 'weight', value: 15.2, unit: 'kg', takenAt: '2027-03-01T10:00:00Z' },
+    { type: 'weight', value: 15, unit: 'kg', takenAt: '2027-03-01T04:00:00Z' },
+    { type: 'height', value: 40, unit: 'in', takenAt: '2027-02-28T19:00:00Z' },
+  ];
+
+  expect(convertVitalsToEntries(vitals)).toMatchObject([
+    { date: '2027-03-01', weightKg: 15.2, heightCm: 101.6 },
+  ]);
 });
 
 test('every milestone has a wording', () => {

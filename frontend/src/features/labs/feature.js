@@ -9,7 +9,7 @@ const audiences = ['patient', 'doctor'];
 
 export default {
   screens: [
-    { name: ROUTES.LAB_ORDERS, component: LabOrdersScreen, audiences },
+    { name: ROUTES.LAB_ORDERS, component: LabOrdersScreen, audiences: ['patient'] },
     { name: ROUTES.LAB_ORDER_DETAIL, component: LabOrderDetailScreen, audiences },
     { name: ROUTES.LAB_RESULT_EDITOR, component: LabResultEditorScreen, audiences },
     { name: ROUTES.LAB_ORDER_EDITOR, component: LabOrderEditorScreen, audiences: ['doctor'] },

@@ -6,10 +6,19 @@ export const MAX_VALUE_COUNT = 50;
 export const EMPTY_VALUE_ROW = { name: '', value: '', unit: '', low: '', high: '' };
 
 const DECIMAL_COMMA = /^\d+,\d+$/;
+const NUMBER_WITH_UNIT = /^([\d.,]+) ?(%|\/?[a-zµ][a-zµ/]*)$/i;
 
 /** A number loses its digit grouping but keeps its trailing zeros. Other text stays as typed. */
 function normalizeLabValue(text) {
   return Number.isNaN(parseTypedNumber(text)) ? text : normalizeDigits(text).replace(/[, ]/g, '');
+}
+
+/** Moves the unit of `7.8%` or `162 mg/dL` to its field: only a number is compared with a range. */
+function separateUnit(row) {
+  const [, value, unit] = normalizeDigits(row.value).match(NUMBER_WITH_UNIT) ?? [];
+  const typedUnit = row.unit.trim();
+  if (!unit || (typedUnit && typedUnit.toLowerCase() !== unit.toLowerCase())) return row;
+  return { ...row, value, unit: typedUnit || unit };
 }
 
 function hasRowInput(row) {
@@ -44,7 +53,7 @@ const valueRowSchema = yup.object({
 export const labResultSchema = yup.object({
   testName: testNameSchema,
   testedOn: yup.string().required(),
-  resultValues: yup.array(valueRowSchema),
+  resultValues: yup.array(valueRowSchema.transform(separateUnit)),
   files: yup
     .array()
     .test(

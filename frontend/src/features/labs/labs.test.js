@@ -1,7 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { ROUTES } from '@/navigation/routes';
-import { fillField, pressButton } from '@test/actions';
+import { chooseRadio, fillField, pressButton } from '@test/actions';
 import { api, openScreen, renderApp } from '@test/renderApp';
 
 import { createUnclaimedPatient } from '../../../dev/testData/patients';
@@ -31,7 +31,7 @@ test('a corrected value is no longer marked out of range', async () => {
 test('filters the list by status', async () => {
   await renderLabList();
 
-  await userEvent.press(await screen.findByRole('radio', { name: 'Ordered' }));
+  await chooseRadio('Ordered');
 
   expect(await screen.findByText('No tests with this status')).toBeOnTheScreen();
 });

@@ -5,10 +5,6 @@ import { MedicalHistoryScreen } from './screens/MedicalHistoryScreen';
 export default {
   screens: [
     { name: ROUTES.MEDICAL_HISTORY, component: MedicalHistoryScreen, audiences: ['patient'] },
-    {
-      name: ROUTES.PATIENT_HISTORY,
-      component: MedicalHistoryScreen,
-      audiences: ['patient', 'doctor'],
-    },
+    { name: ROUTES.PATIENT_HISTORY, component: MedicalHistoryScreen, audiences: ['doctor'] },
   ],
 };

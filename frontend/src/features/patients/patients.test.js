@@ -1,8 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import { ROUTES } from '@/navigation/routes';
-import { fillField, pickDateTime, pressButton } from '@test/actions';
+import { chooseRadio, fillField, pickDateTime, pressButton } from '@test/actions';
 import { api, openScreen, renderApp } from '@test/renderApp';
 
 import { createUnclaimedPatient } from '../../../dev/testData/patients';
@@ -32,7 +32,7 @@ test("switching the profile shows that family member's records", async () => {
   await screen.findByText('Lipid profile');
 
   await pressButton('Sana Tariq, switch profile');
-  await userEvent.press(await screen.findByRole('radio', { name: /^Zoya Tariq/ }));
+  await chooseRadio(/^Zoya Tariq/);
 
   expect(await screen.findByText('No lab tests yet')).toBeOnTheScreen();
 });

@@ -7,7 +7,7 @@ import { calculateAge, toPakistanDate } from '@/utils/dates';
 
 import { convertUnit } from './units';
 
-export const ADULT_AGE_YEARS = 18;
+const ADULT_AGE_YEARS = 18;
 const YOUNG_INFANT_AGE_MONTHS = 3;
 
 /** Each rule lists its conditions by priority. */

@@ -1,10 +1,17 @@
 import { usePreferences } from '@/services/preferences';
 import { getNow } from '@/utils/clock';
 import { MINUTE_MS, toInstant, toPakistanDate, toPakistanTime } from '@/utils/dates';
-import { numberSchema, yup } from '@/utils/schemas';
+import { yup } from '@/utils/schemas';
 
-import { INCHES_PER_FOOT, splitInches, toTotalInches } from './units';
-import { formatUnit, getPreferredUnit } from './vitalTypes';
+import {
+  createConditionalSchema,
+  createMeasurementSchema,
+  feetSchema,
+  ignoredSchema,
+  inchesSchema,
+} from './measurementSchemas';
+import { splitInches, toTotalInches } from './units';
+import { getPreferredUnit } from './vitalTypes';
 
 /** What is physically possible. The server applies the same limits. */
 export const LIMITS_BY_UNIT = {
@@ -19,27 +26,6 @@ export const LIMITS_BY_UNIT = {
   '%': [30, 100],
 };
 const DIASTOLIC_LIMITS = [20, 200];
-const FEET_LIMITS = [1, 8];
-
-/** A typed number whose error names its limits and unit. */
-export function createMeasurementSchema([min, max], unit) {
-  const message = { key: 'vitals:validation.range', values: { min, max, unit: formatUnit(unit) } };
-  return numberSchema.min(min, message).max(max, message);
-}
-
-export const feetSchema = createMeasurementSchema(FEET_LIMITS, 'ft')
-  .integer('vitals:validation.wholeFeet')
-  .required();
-export const inchesSchema = numberSchema
-  .min(0)
-  .lessThan(INCHES_PER_FOOT, 'vitals:validation.inches');
-
-const unusedSchema = yup.mixed().nullable().strip();
-
-/** `schema` while the sibling field `name` equals `value`. Otherwise the field is ignored. */
-export function applyWhen(name, value, schema) {
-  return yup.mixed().when(name, ([actual]) => (actual === value ? schema : unusedSchema));
-}
 
 const diastolicSchema = createMeasurementSchema(DIASTOLIC_LIMITS, 'mmHg')
   .required()
@@ -61,12 +47,12 @@ export const vitalSchema = yup.object({
     .when('unit', ([unit]) =>
       unit in LIMITS_BY_UNIT
         ? createMeasurementSchema(LIMITS_BY_UNIT[unit], unit).required()
-        : unusedSchema,
+        : ignoredSchema,
     ),
-  diastolic: applyWhen('unit', 'mmHg', diastolicSchema),
-  feet: applyWhen('unit', 'in', feetSchema),
-  inches: applyWhen('unit', 'in', inchesSchema),
-  isFasting: applyWhen('type', 'glucose', yup.boolean()),
+  diastolic: createConditionalSchema('unit', 'mmHg', diastolicSchema),
+  feet: createConditionalSchema('unit', 'in', feetSchema),
+  inches: createConditionalSchema('unit', 'in', inchesSchema),
+  isFasting: createConditionalSchema('type', 'glucose', yup.boolean()),
   date: yup.string().required(),
   time: yup.string().required().test('past', 'vitals:validation.futureTime', isPastTime),
 });

@@ -6,23 +6,11 @@ import { Keyboard } from 'react-native';
 
 import { Button, Card, NumberField, Screen, SegmentedField } from '@/components';
 import { FeetAndInchesFields } from '@/features/vitals/components/FeetAndInchesFields';
-import { getVitalFormValues } from '@/features/vitals/vitalForm';
 import { formatVital, VITAL_TYPES } from '@/features/vitals/vitalTypes';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 
-import { bmiSchema, readHeightCm } from '../bmi';
+import { bmiSchema, getMeasurementValues, parseMeasurements } from '../bmiForm';
 import { BmiResultCard } from './BmiResultCard';
-
-function getMeasurementValues(height = { type: 'height' }, weight) {
-  const { unit, value, feet, inches } = getVitalFormValues(height);
-  return { unit, heightCm: value, feet, inches, weightKg: String(weight?.value ?? '') };
-}
-
-function parseMeasurements(values) {
-  if (!bmiSchema.isValidSync(values)) return null;
-  const parsedValues = bmiSchema.cast(values);
-  return { ...parsedValues, heightCm: readHeightCm(parsedValues) };
-}
 
 /** After the first calculation the result follows the fields, so it is never stale. */
 export function BmiCalculator({ childId, latestVitals = [] }) {
@@ -30,7 +18,9 @@ export function BmiCalculator({ childId, latestVitals = [] }) {
   const scrollRef = useRef(null);
   const form = useValidatedForm({
     schema: bmiSchema,
-    defaultValues: { isAdult: !childId, ...getMeasurementValues() },
+    // `childId` can arrive after the user has started typing.
+    values: { isAdult: !childId, ...getMeasurementValues() },
+    resetOptions: { keepDirtyValues: true, keepIsSubmitted: true },
     onSubmit() {
       Keyboard.dismiss();
       scrollRef.current?.scrollTo({ y: 0 });
@@ -42,7 +32,7 @@ export function BmiCalculator({ childId, latestVitals = [] }) {
 
   function applyLatestVitals() {
     for (const [name, value] of Object.entries(getMeasurementValues(height, weight))) {
-      form.setValue(name, value);
+      form.setValue(name, value, { shouldDirty: true });
     }
     form.submit();
   }
@@ -78,7 +68,7 @@ export function BmiCalculator({ childId, latestVitals = [] }) {
           }))}
         />
         {values.unit === 'in' ? (
-          <FeetAndInchesFields form={form} />
+          <FeetAndInchesFields form={form} nextField="weightKg" />
         ) : (
           <NumberField
             form={form}

@@ -17,5 +17,5 @@ function PatientBmiCalculator({ patientId }) {
   const patient = getVisibleData(usePatientQuery(patientId));
   const latestVitals = getVisibleData(useLatestVitalsQuery(patientId))?.items;
   const childId = patient && isChild(patient.dob) ? patientId : undefined;
-  return <BmiCalculator key={childId} childId={childId} latestVitals={latestVitals} />;
+  return <BmiCalculator childId={childId} latestVitals={latestVitals} />;
 }

@@ -1,5 +1,11 @@
+import { getVisibleData } from '@/components';
+import { useVitalsQuery } from '@/features/vitals/api/vitalQueries';
 import { buildQueryOptions, useApiMutation, useApiQuery } from '@/services/apiHooks';
 import { queryClient } from '@/services/queryClient';
+
+import { convertVitalsToEntries } from '../vitalEntries';
+
+const MAX_CHARTED_VITAL_COUNT = 100;
 
 function getGrowthOptions(patientId) {
   return {
@@ -22,10 +28,19 @@ export function useGrowthRecordQuery(patientId) {
   return useApiQuery(getGrowthOptions(patientId));
 }
 
+/** The latest weight and height vitals, as growth entries. */
+export function useVitalEntries(patientId) {
+  const queries = [
+    useVitalsQuery(patientId, 'weight', MAX_CHARTED_VITAL_COUNT),
+    useVitalsQuery(patientId, 'height', MAX_CHARTED_VITAL_COUNT),
+  ];
+  return convertVitalsToEntries(queries.flatMap((query) => getVisibleData(query)?.items ?? []));
+}
+
 export function useCreateMilestoneMutation(patientId) {
   return useApiMutation({
     buildRequest: (name) => ({
-      method: 'POST',
+      method: 'post',
       url: `/patients/${patientId}/milestones`,
       data: { name },
     }),
@@ -38,7 +53,7 @@ export function useCreateMilestoneMutation(patientId) {
 export function useDeleteMilestoneMutation(patientId) {
   return useApiMutation({
     buildRequest: (milestoneId) => ({
-      method: 'DELETE',
+      method: 'delete',
       url: `/patients/${patientId}/milestones/${milestoneId}`,
     }),
     recordTypes: ['milestone'],

@@ -12,14 +12,12 @@ import {
   SegmentedControl,
   SkeletonList,
 } from '@/components';
-import {
-  RecordEditorSheet,
-  useRecordEditor,
-} from '@/features/medicalHistory/components/RecordEditorSheet';
+import { RecordEditorSheet } from '@/features/medicalHistory/components/RecordEditorSheet';
+import { useRecordEditor } from '@/features/medicalHistory/useRecordEditor';
 import { joinDetails } from '@/i18n/format';
 import { getToday } from '@/utils/dates';
 
-import { useGrowthRecordQuery } from '../api/growthQueries';
+import { useGrowthRecordQuery, useVitalEntries } from '../api/growthQueries';
 import { formatChildAge } from '../formatChildAge';
 import { getGrowthEntryFormValues, growthEntrySchema } from '../growthEntryForm';
 import { GrowthEntryFields } from './GrowthEntryFields';
@@ -41,6 +39,7 @@ export function ChildGrowth({ child, header }) {
   const { t } = useTranslation('growth');
   const [section, setSection] = useState('measurements');
   const query = useGrowthRecordQuery(child.id);
+  const vitalEntries = useVitalEntries(child.id);
   const editor = useRecordEditor();
   const canAddEntry = section === 'measurements' && getVisibleData(query) !== undefined;
   const sectionOptions = [
@@ -70,7 +69,11 @@ export function ChildGrowth({ child, header }) {
         <QueryView query={query} skeleton={GROWTH_SKELETON}>
           {({ entries, milestones }) =>
             section === 'measurements' ? (
-              <GrowthMeasurements child={child} entries={entries} onEdit={editor.open} />
+              <GrowthMeasurements
+                child={child}
+                entries={[...vitalEntries, ...entries]}
+                onEdit={editor.open}
+              />
             ) : (
               <MilestoneChecklist key={child.id} child={child} milestones={milestones} />
             )

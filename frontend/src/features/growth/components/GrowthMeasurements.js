@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, ChipGroup, Icon, ListCard, ListItem, SectionHeader, Text } from '@/components';
 import { useCanEditRecord } from '@/features/medicalHistory/useCanEditRecord';
 import { formatDate, joinDetails } from '@/i18n/format';
+import { countDaysBetween } from '@/utils/dates';
 
 import { formatChildAge } from '../formatChildAge';
 import { INDICATOR_UNITS, listGrowthPoints } from '../growthPoints';
@@ -13,7 +14,7 @@ import { GrowthAssessment, LatestMeasurement } from './GrowthReading';
 
 function GrowthEntryRow({ entry, dob, onEdit }) {
   const { t } = useTranslation('growth');
-  const canEdit = useCanEditRecord(entry.authorId);
+  const canEdit = useCanEditRecord(entry.authorId) && !entry.isVital;
   return (
     <ListItem
       title={joinDetails(formatChildAge(dob, entry.date), formatDate(entry.date))}
@@ -21,6 +22,7 @@ function GrowthEntryRow({ entry, dob, onEdit }) {
         entry.weightKg && `${entry.weightKg} kg`,
         entry.heightCm && `${entry.heightCm} cm`,
         entry.headCm && t('headSize', { size: `${entry.headCm} cm` }),
+        entry.isVital && t('fromVitals'),
       )}
       trailing={canEdit && <Icon icon={Pencil} color="secondary" />}
       onPress={canEdit ? () => onEdit(entry) : undefined}
@@ -33,6 +35,9 @@ export function GrowthMeasurements({ child, entries, onEdit }) {
   const [indicator, setIndicator] = useState('weight');
   const points = listGrowthPoints(entries, child, indicator);
   const latestPoint = points.at(-1);
+  const sortedEntries = [...entries].sort((first, second) =>
+    countDaysBetween(first.date, second.date),
+  );
 
   return (
     <>
@@ -61,7 +66,7 @@ export function GrowthMeasurements({ child, entries, onEdit }) {
         <>
           <SectionHeader title={t('allMeasurements')} />
           <ListCard>
-            {[...entries].reverse().map((entry) => (
+            {sortedEntries.map((entry) => (
               <GrowthEntryRow key={entry.id} entry={entry} dob={child.dob} onEdit={onEdit} />
             ))}
           </ListCard>

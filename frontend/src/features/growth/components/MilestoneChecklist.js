@@ -14,10 +14,8 @@ import {
   Stack,
   Text,
 } from '@/components';
-import {
-  RecordEditorSheet,
-  useRecordEditor,
-} from '@/features/medicalHistory/components/RecordEditorSheet';
+import { RecordEditorSheet } from '@/features/medicalHistory/components/RecordEditorSheet';
+import { useRecordEditor } from '@/features/medicalHistory/useRecordEditor';
 import { calculateAge, getToday } from '@/utils/dates';
 import { yup } from '@/utils/schemas';
 

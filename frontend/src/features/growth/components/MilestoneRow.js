@@ -1,11 +1,10 @@
 import Calendar from 'lucide-react-native/icons/calendar';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Icon, IconButton, Row, Stack, Text, Touchable } from '@/components';
+import { IconButton, Row, Stack, Text, Touchable } from '@/components';
 import { useCanEditRecord } from '@/features/medicalHistory/useCanEditRecord';
+import { SelectionMark } from '@/features/patients/components/SelectionMark';
 import { formatDate } from '@/i18n/format';
 import { CONTROL_HEIGHT, spacing } from '@/theme';
 
@@ -37,11 +36,7 @@ export function MilestoneRow({ patientId, name, milestone, onEdit }) {
         onPress={toggleMilestone}
         style={styles.checkbox}
       >
-        <Icon
-          icon={isChecked ? CircleCheck : Circle}
-          size={26}
-          color={isChecked ? 'primary' : 'controlBorder'}
-        />
+        <SelectionMark isSelected={isChecked} />
         <Stack gap="none" fill>
           <Text>{label}</Text>
           {Boolean(milestone?.achievedAt) && (

@@ -3,7 +3,7 @@ import Baby from 'lucide-react-native/icons/baby';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChipGroup, EmptyState, getVisibleData, QueryView, Screen } from '@/components';
+import { ChipGroup, EmptyState, QueryScreen, Screen } from '@/components';
 import { usePatientQuery, usePatientsQuery } from '@/features/patients/api/patientQueries';
 import { ROUTES } from '@/navigation/routes';
 import { useActivePatientId } from '@/services/activePatient';
@@ -19,46 +19,56 @@ export function ChildGrowthScreen({ route }) {
 
 function PatientGrowth({ patientId }) {
   const { t } = useTranslation('growth');
-  const query = usePatientQuery(patientId);
-  const child = getVisibleData(query);
-  if (child) return <ChildGrowth child={child} />;
   return (
-    <Screen title={t('title')}>
-      <QueryView query={query} skeleton={GROWTH_SKELETON} />
-    </Screen>
+    <QueryScreen query={usePatientQuery(patientId)} title={t('title')} skeleton={GROWTH_SKELETON}>
+      {(child) => <ChildGrowth child={child} />}
+    </QueryScreen>
   );
 }
 
 function FamilyGrowth() {
   const { t } = useTranslation('growth');
-  const navigation = useNavigation();
   const query = usePatientsQuery();
   const [selectedId, setSelectedId] = useState(useActivePatientId());
-  const childPatients = getVisibleData(query)?.items.filter(isOfChartedAge) ?? [];
-  const child = childPatients.find(({ id }) => id === selectedId) ?? childPatients[0];
 
-  if (child) {
+  function renderFamily({ items }) {
+    const childPatients = items.filter(isOfChartedAge);
+    const child = childPatients.find(({ id }) => id === selectedId) ?? childPatients[0];
+    if (!child) return <NoChildScreen />;
     const options = childPatients.map(({ id, name }) => ({ value: id, label: name }));
     const childPicker = (
-      <ChipGroup label={t('child')} options={options} value={child.id} onChange={setSelectedId} />
+      <ChipGroup
+        label={t('child')}
+        options={options}
+        value={child.id}
+        onChange={setSelectedId}
+        isScrollable
+      />
     );
     return <ChildGrowth child={child} header={options.length > 1 && childPicker} />;
   }
+
+  return (
+    <QueryScreen query={query} title={t('title')} skeleton={GROWTH_SKELETON}>
+      {renderFamily}
+    </QueryScreen>
+  );
+}
+
+function NoChildScreen() {
+  const { t } = useTranslation('growth');
+  const navigation = useNavigation();
   return (
     <Screen title={t('title')}>
-      <QueryView query={query} skeleton={GROWTH_SKELETON}>
-        {() => (
-          <EmptyState
-            icon={Baby}
-            title={t('noChild.title')}
-            message={t('noChild.message')}
-            action={{
-              label: t('noChild.action'),
-              onPress: () => navigation.navigate(ROUTES.PATIENT_WIZARD),
-            }}
-          />
-        )}
-      </QueryView>
+      <EmptyState
+        icon={Baby}
+        title={t('noChild.title')}
+        message={t('noChild.message')}
+        action={{
+          label: t('noChild.action'),
+          onPress: () => navigation.navigate(ROUTES.PATIENT_WIZARD),
+        }}
+      />
     </Screen>
   );
 }

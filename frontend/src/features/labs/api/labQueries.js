@@ -44,10 +44,9 @@ export function useMarkSampleTakenMutation(labOrderId, onSuccess) {
   });
 }
 
-export function useDeleteLabOrderMutation(labOrderId, onSuccess) {
+export function useDeleteLabOrderMutation(labOrderId) {
   return useApiMutation({
     buildRequest: () => ({ method: 'delete', url: `/lab-orders/${labOrderId}` }),
     recordTypes,
-    onSuccess,
   });
 }

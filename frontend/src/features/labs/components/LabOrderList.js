@@ -11,7 +11,7 @@ import { LAB_STATUSES } from '../labStatuses';
 import { LabOrderCard } from './LabOrderCard';
 
 /** A patient's lab tests with a status filter. It fills a `<Screen isScrollable={false}>`. */
-export function LabOrderList({ patientId, header }) {
+export function LabOrderList({ patientId }) {
   const { t } = useTranslation('labs');
   const navigation = useNavigation();
   const [status, setStatus] = useState(null);
@@ -39,18 +39,15 @@ export function LabOrderList({ patientId, header }) {
     <QueryList
       query={query}
       header={
-        <>
-          {header}
-          {!hasNoLabOrders && (
-            <ChipGroup
-              label={t('filter')}
-              options={statusOptions}
-              value={status}
-              onChange={setStatus}
-              isScrollable
-            />
-          )}
-        </>
+        !hasNoLabOrders && (
+          <ChipGroup
+            label={t('filter')}
+            options={statusOptions}
+            value={status}
+            onChange={setStatus}
+            isScrollable
+          />
+        )
       }
       skeleton={<SkeletonList bodyHeight={24} />}
       emptyState={{ icon: FlaskConical, ...emptyState }}

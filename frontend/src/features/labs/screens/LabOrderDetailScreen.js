@@ -1,79 +1,32 @@
-import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import { useNavigation } from '@react-navigation/native';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  Card,
-  DetailRow,
-  Divider,
-  getVisibleData,
-  IconButton,
-  ListItem,
-  Notice,
-  QueryView,
-  Screen,
-  SkeletonList,
-} from '@/components';
+import { Button, IconButton, QueryScreen, Screen } from '@/components';
+import { DeleteRecordSheet } from '@/features/medicalHistory/components/DeleteRecordSheet';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { isolateText } from '@/i18n';
-import { formatDate, formatDoctorName } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
-import { toPakistanDate } from '@/utils/dates';
 
-import { useLabOrderQuery } from '../api/labQueries';
-import { DeleteLabOrderSheet } from '../components/DeleteLabOrderSheet';
-import { LabOrderBadges } from '../components/LabOrderBadges';
+import { useDeleteLabOrderMutation, useLabOrderQuery } from '../api/labQueries';
+import { LabOrderSummary } from '../components/LabOrderSummary';
 import { LabResultSection } from '../components/LabResultSection';
 import { PendingResultCard } from '../components/PendingResultCard';
 
-function LabOrderSummary({ labOrder }) {
+function LabOrderDetail({ labOrder, onRefresh, onDelete }) {
   const { t } = useTranslation('labs');
-  const { testName, patientName, doctorName, orderedAt, testedOn, instructions } = labOrder;
-  return (
-    <Card>
-      <ListItem
-        icon={FlaskConical}
-        tone="warning"
-        title={testName}
-        subtitle={patientName}
-        isFlush
-      />
-      <LabOrderBadges labOrder={labOrder} />
-      <Divider />
-      {doctorName !== null && (
-        <>
-          <DetailRow label={t('detail.orderedBy')} value={formatDoctorName(doctorName)} />
-          <DetailRow label={t('detail.orderedOn')} value={formatDate(toPakistanDate(orderedAt))} />
-        </>
-      )}
-      {testedOn !== null && <DetailRow label={t('fields.testedOn')} value={formatDate(testedOn)} />}
-      {instructions !== '' && (
-        <Notice title={t('fields.instructions')} message={isolateText(instructions)} />
-      )}
-    </Card>
-  );
-}
-
-export function LabOrderDetailScreen({ navigation, route }) {
-  const { t } = useTranslation('labs');
-  const { labOrderId } = route.params;
-  const query = useLabOrderQuery(labOrderId);
-  const labOrder = getVisibleData(query);
-  const hasResult = labOrder?.status === 'resulted';
-  const deleteSheet = useDisclosure();
-
+  const navigation = useNavigation();
+  const hasResult = labOrder.status === 'resulted';
   return (
     <Screen
       title={t('detail.title')}
-      onRefresh={query.refetch}
+      onRefresh={onRefresh}
       action={
-        labOrder?.canDelete && (
-          <IconButton icon={Trash2} label={t('delete.action')} onPress={deleteSheet.open} />
+        labOrder.canDelete && (
+          <IconButton icon={Trash2} label={t('detail.delete')} onPress={onDelete} />
         )
       }
       footer={
-        labOrder?.canWriteResult && (
+        labOrder.canWriteResult && (
           <Button
             size="large"
             variant={hasResult ? 'tonal' : 'primary'}
@@ -81,30 +34,49 @@ export function LabOrderDetailScreen({ navigation, route }) {
             onPress={() =>
               navigation.navigate(ROUTES.LAB_RESULT_EDITOR, {
                 patientId: labOrder.patientId,
-                labOrderId,
+                labOrderId: labOrder.id,
               })
             }
           />
         )
       }
     >
-      <QueryView query={query} skeleton={<SkeletonList count={2} bodyHeight={120} />}>
-        {() => (
-          <>
-            <LabOrderSummary labOrder={labOrder} />
-            {hasResult ? (
-              <LabResultSection labOrder={labOrder} />
-            ) : (
-              <PendingResultCard labOrder={labOrder} />
-            )}
-          </>
+      <LabOrderSummary labOrder={labOrder} />
+      {hasResult ? (
+        <LabResultSection labOrder={labOrder} />
+      ) : (
+        <PendingResultCard labOrder={labOrder} />
+      )}
+    </Screen>
+  );
+}
+
+export function LabOrderDetailScreen({ navigation, route }) {
+  const { t } = useTranslation('labs');
+  const { labOrderId } = route.params;
+  const query = useLabOrderQuery(labOrderId);
+  const deleteLabOrder = useDeleteLabOrderMutation(labOrderId);
+  const deleteSheet = useDisclosure();
+
+  // The sheet is outside QueryScreen, because the query fails with 404 before the sheet has closed.
+  return (
+    <>
+      <QueryScreen query={query} title={t('detail.title')}>
+        {(labOrder) => (
+          <LabOrderDetail
+            labOrder={labOrder}
+            onRefresh={query.refetch}
+            onDelete={deleteSheet.open}
+          />
         )}
-      </QueryView>
-      <DeleteLabOrderSheet
-        labOrderId={labOrderId}
+      </QueryScreen>
+      <DeleteRecordSheet
+        textPrefix="labs:detail"
+        mutation={deleteLabOrder}
         isOpen={deleteSheet.isOpen}
         onClose={deleteSheet.close}
+        onDeleted={navigation.goBack}
       />
-    </Screen>
+    </>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Screen, TextField, UnsavedChangesGuard } from '@/components';
-import { usePatientQuery } from '@/features/patients/api/patientQueries';
+import { Card, FormScreen, TextField } from '@/components';
+import { usePatientSubtitle } from '@/features/patients/usePatientSubtitle';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { showToast } from '@/services/toasts';
 import { createTextSchema, yup } from '@/utils/schemas';
@@ -15,7 +15,7 @@ const schema = yup.object({ testName: testNameSchema, instructions: createTextSc
 export function LabOrderEditorScreen({ navigation, route }) {
   const { t } = useTranslation('labs');
   const { patientId } = route.params;
-  const { data: patient } = usePatientQuery(patientId);
+  const subtitle = usePatientSubtitle(patientId);
   const createLabOrder = useCreateLabOrderMutation(patientId);
   const form = useValidatedForm({
     schema,
@@ -28,17 +28,11 @@ export function LabOrderEditorScreen({ navigation, route }) {
   });
 
   return (
-    <Screen
+    <FormScreen
+      form={form}
       title={t('order.title')}
-      subtitle={patient?.name}
-      footer={
-        <Button
-          size="large"
-          label={t('order.action')}
-          isLoading={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
+      subtitle={subtitle}
+      submitLabel={t('order.action')}
     >
       <Card>
         <TestNameField form={form} />
@@ -51,7 +45,6 @@ export function LabOrderEditorScreen({ navigation, route }) {
           multiline
         />
       </Card>
-      <UnsavedChangesGuard hasUnsavedChanges={form.hasUnsavedChanges} />
-    </Screen>
+    </FormScreen>
   );
 }

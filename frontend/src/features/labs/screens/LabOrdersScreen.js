@@ -3,19 +3,19 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton, Screen } from '@/components';
 import { CompactProfileSwitcher } from '@/features/patients/components/ProfileSwitcher';
+import { usePatientSubtitle } from '@/features/patients/usePatientSubtitle';
 import { ROUTES } from '@/navigation/routes';
 import { useActivePatientId } from '@/services/activePatient';
 
 import { LabOrderList } from '../components/LabOrderList';
 
-export function LabOrdersScreen({ navigation, route }) {
+export function LabOrdersScreen({ navigation }) {
   const { t } = useTranslation('labs');
-  const activePatientId = useActivePatientId();
-  const requestedPatientId = route.params?.patientId;
-  const patientId = requestedPatientId ?? activePatientId;
+  const patientId = useActivePatientId();
+  const subtitle = usePatientSubtitle(patientId);
   const actions = (
     <>
-      {!requestedPatientId && <CompactProfileSwitcher />}
+      <CompactProfileSwitcher />
       <IconButton
         icon={Plus}
         variant="primary"
@@ -25,7 +25,7 @@ export function LabOrdersScreen({ navigation, route }) {
     </>
   );
   return (
-    <Screen title={t('title')} action={actions} isScrollable={false}>
+    <Screen title={t('title')} subtitle={subtitle} action={actions} isScrollable={false}>
       <LabOrderList patientId={patientId} />
     </Screen>
   );

@@ -2,15 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  Card,
-  getVisibleData,
-  QueryView,
-  Screen,
-  SkeletonList,
-  UnsavedChangesGuard,
-} from '@/components';
+import { Card, FormScreen, QueryScreen, SkeletonForm } from '@/components';
+import { usePatientSubtitle } from '@/features/patients/usePatientSubtitle';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { joinDetails } from '@/i18n/format';
 import { showToast } from '@/services/toasts';
@@ -19,7 +12,7 @@ import { useLabOrderQuery, useSaveLabResultMutation } from '../api/labQueries';
 import { LabResultFields } from '../components/LabResultFields';
 import { getLabResultFormValues, labResultSchema, toLabResultRequest } from '../labResultForm';
 
-function LabResultEditor({ patientId, labOrder }) {
+function LabResultEditor({ patientId, patientName, labOrder }) {
   const { t } = useTranslation('labs');
   const navigation = useNavigation();
   const [isUploading, setIsUploading] = useState(false);
@@ -35,18 +28,12 @@ function LabResultEditor({ patientId, labOrder }) {
   });
 
   return (
-    <Screen
+    <FormScreen
+      form={form}
       title={t('result.title')}
-      subtitle={labOrder && joinDetails(labOrder.testName, labOrder.patientName)}
-      footer={
-        <Button
-          size="large"
-          label={t('result.save')}
-          isDisabled={isUploading}
-          isLoading={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
+      subtitle={joinDetails(labOrder?.testName, patientName)}
+      submitLabel={t('result.save')}
+      isSubmitDisabled={isUploading}
     >
       <Card>
         <LabResultFields
@@ -55,20 +42,27 @@ function LabResultEditor({ patientId, labOrder }) {
           onBusyChange={setIsUploading}
         />
       </Card>
-      <UnsavedChangesGuard hasUnsavedChanges={form.hasUnsavedChanges || isUploading} />
-    </Screen>
+    </FormScreen>
   );
+}
+
+function NewResultEditor({ patientId }) {
+  return <LabResultEditor patientId={patientId} patientName={usePatientSubtitle(patientId)} />;
 }
 
 function ExistingOrderEditor({ labOrderId }) {
   const { t } = useTranslation('labs');
   const query = useLabOrderQuery(labOrderId);
-  const labOrder = getVisibleData(query);
-  if (labOrder) return <LabResultEditor patientId={labOrder.patientId} labOrder={labOrder} />;
   return (
-    <Screen title={t('result.title')}>
-      <QueryView query={query} skeleton={<SkeletonList count={1} bodyHeight={320} />} />
-    </Screen>
+    <QueryScreen query={query} title={t('result.title')} skeleton={<SkeletonForm />}>
+      {(labOrder) => (
+        <LabResultEditor
+          patientId={labOrder.patientId}
+          patientName={labOrder.patientName}
+          labOrder={labOrder}
+        />
+      )}
+    </QueryScreen>
   );
 }
 
@@ -77,6 +71,6 @@ export function LabResultEditorScreen({ route }) {
   return labOrderId ? (
     <ExistingOrderEditor labOrderId={labOrderId} />
   ) : (
-    <LabResultEditor patientId={patientId} />
+    <NewResultEditor patientId={patientId} />
   );
 }

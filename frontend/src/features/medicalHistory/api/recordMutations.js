@@ -6,16 +6,16 @@ export function useSaveRecordMutation({ collection, recordType }, patientId, rec
   return useApiMutation({
     buildRequest: (data) =>
       recordId
-        ? { method: 'PATCH', url: `${url}/${recordId}`, data }
-        : { method: 'POST', url, data },
+        ? { method: 'patch', url: `${url}/${recordId}`, data }
+        : { method: 'post', url, data },
     recordTypes: [recordType],
   });
 }
 
-export function useDeleteRecordMutation({ collection, recordType }, patientId) {
+export function useDeleteRecordMutation({ collection, recordType }, patientId, recordId) {
   return useApiMutation({
-    buildRequest: (recordId) => ({
-      method: 'DELETE',
+    buildRequest: () => ({
+      method: 'delete',
       url: `/patients/${patientId}/${collection}/${recordId}`,
     }),
     recordTypes: [recordType],

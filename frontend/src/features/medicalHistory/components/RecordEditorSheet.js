@@ -9,27 +9,17 @@
  * @property {(values: object) => object} [toRequest] By default the parsed values are the request.
  * @property {Function} Fields A component that takes `form` and `dob`.
  */
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ConfirmSheet, FormSheet, Row } from '@/components';
+import { Button, FormSheet, Row, SubmitButton } from '@/components';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { showToast } from '@/services/toasts';
 
+import { DeleteRecordSheet } from './DeleteRecordSheet';
 import { useDeleteRecordMutation, useSaveRecordMutation } from '../api/recordMutations';
-
-/** `open(record)` edits a saved record. Without an `id`, `record` presets the form of a new one. */
-export function useRecordEditor() {
-  const [state, setState] = useState({ isOpen: false, openCount: 0 });
-  return {
-    ...state,
-    open: (record) =>
-      setState(({ openCount }) => ({ isOpen: true, openCount: openCount + 1, record })),
-    close: () => setState((current) => ({ ...current, isOpen: false })),
-  };
-}
 
 /** Adds, edits or deletes the record that `editor` has open. Each opening starts a new form. */
 export function RecordEditorSheet({ editor, ...props }) {
@@ -46,7 +36,7 @@ function RecordForm({ editor, config, patientId, dob }) {
   const recordId = editor.record?.id;
   const confirmation = useDisclosure();
   const saveRecord = useSaveRecordMutation(config, patientId, recordId);
-  const deleteRecord = useDeleteRecordMutation(config, patientId);
+  const deleteRecord = useDeleteRecordMutation(config, patientId, recordId);
   const form = useValidatedForm({
     schema,
     defaultValues: getFormValues(editor.record),
@@ -57,10 +47,9 @@ function RecordForm({ editor, config, patientId, dob }) {
     },
   });
 
-  function closeIfDeleted() {
-    if (!deleteRecord.isSuccess) return;
-    editor.close();
-    showToast(t(`${textPrefix}.deleted`));
+  /** The typed values must still be there if the request fails. */
+  function closeUnlessSubmitting() {
+    if (!form.isSubmitting) editor.close();
   }
 
   const footer = (
@@ -69,19 +58,13 @@ function RecordForm({ editor, config, patientId, dob }) {
         <Button
           variant="danger"
           size="large"
-          icon={Trash}
+          icon={Trash2}
           label={t('actions.delete')}
           onPress={confirmation.open}
           fill
         />
       )}
-      <Button
-        size="large"
-        label={t('actions.save')}
-        isLoading={form.isSubmitting}
-        onPress={form.submit}
-        fill
-      />
+      <SubmitButton form={form} size="large" fill />
     </Row>
   );
   return (
@@ -89,19 +72,16 @@ function RecordForm({ editor, config, patientId, dob }) {
       title={t(`${textPrefix}.${recordId ? 'edit' : 'add'}`)}
       isOpen={editor.isOpen}
       hasUnsavedChanges={form.hasUnsavedChanges}
-      onClose={editor.close}
+      onClose={closeUnlessSubmitting}
       footer={footer}
     >
       <Fields form={form} dob={dob} />
-      <ConfirmSheet
-        title={t(`${textPrefix}.deleteTitle`)}
-        message={t(`${textPrefix}.deleteMessage`)}
-        confirmLabel={t('actions.delete')}
+      <DeleteRecordSheet
+        textPrefix={textPrefix}
+        mutation={deleteRecord}
         isOpen={confirmation.isOpen}
-        isLoading={deleteRecord.isPending}
-        onConfirm={() => deleteRecord.mutate(recordId, { onSuccess: confirmation.close })}
         onClose={confirmation.close}
-        onClosed={closeIfDeleted}
+        onDeleted={editor.close}
       />
     </FormSheet>
   );

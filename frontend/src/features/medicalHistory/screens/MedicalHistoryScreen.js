@@ -11,6 +11,7 @@ import { LabOrderList } from '@/features/labs/components/LabOrderList';
 import { MedicationList } from '@/features/medications/components/MedicationList';
 import { usePatientQuery } from '@/features/patients/api/patientQueries';
 import { CompactProfileSwitcher } from '@/features/patients/components/ProfileSwitcher';
+import { usePatientSubtitle } from '@/features/patients/usePatientSubtitle';
 import { VitalOverview } from '@/features/vitals/components/VitalOverview';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { ROUTES } from '@/navigation/routes';
@@ -18,7 +19,7 @@ import { useActivePatientId } from '@/services/activePatient';
 import { spacing } from '@/theme';
 
 import { CalculatorLink } from '../components/CalculatorLink';
-import { useRecordEditor } from '../components/RecordEditorSheet';
+import { useRecordEditor } from '../useRecordEditor';
 
 const SECTIONS = ['vitals', 'medications', 'allergies', 'familyHistory', 'labs', 'files'];
 
@@ -29,6 +30,7 @@ export function MedicalHistoryScreen({ navigation, route }) {
   const { patientId = activePatientId, section = 'vitals' } = route.params ?? {};
   const isTab = route.name === ROUTES.MEDICAL_HISTORY;
   const patient = getVisibleData(usePatientQuery(patientId));
+  const subtitle = usePatientSubtitle(patientId);
   const editor = useRecordEditor();
   const filePicker = useDisclosure();
   // Held here, so that an upload continues while another section shows.
@@ -48,12 +50,7 @@ export function MedicalHistoryScreen({ navigation, route }) {
     </>
   );
   return (
-    <Screen
-      title={t('title')}
-      subtitle={isTab && patient?.isAccountHolder ? undefined : patient?.name}
-      action={actions}
-      isScrollable={false}
-    >
+    <Screen title={t('title')} subtitle={subtitle} action={actions} isScrollable={false}>
       <View style={styles.sectionBar}>
         <ChipGroup
           label={t('title')}

@@ -1,75 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
 import FilePlus from 'lucide-react-native/icons/file-plus';
-import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 
 import {
-  Badge,
   Button,
   ChipGroup,
-  getVisibleData,
   IconButton,
   Notice,
   QueryList,
-  QueryView,
-  Row,
+  QueryScreen,
   Screen,
   SectionHeader,
   SkeletonList,
 } from '@/components';
-import { AllergyBadges } from '@/features/allergies/components/AllergyBadges';
 import { formatProfileDetails } from '@/features/patients/formatPatient';
 import { ROUTES } from '@/navigation/routes';
-import { createStyles, spacing } from '@/theme';
 
 import { usePatientOverviewQuery, useTimelineQuery } from '../api/patientRecordQueries';
+import { AllergyBar } from '../components/AllergyBar';
 import { DayGroupedItem } from '../components/DayGroupedItem';
 import { PatientActions } from '../components/PatientActions';
 import { TimelineCard } from '../components/TimelineCard';
 
 const TIMELINE_CATEGORIES = ['appointments', 'vitals', 'medications', 'labs'];
-const MAX_ALLERGY_BAR_HEIGHT = 124;
 
-/** Stays under the header while the timeline scrolls. */
-function AllergyBar({ allergies }) {
+function PatientProfile({ patient, appointmentId, timelineQuery, category, onCategoryChange }) {
   const { t } = useTranslation('patientRecords');
-  const styles = useStyles();
-  return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      style={styles.allergyBar}
-      contentContainerStyle={styles.allergyBarContent}
-    >
-      {allergies ? (
-        <AllergyBadges summary={allergies} />
-      ) : (
-        <Row>
-          <Badge icon={Lock} label={t('profile.allergiesHidden')} />
-        </Row>
-      )}
-    </ScrollView>
-  );
-}
-
-export function PatientProfileScreen({ navigation, route }) {
-  const { t } = useTranslation('patientRecords');
-  const { patientId } = route.params;
-  const [category, setCategory] = useState(null);
-  const overviewQuery = usePatientOverviewQuery(patientId);
-  const timelineQuery = useTimelineQuery(patientId, category);
-  const patient = getVisibleData(overviewQuery);
-  if (!patient) {
-    return (
-      <Screen title={t('profile.title')}>
-        <QueryView query={overviewQuery} skeleton={<SkeletonList bodyHeight={48} />} />
-      </Screen>
-    );
-  }
-
-  const appointmentId = route.params.appointmentId ?? patient.appointmentId ?? undefined;
+  const navigation = useNavigation();
+  const patientId = patient.id;
   const categoryOptions = [
     { value: null, label: t('common:all') },
     ...TIMELINE_CATEGORIES.map((value) => ({ value, label: t(`timeline.categories.${value}`) })),
@@ -85,7 +46,7 @@ export function PatientProfileScreen({ navigation, route }) {
         label={t('timeline.filter')}
         options={categoryOptions}
         value={category}
-        onChange={setCategory}
+        onChange={onCategoryChange}
         isScrollable
       />
     </>
@@ -139,14 +100,28 @@ export function PatientProfileScreen({ navigation, route }) {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  allergyBar: {
-    flexGrow: 0,
-    flexShrink: 0,
-    maxHeight: MAX_ALLERGY_BAR_HEIGHT,
-    borderBottomWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  allergyBarContent: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-}));
+export function PatientProfileScreen({ route }) {
+  const { t } = useTranslation('patientRecords');
+  const { patientId, appointmentId } = route.params;
+  const [category, setCategory] = useState(null);
+  const overviewQuery = usePatientOverviewQuery(patientId);
+  // Requested here, so that it loads in parallel with the overview.
+  const timelineQuery = useTimelineQuery(patientId, category);
+  return (
+    <QueryScreen
+      query={overviewQuery}
+      title={t('profile.title')}
+      skeleton={<SkeletonList bodyHeight={48} />}
+    >
+      {(patient) => (
+        <PatientProfile
+          patient={patient}
+          appointmentId={appointmentId ?? patient.appointmentId ?? undefined}
+          timelineQuery={timelineQuery}
+          category={category}
+          onCategoryChange={setCategory}
+        />
+      )}
+    </QueryScreen>
+  );
+}

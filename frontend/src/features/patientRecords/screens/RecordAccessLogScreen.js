@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getVisibleData, Notice, QueryList, Screen, SkeletonList } from '@/components';
 import { CompactProfileSwitcher } from '@/features/patients/components/ProfileSwitcher';
+import { usePatientSubtitle } from '@/features/patients/usePatientSubtitle';
 import { useActivePatientId } from '@/services/activePatient';
 
 import { useAccessLogQuery } from '../api/patientRecordQueries';
@@ -11,16 +12,17 @@ import { DayGroupedItem } from '../components/DayGroupedItem';
 import { RecordAccessCard } from '../components/RecordAccessCard';
 import { groupRecordAccesses } from '../groupRecordAccesses';
 
-export function RecordAccessLogScreen({ route }) {
+export function RecordAccessLogScreen() {
   const { t } = useTranslation('patientRecords');
-  const activePatientId = useActivePatientId();
-  const requestedPatientId = route.params?.patientId;
-  const query = useAccessLogQuery(requestedPatientId ?? activePatientId);
+  const patientId = useActivePatientId();
+  const subtitle = usePatientSubtitle(patientId);
+  const query = useAccessLogQuery(patientId);
   const groups = groupRecordAccesses(getVisibleData(query)?.items ?? []);
   return (
     <Screen
       title={t('accessLog.title')}
-      action={!requestedPatientId && <CompactProfileSwitcher />}
+      subtitle={subtitle}
+      action={<CompactProfileSwitcher />}
       isScrollable={false}
     >
       <QueryList

@@ -24,10 +24,10 @@ function DestinationChoice({ preview, profiles, isLoading, onConfirm }) {
   const doctorName = formatDoctorName(preview.doctorName);
   const mergeTargets = profiles.filter((profile) => profile.dob === preview.dob);
   // Twins share a birth date, so a merge is preselected only when the name matches too.
-  const namesake = mergeTargets.find(
+  const sameNameTarget = mergeTargets.find(
     ({ name }) => name.toLowerCase() === preview.name.toLowerCase(),
   );
-  const [targetId, setTargetId] = useState(namesake?.id ?? null);
+  const [targetId, setTargetId] = useState(sameNameTarget?.id ?? null);
   const addKey = profiles.length === 0 ? 'claim.addAsSelf' : 'claim.addAsFamily';
   const options = [
     ...mergeTargets.map(({ id, name }) => ({

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, QueryView, Sheet, SkeletonList, Stack } from '@/components';
@@ -10,12 +10,22 @@ import { PatientRow } from './PatientRow';
 import { SelectionMark } from './SelectionMark';
 import { usePatientsQuery } from '../api/patientQueries';
 
-/** Chooses one of the account's patients, or opens the wizard to add one. */
+/** Chooses one of the account's patients, or opens the wizard and chooses the one that it adds. */
 export function PatientPickerSheet({ isOpen, onClose, title, value, onChange }) {
   const { t } = useTranslation('patients');
   const navigation = useNavigation();
   const query = usePatientsQuery();
   const [isWizardRequested, setIsWizardRequested] = useState(false);
+  const [patientsBeforeWizard, setPatientsBeforeWizard] = useState(null);
+  const patients = query.data?.items;
+  const addedPatientId =
+    patientsBeforeWizard &&
+    patients?.find(({ id }) => !patientsBeforeWizard.some((known) => known.id === id))?.id;
+
+  const selectAddedPatient = useEffectEvent(onChange);
+  useEffect(() => {
+    if (addedPatientId) selectAddedPatient(addedPatientId);
+  }, [addedPatientId]);
 
   function selectPatient(patientId) {
     onChange(patientId);
@@ -23,6 +33,7 @@ export function PatientPickerSheet({ isOpen, onClose, title, value, onChange }) 
   }
 
   function requestWizard() {
+    setPatientsBeforeWizard(patients);
     setIsWizardRequested(true);
     onClose();
   }
@@ -35,7 +46,7 @@ export function PatientPickerSheet({ isOpen, onClose, title, value, onChange }) 
   return (
     <Sheet
       isOpen={isOpen}
-      title={title ?? t('picker.title')}
+      title={title}
       onClose={onClose}
       onClosed={openRequestedWizard}
       footer={

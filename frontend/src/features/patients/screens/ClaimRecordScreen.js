@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { Button, Card, EmptyState, Notice, Screen, TextField } from '@/components';
+import { Card, EmptyState, FormScreen, Notice, TextField } from '@/components';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { getErrorMessage } from '@/services/apiError';
@@ -47,16 +47,11 @@ export function ClaimRecordScreen({ navigation }) {
   }
 
   return (
-    <Screen
+    <FormScreen
+      form={form}
       title={t('claim.title')}
-      footer={
-        <Button
-          size="large"
-          label={t('claim.find')}
-          isLoading={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
+      submitLabel={t('claim.find')}
+      hasUnsavedChanges={false}
     >
       <EmptyState icon={KeyRound} title={t('claim.heading')} message={t('claim.intro')} isCompact />
       <Card gap="lg">
@@ -85,6 +80,6 @@ export function ClaimRecordScreen({ navigation }) {
         onClose={sheet.close}
         onClosed={leaveIfClaimed}
       />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -1,40 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  Card,
-  getVisibleData,
-  IconButton,
-  QueryView,
-  Screen,
-  SkeletonList,
-  UnsavedChangesGuard,
-} from '@/components';
+import { Card, FormScreen, IconButton, QueryScreen, SkeletonForm } from '@/components';
+import { DeleteRecordSheet } from '@/features/medicalHistory/components/DeleteRecordSheet';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
+import { selectActivePatient } from '@/services/activePatient';
 import { useCurrentUser } from '@/services/currentUser';
 import { showToast } from '@/services/toasts';
 
-import { usePatientQuery, useUpdatePatientMutation } from '../api/patientQueries';
-import { DeletePatientSheet } from '../components/DeletePatientSheet';
+import {
+  useDeletePatientMutation,
+  usePatientQuery,
+  useUpdatePatientMutation,
+} from '../api/patientQueries';
 import { DemographicsFields } from '../components/DemographicsFields';
 import { demographicsSchema, getDemographicsFormValues } from '../demographicsForm';
 
-export function PatientEditorScreen({ navigation, route }) {
+function PatientEditor({ patient, isDeleted, onDelete }) {
   const { t } = useTranslation('patients');
-  const { patientId } = route.params;
-  const query = usePatientQuery(patientId);
-  const patient = getVisibleData(query);
-  const user = useCurrentUser();
-  const isFamilyMember = patient?.ownerUserId === user.id && !patient.isAccountHolder;
-  const deleteSheet = useDisclosure();
-  const [isDeleted, setIsDeleted] = useState(false);
-  const updatePatient = useUpdatePatientMutation(patientId);
+  const navigation = useNavigation();
+  const isFamilyMember = patient.ownerUserId === useCurrentUser().id && !patient.isAccountHolder;
+  const updatePatient = useUpdatePatientMutation(patient.id);
   const form = useValidatedForm({
     schema: demographicsSchema,
-    values: getDemographicsFormValues(patient ?? {}),
+    values: getDemographicsFormValues(patient),
     resetOptions: { keepDirtyValues: true },
     async onSubmit(demographics) {
       await updatePatient.mutateAsync(demographics);
@@ -44,38 +35,47 @@ export function PatientEditorScreen({ navigation, route }) {
   });
 
   return (
-    <Screen
+    <FormScreen
+      form={form}
       title={t('editor.title')}
       action={
-        isFamilyMember && (
-          <IconButton icon={Trash2} label={t('delete.action')} onPress={deleteSheet.open} />
-        )
+        isFamilyMember && <IconButton icon={Trash2} label={t('editor.delete')} onPress={onDelete} />
       }
-      footer={
-        patient && (
-          <Button
-            size="large"
-            label={t('common:actions.save')}
-            isLoading={form.isSubmitting}
-            onPress={form.submit}
-          />
-        )
-      }
+      hasUnsavedChanges={form.hasUnsavedChanges && !isDeleted}
     >
-      <QueryView query={query} skeleton={<SkeletonList count={1} bodyHeight={280} />}>
-        {() => (
-          <Card gap="lg">
-            <DemographicsFields form={form} />
-          </Card>
+      <Card gap="lg">
+        <DemographicsFields form={form} />
+      </Card>
+    </FormScreen>
+  );
+}
+
+export function PatientEditorScreen({ navigation, route }) {
+  const { t } = useTranslation('patients');
+  const { patientId } = route.params;
+  const query = usePatientQuery(patientId);
+  const deletePatient = useDeletePatientMutation(patientId, () => selectActivePatient(null));
+  const deleteSheet = useDisclosure();
+
+  // The sheet is outside QueryScreen, because the query fails before the sheet has closed.
+  return (
+    <>
+      <QueryScreen query={query} title={t('editor.title')} skeleton={<SkeletonForm />}>
+        {(patient) => (
+          <PatientEditor
+            patient={patient}
+            isDeleted={deletePatient.isSuccess}
+            onDelete={deleteSheet.open}
+          />
         )}
-      </QueryView>
-      <DeletePatientSheet
-        patientId={patientId}
+      </QueryScreen>
+      <DeleteRecordSheet
+        textPrefix="patients:editor"
+        mutation={deletePatient}
         isOpen={deleteSheet.isOpen}
         onClose={deleteSheet.close}
-        onDeleted={() => setIsDeleted(true)}
+        onDeleted={navigation.goBack}
       />
-      <UnsavedChangesGuard hasUnsavedChanges={form.hasUnsavedChanges && !isDeleted} />
-    </Screen>
+    </>
   );
 }

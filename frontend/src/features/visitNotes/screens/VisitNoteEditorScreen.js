@@ -1,19 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Button,
   Card,
   ChipGroup,
   DateTimeField,
-  getVisibleData,
+  FormScreen,
   Notice,
-  QueryView,
-  Screen,
-  SkeletonList,
+  QueryScreen,
+  SkeletonForm,
   TextField,
-  UnsavedChangesGuard,
 } from '@/components';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { formatDateTime, joinDetails } from '@/i18n/format';
@@ -60,57 +58,46 @@ function FollowUpCard({ form, appointmentDate }) {
   );
 }
 
-export function VisitNoteEditorScreen({ navigation, route }) {
+function VisitNoteEditor({ appointmentId, patientName, start, note }) {
   const { t } = useTranslation('visitNotes');
-  const { appointmentId } = route.params;
-  const query = useVisitNoteQuery(appointmentId);
-  const summary = getVisibleData(query);
+  const navigation = useNavigation();
   const saveNote = useSaveVisitNoteMutation(appointmentId);
   const form = useValidatedForm({
     schema,
-    values: summary?.note ?? EMPTY_NOTE,
+    values: note ?? EMPTY_NOTE,
     resetOptions: { keepDirtyValues: true },
-    async onSubmit(note) {
-      await saveNote.mutateAsync(note);
+    async onSubmit(values) {
+      await saveNote.mutateAsync(values);
       showToast(t('saved'));
       navigation.goBack();
     },
   });
 
   return (
-    <Screen
+    <FormScreen
+      form={form}
       title={t('title')}
-      subtitle={summary && joinDetails(summary.patientName, formatDateTime(summary.start))}
-      footer={
-        summary && (
-          <Button
-            size="large"
-            label={t('save')}
-            isLoading={form.isSubmitting}
-            onPress={form.submit}
-          />
-        )
-      }
+      subtitle={joinDetails(patientName, formatDateTime(start))}
+      submitLabel={t('save')}
     >
-      <QueryView query={query} skeleton={<SkeletonList count={2} bodyHeight={160} />}>
-        {({ start }) => (
-          <>
-            <Notice icon={Eye} message={t('writeHint')} />
-            <Card gap="lg">
-              <TextField form={form} name="complaint" label={t('fields.complaint')} multiline />
-              <TextField
-                form={form}
-                name="diagnosis"
-                label={t('fields.diagnosis')}
-                nextField="advice"
-              />
-              <TextField form={form} name="advice" label={t('fields.advice')} multiline />
-            </Card>
-            <FollowUpCard form={form} appointmentDate={toPakistanDate(start)} />
-          </>
-        )}
-      </QueryView>
-      <UnsavedChangesGuard hasUnsavedChanges={form.hasUnsavedChanges} />
-    </Screen>
+      <Notice icon={Eye} message={t('writeHint')} />
+      <Card gap="lg">
+        <TextField form={form} name="complaint" label={t('fields.complaint')} multiline />
+        <TextField form={form} name="diagnosis" label={t('fields.diagnosis')} nextField="advice" />
+        <TextField form={form} name="advice" label={t('fields.advice')} multiline />
+      </Card>
+      <FollowUpCard form={form} appointmentDate={toPakistanDate(start)} />
+    </FormScreen>
+  );
+}
+
+export function VisitNoteEditorScreen({ route }) {
+  const { t } = useTranslation('visitNotes');
+  const { appointmentId } = route.params;
+  const query = useVisitNoteQuery(appointmentId);
+  return (
+    <QueryScreen query={query} title={t('title')} skeleton={<SkeletonForm />}>
+      {(summary) => <VisitNoteEditor {...summary} appointmentId={appointmentId} />}
+    </QueryScreen>
   );
 }

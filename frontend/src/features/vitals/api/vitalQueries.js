@@ -7,10 +7,10 @@ export function useLatestVitalsQuery(patientId) {
   return useApiQuery({ path: `/patients/${patientId}/vitals/latest`, ...SHARED_OPTIONS });
 }
 
-export function useVitalsQuery(patientId, type) {
+export function useVitalsQuery(patientId, type, limit) {
   return useApiListQuery({
     path: `/patients/${patientId}/vitals`,
-    params: { type },
+    params: { type, limit },
     ...SHARED_OPTIONS,
   });
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { NumberField, Row } from '@/components';
 
-export function FeetAndInchesFields({ form }) {
+export function FeetAndInchesFields({ form, nextField }) {
   const { t } = useTranslation('vitals');
   return (
     <Row align="flex-start">
@@ -14,7 +14,14 @@ export function FeetAndInchesFields({ form }) {
         nextField="inches"
         fill
       />
-      <NumberField form={form} name="inches" label={t('fields.inches')} unit="in" fill />
+      <NumberField
+        form={form}
+        name="inches"
+        label={t('fields.inches')}
+        unit="in"
+        nextField={nextField}
+        fill
+      />
     </Row>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, getVisibleData, QueryList, Screen, SectionHeader } from '@/components';
 import { RecordCard } from '@/features/medicalHistory/components/RecordCard';
-import { useRecordEditor } from '@/features/medicalHistory/components/RecordEditorSheet';
+import { useRecordEditor } from '@/features/medicalHistory/useRecordEditor';
 import { usePatientQuery } from '@/features/patients/api/patientQueries';
 import { formatDateTime, joinDetails } from '@/i18n/format';
 

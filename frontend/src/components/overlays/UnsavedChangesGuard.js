@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDisclosure } from '@/hooks/useDisclosure';
@@ -19,16 +19,31 @@ export function DiscardChangesSheet(props) {
   );
 }
 
-/** Asks before the back button or the back swipe leaves an edited form. */
-export function UnsavedChangesGuard({ hasUnsavedChanges }) {
+/**
+ * Asks before the back button or the back swipe leaves an edited form. While `isSubmitting`,
+ * leaving waits for the outcome, so that a failed save keeps what was typed.
+ */
+export function UnsavedChangesGuard({ hasUnsavedChanges, isSubmitting = false }) {
   const navigation = useNavigation();
   const sheet = useDisclosure();
   const [blockedAction, setBlockedAction] = useState(null);
+  const deferredAction = useRef(null);
 
-  usePreventRemove(hasUnsavedChanges, ({ data }) => {
-    setBlockedAction(data.action);
-    sheet.open();
+  usePreventRemove(hasUnsavedChanges || isSubmitting, ({ data }) => {
+    if (isSubmitting) {
+      deferredAction.current = data.action;
+    } else {
+      setBlockedAction(data.action);
+      sheet.open();
+    }
   });
+
+  useEffect(() => {
+    const action = deferredAction.current;
+    if (isSubmitting || !action) return;
+    deferredAction.current = null;
+    if (!hasUnsavedChanges && navigation.isFocused()) navigation.dispatch(action);
+  }, [isSubmitting, hasUnsavedChanges, navigation]);
 
   function keepEditing() {
     setBlockedAction(null);

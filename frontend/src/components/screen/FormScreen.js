@@ -1,6 +1,6 @@
+import { Screen } from './Screen';
 import { SubmitButton } from '../form/SubmitButton';
 import { UnsavedChangesGuard } from '../overlays/UnsavedChangesGuard';
-import { Screen } from './Screen';
 
 /**
  * A `Screen` that pins the submit button of a `useValidatedForm`, and asks before the user leaves
@@ -20,7 +20,7 @@ export function FormScreen({
   return (
     <Screen footer={footer} {...screenProps}>
       {children}
-      <UnsavedChangesGuard hasUnsavedChanges={hasUnsavedChanges} />
+      <UnsavedChangesGuard hasUnsavedChanges={hasUnsavedChanges} isSubmitting={form.isSubmitting} />
     </Screen>
   );
 }

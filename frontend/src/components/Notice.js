@@ -3,8 +3,9 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { radius, spacing, useTheme } from '@/theme';
 
@@ -19,9 +20,17 @@ const ICON_BY_TONE = { success: CircleCheck, warning: TriangleAlert, danger: Cir
 export function Notice({ tone = 'info', icon, title, message, action, onDismiss, style }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isAlert = tone === 'danger';
+  const summary = title || message;
+
+  // Neither system announces a view for its `alert` role.
+  useEffect(() => {
+    if (isAlert) AccessibilityInfo.announceForAccessibility(summary);
+  }, [isAlert, summary]);
+
   return (
     <Row
-      role={tone === 'danger' ? 'alert' : undefined}
+      role={isAlert ? 'alert' : undefined}
       align={title || action ? 'flex-start' : 'center'}
       gap="sm"
       style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }, style]}

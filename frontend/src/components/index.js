@@ -21,6 +21,7 @@ export { IconButton } from './IconButton';
 export { IconCircle } from './IconCircle';
 export { IconText } from './IconText';
 export { ListItem } from './ListItem';
+export { LiveText } from './LiveText';
 export { Notice } from './Notice';
 export { ConfirmSheet } from './overlays/ConfirmSheet';
 export { FormSheet } from './overlays/FormSheet';
@@ -47,3 +48,4 @@ export { Skeleton, SkeletonBlock, SkeletonForm, SkeletonList } from './states/Sk
 export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
 export { Touchable } from './Touchable';
+export { useIosAnnouncement } from './useIosAnnouncement';

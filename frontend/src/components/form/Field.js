@@ -4,17 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '../Icon';
 import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
+import { useIosAnnouncement } from '../useIosAnnouncement';
 
 /** `error` is react-hook-form's. Its message is a catalogue key, or `{ key, values }`. */
-export function FieldError({ error }) {
+export function FieldError({ error, label }) {
   const { t } = useTranslation();
   const message = error?.message ?? error?.root?.message;
-  if (!message) return null;
+  const text = message && t(message.key ?? message, message.values);
+  useIosAnnouncement(text && label ? `${label}, ${text}` : text);
+  if (!text) return null;
   return (
     <Row role="alert" aria-live="polite" gap="xs">
       <Icon icon={CircleAlert} size={14} color="danger" />
       <Text variant="caption" color="danger" fill>
-        {t(message.key ?? message, message.values)}
+        {text}
       </Text>
     </Row>
   );
@@ -26,7 +29,7 @@ export function Field({ label, hint, error, fill, children }) {
     <Stack gap="xs" fill={fill}>
       <Text variant="smallStrong">{label}</Text>
       {children}
-      <FieldError error={error} />
+      <FieldError error={error} label={label} />
       {Boolean(hint) && !error && (
         <Text variant="caption" color="secondary">
           {hint}

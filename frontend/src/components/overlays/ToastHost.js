@@ -35,11 +35,10 @@ function Toast({ toast }) {
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timeout = setTimeout(
-      dismissToast,
-      toast.tone === 'danger' ? ERROR_DURATION_MS : DURATION_MS,
-    );
+    const isError = toast.tone === 'danger';
+    // `Notice` announces an error itself.
+    if (!isError) AccessibilityInfo.announceForAccessibility(toast.message);
+    const timeout = setTimeout(dismissToast, isError ? ERROR_DURATION_MS : DURATION_MS);
     return () => clearTimeout(timeout);
   }, [toast]);
 

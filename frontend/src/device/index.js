@@ -1,5 +1,6 @@
 import { modelName } from 'expo-device';
 
+import { appearance } from './appearance';
 import { backgroundTask } from './backgroundTask';
 import { calls } from './calls';
 import { checkoutBrowser } from './checkoutBrowser';
@@ -17,6 +18,7 @@ export function createDeviceAdapters() {
   return {
     apiUrl: process.env.EXPO_PUBLIC_API_URL,
     deviceName: modelName,
+    appearance,
     backgroundTask,
     calls,
     checkoutBrowser,

@@ -45,10 +45,12 @@ export async function loadPreferences() {
 
 export async function restorePreferences() {
   await loadPreferences();
+  getAdapters().appearance.applyTheme(usePreferences.getState().theme);
   await applyLanguage();
 }
 
 export async function updatePreferences(changes) {
+  if (changes.theme) getAdapters().appearance.applyTheme(changes.theme);
   usePreferences.setState(changes);
   // Stored first, because a change of direction reloads the app.
   await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(usePreferences.getState()));

@@ -1,3 +1,4 @@
+import { appearance } from './appearance';
 import { backgroundTask } from './backgroundTask';
 import { calls } from './calls';
 import { checkoutBrowser } from './checkoutBrowser';
@@ -16,6 +17,7 @@ export function createPreviewAdapters() {
     // A test points one exported bundle at its own server.
     apiUrl: localStorage.getItem('preview:apiUrl') ?? process.env.EXPO_PUBLIC_API_URL,
     deviceName: 'Browser preview',
+    appearance,
     backgroundTask,
     calls,
     checkoutBrowser,

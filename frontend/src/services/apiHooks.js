@@ -9,7 +9,7 @@ import { useRef } from 'react';
 import { apiClient } from './apiClient';
 import { getErrorMessage } from './apiError';
 import { invalidateRecordTypes, queryClient } from './queryClient';
-import { showToast } from './toasts';
+import { dismissErrorToast, showToast } from './toasts';
 
 /** Search terms that must stay out of the URL go in `body`, which makes the request a POST. */
 async function fetchJson({ path, params, body, signal }) {
@@ -62,6 +62,7 @@ export function useApiMutation({
 
   async function sendRequest(variables) {
     const request = buildRequest(variables);
+    if (unconfirmedAttempt.current) dismissErrorToast();
     // Sending the same request again after a failure reuses its key: the first may have arrived.
     const fingerprint = JSON.stringify([request.url, request.data]);
     if (unconfirmedAttempt.current?.fingerprint !== fingerprint) {
@@ -110,4 +111,13 @@ export function findListedRecord(path, id) {
     .flatMap(([, data]) => data?.pages ?? [])
     .flatMap((page) => page.items)
     .find((item) => item.id === id);
+}
+
+/** Takes the records that a write has settled out of the lists of `path`, before their refetch. */
+export function removeListedRecords(path, isRemoved) {
+  const filterPage = (page) => ({ ...page, items: page.items.filter((item) => !isRemoved(item)) });
+  queryClient.setQueriesData(
+    { queryKey: ['list', path] },
+    (data) => data && { ...data, pages: data.pages.map(filterPage) },
+  );
 }

@@ -10,3 +10,7 @@ export function showToast(message, tone = 'success') {
 export function dismissToast() {
   useToastStore.setState({ toast: null });
 }
+
+export function dismissErrorToast() {
+  if (useToastStore.getState().toast?.tone === 'danger') dismissToast();
+}

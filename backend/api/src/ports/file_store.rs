@@ -1,4 +1,7 @@
-use std::{io::ErrorKind, path::PathBuf};
+use std::{
+    io::{self, ErrorKind},
+    path::{Path, PathBuf},
+};
 
 use anyhow::Result;
 use async_trait::async_trait;
@@ -31,13 +34,15 @@ impl LocalFileStore {
 
 #[async_trait]
 impl FileStore for LocalFileStore {
-    /// Durable and atomic: a crash leaves either the previous content or the new one.
+    /// Atomic: a crash leaves either the previous content or the new one.
     async fn put_object(&self, id: Uuid, content: Vec<u8>) -> Result<()> {
         let path = self.build_path(id);
-        let temporary_path = path.with_extension("partial");
-        let mut file = fs::File::create(&temporary_path).await?;
-        file.write_all(&content).await?;
-        file.sync_all().await?;
+        // Unique per call, because a retried upload can write the same id concurrently.
+        let temporary_path = path.with_extension(format!("{}.partial", Uuid::now_v7()));
+        if let Err(error) = write_and_sync(&temporary_path, &content).await {
+            fs::remove_file(temporary_path).await.ok();
+            return Err(error.into());
+        }
         Ok(fs::rename(temporary_path, path).await?)
     }
 
@@ -51,4 +56,12 @@ impl FileStore for LocalFileStore {
             _ => Ok(()),
         }
     }
+}
+
+async fn write_and_sync(path: &Path, content: &[u8]) -> io::Result<()> {
+    let mut file = fs::File::create(path).await?;
+    file.write_all(content).await?;
+    // Tokio's last write runs in the background, and `sync_all` does not return its error.
+    file.flush().await?;
+    file.sync_all().await
 }

@@ -2,10 +2,7 @@ use anyhow::Result;
 use nabz_api::identity::{Role, UserStatus};
 use serde_json::json;
 
-use super::{
-    Seeder,
-    appointments::{get_instant, pay_charge},
-};
+use super::{Seeder, seeder::read_text};
 use crate::accounts::Account;
 
 const FEED_SOURCE: &str = "Nabz sample post";
@@ -78,24 +75,16 @@ async fn seed_reported_appointment(seeder: &mut Seeder) -> Result<()> {
     let request = json!({
         "patientId": account.post("/patients", patient).await.expect_created_id(),
         "doctorId": doctor.id,
-        "start": get_instant(seeder, -2, "21:30")?,
+        "start": seeder.get_instant(-2, "21:30")?,
         "mode": "virtual",
     });
-    let appointment_id = account
-        .post("/appointments", request)
-        .await
-        .expect_created_id();
-    pay_charge(
-        seeder,
-        &account.get("/payments").await.expect_status(200)["items"][0],
-    )
-    .await;
+    let appointment = seeder.book_appointment(&account, request).await;
 
     seeder
         .fakes
         .clock
-        .freeze_at(get_instant(seeder, -1, "09:15")?);
-    let path = format!("/appointments/{appointment_id}");
+        .freeze_at(seeder.get_instant(-1, "09:15")?);
+    let path = format!("/appointments/{}", read_text(&appointment["id"]));
     doctor
         .post(&format!("{path}/no-show"), json!({}))
         .await

@@ -1,12 +1,12 @@
 use anyhow::Result;
-use chrono::{DateTime, NaiveTime, TimeDelta, Utc};
-use nabz_api::{jobs::run_due_jobs, modules::merge_modules, ports::ChargeStatus, time::to_instant};
-use serde_json::{Value, json};
+use chrono::{TimeDelta, Utc};
+use nabz_api::{jobs::run_due_jobs, modules::merge_modules};
+use serde_json::json;
 
-use super::Seeder;
+use super::{Seeder, seeder::read_text};
 
 /// Account holder, patient, doctor, days from today, Pakistan time, mode and reason.
-type Visit = (
+type SampleAppointment = (
     &'static str,
     &'static str,
     &'static str,
@@ -19,10 +19,10 @@ type Visit = (
 const SANA: &str = "Sana Tariq";
 const MEHWISH: &str = "Mehwish Anwar";
 const FAISAL: &str = "Faisal Qureshi";
-const VISIT_DURATION: TimeDelta = TimeDelta::minutes(30);
+const APPOINTMENT_DURATION: TimeDelta = TimeDelta::minutes(30);
 
 #[rustfmt::skip]
-const VISITS: [Visit; 26] = [
+const APPOINTMENTS: [SampleAppointment; 26] = [
     (SANA, SANA, MEHWISH, -96, "10:00", "clinic", "High readings at home"),
     ("Kamran Javed", "Kamran Javed", MEHWISH, -88, "17:00", "clinic", "Chest tightness on stairs"),
     ("Farah Naz", "Farah Naz", MEHWISH, -74, "11:30", "virtual", "Palpitations at night"),
@@ -51,10 +51,11 @@ const VISITS: [Visit; 26] = [
     ("Tahir Abbas", "Tahir Abbas", MEHWISH, 3, "17:30", "clinic", "Blood test results"),
 ];
 
-const CANCELLED_VISIT: Visit = (SANA, SANA, FAISAL, -12, "17:00", "clinic", "Second opinion");
+const CANCELLED_APPOINTMENT: SampleAppointment =
+    (SANA, SANA, FAISAL, -12, "17:00", "clinic", "Second opinion");
 
 pub async fn seed_appointments(seeder: &mut Seeder) -> Result<()> {
-    let path = book_visit(seeder, CANCELLED_VISIT).await?;
+    let path = book_sample(seeder, CANCELLED_APPOINTMENT).await?;
     let cancellation = seeder
         .get_account(SANA)
         .post(&format!("{path}/cancel"), json!({}))
@@ -62,10 +63,10 @@ pub async fn seed_appointments(seeder: &mut Seeder) -> Result<()> {
     cancellation.expect_status(200);
     run_refund_job(seeder).await?;
 
-    for visit in VISITS {
-        let path = book_visit(seeder, visit).await?;
-        let (_, _, doctor_name, day_offset, time, ..) = visit;
-        let end = get_instant(seeder, day_offset, time)? + VISIT_DURATION;
+    for sample in APPOINTMENTS {
+        let path = book_sample(seeder, sample).await?;
+        let (_, _, doctor_name, day_offset, time, ..) = sample;
+        let end = seeder.get_instant(day_offset, time)? + APPOINTMENT_DURATION;
         if end <= Utc::now() {
             seeder.fakes.clock.freeze_at(end);
             let doctor = seeder.get_account(doctor_name);
@@ -78,51 +79,20 @@ pub async fn seed_appointments(seeder: &mut Seeder) -> Result<()> {
     Ok(())
 }
 
-/// `time` is `HH:MM` in Pakistan, on the day that is `day_offset` days from today.
-pub fn get_instant(seeder: &Seeder, day_offset: i64, time: &str) -> Result<DateTime<Utc>> {
-    let time = NaiveTime::parse_from_str(time, "%H:%M")?;
-    Ok(to_instant(seeder.get_date_days_ago(-day_offset), time))
-}
-
-pub async fn get_patient_id(seeder: &Seeder, holder_name: &str, patient_name: &str) -> Value {
-    let page = seeder
-        .get_account(holder_name)
-        .get("/patients")
-        .await
-        .expect_status(200);
-    let mut patients = page["items"].as_array().into_iter().flatten();
-    let patient = patients.find(|patient| patient["name"] == patient_name);
-    patient.unwrap_or_else(|| panic!("no seeded patient is named {patient_name}"))["id"].clone()
-}
-
-pub async fn pay_charge(seeder: &Seeder, payment: &Value) {
-    let gateway = &seeder.fakes.payment_gateway;
-    let gateway_ref = read_text(&payment["gatewayRef"]);
-    gateway
-        .send_callback(gateway_ref, ChargeStatus::Paid)
-        .await
-        .expect_status(200);
-}
-
 /// Books and pays four days ahead, and returns the appointment's path.
-async fn book_visit(seeder: &Seeder, visit: Visit) -> Result<String> {
-    let (holder_name, patient_name, doctor_name, day_offset, time, mode, reason) = visit;
-    let start = get_instant(seeder, day_offset, time)?;
+async fn book_sample(seeder: &Seeder, sample: SampleAppointment) -> Result<String> {
+    let (holder_name, patient_name, doctor_name, day_offset, time, mode, reason) = sample;
+    let start = seeder.get_instant(day_offset, time)?;
     seeder.fakes.clock.freeze_at(start - TimeDelta::days(4));
     let account = seeder.get_account(holder_name);
     let request = json!({
-        "patientId": get_patient_id(seeder, holder_name, patient_name).await,
+        "patientId": seeder.get_patient(holder_name, patient_name).await["id"],
         "doctorId": seeder.get_account(doctor_name).id,
         "start": start,
         "mode": mode,
         "reason": reason,
     });
-    let appointment = account
-        .post("/appointments", request)
-        .await
-        .expect_status(201);
-    let payment_path = format!("/payments/{}", read_text(&appointment["paymentId"]));
-    pay_charge(seeder, &account.get(&payment_path).await.expect_status(200)).await;
+    let appointment = seeder.book_appointment(&account, request).await;
     Ok(format!("/appointments/{}", read_text(&appointment["id"])))
 }
 
@@ -132,8 +102,4 @@ async fn run_refund_job(seeder: &Seeder) -> Result<()> {
         .execute(&seeder.state.pool)
         .await?;
     Ok(run_due_jobs(&seeder.state, &merge_modules().job_handlers).await?)
-}
-
-fn read_text(value: &Value) -> &str {
-    value.as_str().expect("the field is a string")
 }

@@ -87,11 +87,6 @@ pub async fn seed_chat(seeder: &mut Seeder) -> Result<()> {
     for conversation in CONVERSATIONS {
         seed_conversation(seeder, conversation).await?;
     }
-    // Months of seeded history would otherwise be unread. The API cannot mark a range.
-    sqlx::query("UPDATE notifications SET read_at = created_at WHERE created_at < ?")
-        .bind(Utc::now() - TimeDelta::days(2))
-        .execute(&seeder.state.pool)
-        .await?;
     Ok(())
 }
 

@@ -5,7 +5,7 @@ use chrono::{DateTime, TimeDelta, Utc};
 use nabz_api::time::to_pakistan_date;
 use serde_json::{Value, json};
 
-use super::{Seeder, appointments::get_patient_id};
+use super::{Seeder, seeder::read_text};
 use crate::accounts::Account;
 
 const LAB_REPORT: &[u8] = include_bytes!("../../sample-files/lab-report.pdf");
@@ -75,7 +75,7 @@ async fn seed_visit_notes(seeder: &Seeder, doctor: &Account) -> Result<()> {
                 "advice": advice,
                 "followUpDate": to_pakistan_date(end + TimeDelta::days(30)),
             });
-            let id: String = serde_json::from_value(appointment["id"].clone())?;
+            let id = read_text(&appointment["id"]);
             doctor
                 .put(&format!("/appointments/{id}/note"), note)
                 .await
@@ -87,11 +87,8 @@ async fn seed_visit_notes(seeder: &Seeder, doctor: &Account) -> Result<()> {
 
 async fn seed_lab_orders(seeder: &Seeder, doctor: &Account) {
     let sana = seeder.get_account("Sana Tariq");
-    let patient_id = get_patient_id(seeder, "Sana Tariq", "Sana Tariq").await;
-    let patient_path = format!(
-        "/patients/{}",
-        patient_id.as_str().expect("the id is a string")
-    );
+    let patient = seeder.get_patient("Sana Tariq", "Sana Tariq").await;
+    let patient_path = format!("/patients/{}", read_text(&patient["id"]));
     let order_test = async |test_name: &str, instructions: &str| {
         let order = json!({ "testName": test_name, "instructions": instructions });
         let response = doctor

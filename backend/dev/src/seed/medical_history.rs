@@ -3,7 +3,7 @@ use chrono::{NaiveTime, Utc};
 use nabz_api::time::to_instant;
 use serde_json::{Value, json};
 
-use super::Seeder;
+use super::{Seeder, seeder::read_text};
 use crate::accounts::Account;
 
 const LAB_REPORT: &[u8] = include_bytes!("../../sample-files/lab-report.pdf");
@@ -18,22 +18,15 @@ pub struct SeededRecord<'a> {
 
 impl<'a> SeededRecord<'a> {
     pub async fn open(seeder: &'a Seeder, holder_name: &str, patient_name: &str) -> Self {
-        let account = seeder.get_account(holder_name);
-        let page = account.get("/patients").await.expect_status(200);
-        let mut patients = page["items"].as_array().into_iter().flatten();
-        let patient = patients
-            .find(|patient| patient["name"] == patient_name)
-            .unwrap_or_else(|| panic!("{holder_name} has no patient named {patient_name}"))
-            .clone();
         Self {
             seeder,
-            account,
-            patient,
+            account: seeder.get_account(holder_name),
+            patient: seeder.get_patient(holder_name, patient_name).await,
         }
     }
 
     fn build_path(&self, collection: &str) -> String {
-        let patient_id = self.patient["id"].as_str().expect("a patient has an id");
+        let patient_id = read_text(&self.patient["id"]);
         format!("/patients/{patient_id}/{collection}")
     }
 

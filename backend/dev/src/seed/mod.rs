@@ -7,6 +7,7 @@ mod chat;
 mod growth;
 mod labs;
 mod medical_history;
+mod medications;
 mod orders;
 mod patients;
 mod prescriptions;
@@ -86,6 +87,8 @@ async fn seed_features(seeder: &mut Seeder) -> Result<()> {
     ratings::seed_ratings(seeder).await?;
     labs::seed_labs(seeder).await?;
     prescriptions::seed_prescriptions(seeder).await?;
+    medications::seed_medications(seeder).await;
+    medications::seed_doses(seeder).await?;
     orders::seed_orders(seeder).await?;
     chat::seed_chat(seeder).await?;
     admin::seed_admin(seeder).await

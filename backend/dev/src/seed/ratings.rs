@@ -6,14 +6,11 @@ use serde::Deserialize;
 use serde_json::json;
 use uuid::Uuid;
 
-use super::{
-    Seeder,
-    appointments::{get_patient_id, pay_charge},
-};
+use super::Seeder;
 use crate::accounts::Account;
 
-/// Patient, doctor and stars of visits that exist only to be rated.
-const RATED_VISITS: [(&str, &str, u8); 14] = [
+/// Patient, doctor and stars of appointments that exist only to be rated.
+const RATED_APPOINTMENTS: [(&str, &str, u8); 14] = [
     ("Farah Naz", "Faisal Qureshi", 5),
     ("Kamran Javed", "Faisal Qureshi", 4),
     ("Hira Aslam", "Nadia Baloch", 5),
@@ -31,8 +28,9 @@ const RATED_VISITS: [(&str, &str, u8); 14] = [
 ];
 
 pub async fn seed_ratings(seeder: &mut Seeder) -> Result<()> {
-    rate_completed_visits(seeder).await?;
-    for (day_count, (patient_name, doctor_name, stars)) in (40..).step_by(4).zip(RATED_VISITS) {
+    rate_completed_appointments(seeder).await?;
+    for (day_count, (patient_name, doctor_name, stars)) in (40..).step_by(4).zip(RATED_APPOINTMENTS)
+    {
         let patient = seeder.get_account(patient_name);
         let doctor = seeder.get_account(doctor_name);
         seeder.set_clock_days_ago(day_count);
@@ -42,10 +40,10 @@ pub async fn seed_ratings(seeder: &mut Seeder) -> Result<()> {
     Ok(())
 }
 
-/// Visits of the last week stay unrated, so that the rating card can be tried.
-async fn rate_completed_visits(seeder: &Seeder) -> Result<()> {
+/// Appointments of the last week stay unrated, so that the rating card can be tried.
+async fn rate_completed_appointments(seeder: &Seeder) -> Result<()> {
     seeder.set_clock_days_ago(7);
-    let visits: Vec<(Uuid, Uuid)> = sqlx::query_as(
+    let appointments: Vec<(Uuid, Uuid)> = sqlx::query_as(
         "SELECT id, user_id FROM appointments WHERE status = 'completed' AND end_at < ?
          ORDER BY end_at",
     )
@@ -53,7 +51,7 @@ async fn rate_completed_visits(seeder: &Seeder) -> Result<()> {
     .fetch_all(&seeder.state.pool)
     .await?;
     let all_stars = [5, 4].into_iter().chain(iter::repeat(5));
-    for ((appointment_id, user_id), stars) in visits.into_iter().zip(all_stars) {
+    for ((appointment_id, user_id), stars) in appointments.into_iter().zip(all_stars) {
         let patient = seeder.accounts.iter().find(|account| account.id == user_id);
         post_rating(
             patient.context("the patient is not a seeded account")?,
@@ -72,20 +70,13 @@ async fn complete_next_slot(seeder: &Seeder, patient: &Account, doctor: &Account
     let slot = next_slots.expect_status(200)["items"][0]["slot"].take();
     let patient_name = &patient.details.name;
     let booking = json!({
-        "patientId": get_patient_id(seeder, patient_name, patient_name).await,
+        "patientId": seeder.get_patient(patient_name, patient_name).await["id"],
         "doctorId": doctor.id,
         "start": slot["start"],
         "mode": slot["mode"],
     });
-    let appointment = patient
-        .post("/appointments", booking)
-        .await
-        .expect_status(201);
+    let appointment = seeder.book_appointment(patient, booking).await;
     let appointment_id = Uuid::deserialize(&appointment["id"])?;
-    let payment_id = Uuid::deserialize(&appointment["paymentId"])?;
-    let payment = patient.get(&format!("/payments/{payment_id}")).await;
-    pay_charge(seeder, &payment.expect_status(200)).await;
-
     seeder
         .fakes
         .clock

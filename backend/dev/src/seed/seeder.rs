@@ -1,10 +1,12 @@
 use anyhow::Result;
-use chrono::{NaiveDate, TimeDelta, Utc};
+use chrono::{DateTime, NaiveDate, NaiveTime, TimeDelta, Utc};
 use nabz_api::{
     AppState,
     identity::{Role, UserStatus},
-    time::to_pakistan_date,
+    ports::ChargeStatus,
+    time::{to_instant, to_pakistan_date},
 };
+use serde_json::Value;
 
 use crate::{
     accounts::{Account, AccountDetails, create_account},
@@ -73,4 +75,44 @@ impl Seeder {
             .unwrap_or_else(|| panic!("no seeded account is named {name}"))
             .clone()
     }
+
+    /// `time` is `HH:MM` in Pakistan, on the day that is `day_offset` days from today.
+    pub fn get_instant(&self, day_offset: i64, time: &str) -> Result<DateTime<Utc>> {
+        let time = NaiveTime::parse_from_str(time, "%H:%M")?;
+        Ok(to_instant(self.get_date_days_ago(-day_offset), time))
+    }
+
+    pub async fn get_patient(&self, holder_name: &str, patient_name: &str) -> Value {
+        let response = self.get_account(holder_name).get("/patients").await;
+        let page = response.expect_status(200);
+        let mut patients = page["items"].as_array().into_iter().flatten();
+        patients
+            .find(|patient| patient["name"] == patient_name)
+            .unwrap_or_else(|| panic!("{holder_name} has no patient named {patient_name}"))
+            .clone()
+    }
+
+    pub async fn pay_charge(&self, payment: &Value) {
+        let gateway = &self.fakes.payment_gateway;
+        gateway
+            .send_callback(read_text(&payment["gatewayRef"]), ChargeStatus::Paid)
+            .await
+            .expect_status(200);
+    }
+
+    /// Sends `POST /appointments` and pays. Returns the appointment as it was created.
+    pub async fn book_appointment(&self, account: &Account, request: Value) -> Value {
+        let appointment = account
+            .post("/appointments", request)
+            .await
+            .expect_status(201);
+        let payment_path = format!("/payments/{}", read_text(&appointment["paymentId"]));
+        let payment = account.get(&payment_path).await.expect_status(200);
+        self.pay_charge(&payment).await;
+        appointment
+    }
+}
+
+pub fn read_text(value: &Value) -> &str {
+    value.as_str().expect("the field is a string")
 }

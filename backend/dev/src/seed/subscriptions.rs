@@ -3,10 +3,7 @@ use chrono::TimeDelta;
 use nabz_api::modules::subscriptions::expire_subscriptions;
 use serde_json::json;
 
-use super::{
-    Seeder,
-    appointments::{get_instant, get_patient_id, pay_charge},
-};
+use super::Seeder;
 
 /// Name, price and period in days.
 const PLANS: [(&str, u32, u32); 3] = [
@@ -40,7 +37,7 @@ pub async fn seed_subscriptions(seeder: &mut Seeder) -> Result<()> {
         seeder.set_clock_days_ago(day_count);
         let path = format!("/plans/{}/purchases", plan_ids[plan_index]);
         let response = seeder.get_account(holder_name).post(&path, json!({})).await;
-        pay_charge(seeder, &response.expect_status(201)).await;
+        seeder.pay_charge(&response.expect_status(201)).await;
     }
     seeder.fakes.clock.set_offset(-TimeDelta::minutes(20));
     expire_subscriptions(seeder.state.clone()).await?;
@@ -49,12 +46,12 @@ pub async fn seed_subscriptions(seeder: &mut Seeder) -> Result<()> {
 
 async fn request_home_visit(seeder: &Seeder) -> Result<()> {
     let request = json!({
-        "patientId": get_patient_id(seeder, "Sana Tariq", "Abdul Ghani").await,
+        "patientId": seeder.get_patient("Sana Tariq", "Abdul Ghani").await["id"],
         "doctorId": seeder.get_account("Mehwish Anwar").id,
         "address": "House 42, Block C, Model Town, Lahore",
         "reason": "Swollen ankles for three days, cannot travel.",
-        "windowStart": get_instant(seeder, 1, "16:00")?,
-        "windowEnd": get_instant(seeder, 1, "19:00")?,
+        "windowStart": seeder.get_instant(1, "16:00")?,
+        "windowEnd": seeder.get_instant(1, "19:00")?,
     });
     let account = seeder.get_account("Sana Tariq");
     account

@@ -1,7 +1,5 @@
 //! Orders at Imran Sheikh's pharmacy, one for each stage.
 
-mod medications;
-
 use anyhow::Result;
 use chrono::{DateTime, DurationRound, TimeDelta, Utc};
 use nabz_api::identity::Role;
@@ -33,9 +31,6 @@ const OTHER_PLANS: [OrderPlan; 6] = [
 const MAX_STEP_DURATION: TimeDelta = TimeDelta::minutes(25);
 
 pub async fn seed_orders(seeder: &mut Seeder) -> Result<()> {
-    medications::seed_medications(seeder).await;
-    medications::seed_doses(seeder).await?;
-
     let mut other_plans = OTHER_PLANS.chunks(1);
     for account in seeder
         .accounts
@@ -55,10 +50,6 @@ pub async fn seed_orders(seeder: &mut Seeder) -> Result<()> {
         }
     }
     Ok(())
-}
-
-fn read_id(value: &Value) -> &str {
-    value.as_str().expect("an id is a string")
 }
 
 /// The account holder's prescriptions, newest first.

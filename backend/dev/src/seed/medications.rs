@@ -3,6 +3,7 @@
 use chrono::{DateTime, TimeDelta, Utc};
 use serde_json::{Value, json};
 
+use super::seeder::read_text;
 use crate::seed::Seeder;
 
 /// The patient's name and the medication.
@@ -65,7 +66,7 @@ pub async fn seed_medications(seeder: &Seeder) {
     let account = seeder.get_account("Sana Tariq");
     let page = account.get("/patients").await.expect_status(200);
     for patient in page["items"].as_array().into_iter().flatten() {
-        let path = format!("/patients/{}/medications", super::read_id(&patient["id"]));
+        let path = format!("/patients/{}/medications", read_text(&patient["id"]));
         for (name, medication) in build_medications(seeder) {
             if patient["name"] == name {
                 account.post(&path, medication).await.expect_status(201);
@@ -79,7 +80,7 @@ pub async fn seed_doses(seeder: &Seeder) -> anyhow::Result<()> {
     seeder.set_clock_days_ago(0);
     let account = seeder.get_account("Sana Tariq");
     let user = account.get("/me").await.expect_status(200);
-    let path = format!("/patients/{}/doses", super::read_id(&user["patientId"]));
+    let path = format!("/patients/{}/doses", read_text(&user["patientId"]));
     let log = account
         .get(&format!("{path}?dayCount=10"))
         .await

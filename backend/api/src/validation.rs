@@ -1,6 +1,7 @@
 //! Input rules that several modules share.
 
 use chrono::Datelike;
+use serde::{Deserialize, Deserializer};
 
 const SUPPORTED_YEARS: std::ops::RangeInclusive<i32> = 1900..=2200;
 
@@ -28,6 +29,36 @@ pub fn normalize_digits(text: &str) -> String {
             _ => character,
         })
         .collect()
+}
+
+/// Lower-case alphanumeric words, with ASCII digits, and with the letters of an Arabic keyboard
+/// replaced by the Urdu letters that look the same.
+pub fn split_words(text: &str) -> Vec<String> {
+    let normalized: String = normalize_digits(text)
+        .to_lowercase()
+        .chars()
+        .filter_map(|character| match character {
+            'ي' | 'ى' => Some('ی'),
+            'ك' => Some('ک'),
+            'ه' | 'ة' => Some('ہ'),
+            // Apostrophes and vowel marks.
+            '\'' | '’' | '\u{064B}'..='\u{0652}' | '\u{0670}' => None,
+            _ => Some(character),
+        })
+        .collect();
+    normalized
+        .split(|character: char| !character.is_alphanumeric())
+        .filter(|word| !word.is_empty())
+        .map(str::to_owned)
+        .collect()
+}
+
+/// For an `Option<Option<T>>` field with `#[serde(default)]`: an absent field is `None`, and null
+/// is `Some(None)`.
+pub fn deserialize_present_field<'de, D: Deserializer<'de>, T: Deserialize<'de>>(
+    deserializer: D,
+) -> Result<Option<T>, D::Error> {
+    T::deserialize(deserializer).map(Some)
 }
 
 /// A `LIKE` pattern that matches `text` literally, anywhere in a column.

@@ -10,7 +10,7 @@ use super::{
     repository,
     shipped::{VOCABULARY, split_ingredients},
 };
-use crate::{ApiResult, database::Context, validation::normalize_digits};
+use crate::{ApiResult, database::Context, validation::split_words};
 
 const MAX_COMPLETION_COUNT: usize = 6;
 const MAX_SIMILAR_NAME_COUNT: usize = 3;
@@ -74,7 +74,7 @@ impl NameIndex {
     }
 
     pub fn resolve_drug(&self, name: &str) -> ResolvedDrug {
-        let words = split_words(name);
+        let words = split_name_words(name);
         let mut remaining_words = words.as_slice();
         let mut ingredients = Vec::new();
         let mut has_unknown_word = false;
@@ -185,18 +185,13 @@ impl NameIndex {
 
 /// The same for every spelling of a name that differs in case, punctuation, strength or form.
 pub fn build_name_key(name: &str) -> String {
-    split_words(name).join(" ")
+    split_name_words(name).join(" ")
 }
 
-fn split_words(text: &str) -> Vec<String> {
-    normalize_digits(text)
-        .to_lowercase()
-        .replace(['\'', '’'], "")
-        // An Arabic keyboard's yeh and kaf look like the Urdu letters, but are other code points.
-        .replace('\u{064A}', "\u{06CC}")
-        .replace('\u{0643}', "\u{06A9}")
-        .split(|character: char| !character.is_alphanumeric())
-        .map(remove_strength)
+fn split_name_words(name: &str) -> Vec<String> {
+    split_words(name)
+        .iter()
+        .map(|word| remove_strength(word))
         .filter(|word| !word.is_empty() && !FORM_WORDS.contains(*word))
         .map(str::to_owned)
         .collect()

@@ -1,6 +1,6 @@
 use chrono::{DateTime, NaiveDate, Utc};
 use garde::Validate;
-use serde::{Deserialize, Deserializer, Serialize};
+use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
@@ -8,7 +8,7 @@ use super::{
     dose_text::deserialize_dose_text,
     schedule::{DoseSchedule, ReminderTimes},
 };
-use crate::validation::validate_year;
+use crate::validation::{deserialize_present_field, validate_year};
 
 #[derive(Clone, Copy, Debug, Default, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
@@ -152,12 +152,12 @@ pub struct UpdateMedicationRequest {
     frequency: Option<String>,
     directions: Option<String>,
     start_date: Option<NaiveDate>,
-    #[serde(default, deserialize_with = "deserialize_present")]
+    #[serde(default, deserialize_with = "deserialize_present_field")]
     stop_date: Option<Option<NaiveDate>>,
-    #[serde(default, deserialize_with = "deserialize_present")]
+    #[serde(default, deserialize_with = "deserialize_present_field")]
     schedule: Option<Option<DoseSchedule>>,
     dose_unit: Option<DoseUnit>,
-    #[serde(default, deserialize_with = "deserialize_present")]
+    #[serde(default, deserialize_with = "deserialize_present_field")]
     meal_timing: Option<Option<MealTiming>>,
 }
 
@@ -175,10 +175,4 @@ impl UpdateMedicationRequest {
             meal_timing: self.meal_timing.unwrap_or(current.meal_timing),
         }
     }
-}
-
-fn deserialize_present<'de, T: Deserialize<'de>, D: Deserializer<'de>>(
-    deserializer: D,
-) -> Result<Option<T>, D::Error> {
-    T::deserialize(deserializer).map(Some)
 }

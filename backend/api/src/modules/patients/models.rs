@@ -1,10 +1,10 @@
 use chrono::NaiveDate;
 use garde::Validate;
-use serde::{Deserialize, Deserializer, Serialize};
+use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use crate::validation::validate_year;
+use crate::validation::{deserialize_present_field, validate_year};
 
 pub const MAX_NAME_LENGTH: usize = 100;
 
@@ -93,10 +93,4 @@ impl UpdatePatientRequest {
             blood_group: self.blood_group.unwrap_or(current.blood_group),
         }
     }
-}
-
-fn deserialize_present_field<'de, D: Deserializer<'de>, T: Deserialize<'de>>(
-    deserializer: D,
-) -> Result<Option<T>, D::Error> {
-    T::deserialize(deserializer).map(Some)
 }

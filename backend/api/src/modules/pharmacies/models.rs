@@ -39,7 +39,7 @@ pub struct UpdatePharmacyRequest {
 #[derive(Deserialize, IntoParams, Validate)]
 #[into_params(parameter_in = Query)]
 pub struct PharmacySearchQuery {
-    /// Part of a pharmacy's name or address.
+    /// Words of a pharmacy's name, address and city, in that order.
     #[garde(length(chars, max = 100))]
     pub query: Option<String>,
     #[garde(skip)]

@@ -7,7 +7,7 @@ use crate::{
     events::Audience,
     http::{Page, PageQuery},
     modules::doctors::City,
-    validation::build_contains_pattern,
+    validation::split_words,
 };
 
 /// Verified pharmacies, by name.
@@ -16,7 +16,9 @@ pub async fn list_pharmacies(
     search: &PharmacySearchQuery,
     page: &PageQuery,
 ) -> ApiResult<Page<Pharmacy>> {
-    let pattern = build_contains_pattern(search.query.as_deref().unwrap_or_default().trim());
+    // A word is alphanumeric, so it holds no LIKE wildcard and no apostrophe.
+    let words = split_words(search.query.as_deref().unwrap_or_default());
+    let pattern = format!("%{}%", words.join("%"));
     let (cursor_name, cursor_id): (String, Uuid) = page.decode_cursor()?.unwrap_or_default();
     let rows = sqlx::query_as!(
         Pharmacy,
@@ -24,11 +26,12 @@ pub async fn list_pharmacies(
                 offers_delivery, opening_hours
          FROM pharmacy_profiles FORCE INDEX (pharmacy_profiles_name)
          STRAIGHT_JOIN users ON users.id = user_id
-         WHERE status = 'active' AND (pharmacy_name LIKE ? OR address LIKE ?)
+         WHERE status = 'active'
+           AND REPLACE(REPLACE(CONCAT_WS(' ', pharmacy_name, address, city), '''', ''), '’', '')
+               LIKE ?
            AND (? IS NULL OR city = ?)
            AND (pharmacy_name > ? OR (pharmacy_name = ? AND user_id > ?))
          ORDER BY pharmacy_name, user_id LIMIT ?",
-        pattern,
         pattern,
         search.city,
         search.city,

@@ -76,7 +76,7 @@ async fn create_suspension(
     reason: &str,
 ) -> ApiResult<()> {
     ensure_not_last_admin(transaction, user_id).await?;
-    let status = lock_user_status(transaction, user_id).await?;
+    let status = lock_undeleted_user(transaction, user_id).await?;
     if status == UserStatus::Suspended {
         let detail = format!("user {user_id} is already suspended");
         return Err(ApiError::conflict("already_suspended", detail));
@@ -103,7 +103,7 @@ async fn delete_suspension(
     user_id: Uuid,
     reason: &str,
 ) -> ApiResult<()> {
-    lock_user_status(transaction, user_id).await?;
+    lock_undeleted_user(transaction, user_id).await?;
     let suspension = sqlx::query!(
         "SELECT previous_status AS `previous_status: UserStatus` FROM suspensions
          WHERE user_id = ?",
@@ -121,19 +121,14 @@ async fn delete_suspension(
     audit_status_change(transaction, admin_id, AuditAction::Restore, user_id, reason).await
 }
 
-async fn lock_user_status(
+async fn lock_undeleted_user(
     transaction: &mut Transaction<'_>,
     user_id: Uuid,
 ) -> ApiResult<UserStatus> {
-    sqlx::query!(
-        "SELECT status AS `status: UserStatus` FROM users
-         WHERE id = ? AND status <> 'deleted' FOR UPDATE",
-        user_id,
-    )
-    .fetch_optional(transaction.connection())
-    .await?
-    .map(|user| user.status)
-    .ok_or_else(|| ApiError::not_found(RecordType::User, user_id))
+    match users::lock_user_status(transaction, user_id).await? {
+        UserStatus::Deleted => Err(ApiError::not_found(RecordType::User, user_id)),
+        status => Ok(status),
+    }
 }
 
 async fn audit_status_change(

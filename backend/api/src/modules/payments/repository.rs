@@ -6,6 +6,7 @@ use crate::{
     database::{Context, Transaction},
     http::{Page, PageQuery, TimeCursor},
     identity::UserStatus,
+    modules::users::lock_user_status,
     ports::{Charge, PaymentPurpose},
 };
 
@@ -74,11 +75,7 @@ pub async fn list_payments(
 
 /// Locks the account's row until the transaction ends.
 pub async fn lock_payer(transaction: &mut Transaction<'_>, user_id: Uuid) -> ApiResult<UserStatus> {
-    let query = sqlx::query!(
-        "SELECT status AS `status: UserStatus` FROM users WHERE id = ? FOR UPDATE",
-        user_id
-    );
-    Ok(query.fetch_one(transaction.connection()).await?.status)
+    lock_user_status(transaction, user_id).await
 }
 
 pub async fn insert_payment(

@@ -42,6 +42,21 @@ pub async fn find_credentials(
     }))
 }
 
+/// Locks the account's row, which serializes its payments and the changes to its status.
+pub async fn lock_user_status(
+    transaction: &mut Transaction<'_>,
+    user_id: Uuid,
+) -> ApiResult<UserStatus> {
+    sqlx::query!(
+        "SELECT status AS `status: UserStatus` FROM users WHERE id = ? FOR UPDATE",
+        user_id,
+    )
+    .fetch_optional(transaction.connection())
+    .await?
+    .map(|row| row.status)
+    .ok_or_else(|| ApiError::not_found(RecordType::User, user_id))
+}
+
 pub async fn lock_password_hash(
     transaction: &mut Transaction<'_>,
     user_id: Uuid,
@@ -91,6 +106,16 @@ pub async fn update_user(
         changes.phone,
         changes.language,
         user_id,
+    )
+    .execute(context.connection())
+    .await?;
+    Ok(())
+}
+
+pub async fn increment_verification_version(context: &mut Context, user_id: Uuid) -> ApiResult<()> {
+    sqlx::query!(
+        "UPDATE verifications SET version = version + 1 WHERE user_id = ?",
+        user_id
     )
     .execute(context.connection())
     .await?;

@@ -56,19 +56,36 @@ pub async fn update_user(
         language: changes.language,
     };
     if let Some(name) = &normalized.name
-        && is_verified_professional(user)
-        && *name != repository::get_user(transaction, user.id).await?.name
+        && matches!(user.role, Role::Doctor | Role::Pharmacist)
     {
-        let detail = "name was verified against the licence and cannot change";
-        return Err(ApiError::invalid_field("name", "name_verified", detail));
+        prepare_professional_rename(transaction, user.id, name).await?;
     }
     repository::update_user(transaction, user.id, &normalized).await?;
     transaction.publish_change(Audience::User(user.id), RecordType::User, user.id);
     Ok(())
 }
 
-fn is_verified_professional(user: &CurrentUser) -> bool {
-    matches!(user.role, Role::Doctor | Role::Pharmacist) && user.status == UserStatus::Active
+/// A verified name cannot change. Before verification, a new name makes a new version of the
+/// submission, so that an admin cannot approve a name that they have not seen.
+async fn prepare_professional_rename(
+    transaction: &mut Transaction<'_>,
+    user_id: Uuid,
+    name: &str,
+) -> ApiResult<()> {
+    let status = repository::lock_user_status(transaction, user_id).await?;
+    if name == repository::get_user(transaction, user_id).await?.name {
+        return Ok(());
+    }
+    if status == UserStatus::Active {
+        let detail = "name was verified against the licence and cannot change";
+        return Err(ApiError::invalid_field("name", "name_verified", detail));
+    }
+    transaction.publish_change(
+        Audience::Role(Role::Admin),
+        RecordType::Verification,
+        user_id,
+    );
+    repository::increment_verification_version(transaction, user_id).await
 }
 
 pub async fn set_user_status(

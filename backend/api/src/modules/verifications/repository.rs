@@ -4,27 +4,12 @@ use super::models::{
     LicenceSubmission, PendingVerification, SubmitVerificationRequest, VerificationStatus,
 };
 use crate::{
-    ApiError, ApiResult, RecordType,
-    database::{Context, Transaction},
+    ApiResult,
+    database::Context,
     http::{Page, PageQuery, TimeCursor},
-    identity::{Role, UserStatus},
+    identity::Role,
     modules::doctors::{City, Specialty},
 };
-
-/// Serializes a submission, a decision and a suspension of the same account.
-pub async fn lock_user_status(
-    transaction: &mut Transaction<'_>,
-    user_id: Uuid,
-) -> ApiResult<UserStatus> {
-    sqlx::query!(
-        "SELECT status AS `status: UserStatus` FROM users WHERE id = ? FOR UPDATE",
-        user_id,
-    )
-    .fetch_optional(transaction.connection())
-    .await?
-    .map(|row| row.status)
-    .ok_or_else(|| ApiError::not_found(RecordType::User, user_id))
-}
 
 pub async fn find_submission(
     context: &mut Context,

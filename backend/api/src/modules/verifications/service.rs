@@ -58,7 +58,7 @@ pub async fn submit_verification(
     request: &SubmitVerificationRequest,
 ) -> ApiResult<()> {
     validate_role_fields(user.role, request)?;
-    let status = repository::lock_user_status(transaction, user.id).await?;
+    let status = users::lock_user_status(transaction, user.id).await?;
     if matches!(status, UserStatus::Suspended | UserStatus::Deleted) {
         return Err(build_unauthenticated_error("the session has ended"));
     }
@@ -168,7 +168,7 @@ async fn lock_pending_submission(
     user_id: Uuid,
     version: u32,
 ) -> ApiResult<LicenceSubmission> {
-    let user_status = repository::lock_user_status(transaction, user_id).await?;
+    let user_status = users::lock_user_status(transaction, user_id).await?;
     let submission = get_submission(transaction, user_id).await?;
     if user_status != UserStatus::Pending || submission.status != VerificationStatus::Pending {
         let detail = format!("user {user_id} has no pending verification");

@@ -35,7 +35,7 @@ pub async fn create_growth_entry(
 ) -> ApiResult<()> {
     validate_entry(transaction, access, details).await?;
     let entries = GROWTH_ENTRIES.list_all_records(transaction, access).await?;
-    check_capacity(entries.len())?;
+    ensure_below_row_limit(entries.len())?;
     GROWTH_ENTRIES
         .create_record(transaction, access, entry_id, details)
         .await
@@ -59,16 +59,9 @@ pub async fn create_milestone(
     milestone_id: Uuid,
     details: &MilestoneDetails,
 ) -> ApiResult<()> {
-    validate_milestone(transaction, access, details).await?;
+    validate_milestone(transaction, access, milestone_id, details).await?;
     let milestones = MILESTONES.list_all_records(transaction, access).await?;
-    check_capacity(milestones.len())?;
-    if milestones
-        .iter()
-        .any(|milestone| milestone.details.name == details.name)
-    {
-        let detail = "the patient already has a milestone with this name";
-        return Err(ApiError::conflict("milestone_exists", detail));
-    }
+    ensure_below_row_limit(milestones.len())?;
     MILESTONES
         .create_record(transaction, access, milestone_id, details)
         .await
@@ -80,13 +73,13 @@ pub async fn update_milestone(
     milestone_id: Uuid,
     details: &MilestoneDetails,
 ) -> ApiResult<Milestone> {
-    validate_milestone(transaction, access, details).await?;
+    validate_milestone(transaction, access, milestone_id, details).await?;
     MILESTONES
         .update_record(transaction, access, milestone_id, details)
         .await
 }
 
-fn check_capacity(row_count: usize) -> ApiResult<()> {
+fn ensure_below_row_limit(row_count: usize) -> ApiResult<()> {
     if row_count >= MAX_ROWS_PER_PATIENT {
         let detail = format!("a patient has at most {MAX_ROWS_PER_PATIENT} rows of this type");
         return Err(ApiError::conflict("growth_record_full", detail));
@@ -109,8 +102,20 @@ async fn validate_entry(
 async fn validate_milestone(
     context: &mut Context,
     access: &PatientAccess,
+    milestone_id: Uuid,
     details: &MilestoneDetails,
 ) -> ApiResult<()> {
+    let milestones = MILESTONES.list_all_records(context, access).await?;
+    // Two merged patients can each have the milestone, and either row can still be edited.
+    let ids_with_name: Vec<Uuid> = milestones
+        .iter()
+        .filter(|milestone| milestone.details.name == details.name)
+        .map(|milestone| milestone.ids.id)
+        .collect();
+    if !ids_with_name.is_empty() && !ids_with_name.contains(&milestone_id) {
+        let detail = "the patient already has a milestone with this name";
+        return Err(ApiError::conflict("milestone_exists", detail));
+    }
     match details.achieved_at {
         Some(date) => validate_date(context, access, "achievedAt", date).await,
         None => Ok(()),

@@ -4,6 +4,7 @@ mod clock;
 mod event_bus;
 mod file_store;
 mod mailer;
+mod notification_kind;
 mod notifier;
 mod payment_gateway;
 
@@ -15,6 +16,7 @@ pub use clock::*;
 pub use event_bus::*;
 pub use file_store::*;
 pub use mailer::*;
+pub use notification_kind::*;
 pub use notifier::*;
 pub use payment_gateway::*;
 

@@ -5,11 +5,8 @@ use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::EventBus;
-use crate::{
-    events::{Audience, Event, ServerFrame},
-    modules::notifications::NotificationKind,
-};
+use super::{EventBus, NotificationKind};
+use crate::events::{Audience, Event, ServerFrame};
 
 /// Payload of `notification:push`: a system notification. Its text carries no clinical content.
 #[derive(Clone, Debug, Serialize, ToSchema)]

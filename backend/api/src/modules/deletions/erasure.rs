@@ -8,12 +8,10 @@ use super::prescriber::erase_prescriber_address;
 use crate::{
     ApiResult,
     database::Transaction,
-    identity::{Role, UserStatus},
+    identity::{DELETED_ACCOUNT_NAME, Role, UserStatus},
     modules::{chat, files, labs, notifications, orders, patients, subscriptions, users},
     sessions::end_user_sessions,
 };
-
-const ANONYMOUS_NAME: &str = "Deleted account";
 
 type Statement = Query<'static, MySql, MySqlArguments>;
 
@@ -124,7 +122,7 @@ fn build_professional_statements(user_id: Uuid) -> Vec<Statement> {
             "UPDATE pharmacy_profiles
              SET pharmacy_name = ?, licence_no = '', address = '', city = NULL, opening_hours = ''
              WHERE user_id = ?",
-            ANONYMOUS_NAME,
+            DELETED_ACCOUNT_NAME,
             user_id,
         ),
     ]
@@ -136,7 +134,7 @@ fn build_identity_statements(user_id: Uuid) -> Vec<Statement> {
         query!(
             "UPDATE users SET name = ?, email = HEX(id), phone = '', password_hash = ''
              WHERE id = ?",
-            ANONYMOUS_NAME,
+            DELETED_ACCOUNT_NAME,
             user_id,
         ),
         query!("DELETE FROM password_resets WHERE id = ?", user_id),

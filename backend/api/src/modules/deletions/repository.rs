@@ -101,7 +101,7 @@ pub async fn insert_request(
     Ok(())
 }
 
-pub async fn set_done(context: &mut Context, request_id: Uuid) -> ApiResult<()> {
+pub async fn mark_request_done(context: &mut Context, request_id: Uuid) -> ApiResult<()> {
     sqlx::query!(
         "UPDATE deletion_requests SET status = 'done', completed_at = ? WHERE id = ?",
         context.now(),

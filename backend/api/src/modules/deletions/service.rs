@@ -12,7 +12,9 @@ use crate::{
     jobs::enqueue_job,
     modules::{
         admin,
-        notifications::{NotificationKind::DeletionRequested, notify_admins},
+        notifications::{
+            NotificationKind::DeletionRequested, delete_all_target_notifications, notify_admins,
+        },
         users,
     },
 };
@@ -34,7 +36,7 @@ pub async fn create_request(
         result => result?,
     }
     notify_admins(transaction, DeletionRequested, request_id).await?;
-    record_change(transaction, user_id, AuditAction::Create, request_id).await
+    audit_and_publish(transaction, user_id, AuditAction::Create, request_id).await
 }
 
 pub async fn withdraw_request(
@@ -46,7 +48,8 @@ pub async fn withdraw_request(
         return Err(ApiError::not_found(RecordType::DeletionRequest, request_id));
     }
     repository::delete_request(transaction, request_id).await?;
-    record_change(transaction, user_id, AuditAction::Delete, request_id).await
+    delete_all_target_notifications(transaction, request_id).await?;
+    audit_and_publish(transaction, user_id, AuditAction::Delete, request_id).await
 }
 
 pub async fn settle_request(
@@ -56,7 +59,7 @@ pub async fn settle_request(
 ) -> ApiResult<()> {
     let user_id = repository::lock_open_request(transaction, request_id).await?;
     admin::cancel_open_activity(transaction, user_id).await?;
-    record_change(transaction, admin_id, AuditAction::Update, request_id).await
+    audit_and_publish(transaction, admin_id, AuditAction::Update, request_id).await
 }
 
 pub async fn complete_request(
@@ -73,7 +76,7 @@ pub async fn complete_request(
     enqueue_job(transaction, &mail_job).await?;
     erase_account(transaction, user_id, user.role).await?;
 
-    repository::set_done(transaction, request_id).await?;
+    repository::mark_request_done(transaction, request_id).await?;
     transaction.publish_change(
         Audience::Role(Role::Admin),
         RecordType::DeletionRequest,
@@ -99,7 +102,7 @@ async fn ensure_request_is_settled(
     Ok(())
 }
 
-async fn record_change(
+async fn audit_and_publish(
     transaction: &mut Transaction<'_>,
     actor_id: Uuid,
     action: AuditAction,

@@ -8,6 +8,7 @@ use crate::{
     events::Audience,
     identity::Role,
     jobs::enqueue_job,
+    modules::notifications::delete_all_target_notifications,
 };
 
 pub async fn create_post(
@@ -18,7 +19,7 @@ pub async fn create_post(
 ) -> ApiResult<()> {
     repository::insert_post(transaction, post_id, post).await?;
     enqueue_job(transaction, &SendFeedNotifications { post_id }).await?;
-    record_change(transaction, admin_id, AuditAction::Create, post_id).await
+    audit_and_publish(transaction, admin_id, AuditAction::Create, post_id).await
 }
 
 pub async fn update_post(
@@ -28,7 +29,7 @@ pub async fn update_post(
     post: &FeedPostRequest,
 ) -> ApiResult<()> {
     repository::update_post(transaction, post_id, post).await?;
-    record_change(transaction, admin_id, AuditAction::Update, post_id).await
+    audit_and_publish(transaction, admin_id, AuditAction::Update, post_id).await
 }
 
 pub async fn delete_post(
@@ -37,10 +38,11 @@ pub async fn delete_post(
     post_id: Uuid,
 ) -> ApiResult<()> {
     repository::delete_post(transaction, post_id).await?;
-    record_change(transaction, admin_id, AuditAction::Delete, post_id).await
+    delete_all_target_notifications(transaction, post_id).await?;
+    audit_and_publish(transaction, admin_id, AuditAction::Delete, post_id).await
 }
 
-async fn record_change(
+async fn audit_and_publish(
     transaction: &mut Transaction<'_>,
     admin_id: Uuid,
     action: AuditAction,

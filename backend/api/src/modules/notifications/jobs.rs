@@ -24,7 +24,8 @@ impl Job for SendPush {
 
     async fn run(self, state: AppState) -> ApiResult<()> {
         let mut context = Context::acquire(&state).await?;
-        let Some(unread) = repository::find_unread(&mut context, self.notification_id).await?
+        let Some(unread) =
+            repository::find_unread_notification(&mut context, self.notification_id).await?
         else {
             return Ok(());
         };
@@ -55,7 +56,8 @@ impl Job for SendFallbackMail {
 
     async fn run(self, state: AppState) -> ApiResult<()> {
         let mut context = Context::acquire(&state).await?;
-        let Some(unread) = repository::find_unread(&mut context, self.notification_id).await?
+        let Some(unread) =
+            repository::find_unread_notification(&mut context, self.notification_id).await?
         else {
             return Ok(());
         };

@@ -7,9 +7,13 @@ mod routes;
 mod service;
 mod texts;
 
-pub use models::NotificationKind;
 pub use repository::delete_user_notifications;
-pub use service::{create_notification, delete_target_notifications, notify_admins};
+pub use service::{
+    create_notification, delete_all_target_notifications, delete_target_notifications,
+    notify_admins,
+};
+
+pub use crate::ports::NotificationKind;
 
 pub fn create_module() -> crate::Module {
     crate::Module::new(routes::create_router())

@@ -1,7 +1,7 @@
 use uuid::Uuid;
 
 use super::{
-    models::{Notification, NotificationKind, UnreadNotification},
+    models::{Notification, UnreadNotification},
     texts::get_text,
 };
 use crate::{
@@ -9,6 +9,7 @@ use crate::{
     database::Context,
     http::{Page, PageQuery, TimeCursor},
     modules::users::Language,
+    ports::NotificationKind,
 };
 
 pub async fn insert_notification(
@@ -70,7 +71,7 @@ pub async fn list_notifications(
     })
 }
 
-pub async fn count_unread(context: &mut Context, user_id: Uuid) -> ApiResult<i64> {
+pub async fn count_unread_notifications(context: &mut Context, user_id: Uuid) -> ApiResult<i64> {
     let query = sqlx::query_scalar!(
         "SELECT COUNT(*) FROM (
              SELECT 1 FROM notifications WHERE user_id = ? AND read_at IS NULL LIMIT 100
@@ -80,7 +81,7 @@ pub async fn count_unread(context: &mut Context, user_id: Uuid) -> ApiResult<i64
     Ok(query.fetch_one(context.connection()).await?)
 }
 
-pub async fn find_unread(
+pub async fn find_unread_notification(
     context: &mut Context,
     notification_id: Uuid,
 ) -> ApiResult<Option<UnreadNotification>> {
@@ -111,6 +112,14 @@ pub async fn set_read_at(
     .execute(context.connection())
     .await?;
     Ok(())
+}
+
+pub async fn list_recipient_ids(context: &mut Context, target_id: Uuid) -> ApiResult<Vec<Uuid>> {
+    let query = sqlx::query_scalar!(
+        "SELECT DISTINCT user_id FROM notifications WHERE target_id = ?",
+        target_id
+    );
+    Ok(query.fetch_all(context.connection()).await?)
 }
 
 pub async fn delete_target_notifications(

@@ -46,7 +46,7 @@ async fn list_notifications(
 async fn count_unread_notifications(
     Session { user, mut context }: Session<{ ANY_ROLE | UNVERIFIED }>,
 ) -> ApiResult<Json<UnreadNotificationCount>> {
-    let count = repository::count_unread(&mut context, user.id).await?;
+    let count = repository::count_unread_notifications(&mut context, user.id).await?;
     Ok(Json(UnreadNotificationCount { count }))
 }
 
@@ -55,7 +55,9 @@ async fn mark_all_notifications_read(
     Session { user, mut context }: Session<{ ANY_ROLE | UNVERIFIED }>,
 ) -> ApiResult<NoContent> {
     context
-        .run_transaction(|transaction| service::mark_read(transaction, user.id, None).boxed())
+        .run_transaction(|transaction| {
+            service::mark_notifications_read(transaction, user.id, None).boxed()
+        })
         .await?;
     Ok(NoContent)
 }
@@ -67,7 +69,9 @@ async fn mark_notification_read(
     Path(id): Path<Uuid>,
 ) -> ApiResult<NoContent> {
     context
-        .run_transaction(|transaction| service::mark_read(transaction, user.id, Some(id)).boxed())
+        .run_transaction(|transaction| {
+            service::mark_notifications_read(transaction, user.id, Some(id)).boxed()
+        })
         .await?;
     Ok(NoContent)
 }

@@ -3,7 +3,6 @@ use uuid::Uuid;
 
 use super::{
     jobs::{SendFallbackMail, SendPush},
-    models::NotificationKind,
     repository,
 };
 use crate::{
@@ -11,10 +10,21 @@ use crate::{
     database::{Context, Transaction},
     events::Audience,
     jobs::{enqueue_delayed_job, enqueue_job},
-    ports::call_with_timeout,
+    ports::{NotificationKind, call_with_timeout},
 };
 
 const FALLBACK_MAIL_DELAY: TimeDelta = TimeDelta::minutes(5);
+/// These are also emailed when they stay unread.
+const TIME_CRITICAL_KINDS: &[NotificationKind] = &[
+    NotificationKind::VerificationApproved,
+    NotificationKind::VerificationRejected,
+    NotificationKind::AppointmentCancelled,
+    NotificationKind::AppointmentRescheduled,
+    NotificationKind::HomeVisitAccepted,
+    NotificationKind::PrescriptionChanged,
+    NotificationKind::PrescriptionDeleted,
+    NotificationKind::OrderReady,
+];
 
 pub async fn create_notification(
     transaction: &mut Transaction<'_>,
@@ -25,7 +35,7 @@ pub async fn create_notification(
     let notification_id =
         repository::insert_notification(transaction, user_id, kind, target_id).await?;
     enqueue_job(transaction, &SendPush { notification_id }).await?;
-    if kind.is_time_critical() {
+    if TIME_CRITICAL_KINDS.contains(&kind) {
         let job = SendFallbackMail { notification_id };
         enqueue_delayed_job(transaction, &job, FALLBACK_MAIL_DELAY).await?;
     }
@@ -45,7 +55,7 @@ pub async fn notify_admins(
 }
 
 /// Without a `notification_id`, marks all of the user's notifications.
-pub async fn mark_read(
+pub async fn mark_notifications_read(
     transaction: &mut Transaction<'_>,
     user_id: Uuid,
     notification_id: Option<Uuid>,
@@ -62,6 +72,17 @@ pub async fn delete_target_notifications(
 ) -> ApiResult<()> {
     repository::delete_target_notifications(transaction, user_id, target_id).await?;
     publish_list_change(transaction, user_id);
+    Ok(())
+}
+
+/// For a deleted record, which its notifications can no longer open.
+pub async fn delete_all_target_notifications(
+    transaction: &mut Transaction<'_>,
+    target_id: Uuid,
+) -> ApiResult<()> {
+    for user_id in repository::list_recipient_ids(transaction, target_id).await? {
+        delete_target_notifications(transaction, user_id, target_id).await?;
+    }
     Ok(())
 }
 

@@ -3,8 +3,7 @@ use std::{collections::HashMap, sync::LazyLock};
 use anyhow::Context;
 use serde::Deserialize;
 
-use super::models::NotificationKind;
-use crate::modules::users::Language;
+use crate::{modules::users::Language, ports::NotificationKind};
 
 static TEXTS_BY_KIND: LazyLock<HashMap<NotificationKind, Translations>> =
     LazyLock::new(|| toml::from_str(include_str!("texts.toml")).expect("texts.toml is valid"));

@@ -1,10 +1,12 @@
 //! Who may open a patient's records. Record queries take a [`PatientAccess`], which only this
 //! module constructs, so no handler can skip the check or its audit entry.
 
+mod authorship;
 mod record_table;
 
 use uuid::Uuid;
 
+pub use authorship::{AuthoredTable, authorize_record_change, deny_patient_access};
 pub use record_table::{RecordIds, RecordTable};
 
 use crate::{
@@ -51,16 +53,6 @@ impl PatientAccess {
     /// When set, a query returns only rows that this doctor authored.
     pub fn author_filter(&self) -> Option<Uuid> {
         (self.relationship == Relationship::Author).then_some(self.user_id)
-    }
-
-    /// The managing account edits or deletes any entry of the medical history. A doctor changes
-    /// only their own, because an entry keeps no earlier version.
-    pub fn authorize_change(&self, author_id: Uuid, record_type: RecordType) -> ApiResult<()> {
-        if self.relationship == Relationship::Owner || author_id == self.user_id {
-            Ok(())
-        } else {
-            Err(build_access_denied_error(record_type))
-        }
     }
 }
 

@@ -6,11 +6,13 @@ use sqlx::AssertSqlSafe;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::{PatientAccess, publish_patient_change};
+use super::{AuthoredTable, PatientAccess, publish_patient_change};
 use crate::{
     ApiError, ApiResult, RecordType,
+    audit::AuditAction,
     database::{Context, Transaction},
     http::{Page, PageQuery},
+    identity::CurrentUser,
 };
 
 #[derive(Clone, Copy, Serialize, ToSchema, sqlx::FromRow)]
@@ -48,6 +50,25 @@ pub struct RecordTable<Details, Record> {
 }
 
 impl<Details: Clone + Serialize + DeserializeOwned, Record> RecordTable<Details, Record> {
+    /// Returns the access that [`Self::update_record`] and [`Self::delete_record`] take.
+    pub async fn authorize_change(
+        &self,
+        context: &mut Context,
+        user: &CurrentUser,
+        patient_id: Uuid,
+        record_id: Uuid,
+        action: AuditAction,
+    ) -> ApiResult<PatientAccess> {
+        let table = AuthoredTable {
+            name: self.name,
+            author_column: "author_id",
+            record_type: self.record_type,
+        };
+        table
+            .authorize_change(context, user, patient_id, record_id, action)
+            .await
+    }
+
     /// Oldest first.
     pub async fn list_page(
         &self,
@@ -106,7 +127,7 @@ impl<Details: Clone + Serialize + DeserializeOwned, Record> RecordTable<Details,
         id: Uuid,
         details: &Details,
     ) -> ApiResult<Record> {
-        let ids = self.lock_editable_row(transaction, access, id).await?;
+        let ids = self.lock_row(transaction, access, id).await?;
         let statement = format!("UPDATE {} SET ciphertext = ? WHERE id = ?", self.name);
         sqlx::query(AssertSqlSafe(statement))
             .bind(transaction.keyring().encrypt_json(self.name, id, details)?)
@@ -123,7 +144,7 @@ impl<Details: Clone + Serialize + DeserializeOwned, Record> RecordTable<Details,
         access: &PatientAccess,
         id: Uuid,
     ) -> ApiResult<()> {
-        self.lock_editable_row(transaction, access, id).await?;
+        self.lock_row(transaction, access, id).await?;
         let statement = format!("DELETE FROM {} WHERE id = ?", self.name);
         sqlx::query(AssertSqlSafe(statement))
             .bind(id)
@@ -151,7 +172,7 @@ impl<Details: Clone + Serialize + DeserializeOwned, Record> RecordTable<Details,
         Ok(query.fetch_all(context.connection()).await?)
     }
 
-    async fn lock_editable_row(
+    async fn lock_row(
         &self,
         transaction: &mut Transaction<'_>,
         access: &PatientAccess,
@@ -161,14 +182,12 @@ impl<Details: Clone + Serialize + DeserializeOwned, Record> RecordTable<Details,
             "SELECT id, patient_id, author_id FROM {} WHERE id = ? AND patient_id = ? FOR UPDATE",
             self.name
         );
-        let ids: RecordIds = sqlx::query_as(AssertSqlSafe(statement))
+        sqlx::query_as(AssertSqlSafe(statement))
             .bind(id)
             .bind(access.patient_id())
             .fetch_optional(transaction.connection())
             .await?
-            .ok_or_else(|| ApiError::not_found(self.record_type, id))?;
-        access.authorize_change(ids.author_id, self.record_type)?;
-        Ok(ids)
+            .ok_or_else(|| ApiError::not_found(self.record_type, id))
     }
 
     fn decrypt_row(&self, context: &Context, row: &RecordRow) -> ApiResult<Record> {

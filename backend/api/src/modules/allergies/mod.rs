@@ -5,7 +5,7 @@ mod repository;
 mod routes;
 mod service;
 
-pub use models::{Allergy, AllergyDetails, AllergySeverity, AllergySummary};
+pub use models::{AllergyDetails, AllergySummary};
 pub use service::{create_allergy, declare_no_known_allergies, get_allergy_summary};
 
 pub fn create_module() -> crate::Module {

@@ -1,4 +1,4 @@
-use axum::http::StatusCode;
+use axum::response::NoContent;
 use futures_util::FutureExt;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
@@ -72,8 +72,9 @@ async fn update_allergy(
     Path((id, allergy_id)): Path<(Uuid, Uuid)>,
     Json(details): Json<AllergyDetails>,
 ) -> ApiResult<Json<Allergy>> {
-    let access =
-        authorize_patient_access(&mut context, &user, id, Update, RecordType::Allergy).await?;
+    let access = ALLERGIES
+        .authorize_change(&mut context, &user, id, allergy_id, Update)
+        .await?;
     context
         .run_transaction(|transaction| {
             ALLERGIES
@@ -92,15 +93,16 @@ async fn update_allergy(
 async fn delete_allergy(
     Session { user, mut context }: Session<{ PATIENT | DOCTOR }>,
     Path((id, allergy_id)): Path<(Uuid, Uuid)>,
-) -> ApiResult<StatusCode> {
-    let access =
-        authorize_patient_access(&mut context, &user, id, Delete, RecordType::Allergy).await?;
+) -> ApiResult<NoContent> {
+    let access = ALLERGIES
+        .authorize_change(&mut context, &user, id, allergy_id, Delete)
+        .await?;
     context
         .run_transaction(|transaction| {
             service::delete_allergy(transaction, &access, allergy_id).boxed()
         })
         .await?;
-    Ok(StatusCode::NO_CONTENT)
+    Ok(NoContent)
 }
 
 #[utoipa::path(
@@ -128,7 +130,7 @@ async fn set_allergy_declaration(
     Session { user, mut context }: Session<{ PATIENT | DOCTOR }>,
     Path(id): Path<Uuid>,
     Json(declaration): Json<AllergyDeclaration>,
-) -> ApiResult<StatusCode> {
+) -> ApiResult<NoContent> {
     let access =
         authorize_patient_access(&mut context, &user, id, Update, RecordType::Allergy).await?;
     context
@@ -140,5 +142,5 @@ async fn set_allergy_declaration(
             }
         })
         .await?;
-    Ok(StatusCode::NO_CONTENT)
+    Ok(NoContent)
 }

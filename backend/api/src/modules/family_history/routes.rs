@@ -1,4 +1,4 @@
-use axum::http::StatusCode;
+use axum::response::NoContent;
 use futures_util::FutureExt;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
@@ -73,9 +73,9 @@ async fn update_family_history(
     Path((id, entry_id)): Path<(Uuid, Uuid)>,
     Json(details): Json<FamilyHistoryDetails>,
 ) -> ApiResult<Json<FamilyHistory>> {
-    let access =
-        authorize_patient_access(&mut context, &user, id, Update, RecordType::FamilyHistory)
-            .await?;
+    let access = FAMILY_HISTORY
+        .authorize_change(&mut context, &user, id, entry_id, Update)
+        .await?;
     context
         .run_transaction(|transaction| {
             FAMILY_HISTORY
@@ -94,10 +94,10 @@ async fn update_family_history(
 async fn delete_family_history(
     Session { user, mut context }: Session<{ PATIENT | DOCTOR }>,
     Path((id, entry_id)): Path<(Uuid, Uuid)>,
-) -> ApiResult<StatusCode> {
-    let access =
-        authorize_patient_access(&mut context, &user, id, Delete, RecordType::FamilyHistory)
-            .await?;
+) -> ApiResult<NoContent> {
+    let access = FAMILY_HISTORY
+        .authorize_change(&mut context, &user, id, entry_id, Delete)
+        .await?;
     context
         .run_transaction(|transaction| {
             FAMILY_HISTORY
@@ -105,5 +105,5 @@ async fn delete_family_history(
                 .boxed()
         })
         .await?;
-    Ok(StatusCode::NO_CONTENT)
+    Ok(NoContent)
 }

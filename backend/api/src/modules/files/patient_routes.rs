@@ -1,11 +1,12 @@
-use axum::http::StatusCode;
+use axum::response::NoContent;
 use futures_util::FutureExt;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
 use super::{
     models::{File, FileChanges, NewPatientFile},
-    patient_service, repository,
+    patient_service,
+    repository::{self, FILES},
 };
 use crate::{
     ApiResult, AppState, RecordType,
@@ -68,8 +69,9 @@ async fn rename_patient_file(
     Path((id, file_id)): Path<(Uuid, Uuid)>,
     Json(body): Json<FileChanges>,
 ) -> ApiResult<Json<File>> {
-    let access =
-        authorize_patient_access(&mut context, &user, id, Update, RecordType::File).await?;
+    let access = FILES
+        .authorize_change(&mut context, &user, id, file_id, Update)
+        .await?;
     context
         .run_transaction(|transaction| {
             patient_service::rename_patient_file(transaction, &access, file_id, &body.label).boxed()
@@ -86,13 +88,14 @@ async fn rename_patient_file(
 async fn delete_patient_file(
     Session { user, mut context }: Session<{ PATIENT | DOCTOR }>,
     Path((id, file_id)): Path<(Uuid, Uuid)>,
-) -> ApiResult<StatusCode> {
-    let access =
-        authorize_patient_access(&mut context, &user, id, Delete, RecordType::File).await?;
+) -> ApiResult<NoContent> {
+    let access = FILES
+        .authorize_change(&mut context, &user, id, file_id, Delete)
+        .await?;
     context
         .run_transaction(|transaction| {
             patient_service::delete_patient_file(transaction, &access, file_id).boxed()
         })
         .await?;
-    Ok(StatusCode::NO_CONTENT)
+    Ok(NoContent)
 }

@@ -30,7 +30,7 @@ pub async fn rename_patient_file(
     file_id: Uuid,
     label: &str,
 ) -> ApiResult<File> {
-    let file = get_editable_file(transaction, access, file_id).await?;
+    let file = get_patient_file(transaction, access, file_id).await?;
     repository::update_label(transaction, file_id, label).await?;
     publish_patient_change(transaction, access.patient_id(), RecordType::File, file_id).await?;
     Ok(File {
@@ -44,7 +44,7 @@ pub async fn delete_patient_file(
     access: &PatientAccess,
     file_id: Uuid,
 ) -> ApiResult<()> {
-    get_editable_file(transaction, access, file_id).await?;
+    get_patient_file(transaction, access, file_id).await?;
     service::delete_file(transaction, file_id).await?;
     publish_patient_change(transaction, access.patient_id(), RecordType::File, file_id).await
 }
@@ -74,7 +74,7 @@ pub async fn delete_files_of_patient(
     Ok(())
 }
 
-async fn get_editable_file(
+async fn get_patient_file(
     context: &mut Context,
     access: &PatientAccess,
     file_id: Uuid,
@@ -83,6 +83,5 @@ async fn get_editable_file(
     if row.parent_id != Some(access.patient_id()) {
         return Err(ApiError::not_found(RecordType::File, file_id));
     }
-    access.authorize_change(row.uploader_id, RecordType::File)?;
     row.decrypt(context.keyring())
 }

@@ -4,13 +4,18 @@ use uuid::Uuid;
 use super::models::{File, FileParent, FileRow, FileUpload};
 use crate::{
     ApiError, ApiResult, RecordType,
-    access::PatientAccess,
+    access::{AuthoredTable, PatientAccess},
     database::{Context, Transaction},
     encryption::Keyring,
     http::{Page, PageQuery},
 };
 
 const TABLE: &str = "files";
+pub const FILES: AuthoredTable = AuthoredTable {
+    name: TABLE,
+    author_column: "uploader_id",
+    record_type: RecordType::File,
+};
 
 impl FileRow {
     pub fn decrypt(self, keyring: &Keyring) -> ApiResult<File> {

@@ -1,4 +1,4 @@
-use axum::http::StatusCode;
+use axum::response::NoContent;
 use futures_util::FutureExt;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
@@ -71,8 +71,9 @@ async fn update_growth_entry(
     Path((id, entry_id)): Path<(Uuid, Uuid)>,
     Json(details): Json<GrowthEntryDetails>,
 ) -> ApiResult<Json<GrowthEntry>> {
-    let access =
-        authorize_patient_access(&mut context, &user, id, Update, RecordType::GrowthEntry).await?;
+    let access = GROWTH_ENTRIES
+        .authorize_change(&mut context, &user, id, entry_id, Update)
+        .await?;
     context
         .run_transaction(|transaction| {
             service::update_growth_entry(transaction, &access, entry_id, &details).boxed()
@@ -89,9 +90,10 @@ async fn update_growth_entry(
 async fn delete_growth_entry(
     Session { user, mut context }: Session<{ PATIENT | DOCTOR }>,
     Path((id, entry_id)): Path<(Uuid, Uuid)>,
-) -> ApiResult<StatusCode> {
-    let access =
-        authorize_patient_access(&mut context, &user, id, Delete, RecordType::GrowthEntry).await?;
+) -> ApiResult<NoContent> {
+    let access = GROWTH_ENTRIES
+        .authorize_change(&mut context, &user, id, entry_id, Delete)
+        .await?;
     context
         .run_transaction(|transaction| {
             GROWTH_ENTRIES
@@ -99,7 +101,7 @@ async fn delete_growth_entry(
                 .boxed()
         })
         .await?;
-    Ok(StatusCode::NO_CONTENT)
+    Ok(NoContent)
 }
 
 #[utoipa::path(
@@ -133,8 +135,9 @@ async fn update_milestone(
     Path((id, milestone_id)): Path<(Uuid, Uuid)>,
     Json(details): Json<MilestoneDetails>,
 ) -> ApiResult<Json<Milestone>> {
-    let access =
-        authorize_patient_access(&mut context, &user, id, Update, RecordType::Milestone).await?;
+    let access = MILESTONES
+        .authorize_change(&mut context, &user, id, milestone_id, Update)
+        .await?;
     context
         .run_transaction(|transaction| {
             service::update_milestone(transaction, &access, milestone_id, &details).boxed()
@@ -151,9 +154,10 @@ async fn update_milestone(
 async fn delete_milestone(
     Session { user, mut context }: Session<{ PATIENT | DOCTOR }>,
     Path((id, milestone_id)): Path<(Uuid, Uuid)>,
-) -> ApiResult<StatusCode> {
-    let access =
-        authorize_patient_access(&mut context, &user, id, Delete, RecordType::Milestone).await?;
+) -> ApiResult<NoContent> {
+    let access = MILESTONES
+        .authorize_change(&mut context, &user, id, milestone_id, Delete)
+        .await?;
     context
         .run_transaction(|transaction| {
             MILESTONES
@@ -161,5 +165,5 @@ async fn delete_milestone(
                 .boxed()
         })
         .await?;
-    Ok(StatusCode::NO_CONTENT)
+    Ok(NoContent)
 }

@@ -1,5 +1,6 @@
 //! Lab tests: a doctor's orders, and results from either side, with or without an order.
 
+mod authorization;
 mod models;
 mod repository;
 mod routes;

@@ -25,7 +25,7 @@ pub struct LabOrderRow {
 }
 
 impl LabOrderRow {
-    fn decrypt_record(&self, keyring: &Keyring) -> ApiResult<LabRecord> {
+    pub fn decrypt_record(&self, keyring: &Keyring) -> ApiResult<LabRecord> {
         Ok(LabRecord {
             id: self.id,
             patient_id: self.patient_id,

@@ -1,12 +1,12 @@
-use axum::http::StatusCode;
+use axum::response::NoContent;
 use futures_util::FutureExt;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
 use super::{
-    models::{LabOrder, LabOrderDetail, LabOrderFilter, NewLabOrder, NewLabResult},
-    repository,
-    service::{self, authorize_lab_order_access},
+    authorization::{authorize_lab_order_access, authorize_lab_order_change},
+    models::{LabOrder, LabOrderDetail, LabOrderFilter, LabRecord, NewLabOrder, NewLabResult},
+    repository, service,
 };
 use crate::{
     ApiResult, AppState, RecordType,
@@ -105,12 +105,13 @@ async fn get_lab_order(
 async fn delete_lab_order(
     Session { user, mut context }: Session<{ PATIENT | DOCTOR }>,
     Path(id): Path<Uuid>,
-) -> ApiResult<StatusCode> {
-    let access = authorize_lab_order_access(&mut context, &user, id, Delete).await?;
+) -> ApiResult<NoContent> {
+    let access =
+        authorize_lab_order_change(&mut context, &user, id, Delete, LabRecord::can_delete).await?;
     context
         .run_transaction(|transaction| service::delete_lab_order(transaction, &access, id).boxed())
         .await?;
-    Ok(StatusCode::NO_CONTENT)
+    Ok(NoContent)
 }
 
 #[utoipa::path(
@@ -143,7 +144,9 @@ async fn set_lab_result(
     Path(id): Path<Uuid>,
     Json(result): Json<NewLabResult>,
 ) -> ApiResult<Json<LabOrderDetail>> {
-    let access = authorize_lab_order_access(&mut context, &user, id, Update).await?;
+    let access =
+        authorize_lab_order_change(&mut context, &user, id, Update, LabRecord::can_write_result)
+            .await?;
     context
         .run_transaction(|transaction| {
             service::set_lab_result(transaction, &access, id, &result).boxed()

@@ -6,42 +6,19 @@ use super::{
 };
 use crate::{
     ApiError, ApiResult, RecordType,
-    access::{
-        PatientAccess, authorize_authored_record_access, build_access_denied_error,
-        publish_patient_change,
-    },
-    audit::AuditAction,
+    access::{PatientAccess, build_access_denied_error, publish_patient_change},
     database::{Context, Transaction},
     events::Audience,
     http::PageQuery,
-    identity::CurrentUser,
     modules::{
         files::{self, FileParent},
         notifications::{
             NotificationKind::{LabOrdered, LabResulted},
-            create_notification,
+            create_notification, delete_all_target_notifications,
         },
         patients,
     },
 };
-
-pub async fn authorize_lab_order_access(
-    context: &mut Context,
-    user: &CurrentUser,
-    lab_order_id: Uuid,
-    action: AuditAction,
-) -> ApiResult<PatientAccess> {
-    let row = repository::get_lab_order_row(context, lab_order_id).await?;
-    authorize_authored_record_access(
-        context,
-        user,
-        row.patient_id,
-        row.doctor_id,
-        action,
-        RecordType::LabOrder,
-    )
-    .await
-}
 
 pub async fn get_lab_order(
     context: &mut Context,
@@ -124,6 +101,7 @@ pub async fn delete_lab_order(
     }
     replace_files(transaction, access, &record, &[]).await?;
     repository::delete_lab_order(transaction, lab_order_id).await?;
+    delete_all_target_notifications(transaction, lab_order_id).await?;
     publish_record_change(transaction, &record).await
 }
 

@@ -9,13 +9,12 @@ mod schedule;
 mod service;
 mod timetable;
 
-pub use models::{DoseUnit, MealTiming, Medication, MedicationDetails, MedicationStatus};
+pub use models::{Medication, MedicationDetails, MedicationStatus};
 pub use prescribed::{discontinue_medication, replace_prescribed_medications};
 pub use repository::{
     decrypt_medication_details, get_medication, list_account_medications, list_medications_since,
     lock_medication,
 };
-pub use schedule::{DayPeriod, DoseAmounts, DoseSchedule, ReminderTimes};
 pub use service::{create_medication, list_current_medications};
 pub use timetable::{ScheduledDose, list_scheduled_doses};
 

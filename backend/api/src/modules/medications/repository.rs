@@ -8,7 +8,7 @@ use super::{
 };
 use crate::{
     ApiError, ApiResult, RecordType,
-    access::PatientAccess,
+    access::{AuthoredTable, PatientAccess},
     database::{Context, Transaction},
     encryption::Keyring,
     http::{Page, PageQuery},
@@ -17,6 +17,11 @@ use crate::{
 };
 
 const TABLE: &str = "medications";
+pub const MEDICATIONS: AuthoredTable = AuthoredTable {
+    name: TABLE,
+    author_column: "author_id",
+    record_type: RecordType::Medication,
+};
 
 /// The encrypted part of a row.
 #[derive(Serialize, Deserialize)]

@@ -1,11 +1,11 @@
-use axum::http::StatusCode;
+use axum::response::NoContent;
 use futures_util::FutureExt;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
 use super::{
     models::{Medication, MedicationDetails, MedicationFilter, UpdateMedicationRequest},
-    repository,
+    repository::{self, MEDICATIONS},
     schedule::ReminderTimes,
     service,
 };
@@ -97,7 +97,9 @@ async fn update_medication(
     Path((id, medication_id)): Path<(Uuid, Uuid)>,
     Json(request): Json<UpdateMedicationRequest>,
 ) -> ApiResult<Json<Medication>> {
-    let access = authorize_patient_access(&mut context, &user, id, Update, RECORD_TYPE).await?;
+    let access = MEDICATIONS
+        .authorize_change(&mut context, &user, id, medication_id, Update)
+        .await?;
     context
         .run_transaction(|transaction| {
             service::update_medication(transaction, &access, medication_id, &request).boxed()
@@ -117,14 +119,16 @@ async fn update_medication(
 async fn delete_medication(
     Session { user, mut context }: Session<{ PATIENT | DOCTOR }>,
     Path((id, medication_id)): Path<(Uuid, Uuid)>,
-) -> ApiResult<StatusCode> {
-    let access = authorize_patient_access(&mut context, &user, id, Delete, RECORD_TYPE).await?;
+) -> ApiResult<NoContent> {
+    let access = MEDICATIONS
+        .authorize_change(&mut context, &user, id, medication_id, Delete)
+        .await?;
     context
         .run_transaction(|transaction| {
             service::delete_medication(transaction, &access, medication_id).boxed()
         })
         .await?;
-    Ok(StatusCode::NO_CONTENT)
+    Ok(NoContent)
 }
 
 #[utoipa::path(
@@ -136,14 +140,14 @@ async fn set_reminder_times(
     Session { user, mut context }: Session<PATIENT>,
     Path((id, medication_id)): Path<(Uuid, Uuid)>,
     Json(times): Json<ReminderTimes>,
-) -> ApiResult<StatusCode> {
+) -> ApiResult<NoContent> {
     let access = authorize_patient_access(&mut context, &user, id, Update, RECORD_TYPE).await?;
     context
         .run_transaction(|transaction| {
             service::set_reminder_times(transaction, &access, medication_id, times).boxed()
         })
         .await?;
-    Ok(StatusCode::NO_CONTENT)
+    Ok(NoContent)
 }
 
 /// Records that the patient stopped taking it. A prescription stays as issued.
@@ -155,14 +159,14 @@ async fn set_reminder_times(
 async fn stop_medication(
     Session { user, mut context }: Session<PATIENT>,
     Path((id, medication_id)): Path<(Uuid, Uuid)>,
-) -> ApiResult<StatusCode> {
+) -> ApiResult<NoContent> {
     let access = authorize_patient_access(&mut context, &user, id, Update, RECORD_TYPE).await?;
     context
         .run_transaction(|transaction| {
             service::stop_medication(transaction, &access, medication_id).boxed()
         })
         .await?;
-    Ok(StatusCode::NO_CONTENT)
+    Ok(NoContent)
 }
 
 #[utoipa::path(
@@ -173,12 +177,12 @@ async fn stop_medication(
 async fn resume_medication(
     Session { user, mut context }: Session<PATIENT>,
     Path((id, medication_id)): Path<(Uuid, Uuid)>,
-) -> ApiResult<StatusCode> {
+) -> ApiResult<NoContent> {
     let access = authorize_patient_access(&mut context, &user, id, Update, RECORD_TYPE).await?;
     context
         .run_transaction(|transaction| {
             service::resume_medication(transaction, &access, medication_id).boxed()
         })
         .await?;
-    Ok(StatusCode::NO_CONTENT)
+    Ok(NoContent)
 }

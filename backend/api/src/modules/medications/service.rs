@@ -8,7 +8,7 @@ use super::{
 };
 use crate::{
     ApiError, ApiResult, RecordType,
-    access::{PatientAccess, Relationship, build_access_denied_error, publish_patient_change},
+    access::{PatientAccess, publish_patient_change},
     database::{Context, Transaction},
     http::parse_json_value,
 };
@@ -50,7 +50,7 @@ pub async fn update_medication(
     medication_id: Uuid,
     request: &UpdateMedicationRequest,
 ) -> ApiResult<()> {
-    let mut medication = lock_editable_medication(transaction, access, medication_id).await?;
+    let mut medication = lock_unprescribed_medication(transaction, access, medication_id).await?;
     let merged = request.clone().merge_into(medication.details.clone());
     medication.set_details(parse_json_value(json!(merged))?, transaction.now());
     save_and_publish(transaction, access, medication).await
@@ -61,7 +61,7 @@ pub async fn delete_medication(
     access: &PatientAccess,
     medication_id: Uuid,
 ) -> ApiResult<()> {
-    lock_editable_medication(transaction, access, medication_id).await?;
+    lock_unprescribed_medication(transaction, access, medication_id).await?;
     repository::delete_medication(transaction, medication_id).await?;
     publish_medication_change(transaction, access, medication_id).await
 }
@@ -104,7 +104,7 @@ pub async fn resume_medication(
     save_and_publish(transaction, access, medication).await
 }
 
-async fn lock_editable_medication(
+async fn lock_unprescribed_medication(
     transaction: &mut Transaction<'_>,
     access: &PatientAccess,
     medication_id: Uuid,
@@ -113,9 +113,6 @@ async fn lock_editable_medication(
     if let Some(prescription_id) = medication.prescription_id {
         let detail = format!("the medication changes only with prescription {prescription_id}");
         return Err(ApiError::forbidden("medication_is_prescribed", detail));
-    }
-    if access.relationship() != Relationship::Owner && medication.author_id != access.user_id() {
-        return Err(build_access_denied_error(RecordType::Medication));
     }
     Ok(medication)
 }

@@ -11,7 +11,7 @@ use super::{
 };
 use crate::{
     ApiError, ApiResult, RecordType,
-    access::{PatientAccess, authorize_patient_access, build_access_denied_error},
+    access::{PatientAccess, authorize_patient_access, deny_patient_access},
     audit::{AuditAction, NewAuditEntry, write_audit_entry},
     database::{Context, Transaction},
     identity::{CurrentUser, Role},
@@ -30,18 +30,11 @@ pub async fn authorize_order_access(
 ) -> ApiResult<(Order, PatientAccess)> {
     let order = repository::get_order(context, order_id).await?;
     // One order for a patient grants nothing on the patient's orders at other pharmacies.
-    if user.role == Role::Pharmacist && order.pharmacy_id != user.id {
-        let entry = NewAuditEntry {
-            patient_id: Some(order.patient_id),
-            is_denied: true,
-            ..NewAuditEntry::new(user.id, action, RecordType::Order, order_id)
-        };
-        write_audit_entry(context, entry).await?;
-        return Err(build_access_denied_error(RecordType::Order));
-    }
-    let access =
-        authorize_patient_access(context, user, order.patient_id, action, RecordType::Order)
-            .await?;
+    let access = if user.role == Role::Pharmacist && order.pharmacy_id != user.id {
+        deny_patient_access(context, user, order.patient_id, action, RecordType::Order).await?
+    } else {
+        authorize_patient_access(context, user, order.patient_id, action, RecordType::Order).await?
+    };
     Ok((order, access))
 }
 

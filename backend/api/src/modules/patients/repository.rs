@@ -52,6 +52,18 @@ pub async fn get_patient(context: &mut Context, access: &PatientAccess) -> ApiRe
     .decrypt(context.keyring())
 }
 
+/// The user for whom [`Patient::is_managed_by`] is true, if there is one.
+pub async fn get_manager_id(context: &mut Context, patient_id: Uuid) -> ApiResult<Option<Uuid>> {
+    let row = sqlx::query!(
+        "SELECT owner_user_id, created_by_doctor_id FROM patients WHERE id = ?",
+        patient_id
+    )
+    .fetch_optional(context.connection())
+    .await?
+    .ok_or_else(|| ApiError::not_found(RecordType::Patient, patient_id))?;
+    Ok(row.owner_user_id.or(row.created_by_doctor_id))
+}
+
 /// The caller has authorized access to the patient, or verified a claim code for it.
 pub async fn lock_patient(
     transaction: &mut Transaction<'_>,

@@ -1,4 +1,4 @@
-use axum::http::StatusCode;
+use axum::response::NoContent;
 use futures_util::FutureExt;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
@@ -10,7 +10,7 @@ use super::{
 use crate::{
     ApiResult, AppState, RecordType,
     access::authorize_patient_access,
-    audit::AuditAction::{Delete, Read, Update},
+    audit::AuditAction::{Delete, Read},
     http::{DOCTOR, Json, PATIENT, Page, PageQuery, Path, Query, Session},
 };
 
@@ -54,8 +54,7 @@ async fn update_patient(
     Path(id): Path<Uuid>,
     Json(changes): Json<UpdatePatientRequest>,
 ) -> ApiResult<Json<Patient>> {
-    let access =
-        authorize_patient_access(&mut context, &user, id, Update, RecordType::Patient).await?;
+    let access = service::authorize_demographics_change(&mut context, &user, id).await?;
     context
         .run_transaction(|transaction| {
             service::update_demographics(transaction, &access, &changes).boxed()
@@ -69,11 +68,11 @@ async fn update_patient(
 async fn delete_patient(
     Session { user, mut context }: Session<PATIENT>,
     Path(id): Path<Uuid>,
-) -> ApiResult<StatusCode> {
+) -> ApiResult<NoContent> {
     let access =
         authorize_patient_access(&mut context, &user, id, Delete, RecordType::Patient).await?;
     context
         .run_transaction(|transaction| removal::delete_family_member(transaction, &access).boxed())
         .await?;
-    Ok(StatusCode::NO_CONTENT)
+    Ok(NoContent)
 }

@@ -8,16 +8,16 @@ use super::{
 use crate::{
     ApiError, ApiResult, RecordType,
     access::{
-        PatientAccess, authorize_patient_access, build_access_denied_error, publish_patient_change,
+        PatientAccess, authorize_patient_access, build_access_denied_error, deny_patient_access,
+        publish_patient_change,
     },
     audit::AuditAction,
     database::{Context, Transaction},
-    identity::{CurrentUser, Role},
+    identity::{CurrentUser, DELETED_ACCOUNT_NAME, Role},
     modules::notifications::{NotificationKind, create_notification},
 };
 
 const MAX_PATIENTS_PER_ACCOUNT: i64 = 20;
-const ANONYMIZED_NAME: &str = "Deleted account";
 
 /// A doctor's patient belongs to no account until it is claimed.
 pub async fn create_patient(
@@ -68,6 +68,19 @@ pub async fn assign_to_account(
     Ok(())
 }
 
+/// A claim can commit in the meantime, so [`update_demographics`] checks again under its lock.
+pub async fn authorize_demographics_change(
+    context: &mut Context,
+    user: &CurrentUser,
+    patient_id: Uuid,
+) -> ApiResult<PatientAccess> {
+    let action = AuditAction::Update;
+    if repository::get_manager_id(context, patient_id).await? != Some(user.id) {
+        return deny_patient_access(context, user, patient_id, action, RecordType::Patient).await;
+    }
+    authorize_patient_access(context, user, patient_id, action, RecordType::Patient).await
+}
+
 pub async fn update_demographics(
     transaction: &mut Transaction<'_>,
     access: &PatientAccess,
@@ -99,7 +112,7 @@ pub async fn anonymize_patient(
         created_by_doctor_id: None,
         is_account_holder: false,
         demographics: Demographics {
-            name: ANONYMIZED_NAME.to_owned(),
+            name: DELETED_ACCOUNT_NAME.to_owned(),
             dob: dob.with_ordinal(1).expect("every year has a first day"),
             sex,
             blood_group: None,

@@ -10,14 +10,11 @@ use crate::{
     events::Audience,
     modules::{
         medications::replace_prescribed_medications,
-        notifications::{
-            NotificationKind::{
-                self, PrescriptionChanged, PrescriptionDeleted, PrescriptionIssued,
-            },
-            create_notification,
+        notifications::NotificationKind::{
+            self, PrescriptionChanged, PrescriptionDeleted, PrescriptionIssued,
         },
         orders::{apply_prescription_change, apply_prescription_deletion},
-        patients::get_patient,
+        patients::notify_owner,
         prescriptions::{PrescriptionContent, append_version, mark_prescription_deleted},
     },
 };
@@ -43,10 +40,10 @@ pub async fn publish_version(
     replace_prescribed_medications(transaction, access, id, &medications).await?;
 
     if version == FIRST_VERSION {
-        return announce_change(transaction, access, id, PrescriptionIssued).await;
+        return notify_of_change(transaction, access, id, PrescriptionIssued).await;
     }
     apply_prescription_change(transaction, id, version).await?;
-    announce_change(transaction, access, id, PrescriptionChanged).await
+    notify_of_change(transaction, access, id, PrescriptionChanged).await
 }
 
 pub async fn publish_deletion(
@@ -65,18 +62,16 @@ pub async fn publish_deletion(
         id,
     );
     write_audit_entry(transaction, entry).await?;
-    announce_change(transaction, access, id, PrescriptionDeleted).await
+    notify_of_change(transaction, access, id, PrescriptionDeleted).await
 }
 
-async fn announce_change(
+async fn notify_of_change(
     transaction: &mut Transaction<'_>,
     access: &PatientAccess,
     id: Uuid,
     kind: NotificationKind,
 ) -> ApiResult<()> {
-    if let Some(owner_id) = get_patient(transaction, access).await?.owner_user_id {
-        create_notification(transaction, owner_id, kind, id).await?;
-    }
+    notify_owner(transaction, access, kind, id).await?;
     if let Some(author_id) = access.author_filter() {
         transaction.publish_change(Audience::User(author_id), RecordType::Prescription, id);
     }

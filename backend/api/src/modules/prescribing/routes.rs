@@ -1,4 +1,4 @@
-use axum::http::StatusCode;
+use axum::response::NoContent;
 use futures_util::FutureExt;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
@@ -13,15 +13,15 @@ use super::{
 use crate::{
     ApiResult, AppState,
     RecordType::{self, Prescription},
-    access::{PatientAccess, authorize_patient_access, build_access_denied_error},
+    access::{
+        PatientAccess, authorize_authored_record_access, authorize_patient_access,
+        authorize_record_change, deny_patient_access,
+    },
     audit::AuditAction::{self, Create, Delete, Read, Update},
     database::Context,
     http::{Created, DOCTOR, Json, Path, Session},
     identity::CurrentUser,
-    modules::prescriptions::{
-        PrescriptionDocument, authorize_prescription_access, get_prescription,
-        get_prescription_head,
-    },
+    modules::prescriptions::{PrescriptionDocument, get_prescription, get_prescription_head},
 };
 
 pub fn create_router() -> OpenApiRouter<AppState> {
@@ -42,19 +42,7 @@ async fn check_prescription_safety(
     Path(id): Path<Uuid>,
     Json(request): Json<SafetyCheckRequest>,
 ) -> ApiResult<Json<SafetyCheck>> {
-    let access =
-        authorize_patient_access(&mut context, &user, id, Read, RecordType::SafetyCheck).await?;
-    // Without an active appointment, a doctor checks only an edit of their own prescription.
-    let is_allowed = match request.prescription_id {
-        Some(prescription_id) => {
-            let head = get_prescription_head(&mut context, prescription_id).await?;
-            head.doctor_id == user.id && head.patient_id == id && head.deleted_at.is_none()
-        }
-        None => access.author_filter().is_none(),
-    };
-    if !is_allowed {
-        return Err(build_access_denied_error(RecordType::SafetyCheck));
-    }
+    let access = authorize_safety_check(&mut context, &user, id, request.prescription_id).await?;
     safety::check_safety(
         &mut context,
         &access,
@@ -86,6 +74,7 @@ async fn create_prescription(
         .map(Created)
 }
 
+/// Accepts an `Idempotency-Key`.
 #[utoipa::path(
     patch,
     path = "/prescriptions/{id}",
@@ -98,7 +87,7 @@ async fn update_prescription(
 ) -> ApiResult<Json<PrescriptionDocument>> {
     let access = authorize_issuer(&mut context, &user, id, Update).await?;
     context
-        .run_transaction(|transaction| {
+        .run_idempotent_transaction(|transaction, _| {
             service::update_prescription(transaction, &access, id, &request).boxed()
         })
         .await?;
@@ -128,14 +117,14 @@ async fn discontinue_prescription_item(
 async fn delete_prescription(
     Session { user, mut context }: Session<DOCTOR>,
     Path(id): Path<Uuid>,
-) -> ApiResult<StatusCode> {
+) -> ApiResult<NoContent> {
     let access = authorize_issuer(&mut context, &user, id, Delete).await?;
     context
         .run_transaction(|transaction| {
             service::delete_prescription(transaction, &access, id).boxed()
         })
         .await?;
-    Ok(StatusCode::NO_CONTENT)
+    Ok(NoContent)
 }
 
 async fn authorize_issuer(
@@ -145,9 +134,31 @@ async fn authorize_issuer(
     action: AuditAction,
 ) -> ApiResult<PatientAccess> {
     let head = get_prescription_head(context, prescription_id).await?;
-    let access = authorize_prescription_access(context, user, &head, action).await?;
-    if head.doctor_id != user.id {
-        return Err(build_access_denied_error(Prescription));
+    authorize_record_change(
+        context,
+        user,
+        head.patient_id,
+        head.doctor_id,
+        action,
+        Prescription,
+    )
+    .await
+}
+
+/// Without an active appointment, a doctor checks only an edit of their own prescription.
+async fn authorize_safety_check(
+    context: &mut Context,
+    user: &CurrentUser,
+    patient_id: Uuid,
+    prescription_id: Option<Uuid>,
+) -> ApiResult<PatientAccess> {
+    let record_type = RecordType::SafetyCheck;
+    if let Some(prescription_id) = prescription_id {
+        let head = get_prescription_head(context, prescription_id).await?;
+        if head.doctor_id != user.id || head.patient_id != patient_id || head.deleted_at.is_some() {
+            return deny_patient_access(context, user, patient_id, Read, record_type).await;
+        }
     }
-    Ok(access)
+    let author_id = prescription_id.map(|_| user.id);
+    authorize_authored_record_access(context, user, patient_id, author_id, Read, record_type).await
 }

@@ -7,7 +7,8 @@ use super::{
     repository, service,
 };
 use crate::{
-    ApiResult, AppState,
+    ApiResult, AppState, RecordType,
+    access::{authorize_authored_record_access, authorize_record_change},
     audit::AuditAction::{Read, Update},
     http::{DOCTOR, Json, PATIENT, Path, Session},
 };
@@ -26,7 +27,15 @@ async fn get_visit_note(
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<VisitSummary>> {
     let appointment = repository::get_appointment_row(&mut context, id).await?;
-    let access = service::authorize_note_access(&mut context, &user, &appointment, Read).await?;
+    let access = authorize_authored_record_access(
+        &mut context,
+        &user,
+        appointment.patient_id,
+        Some(appointment.doctor_id),
+        Read,
+        RecordType::VisitNote,
+    )
+    .await?;
     service::get_visit_summary(&mut context, &access, &appointment)
         .await
         .map(Json)
@@ -44,7 +53,15 @@ async fn save_visit_note(
     Json(note): Json<VisitNote>,
 ) -> ApiResult<Json<VisitSummary>> {
     let appointment = repository::get_appointment_row(&mut context, id).await?;
-    let access = service::authorize_note_access(&mut context, &user, &appointment, Update).await?;
+    let access = authorize_record_change(
+        &mut context,
+        &user,
+        appointment.patient_id,
+        appointment.doctor_id,
+        Update,
+        RecordType::VisitNote,
+    )
+    .await?;
     context
         .run_transaction(|transaction| {
             service::save_visit_note(transaction, &access, &appointment, &note).boxed()

@@ -6,33 +6,11 @@ use super::{
 };
 use crate::{
     ApiError, ApiResult, RecordType,
-    access::{
-        PatientAccess, authorize_authored_record_access, build_access_denied_error,
-        publish_patient_change,
-    },
-    audit::AuditAction,
+    access::{PatientAccess, publish_patient_change},
     database::{Context, Transaction},
-    identity::CurrentUser,
     modules::{notifications::NotificationKind::VisitNoteAdded, patients},
     time::to_pakistan_date,
 };
-
-pub async fn authorize_note_access(
-    context: &mut Context,
-    user: &CurrentUser,
-    appointment: &AppointmentRow,
-    action: AuditAction,
-) -> ApiResult<PatientAccess> {
-    authorize_authored_record_access(
-        context,
-        user,
-        appointment.patient_id,
-        Some(appointment.doctor_id),
-        action,
-        RecordType::VisitNote,
-    )
-    .await
-}
 
 pub async fn get_visit_summary(
     context: &mut Context,
@@ -57,9 +35,6 @@ pub async fn save_visit_note(
     appointment: &AppointmentRow,
     note: &VisitNote,
 ) -> ApiResult<()> {
-    if appointment.doctor_id != access.user_id() {
-        return Err(build_access_denied_error(RecordType::VisitNote));
-    }
     let appointment_date = to_pakistan_date(appointment.start_at);
     if note
         .follow_up_date

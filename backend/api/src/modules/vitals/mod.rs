@@ -7,7 +7,7 @@ mod service;
 mod trend;
 mod validation;
 
-pub use models::{Vital, VitalDetails, VitalType};
+pub use models::{Vital, VitalDetails};
 pub use repository::decrypt_vital;
 pub use service::create_vital;
 

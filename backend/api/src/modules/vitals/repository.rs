@@ -6,13 +6,18 @@ use uuid::Uuid;
 use super::models::{AuthoredVital, Vital, VitalDetails, VitalType};
 use crate::{
     ApiError, ApiResult, RecordType,
-    access::PatientAccess,
+    access::{AuthoredTable, PatientAccess},
     database::{Context, Transaction},
     encryption::Keyring,
     http::{Page, PageQuery, TimeCursor},
 };
 
 const TABLE: &str = "vitals";
+pub const VITALS: AuthoredTable = AuthoredTable {
+    name: TABLE,
+    author_column: "author_id",
+    record_type: RecordType::Vital,
+};
 
 struct VitalRow {
     id: Uuid,

@@ -1,4 +1,4 @@
-use axum::http::StatusCode;
+use axum::response::NoContent;
 use futures_util::FutureExt;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
@@ -7,7 +7,8 @@ use super::{
     models::{
         AuthoredVital, LatestVitals, TrendQuery, Vital, VitalDetails, VitalFilter, VitalTrend,
     },
-    repository, service,
+    repository::{self, VITALS},
+    service,
 };
 use crate::{
     ApiResult, AppState, RecordType,
@@ -122,8 +123,9 @@ async fn update_vital(
     Path((id, vital_id)): Path<(Uuid, Uuid)>,
     Json(details): Json<VitalDetails>,
 ) -> ApiResult<Json<Vital>> {
-    let access =
-        authorize_patient_access(&mut context, &user, id, Update, RecordType::Vital).await?;
+    let access = VITALS
+        .authorize_change(&mut context, &user, id, vital_id, Update)
+        .await?;
     context
         .run_transaction(|transaction| {
             service::update_vital(transaction, &access, vital_id, &details).boxed()
@@ -144,13 +146,14 @@ async fn update_vital(
 async fn delete_vital(
     Session { user, mut context }: Session<{ PATIENT | DOCTOR }>,
     Path((id, vital_id)): Path<(Uuid, Uuid)>,
-) -> ApiResult<StatusCode> {
-    let access =
-        authorize_patient_access(&mut context, &user, id, Delete, RecordType::Vital).await?;
+) -> ApiResult<NoContent> {
+    let access = VITALS
+        .authorize_change(&mut context, &user, id, vital_id, Delete)
+        .await?;
     context
         .run_transaction(|transaction| {
             service::delete_vital(transaction, &access, vital_id).boxed()
         })
         .await?;
-    Ok(StatusCode::NO_CONTENT)
+    Ok(NoContent)
 }

@@ -35,7 +35,7 @@ pub async fn update_vital(
     details: &VitalDetails,
 ) -> ApiResult<()> {
     validate_vital(details, transaction.now())?;
-    let previous = lock_editable_vital(transaction, access, vital_id).await?;
+    let previous = lock_vital(transaction, access, vital_id).await?;
     repository::update_vital(transaction, vital_id, details).await?;
     mark_daily_extremes(transaction, access, &previous).await?;
     mark_daily_extremes(transaction, access, details).await?;
@@ -47,7 +47,7 @@ pub async fn delete_vital(
     access: &PatientAccess,
     vital_id: Uuid,
 ) -> ApiResult<()> {
-    let previous = lock_editable_vital(transaction, access, vital_id).await?;
+    let previous = lock_vital(transaction, access, vital_id).await?;
     repository::delete_vital(transaction, vital_id).await?;
     mark_daily_extremes(transaction, access, &previous).await?;
     publish_patient_change(transaction, access.patient_id(), Vital, vital_id).await
@@ -82,14 +82,13 @@ pub async fn get_trend(
     })
 }
 
-async fn lock_editable_vital(
+async fn lock_vital(
     transaction: &mut Transaction<'_>,
     access: &PatientAccess,
     vital_id: Uuid,
 ) -> ApiResult<VitalDetails> {
     repository::lock_vitals(transaction, access).await?;
     let stored = repository::get_vital(transaction, access, vital_id).await?;
-    access.authorize_change(stored.author_id, Vital)?;
     Ok(stored.vital.details)
 }
 

@@ -10,7 +10,7 @@ use crate::{
     database::Context,
     modules::{
         pharmacies::{Pharmacy, get_pharmacy},
-        prescriptions::{Prescription, PrescriptionDocument, get_prescription_version},
+        prescriptions::{Prescription, PrescriptionDocument, get_shared_prescription},
     },
 };
 
@@ -33,11 +33,13 @@ pub async fn get_order_detail(
     order: Order,
 ) -> ApiResult<OrderDetail> {
     let id = order.prescription_id;
+    let is_open = order.status.is_open();
     let prescription =
-        get_prescription_version(context, access, id, order.prescription_version).await?;
+        get_shared_prescription(context, access, id, order.prescription_version, is_open).await?;
     let acknowledged_prescription = if order.acknowledged_version < order.prescription_version {
         let document =
-            get_prescription_version(context, access, id, order.acknowledged_version).await?;
+            get_shared_prescription(context, access, id, order.acknowledged_version, is_open)
+                .await?;
         Some(document.prescription)
     } else {
         None

@@ -10,9 +10,7 @@ pub use models::{
     AllergyOverview, IssuedItem, Prescriber, Prescription, PrescriptionContent,
     PrescriptionDocument, PrescriptionHead, PrescriptionItem, SafetyOverride,
 };
-pub use service::{
-    authorize_prescription_access, get_allergy_overview, get_prescription, get_prescription_version,
-};
+pub use service::{get_allergy_overview, get_prescription, get_shared_prescription};
 pub use versions::{
     append_version, decrypt_drug_names, get_current_content, get_prescription_head,
     insert_prescription, lock_prescription, mark_prescription_deleted,

@@ -2,7 +2,7 @@ use uuid::Uuid;
 
 use super::{
     models::{AllergyOverview, PrescriptionDocument, PrescriptionHead, PrescriptionPatient},
-    repository,
+    repository::{self, StoredVersion},
 };
 use crate::{
     ApiResult, RecordType,
@@ -44,13 +44,21 @@ pub async fn get_prescription(
     get_document(context, access, id, None).await
 }
 
-pub async fn get_prescription_version(
+/// The `version` that an order shares. Once the order is closed, its pharmacy sees the allergies as
+/// issued, and none that was recorded later.
+pub async fn get_shared_prescription(
     context: &mut Context,
     access: &PatientAccess,
     id: Uuid,
     version: u32,
+    is_order_open: bool,
 ) -> ApiResult<PrescriptionDocument> {
-    get_document(context, access, id, Some(version)).await
+    let mut stored = repository::get_stored_version(context, access, id, Some(version)).await?;
+    // A dispenser must see an allergy that was recorded after the prescription was issued.
+    if is_order_open || access.relationship() != Relationship::Pharmacy {
+        stored.allergies = get_allergy_overview(context, access).await?;
+    }
+    build_document(context, access, stored).await
 }
 
 pub async fn get_allergy_overview(
@@ -71,18 +79,25 @@ pub async fn get_document(
     id: Uuid,
     version: Option<u32>,
 ) -> ApiResult<PrescriptionDocument> {
-    let stored = repository::get_stored_version(context, access, id, version).await?;
-    let allergies = match access.author_filter() {
-        // A dispenser must see an allergy that was recorded after the prescription was issued.
-        None => get_allergy_overview(context, access).await?,
-        Some(author_id) if author_id == stored.prescription.doctor_id => stored.allergies,
+    let mut stored = repository::get_stored_version(context, access, id, version).await?;
+    match access.author_filter() {
+        None => stored.allergies = get_allergy_overview(context, access).await?,
+        Some(author_id) if author_id == stored.prescription.doctor_id => {}
         Some(_) => return Err(build_access_denied_error(RecordType::Prescription)),
-    };
+    }
+    build_document(context, access, stored).await
+}
+
+async fn build_document(
+    context: &mut Context,
+    access: &PatientAccess,
+    stored: StoredVersion,
+) -> ApiResult<PrescriptionDocument> {
     let Demographics { name, dob, sex, .. } = get_patient(context, access).await?.demographics;
     Ok(PrescriptionDocument {
         prescription: stored.prescription,
         patient: PrescriptionPatient { name, dob, sex },
-        allergies,
+        allergies: stored.allergies,
         safety_override: stored
             .safety_override
             .filter(|_| access.relationship() != Relationship::Pharmacy),

@@ -1,12 +1,12 @@
 //! The Nabz API. An entry point builds an [`AppState`] from a [`Config`], a MySQL pool and its
 //! [`ports`], then calls the functions of [`server`].
 
-pub mod access;
-pub mod audit;
+mod access;
+mod audit;
 pub mod config;
 pub mod database;
 pub mod encryption;
-pub mod error;
+mod error;
 pub mod events;
 pub mod http;
 pub mod identity;
@@ -14,13 +14,13 @@ pub mod jobs;
 mod module;
 pub mod modules;
 pub mod ports;
-pub mod rate_limits;
+mod rate_limits;
 mod record_type;
 pub mod server;
 pub mod sessions;
 mod state;
 pub mod time;
-pub mod validation;
+mod validation;
 
 pub use config::Config;
 pub use error::{ApiError, ApiResult};

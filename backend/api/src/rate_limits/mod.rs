@@ -4,4 +4,4 @@ mod attempts;
 mod limiters;
 
 pub use attempts::{AttemptLimit, delete_expired_attempt_counters};
-pub use limiters::{RateLimiter, RateLimiters};
+pub use limiters::RateLimiters;

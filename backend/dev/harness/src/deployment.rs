@@ -47,7 +47,7 @@ impl Instance {
             .with_token(account.token.as_deref().unwrap_or_default())
     }
 
-    pub async fn wait_for_redis_subscriptions(&self, subscription_count: usize) -> Result<()> {
+    async fn wait_for_redis_subscriptions(&self, subscription_count: usize) -> Result<()> {
         wait_until("the instance subscribes to Redis", async || {
             Ok(self
                 .process

@@ -56,7 +56,7 @@ async fn list_encrypted_columns(pool: &MySqlPool) -> sqlx::Result<Vec<(String, S
 }
 
 /// Returns None when `ciphertext` already uses the active key.
-fn reencrypt(
+fn reencrypt_ciphertext(
     keyring: &Keyring,
     table: &str,
     id: Uuid,
@@ -93,7 +93,7 @@ async fn rotate_column(
         }
         for (id, ciphertext) in rows {
             last_id = id;
-            if let Some(rotated) = reencrypt(keyring, table, id, &ciphertext)? {
+            if let Some(rotated) = reencrypt_ciphertext(keyring, table, id, &ciphertext)? {
                 let update = sqlx::query(AssertSqlSafe(update_sql.as_str()))
                     .bind(rotated)
                     .bind(id)
@@ -146,7 +146,7 @@ async fn rotate_file(
     id: Uuid,
 ) -> Result<bool> {
     let ciphertext = call_with_timeout(file_store.get_object(id)).await?;
-    let Some(rotated) = reencrypt(keyring, CONTENT_NAMESPACE, id, &ciphertext)? else {
+    let Some(rotated) = reencrypt_ciphertext(keyring, CONTENT_NAMESPACE, id, &ciphertext)? else {
         return Ok(false);
     };
     call_with_timeout(file_store.put_object(id, rotated)).await?;

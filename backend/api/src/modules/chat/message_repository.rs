@@ -29,7 +29,7 @@ pub async fn list_messages(
     Ok(Page::from_rows(messages, page, |message| message.sequence))
 }
 
-pub async fn find_by_client_id(
+pub async fn find_message_by_client_id(
     context: &mut Context,
     thread: &Thread,
     sender_id: Uuid,
@@ -114,7 +114,10 @@ pub async fn insert_message(context: &mut Context, message: &Message) -> ApiResu
     }
 }
 
-pub async fn count_unread_after(context: &mut Context, receipt: &ReadReceipt) -> ApiResult<i64> {
+pub async fn count_messages_after_receipt(
+    context: &mut Context,
+    receipt: &ReadReceipt,
+) -> ApiResult<i64> {
     let query = sqlx::query_scalar!(
         "SELECT COUNT(*) FROM messages WHERE thread_id = ? AND sequence > ? AND sender_id <> ?",
         receipt.thread_id,

@@ -43,9 +43,13 @@ pub async fn send_message(
     }
     let thread =
         thread_repository::lock_member_thread(transaction, sender_id, request.thread_id).await?;
-    let duplicate =
-        message_repository::find_by_client_id(transaction, &thread, sender_id, &request.client_id)
-            .await?;
+    let duplicate = message_repository::find_message_by_client_id(
+        transaction,
+        &thread,
+        sender_id,
+        &request.client_id,
+    )
+    .await?;
     if let Some(message) = duplicate {
         return Ok(message);
     }
@@ -90,7 +94,8 @@ pub async fn mark_messages_read(
         user_id,
         sequence: request.sequence.min(thread.last_sequence),
     };
-    let unread_count = message_repository::count_unread_after(transaction, &receipt).await?;
+    let unread_count =
+        message_repository::count_messages_after_receipt(transaction, &receipt).await?;
     if !thread_repository::record_receipt(transaction, &receipt, unread_count).await? {
         return Ok(());
     }

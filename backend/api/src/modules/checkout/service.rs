@@ -14,8 +14,8 @@ use crate::{
     ports::{Callback, ChargeStatus, PaymentPurpose},
 };
 
-/// Verifies a message from the gateway, applies it, and returns the status that it reported.
-pub async fn process_callback(state: &AppState, callback: &Callback) -> ApiResult<ChargeStatus> {
+/// Verifies a message from the gateway, and applies it.
+pub async fn process_callback(state: &AppState, callback: &Callback) -> ApiResult<()> {
     let gateway = &state.ports.payment_gateway;
     let gateway_ref = gateway
         .parse_gateway_ref(callback)
@@ -41,8 +41,7 @@ pub async fn process_callback(state: &AppState, callback: &Callback) -> ApiResul
         .run_transaction(|transaction| {
             apply_payment_result(transaction, &charge, result.status).boxed()
         })
-        .await?;
-    Ok(result.status)
+        .await
 }
 
 /// The one transition behind callbacks, browser returns and inquiries. It is idempotent, and a

@@ -1,4 +1,4 @@
-use axum::http::StatusCode;
+use axum::response::NoContent;
 use futures_util::FutureExt;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
@@ -116,12 +116,12 @@ async fn update_interaction_rule(
 async fn delete_interaction_rule(
     Session { user, mut context }: Session<ADMIN>,
     Path(id): Path<Uuid>,
-) -> ApiResult<StatusCode> {
+) -> ApiResult<NoContent> {
     let edit = Edit::new(user.id, Delete, id);
     context
         .run_transaction(|transaction| editing::delete_rule_edit(transaction, edit).boxed())
         .await?;
-    Ok(StatusCode::NO_CONTENT)
+    Ok(NoContent)
 }
 
 #[utoipa::path(
@@ -192,10 +192,10 @@ async fn update_drug_brand(
 async fn delete_drug_brand(
     Session { user, mut context }: Session<ADMIN>,
     Path(id): Path<Uuid>,
-) -> ApiResult<StatusCode> {
+) -> ApiResult<NoContent> {
     let edit = Edit::new(user.id, Delete, id);
     context
         .run_transaction(|transaction| editing::delete_brand_edit(transaction, edit).boxed())
         .await?;
-    Ok(StatusCode::NO_CONTENT)
+    Ok(NoContent)
 }

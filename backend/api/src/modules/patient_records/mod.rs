@@ -4,6 +4,7 @@ mod access_log;
 mod doctor_patients;
 mod overview;
 mod timeline;
+mod timeline_models;
 mod timeline_sources;
 
 pub fn create_module() -> crate::Module {

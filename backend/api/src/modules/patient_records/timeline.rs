@@ -3,64 +3,22 @@
 
 use std::cmp::Reverse;
 
-use chrono::{DateTime, Utc};
 use garde::Validate;
-use serde::{Deserialize, Serialize};
+use serde::Deserialize;
 use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
-use super::timeline_sources as sources;
+use super::{timeline_models::TimelineEntry, timeline_sources as sources};
 use crate::{
     ApiResult, AppState, RecordType,
     access::authorize_patient_access,
     audit::AuditAction::Read,
     http::{DOCTOR, Json, PATIENT, Page, PageQuery, Path, Query, Session, TimeCursor},
-    modules::{
-        doctors::VisitMode, labs::LabOrder, medications::MedicationDetails, visit_notes::VisitNote,
-        vitals::Vital,
-    },
 };
 
 pub fn create_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new().routes(routes!(list_timeline_entries))
-}
-
-#[derive(Serialize, ToSchema)]
-pub struct TimelineEntry {
-    /// The record's own id.
-    pub id: Uuid,
-    pub at: DateTime<Utc>,
-    #[serde(flatten)]
-    pub record: TimelineRecord,
-}
-
-#[derive(Serialize, ToSchema)]
-#[serde(tag = "type", content = "record", rename_all = "snake_case")]
-pub enum TimelineRecord {
-    Appointment(TimelineAppointment),
-    Vital(Vital),
-    /// A medication that no prescription lists.
-    Medication(MedicationDetails),
-    Prescription(TimelinePrescription),
-    LabOrder(LabOrder),
-}
-
-#[derive(Serialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
-pub struct TimelineAppointment {
-    pub doctor_id: Uuid,
-    pub doctor_name: String,
-    pub mode: VisitMode,
-    pub is_completed: bool,
-    pub note: Option<VisitNote>,
-}
-
-#[derive(Serialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
-pub struct TimelinePrescription {
-    pub doctor_name: String,
-    pub drugs: Vec<String>,
 }
 
 #[derive(Clone, Copy, PartialEq, Deserialize, ToSchema)]

@@ -1,6 +1,8 @@
 //! Each function returns up to [`PageQuery::fetch_limit`] entries after the cursor, newest first.
 
-use super::timeline::{TimelineAppointment, TimelineEntry, TimelinePrescription, TimelineRecord};
+use super::timeline_models::{
+    TimelineAppointment, TimelineEntry, TimelinePrescription, TimelineRecord,
+};
 use crate::{
     ApiResult,
     access::PatientAccess,

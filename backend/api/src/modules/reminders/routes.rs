@@ -1,4 +1,4 @@
-use axum::http::StatusCode;
+use axum::response::NoContent;
 use futures_util::FutureExt;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
@@ -62,11 +62,11 @@ async fn record_dose(
     Session { user, mut context }: Session<PATIENT>,
     Path(id): Path<Uuid>,
     Json(request): Json<RecordDoseRequest>,
-) -> ApiResult<StatusCode> {
+) -> ApiResult<NoContent> {
     let access =
         authorize_patient_access(&mut context, &user, id, Update, RecordType::Dose).await?;
     context
         .run_transaction(|transaction| doses::record_dose(transaction, &access, &request).boxed())
         .await?;
-    Ok(StatusCode::NO_CONTENT)
+    Ok(NoContent)
 }

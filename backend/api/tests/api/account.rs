@@ -1,23 +1,9 @@
-use nabz_dev::{
-    accounts::Account,
-    client::{ApiClient, ApiResponse},
-};
+use nabz_dev::{accounts::Account, client::ApiResponse};
 use serde_json::{Value, json};
 
 use crate::support::{PASSWORD, TestApp};
 
 const NEW_PASSWORD: &str = " a new password ";
-
-async fn sign_in(account: &Account, password: &str) -> ApiResponse {
-    let request =
-        json!({ "email": account.details.email, "password": password, "deviceName": "Pixel 8" });
-    account.post("/auth/login", request).await
-}
-
-async fn open_second_session(account: &Account) -> ApiClient {
-    let session = sign_in(account, PASSWORD).await.expect_status(200);
-    account.with_token(session["token"].as_str().unwrap())
-}
 
 async fn change_password(account: &Account, current_password: &str) -> ApiResponse {
     let request = json!({ "currentPassword": current_password, "newPassword": NEW_PASSWORD });
@@ -42,15 +28,19 @@ async fn password_change_replaces_the_password() {
 
     change_password(&patient, PASSWORD).await.expect_status(204);
 
-    sign_in(&patient, PASSWORD).await.expect_status(401);
-    sign_in(&patient, NEW_PASSWORD).await.expect_status(200);
+    app.sign_in(&patient.details.email, PASSWORD)
+        .await
+        .expect_status(401);
+    app.sign_in(&patient.details.email, NEW_PASSWORD)
+        .await
+        .expect_status(200);
 }
 
 #[tokio::test]
 async fn password_change_ends_only_the_other_sessions() {
     let app = TestApp::start().await;
     let patient = app.create_patient().await;
-    let second_session = open_second_session(&patient).await;
+    let second_session = app.open_second_session(&patient).await;
 
     change_password(&patient, PASSWORD).await.expect_status(204);
 
@@ -67,7 +57,9 @@ async fn wrong_current_password_changes_nothing() {
         .await
         .expect_field_error("currentPassword", "wrong_password");
 
-    sign_in(&patient, PASSWORD).await.expect_status(200);
+    app.sign_in(&patient.details.email, PASSWORD)
+        .await
+        .expect_status(200);
 }
 
 #[tokio::test]
@@ -87,7 +79,7 @@ async fn sixth_password_attempt_is_rate_limited() {
 async fn session_list_names_devices_and_marks_the_current_one() {
     let app = TestApp::start().await;
     let patient = app.create_patient().await;
-    open_second_session(&patient).await;
+    app.open_second_session(&patient).await;
 
     let sessions = list_sessions(&patient).await;
 
@@ -100,7 +92,7 @@ async fn session_list_names_devices_and_marks_the_current_one() {
 async fn deleting_a_session_signs_its_device_out() {
     let app = TestApp::start().await;
     let patient = app.create_patient().await;
-    let second_session = open_second_session(&patient).await;
+    let second_session = app.open_second_session(&patient).await;
 
     patient
         .delete(&get_newest_session_path(&patient).await)
@@ -114,7 +106,7 @@ async fn deleting_a_session_signs_its_device_out() {
 async fn deleting_other_sessions_keeps_the_current_one() {
     let app = TestApp::start().await;
     let patient = app.create_patient().await;
-    let second_session = open_second_session(&patient).await;
+    let second_session = app.open_second_session(&patient).await;
 
     patient.delete("/me/sessions").await.expect_status(204);
 

@@ -3,7 +3,9 @@ use nabz_dev::{accounts::Account, client::ApiResponse};
 use serde_json::json;
 use uuid::Uuid;
 
-use crate::support::appointments::{WEDNESDAY_SLOT, start_booking_app};
+use crate::support::appointments::{
+    WEDNESDAY_SLOT, start_app_with_appointment, start_app_with_hold, start_booking_app,
+};
 
 async fn block_wednesday(doctor: &Account, cancelled_ids: &[Uuid]) -> ApiResponse {
     let request = json!({
@@ -59,10 +61,7 @@ async fn overlapping_ranges_list_each_date_once() {
 
 #[tokio::test]
 async fn appointment_that_the_request_does_not_name_prevents_every_cancellation() {
-    let (app, patient, doctor) = start_booking_app().await;
-    let named_booking = app
-        .book_confirmed_appointment(&patient, &doctor, WEDNESDAY_SLOT)
-        .await;
+    let (app, patient, doctor, named_booking) = start_app_with_appointment().await;
     app.book_confirmed_appointment(&patient, &doctor, "2027-03-03 11:00:00")
         .await;
 
@@ -80,10 +79,7 @@ async fn appointment_that_the_request_does_not_name_prevents_every_cancellation(
 
 #[tokio::test]
 async fn named_appointment_is_cancelled_and_refunded_even_on_the_day() {
-    let (app, patient, doctor) = start_booking_app().await;
-    let booking = app
-        .book_confirmed_appointment(&patient, &doctor, WEDNESDAY_SLOT)
-        .await;
+    let (app, patient, doctor, booking) = start_app_with_appointment().await;
     app.set_time("2027-03-03 08:00:00");
 
     block_wednesday(&doctor, &[booking.id])
@@ -103,8 +99,7 @@ async fn named_appointment_is_cancelled_and_refunded_even_on_the_day() {
 
 #[tokio::test]
 async fn payment_for_a_hold_on_a_date_blocked_meanwhile_is_refunded() {
-    let (app, patient, doctor) = start_booking_app().await;
-    let hold = patient.hold_slot(&doctor, WEDNESDAY_SLOT).await;
+    let (app, patient, doctor, hold) = start_app_with_hold().await;
     block_wednesday(&doctor, &[]).await.expect_status(204);
 
     app.send_callback(hold.payment_id, ChargeStatus::Paid).await;

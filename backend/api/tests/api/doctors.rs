@@ -2,14 +2,14 @@ use nabz_api::identity::{Role, UserStatus};
 use nabz_dev::accounts::Account;
 use serde_json::{Value, json};
 
-use crate::support::{TestApp, professionals::submit_licence};
+use crate::support::{TestApp, json::override_fields, professionals::submit_licence};
 
 const MEHWISH: &str = "Mehwish Anwar";
 const FAISAL: &str = "Faisal Qureshi";
 const USMAN: &str = "Usman Khattak";
 
 fn build_profile(changes: Value) -> Value {
-    let mut profile = json!({
+    let profile = json!({
         "fee": 2000,
         "modes": ["virtual"],
         "gender": "female",
@@ -17,10 +17,7 @@ fn build_profile(changes: Value) -> Value {
         "languages": ["urdu"],
         "experienceYears": 12,
     });
-    for (name, value) in changes.as_object().unwrap() {
-        profile[name] = value.clone();
-    }
-    profile
+    override_fields(profile, changes)
 }
 
 async fn create_verified_doctor(app: &TestApp, name: &str, specialty: &str) -> Account {

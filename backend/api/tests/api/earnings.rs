@@ -84,7 +84,7 @@ async fn period_is_the_calendar_week_month_or_year_of_the_date() {
 }
 
 #[tokio::test]
-async fn visit_after_midnight_counts_on_its_pakistan_date() {
+async fn appointment_after_midnight_counts_on_its_pakistan_date() {
     let (app, patient, doctor) = start_booking_app().await;
     let hours = json!({ "items": [build_hours(2, "00:00", "02:00", "virtual")] });
     doctor
@@ -103,7 +103,7 @@ async fn visit_after_midnight_counts_on_its_pakistan_date() {
 }
 
 #[tokio::test]
-async fn consultation_list_holds_only_the_doctors_own_visits_of_the_period() {
+async fn consultation_list_holds_only_the_doctors_own_appointments_of_the_period() {
     let (app, patient, doctor) = start_booking_app().await;
     let other_doctor = app.create_doctor_with_hours().await;
     let booking = app

@@ -20,7 +20,7 @@ fn ciphertext_of_an_older_key_still_decrypts() {
     let ciphertext = encrypt_allergy(&[FIRST_KEY]);
 
     let plaintext =
-        parse_keyring(&[FIRST_KEY, SECOND_KEY]).decrypt_bytes("allergies", ROW_ID, &ciphertext);
+        parse_keyring(&[SECOND_KEY, FIRST_KEY]).decrypt_bytes("allergies", ROW_ID, &ciphertext);
 
     assert_eq!(plaintext.unwrap(), b"penicillin");
 }

@@ -114,3 +114,17 @@ async fn every_write_is_audited() {
         3
     );
 }
+
+#[tokio::test]
+async fn deleting_a_post_deletes_only_its_own_notifications() {
+    let app = TestApp::start().await;
+    let admin = app.create_admin().await;
+    app.create_doctor().await;
+    let path = publish_post(&admin, "Dengue").await;
+    publish_post(&admin, "Typhoid").await;
+    app.run_due_jobs().await;
+
+    admin.delete(&path).await.expect_status(204);
+
+    assert_eq!(app.count_rows("notifications").await, 1);
+}

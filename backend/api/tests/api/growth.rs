@@ -137,3 +137,17 @@ async fn row_is_changed_only_through_its_own_patient() {
         json!({ "entries": [], "milestones": [] })
     );
 }
+
+#[tokio::test]
+async fn milestone_cannot_be_renamed_to_another_recorded_one() {
+    let app = TestApp::start().await;
+    let patient = app.create_patient().await;
+    create_row(&patient, "milestones", json!({ "name": "waves" })).await;
+    let path = create_row(&patient, "milestones", json!({ "name": "walks" })).await;
+
+    let response = patient
+        .patch(&patient.build_path(&path), json!({ "name": "waves" }))
+        .await;
+
+    response.expect_problem(409, "milestone_exists");
+}

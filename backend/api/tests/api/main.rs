@@ -32,7 +32,6 @@ mod notifications;
 mod onboarding;
 mod orders;
 mod outbox;
-mod password_reset;
 mod patient_records;
 mod patients;
 mod payments;

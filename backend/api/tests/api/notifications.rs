@@ -13,10 +13,7 @@ use nabz_dev::{accounts::Account, socket_client::SocketClient};
 use serde_json::json;
 use uuid::Uuid;
 
-use crate::support::{
-    PASSWORD, TestApp,
-    socket::{drain_payloads, list_field},
-};
+use crate::support::{TestApp, json::list_field, socket::drain_payloads};
 
 async fn start_with_account() -> (TestApp, Account) {
     let app = TestApp::start().await;
@@ -125,13 +122,7 @@ async fn another_user_cannot_mark_a_notification_read() {
 #[tokio::test]
 async fn push_reaches_only_a_registered_device() {
     let (app, account) = start_with_account().await;
-    let credentials = json!({ "email": account.details.email, "password": PASSWORD });
-    let session = app
-        .anonymous
-        .post("/auth/login", credentials)
-        .await
-        .expect_status(200);
-    let other_device = account.with_token(session["token"].as_str().unwrap());
+    let other_device = app.open_second_session(&account).await;
     let mut registered_socket = SocketClient::connect(&account).await;
     let mut other_socket = SocketClient::connect(&other_device).await;
     account

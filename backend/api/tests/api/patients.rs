@@ -1,9 +1,12 @@
+use nabz_api::ports::ChargeStatus;
 use nabz_dev::client::ApiResponse;
 use serde_json::{Value, json};
 
 use crate::support::{
     TestApp,
-    patients::{TestPatient, TreatedPatient, build_full_patient_request, collect_item_fields},
+    appointments::{WEDNESDAY_SLOT, start_booking_app},
+    json::collect_field,
+    patients::{TestPatient, TreatedPatient, build_full_patient_request},
 };
 
 fn build_child() -> Value {
@@ -21,7 +24,10 @@ async fn only_the_first_patient_is_the_account_holder() {
         .expect_status(201);
 
     let page = account.get("/patients").await.expect_status(200);
-    assert_eq!(collect_item_fields(&page, "isAccountHolder"), [true, false]);
+    assert_eq!(
+        collect_field(&page["items"], "isAccountHolder"),
+        json!([true, false])
+    );
 }
 
 #[tokio::test]
@@ -130,7 +136,7 @@ async fn deleting_a_family_member_deletes_their_records_and_files() {
     app.run_due_jobs().await;
     assert_eq!(app.count_rows("patients").await, 1);
     assert_eq!(app.count_rows("medications").await, 0);
-    assert_eq!(std::fs::read_dir(&app.file_directory).unwrap().count(), 0);
+    assert_eq!(app.count_stored_files(), 0);
 }
 
 #[tokio::test]
@@ -152,4 +158,31 @@ async fn account_holder_cannot_be_deleted() {
     let response = delete_patient(&app.create_patient().await).await;
 
     response.expect_problem(409, "patient_not_deletable");
+}
+
+#[tokio::test]
+async fn family_member_can_be_deleted_once_their_unpaid_hold_expires() {
+    let (app, holder, doctor) = start_booking_app().await;
+    let member = create_family_member(&holder).await;
+    member.hold_slot(&doctor, WEDNESDAY_SLOT).await;
+
+    for (now, expected_status) in [("2027-03-01 09:09:59", 409), ("2027-03-01 09:10:00", 204)] {
+        app.set_time(now);
+
+        delete_patient(&member).await.expect_status(expected_status);
+    }
+}
+
+#[tokio::test]
+async fn late_payment_for_a_deleted_family_member_is_refunded() {
+    let (app, holder, doctor) = start_booking_app().await;
+    let member = create_family_member(&holder).await;
+    let hold = member.hold_slot(&doctor, WEDNESDAY_SLOT).await;
+    app.set_time("2027-03-01 09:10:00");
+    delete_patient(&member).await.expect_status(204);
+
+    app.send_callback(hold.payment_id, ChargeStatus::Paid).await;
+
+    let payment = holder.get_payment(hold.payment_id).await;
+    assert_eq!(payment["status"], "refund_pending");
 }

@@ -1,7 +1,9 @@
 use chrono::TimeDelta;
 use nabz_dev::fakes::GatewayFault;
 
-use crate::support::appointments::{WEDNESDAY_SLOT, start_booking_app};
+use crate::support::appointments::{
+    WEDNESDAY_SLOT, start_app_with_appointment, start_app_with_hold, start_booking_app,
+};
 
 #[tokio::test]
 async fn consultation_payment_stores_a_ten_percent_platform_fee() {
@@ -15,8 +17,7 @@ async fn consultation_payment_stores_a_ten_percent_platform_fee() {
 
 #[tokio::test]
 async fn payment_reads_as_expired_without_a_job() {
-    let (app, patient, doctor) = start_booking_app().await;
-    let booking = patient.hold_slot(&doctor, WEDNESDAY_SLOT).await;
+    let (app, patient, _, booking) = start_app_with_hold().await;
 
     app.advance_time(TimeDelta::minutes(10));
 
@@ -28,8 +29,7 @@ async fn payment_reads_as_expired_without_a_job() {
 
 #[tokio::test]
 async fn payment_of_another_account_is_refused() {
-    let (app, patient, doctor) = start_booking_app().await;
-    let booking = patient.hold_slot(&doctor, WEDNESDAY_SLOT).await;
+    let (app, _, _, booking) = start_app_with_hold().await;
 
     let path = format!("/payments/{}", booking.payment_id);
 
@@ -54,10 +54,7 @@ async fn list_leaves_out_abandoned_checkouts() {
 }
 
 async fn assert_one_refund_after_fault(fault: GatewayFault) {
-    let (app, patient, doctor) = start_booking_app().await;
-    let booking = app
-        .book_confirmed_appointment(&patient, &doctor, WEDNESDAY_SLOT)
-        .await;
+    let (app, patient, _, booking) = start_app_with_appointment().await;
     booking
         .post_transition(&patient, "cancel")
         .await

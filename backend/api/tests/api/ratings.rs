@@ -13,7 +13,7 @@ async fn post_rating(account: &Account, appointment_id: Uuid, stars: u8) -> ApiR
         .await
 }
 
-async fn rate_visits(app: &TestApp, patient: &TestPatient, doctor: &Account, ratings: &[u8]) {
+async fn rate_appointments(app: &TestApp, patient: &TestPatient, doctor: &Account, ratings: &[u8]) {
     for &stars in ratings {
         let appointment_id = app.insert_appointment(patient, doctor, "completed").await;
         post_rating(patient, appointment_id, stars)
@@ -26,7 +26,7 @@ async fn rate_visits(app: &TestApp, patient: &TestPatient, doctor: &Account, rat
 async fn profile_shows_the_average_to_one_decimal() {
     let (app, patient, doctor) = start_booking_app().await;
 
-    rate_visits(&app, &patient, &doctor, &[5, 5, 4]).await;
+    rate_appointments(&app, &patient, &doctor, &[5, 5, 4]).await;
 
     let profile = patient
         .get(&format!("/doctors/{}", doctor.id))
@@ -40,7 +40,7 @@ async fn profile_shows_the_average_to_one_decimal() {
 async fn distribution_counts_each_number_of_stars() {
     let (app, patient, doctor) = start_booking_app().await;
 
-    rate_visits(&app, &patient, &doctor, &[5, 1, 5]).await;
+    rate_appointments(&app, &patient, &doctor, &[5, 1, 5]).await;
 
     let distribution = patient
         .get(&format!("/doctors/{}/ratings", doctor.id))
@@ -54,7 +54,7 @@ async fn search_orders_by_average_and_then_by_count() {
     let app = TestApp::start().await;
     let patient = app.create_patient().await;
     for ratings in [&[5, 5][..], &[5], &[4, 4, 5], &[]] {
-        rate_visits(&app, &patient, &app.create_doctor().await, ratings).await;
+        rate_appointments(&app, &patient, &app.create_doctor().await, ratings).await;
     }
 
     let page = patient.get("/doctors").await.expect_status(200);
@@ -64,7 +64,7 @@ async fn search_orders_by_average_and_then_by_count() {
 }
 
 #[tokio::test]
-async fn concurrent_ratings_of_one_visit_count_once() {
+async fn concurrent_ratings_of_one_appointment_count_once() {
     let (app, patient, doctor) = start_booking_app().await;
     let id = app.insert_appointment(&patient, &doctor, "completed").await;
 
@@ -81,7 +81,7 @@ async fn concurrent_ratings_of_one_visit_count_once() {
 }
 
 #[tokio::test]
-async fn visit_that_is_not_completed_cannot_be_rated() {
+async fn appointment_that_is_not_completed_cannot_be_rated() {
     let (app, patient, doctor) = start_booking_app().await;
 
     for status in ["confirmed", "cancelled", "no_show"] {
@@ -93,7 +93,7 @@ async fn visit_that_is_not_completed_cannot_be_rated() {
 }
 
 #[tokio::test]
-async fn another_patient_cannot_rate_the_visit() {
+async fn another_patient_cannot_rate_the_appointment() {
     let (app, patient, doctor) = start_booking_app().await;
     let id = app.insert_appointment(&patient, &doctor, "completed").await;
     let other_patient = app.create_patient().await;

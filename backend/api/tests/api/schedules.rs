@@ -4,7 +4,7 @@ use serde_json::{Value, json};
 
 use crate::support::{
     TestApp,
-    appointments::{WEDNESDAY_SLOT, start_booking_app},
+    appointments::{WEDNESDAY_SLOT, start_app_with_appointment, start_booking_app},
     parse_pakistan_time,
     professionals::build_hours,
 };
@@ -87,7 +87,7 @@ async fn slot_after_midnight_is_listed_and_booked_under_its_own_date() {
 }
 
 #[tokio::test]
-async fn remainder_shorter_than_a_visit_is_not_a_slot() {
+async fn remainder_shorter_than_an_appointment_is_not_a_slot() {
     let (_app, doctor) = start_app_with_hours(&[(FRIDAY, "09:00", "09:50")]).await;
 
     assert_eq!(list_weekend_slots(&doctor).await, ["Fri 09:00"]);
@@ -189,10 +189,7 @@ async fn next_open_slots_answer_for_each_doctor() {
 
 #[tokio::test]
 async fn removing_weekly_hours_leaves_a_booking_confirmed() {
-    let (app, patient, doctor) = start_booking_app().await;
-    let booking = app
-        .book_confirmed_appointment(&patient, &doctor, WEDNESDAY_SLOT)
-        .await;
+    let (_app, patient, doctor, booking) = start_app_with_appointment().await;
 
     replace_hours(&doctor, &[]).await.expect_status(204);
 

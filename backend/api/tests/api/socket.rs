@@ -8,7 +8,7 @@ use nabz_dev::{accounts::Account, socket_client::SocketClient};
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use crate::support::{PASSWORD, TestApp, socket::drain_payloads};
+use crate::support::{TestApp, socket::drain_payloads};
 
 async fn connect_patient() -> (TestApp, Account, SocketClient) {
     let app = TestApp::start().await;
@@ -110,13 +110,7 @@ async fn sign_out_closes_the_socket() {
 #[tokio::test]
 async fn sign_out_on_another_device_leaves_the_socket_subscribed() {
     let (app, patient, mut socket) = connect_patient().await;
-    let credentials = json!({ "email": patient.details.email, "password": PASSWORD });
-    let session = app
-        .anonymous
-        .post("/auth/login", credentials)
-        .await
-        .expect_status(200);
-    let other_device = patient.with_token(session["token"].as_str().unwrap());
+    let other_device = app.open_second_session(&patient).await;
 
     other_device
         .post("/auth/logout", json!({}))

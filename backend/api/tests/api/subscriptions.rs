@@ -134,7 +134,7 @@ async fn purchase_keeps_the_period_that_was_offered_at_checkout() {
 }
 
 #[tokio::test]
-async fn retired_plan_is_not_on_sale() {
+async fn retired_plan_is_not_listed() {
     let (app, patient, plan_id) = start_app_with_plan().await;
 
     update_plan(&app, plan_id, "isRetired", json!(true)).await;
@@ -143,6 +143,14 @@ async fn retired_plan_is_not_on_sale() {
         patient.get("/plans").await.expect_status(200)["items"],
         json!([])
     );
+}
+
+#[tokio::test]
+async fn retired_plan_cannot_be_purchased() {
+    let (app, patient, plan_id) = start_app_with_plan().await;
+
+    update_plan(&app, plan_id, "isRetired", json!(true)).await;
+
     let response = patient
         .post(&format!("/plans/{plan_id}/purchases"), json!({}))
         .await;
@@ -150,20 +158,29 @@ async fn retired_plan_is_not_on_sale() {
 }
 
 #[tokio::test]
-async fn only_the_subscriber_cancels_a_subscription() {
+async fn subscriber_cancels_a_subscription() {
     let (app, patient, plan_id) = start_app_with_plan().await;
     app.buy_plan(&patient, plan_id).await;
     let path = build_transition_path(&patient, "cancel").await;
 
-    let other_response = app.create_patient().await.post(&path, json!({})).await;
     let response = patient.post(&path, json!({})).await;
 
-    other_response.expect_problem(403, "access_denied");
     assert_eq!(response.expect_status(200)["status"], "cancelled");
 }
 
 #[tokio::test]
-async fn admin_adds_days_with_an_audited_reason() {
+async fn another_patient_cannot_cancel_a_subscription() {
+    let (app, patient, plan_id) = start_app_with_plan().await;
+    app.buy_plan(&patient, plan_id).await;
+    let path = build_transition_path(&patient, "cancel").await;
+
+    let response = app.create_patient().await.post(&path, json!({})).await;
+
+    response.expect_problem(403, "access_denied");
+}
+
+#[tokio::test]
+async fn admin_adds_days_to_a_subscription() {
     let (app, patient, plan_id) = start_app_with_plan().await;
     app.buy_plan(&patient, plan_id).await;
     let path = format!("/admin{}", build_transition_path(&patient, "extend").await);
@@ -175,6 +192,17 @@ async fn admin_adds_days_with_an_audited_reason() {
         response.expect_status(200)["endsAt"],
         "2027-04-05T04:00:00Z"
     );
+}
+
+#[tokio::test]
+async fn extension_is_audited_with_its_reason() {
+    let (app, patient, plan_id) = start_app_with_plan().await;
+    app.buy_plan(&patient, plan_id).await;
+    let path = format!("/admin{}", build_transition_path(&patient, "extend").await);
+
+    let request = json!({ "dayCount": 5, "reason": "Outage" });
+    app.create_admin().await.post(&path, request).await;
+
     assert_eq!(
         app.count_rows("audit_entries WHERE reason = 'Outage'")
             .await,

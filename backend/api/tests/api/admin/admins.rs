@@ -17,9 +17,7 @@ fn build_request() -> NewAdminRequest {
 }
 
 async fn sign_in_as_new_admin(app: &TestApp) -> Value {
-    let credentials = json!({ "email": "omar@example.com", "password": PASSWORD });
-    app.anonymous
-        .post("/auth/login", credentials)
+    app.sign_in("omar@example.com", PASSWORD)
         .await
         .expect_status(200)
 }

@@ -2,8 +2,7 @@ use chrono::TimeDelta;
 use nabz_dev::accounts::Account;
 use serde_json::json;
 
-use super::collect_field;
-use crate::support::{TestApp, appointments::start_booking_app};
+use crate::support::{TestApp, appointments::start_booking_app, json::collect_field};
 
 async fn fail_mail_job(app: &TestApp, attempt_count: u32) {
     let request = json!({ "email": app.create_patient().await.details.email });
@@ -18,7 +17,7 @@ async fn fail_mail_job(app: &TestApp, attempt_count: u32) {
 
 async fn retry_mail_job(admin: &Account) {
     let page = admin.get("/failing-jobs").await.expect_status(200);
-    assert_eq!(collect_field(&page, "kind"), json!(["send_mail"]));
+    assert_eq!(collect_field(&page["items"], "kind"), json!(["send_mail"]));
     let job_id = page["items"][0]["id"].as_str().unwrap();
     admin
         .post(&format!("/failing-jobs/{job_id}/retry"), json!({}))
@@ -86,6 +85,16 @@ async fn retry_runs_a_failing_job_before_its_backoff_ends() {
     app.run_due_jobs().await;
 
     assert_eq!(app.fakes.mailer.list_sent_mail().len(), 1);
+}
+
+#[tokio::test]
+async fn retry_is_audited() {
+    let app = TestApp::start().await;
+    let admin = app.create_admin().await;
+    fail_mail_job(&app, 3).await;
+
+    retry_mail_job(&admin).await;
+
     assert_eq!(
         app.count_rows("audit_entries WHERE action = 'retry'").await,
         1

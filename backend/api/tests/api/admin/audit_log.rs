@@ -1,8 +1,8 @@
 use nabz_dev::accounts::Account;
 use serde_json::{Value, json};
 
-use super::{change_status, collect_field};
-use crate::support::TestApp;
+use super::change_status;
+use crate::support::{TestApp, json::collect_field};
 
 /// The admin suspends on 1 March at 23:59:59 and restores at midnight. A doctor is denied a read
 /// on 3 March at midnight.
@@ -36,7 +36,7 @@ async fn filters_by_actor() {
     let page = list_entries(&admin, &format!("actorId={}", admin.id)).await;
 
     assert_eq!(
-        collect_field(&page, "action"),
+        collect_field(&page["items"], "action"),
         json!(["restore", "suspend"])
     );
 }
@@ -47,7 +47,10 @@ async fn filters_by_action() {
 
     let page = list_entries(&admin, "action=suspend").await;
 
-    assert_eq!(collect_field(&page, "reason"), json!(["Complaint 41"]));
+    assert_eq!(
+        collect_field(&page["items"], "reason"),
+        json!(["Complaint 41"])
+    );
 }
 
 #[tokio::test]
@@ -56,7 +59,7 @@ async fn filters_by_inclusive_pakistan_dates() {
 
     let page = list_entries(&admin, "fromDate=2027-03-02&toDate=2027-03-02").await;
 
-    assert_eq!(collect_field(&page, "action"), json!(["restore"]));
+    assert_eq!(collect_field(&page["items"], "action"), json!(["restore"]));
 }
 
 #[tokio::test]
@@ -68,7 +71,7 @@ async fn next_page_continues_after_the_cursor() {
     let page = list_entries(&admin, &format!("cursor={cursor}")).await;
 
     assert_eq!(
-        collect_field(&page, "action"),
+        collect_field(&page["items"], "action"),
         json!(["restore", "suspend"])
     );
 }

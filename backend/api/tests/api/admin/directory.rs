@@ -1,15 +1,14 @@
 use nabz_dev::accounts::Account;
 use serde_json::{Value, json};
 
-use super::collect_field;
-use crate::support::{PASSWORD, TestApp};
+use crate::support::{PASSWORD, TestApp, json::collect_field};
 
 async fn search_names(admin: &Account, search: Value) -> Value {
     collect_field(
         &admin
             .post("/user-searches", search)
             .await
-            .expect_status(200),
+            .expect_status(200)["items"],
         "name",
     )
 }

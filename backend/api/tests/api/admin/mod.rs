@@ -5,7 +5,7 @@ mod directory;
 mod suspensions;
 
 use nabz_dev::{accounts::Account, client::ApiResponse};
-use serde_json::{Value, json};
+use serde_json::json;
 use uuid::Uuid;
 
 /// `transition` is `suspend` or `restore`.
@@ -16,13 +16,4 @@ async fn change_status(admin: &Account, user_id: Uuid, transition: &str) -> ApiR
             json!({ "reason": "Complaint 41" }),
         )
         .await
-}
-
-fn collect_field(page: &Value, field: &str) -> Value {
-    page["items"]
-        .as_array()
-        .unwrap()
-        .iter()
-        .map(|item| item[field].clone())
-        .collect()
 }

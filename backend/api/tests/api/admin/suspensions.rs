@@ -19,7 +19,25 @@ async fn suspension_closes_the_users_socket() {
 }
 
 #[tokio::test]
-async fn restored_user_signs_in_again_but_old_sessions_stay_ended() {
+async fn restored_user_signs_in_again() {
+    let app = TestApp::start().await;
+    let admin = app.create_admin().await;
+    let patient = app.create_patient().await;
+    change_status(&admin, patient.id, "suspend")
+        .await
+        .expect_status(204);
+
+    change_status(&admin, patient.id, "restore")
+        .await
+        .expect_status(204);
+
+    app.sign_in(&patient.details.email, PASSWORD)
+        .await
+        .expect_status(200);
+}
+
+#[tokio::test]
+async fn restoring_leaves_earlier_sessions_ended() {
     let app = TestApp::start().await;
     let admin = app.create_admin().await;
     let patient = app.create_patient().await;
@@ -32,11 +50,6 @@ async fn restored_user_signs_in_again_but_old_sessions_stay_ended() {
         .expect_status(204);
 
     patient.get("/me").await.expect_status(401);
-    let credentials = json!({ "email": patient.details.email, "password": PASSWORD });
-    app.anonymous
-        .post("/auth/login", credentials)
-        .await
-        .expect_status(200);
 }
 
 #[tokio::test]
@@ -108,7 +121,7 @@ async fn restoring_does_not_verify_a_pending_doctor() {
 }
 
 #[tokio::test]
-async fn transition_from_the_wrong_status_returns_409() {
+async fn restoring_an_active_user_returns_409() {
     let app = TestApp::start().await;
     let admin = app.create_admin().await;
     let patient = app.create_patient().await;
@@ -116,6 +129,14 @@ async fn transition_from_the_wrong_status_returns_409() {
     change_status(&admin, patient.id, "restore")
         .await
         .expect_problem(409, "not_suspended");
+}
+
+#[tokio::test]
+async fn second_suspension_returns_409() {
+    let app = TestApp::start().await;
+    let admin = app.create_admin().await;
+    let patient = app.create_patient().await;
+
     change_status(&admin, patient.id, "suspend")
         .await
         .expect_status(204);

@@ -3,10 +3,10 @@ use nabz_api::ports::ChargeStatus::Failed;
 use nabz_dev::fakes::GatewayFault;
 use serde_json::json;
 
-use crate::support::appointments::{WEDNESDAY_SLOT, start_booking_app};
+use crate::support::appointments::{WEDNESDAY_SLOT, start_app_with_hold, start_booking_app};
 
 #[tokio::test]
-async fn paid_booking_is_confirmed_and_its_slot_is_hidden() {
+async fn paid_booking_is_confirmed() {
     let (app, patient, doctor) = start_booking_app().await;
 
     let booking = app
@@ -17,6 +17,15 @@ async fn paid_booking_is_confirmed_and_its_slot_is_hidden() {
         patient.get_appointment(booking.id).await["status"],
         "confirmed"
     );
+}
+
+#[tokio::test]
+async fn slot_of_a_paid_booking_is_not_listed() {
+    let (app, patient, doctor) = start_booking_app().await;
+
+    app.book_confirmed_appointment(&patient, &doctor, WEDNESDAY_SLOT)
+        .await;
+
     assert!(
         !app.create_patient()
             .await
@@ -41,8 +50,7 @@ async fn confirmation_records_consent() {
 
 #[tokio::test]
 async fn failed_payment_releases_the_slot_at_once() {
-    let (app, patient, doctor) = start_booking_app().await;
-    let booking = patient.hold_slot(&doctor, WEDNESDAY_SLOT).await;
+    let (app, patient, doctor, booking) = start_app_with_hold().await;
 
     app.send_callback(booking.payment_id, Failed).await;
 
@@ -108,8 +116,7 @@ async fn failed_charge_leaves_no_hold() {
 
 #[tokio::test]
 async fn new_booking_replaces_the_previous_hold() {
-    let (_app, patient, doctor) = start_booking_app().await;
-    let first = patient.hold_slot(&doctor, WEDNESDAY_SLOT).await;
+    let (_app, patient, doctor, first) = start_app_with_hold().await;
 
     patient.hold_slot(&doctor, "2027-03-03 11:00:00").await;
 
@@ -122,8 +129,7 @@ async fn new_booking_replaces_the_previous_hold() {
 
 #[tokio::test]
 async fn refused_booking_keeps_the_previous_hold() {
-    let (_app, patient, doctor) = start_booking_app().await;
-    let first = patient.hold_slot(&doctor, WEDNESDAY_SLOT).await;
+    let (_app, patient, doctor, first) = start_app_with_hold().await;
 
     let response = patient.request_slot(&doctor, "2027-03-03 11:10:00").await;
 

@@ -2,14 +2,11 @@ use futures_util::FutureExt;
 use nabz_api::{database::Context, modules::appointments::cancel_future_appointments_of_user};
 use serde_json::Value;
 
-use crate::support::appointments::{WEDNESDAY_SLOT, start_booking_app};
+use crate::support::appointments::{WEDNESDAY_SLOT, start_app_with_appointment, start_booking_app};
 
-/// Returns the payment's status after the refund job has had its turn.
+/// Returns the payment's status after the due jobs have run.
 async fn cancel_as_patient_at(pakistan_time: &str) -> Value {
-    let (app, patient, doctor) = start_booking_app().await;
-    let booking = app
-        .book_confirmed_appointment(&patient, &doctor, WEDNESDAY_SLOT)
-        .await;
+    let (app, patient, _, booking) = start_app_with_appointment().await;
     app.set_time(pakistan_time);
     booking
         .post_transition(&patient, "cancel")
@@ -52,10 +49,7 @@ async fn cancellation_that_requires_a_refund_is_refused_after_the_deadline() {
 
 #[tokio::test]
 async fn cancellation_by_the_doctor_always_refunds() {
-    let (app, patient, doctor) = start_booking_app().await;
-    let booking = app
-        .book_confirmed_appointment(&patient, &doctor, WEDNESDAY_SLOT)
-        .await;
+    let (app, patient, doctor, booking) = start_app_with_appointment().await;
     app.set_time("2027-03-03 10:05:00");
 
     booking
@@ -71,10 +65,7 @@ async fn cancellation_by_the_doctor_always_refunds() {
 
 #[tokio::test]
 async fn concurrent_cancellations_refund_and_notify_once() {
-    let (app, patient, doctor) = start_booking_app().await;
-    let booking = app
-        .book_confirmed_appointment(&patient, &doctor, WEDNESDAY_SLOT)
-        .await;
+    let (app, patient, doctor, booking) = start_app_with_appointment().await;
 
     tokio::join!(
         booking.post_transition(&patient, "cancel"),
@@ -92,10 +83,7 @@ async fn concurrent_cancellations_refund_and_notify_once() {
 
 #[tokio::test]
 async fn patient_cannot_cancel_from_the_start_time() {
-    let (app, patient, doctor) = start_booking_app().await;
-    let booking = app
-        .book_confirmed_appointment(&patient, &doctor, WEDNESDAY_SLOT)
-        .await;
+    let (app, patient, _, booking) = start_app_with_appointment().await;
     app.set_time(WEDNESDAY_SLOT);
 
     let response = booking.post_transition(&patient, "cancel").await;
@@ -105,10 +93,7 @@ async fn patient_cannot_cancel_from_the_start_time() {
 
 #[tokio::test]
 async fn other_accounts_cannot_read_or_cancel() {
-    let (app, patient, doctor) = start_booking_app().await;
-    let booking = app
-        .book_confirmed_appointment(&patient, &doctor, WEDNESDAY_SLOT)
-        .await;
+    let (app, patient, _, booking) = start_app_with_appointment().await;
 
     for account in [
         app.create_patient().await.account,
@@ -131,7 +116,7 @@ async fn other_accounts_cannot_read_or_cancel() {
 }
 
 #[tokio::test]
-async fn closing_an_account_refunds_a_visit_under_24_hours_ahead() {
+async fn closing_an_account_refunds_an_appointment_under_24_hours_ahead() {
     let (app, patient, doctor) = start_booking_app().await;
     let booking = app
         .book_confirmed_appointment(&patient, &doctor, "2027-03-01 10:00:00")

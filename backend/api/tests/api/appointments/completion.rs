@@ -1,13 +1,10 @@
 use serde_json::json;
 
-use crate::support::appointments::{WEDNESDAY_SLOT, start_booking_app};
+use crate::support::appointments::{WEDNESDAY_SLOT, start_app_with_appointment};
 
 #[tokio::test]
 async fn doctor_completes_from_the_start_time() {
-    let (app, patient, doctor) = start_booking_app().await;
-    let booking = app
-        .book_confirmed_appointment(&patient, &doctor, WEDNESDAY_SLOT)
-        .await;
+    let (app, _, doctor, booking) = start_app_with_appointment().await;
 
     app.set_time("2027-03-03 09:59:59");
     let early_response = booking.post_transition(&doctor, "complete").await;
@@ -20,10 +17,7 @@ async fn doctor_completes_from_the_start_time() {
 
 #[tokio::test]
 async fn doctor_marks_no_show_from_15_minutes_after_the_start() {
-    let (app, patient, doctor) = start_booking_app().await;
-    let booking = app
-        .book_confirmed_appointment(&patient, &doctor, WEDNESDAY_SLOT)
-        .await;
+    let (app, _, doctor, booking) = start_app_with_appointment().await;
 
     app.set_time("2027-03-03 10:14:59");
     let early_response = booking.post_transition(&doctor, "no-show").await;
@@ -36,10 +30,7 @@ async fn doctor_marks_no_show_from_15_minutes_after_the_start() {
 
 #[tokio::test]
 async fn cancelled_appointment_cannot_be_completed() {
-    let (app, patient, doctor) = start_booking_app().await;
-    let booking = app
-        .book_confirmed_appointment(&patient, &doctor, WEDNESDAY_SLOT)
-        .await;
+    let (app, patient, doctor, booking) = start_app_with_appointment().await;
     booking
         .post_transition(&patient, "cancel")
         .await
@@ -52,11 +43,8 @@ async fn cancelled_appointment_cannot_be_completed() {
 }
 
 #[tokio::test]
-async fn visit_without_records_is_refunded_72_hours_after_its_end() {
-    let (app, patient, doctor) = start_booking_app().await;
-    let booking = app
-        .book_confirmed_appointment(&patient, &doctor, WEDNESDAY_SLOT)
-        .await;
+async fn appointment_without_records_is_refunded_72_hours_after_its_end() {
+    let (app, patient, _, booking) = start_app_with_appointment().await;
 
     for (now, expected_status) in [
         ("2027-03-06 10:29:59", "paid"),
@@ -72,11 +60,8 @@ async fn visit_without_records_is_refunded_72_hours_after_its_end() {
 }
 
 #[tokio::test]
-async fn visit_with_a_note_is_completed_72_hours_after_its_end() {
-    let (app, patient, doctor) = start_booking_app().await;
-    let booking = app
-        .book_confirmed_appointment(&patient, &doctor, WEDNESDAY_SLOT)
-        .await;
+async fn appointment_with_a_note_is_completed_72_hours_after_its_end() {
+    let (app, patient, doctor, booking) = start_app_with_appointment().await;
     app.set_time(WEDNESDAY_SLOT);
     let note = json!({ "complaint": "Headache", "diagnosis": "Migraine", "advice": "Rest" });
     doctor

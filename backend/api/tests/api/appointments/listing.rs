@@ -2,7 +2,7 @@ use nabz_dev::client::ApiClient;
 use serde_json::Value;
 use uuid::Uuid;
 
-use crate::support::appointments::{WEDNESDAY_SLOT, start_booking_app};
+use crate::support::appointments::{WEDNESDAY_SLOT, start_app_with_appointment, start_booking_app};
 
 fn read_ids(page: &Value) -> Vec<Uuid> {
     let items = page["items"].as_array().unwrap();
@@ -51,10 +51,34 @@ async fn unpaid_hold_is_hidden_from_the_doctor() {
 }
 
 #[tokio::test]
-async fn past_has_ended_and_cancelled_visits_but_no_abandoned_hold() {
+async fn past_has_ended_and_cancelled_appointments_but_no_abandoned_hold() {
     let (app, patient, doctor) = start_booking_app().await;
     let ended = app
         .book_confirmed_appointment(&patient, &doctor, "2027-03-01 10:00:00")
+        .await;
+    let cancelled = app
+        .book_confirmed_appointment(&patient, &doctor, WEDNESDAY_SLOT)
+        .await;
+    app.book_confirmed_appointment(&patient, &doctor, "2027-03-04 10:00:00")
+        .await;
+    cancelled
+        .post_transition(&patient, "cancel")
+        .await
+        .expect_status(200);
+    patient.hold_slot(&doctor, "2027-03-05 10:00:00").await;
+
+    app.set_time("2027-03-01 12:00:00");
+
+    assert_eq!(
+        list_ids(&patient, "scope=past").await,
+        [cancelled.id, ended.id]
+    );
+}
+
+#[tokio::test]
+async fn upcoming_has_no_ended_or_cancelled_appointment_and_no_abandoned_hold() {
+    let (app, patient, doctor) = start_booking_app().await;
+    app.book_confirmed_appointment(&patient, &doctor, "2027-03-01 10:00:00")
         .await;
     let cancelled = app
         .book_confirmed_appointment(&patient, &doctor, WEDNESDAY_SLOT)
@@ -70,10 +94,6 @@ async fn past_has_ended_and_cancelled_visits_but_no_abandoned_hold() {
 
     app.set_time("2027-03-01 12:00:00");
 
-    assert_eq!(
-        list_ids(&patient, "scope=past").await,
-        [cancelled.id, ended.id]
-    );
     assert_eq!(list_ids(&patient, "scope=upcoming").await, [upcoming.id]);
 }
 
@@ -119,10 +139,7 @@ async fn patient_filter_does_not_reach_another_account() {
 
 #[tokio::test]
 async fn list_and_detail_reads_by_a_doctor_are_audited() {
-    let (app, patient, doctor) = start_booking_app().await;
-    let booking = app
-        .book_confirmed_appointment(&patient, &doctor, WEDNESDAY_SLOT)
-        .await;
+    let (app, _, doctor, booking) = start_app_with_appointment().await;
 
     list_ids(&doctor, "").await;
     doctor

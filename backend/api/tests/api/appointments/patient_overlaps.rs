@@ -7,7 +7,7 @@ use serde_json::json;
 
 use crate::support::{
     TestApp,
-    appointments::{WEDNESDAY_SLOT, start_booking_app},
+    appointments::{WEDNESDAY_SLOT, start_app_with_hold, start_booking_app},
     parse_pakistan_time,
     patients::TestPatient,
 };
@@ -67,8 +67,7 @@ async fn reschedule_onto_an_appointment_with_another_doctor_is_refused() {
 
 #[tokio::test]
 async fn late_payment_is_refunded_when_the_patient_has_booked_another_doctor() {
-    let (app, patient, doctor) = start_booking_app().await;
-    let expired_hold = patient.hold_slot(&doctor, WEDNESDAY_SLOT).await;
+    let (app, patient, _, expired_hold) = start_app_with_hold().await;
     app.advance_time(TimeDelta::minutes(10));
     let other_doctor = app.create_doctor_with_hours().await;
     app.book_confirmed_appointment(&patient, &other_doctor, WEDNESDAY_SLOT)

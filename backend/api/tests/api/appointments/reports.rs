@@ -3,7 +3,7 @@ use serde_json::json;
 
 use crate::support::{
     TestApp,
-    appointments::{TestBooking, WEDNESDAY_SLOT, start_booking_app},
+    appointments::{TestBooking, start_app_with_appointment},
     patients::TestPatient,
 };
 
@@ -25,10 +25,7 @@ async fn post_decision(app: &TestApp, booking: TestBooking, decision: &str) -> A
 }
 
 async fn start_app_with_reported_no_show() -> (TestApp, TestPatient, TestBooking) {
-    let (app, patient, doctor) = start_booking_app().await;
-    let booking = app
-        .book_confirmed_appointment(&patient, &doctor, WEDNESDAY_SLOT)
-        .await;
+    let (app, patient, doctor, booking) = start_app_with_appointment().await;
     app.set_time("2027-03-03 10:15:00");
     booking
         .post_transition(&doctor, "no-show")
@@ -40,10 +37,7 @@ async fn start_app_with_reported_no_show() -> (TestApp, TestPatient, TestBooking
 
 #[tokio::test]
 async fn report_is_refused_outside_its_period() {
-    let (app, patient, doctor) = start_booking_app().await;
-    let booking = app
-        .book_confirmed_appointment(&patient, &doctor, WEDNESDAY_SLOT)
-        .await;
+    let (app, patient, _, booking) = start_app_with_appointment().await;
 
     for now in ["2027-03-03 10:14:59", "2027-03-17 10:00:00"] {
         app.set_time(now);
@@ -70,7 +64,7 @@ async fn open_report_is_listed_for_admins() {
 }
 
 #[tokio::test]
-async fn admin_refunds_a_reported_visit_with_an_audited_reason() {
+async fn admin_refunds_a_reported_appointment() {
     let (app, patient, booking) = start_app_with_reported_no_show().await;
 
     post_decision(&app, booking, "refund")
@@ -81,6 +75,16 @@ async fn admin_refunds_a_reported_visit_with_an_audited_reason() {
         patient.get_payment(booking.payment_id).await["status"],
         "refund_pending"
     );
+}
+
+#[tokio::test]
+async fn refund_is_audited_with_its_reason() {
+    let (app, _, booking) = start_app_with_reported_no_show().await;
+
+    post_decision(&app, booking, "refund")
+        .await
+        .expect_status(204);
+
     let entries = "audit_entries WHERE action = 'refund' AND reason = 'Spoke to both'";
     assert_eq!(app.count_rows(entries).await, 1);
 }

@@ -2,7 +2,7 @@ use nabz_dev::client::ApiResponse;
 use serde_json::json;
 
 use crate::support::{
-    appointments::{TestBooking, WEDNESDAY_SLOT, start_booking_app},
+    appointments::{TestBooking, WEDNESDAY_SLOT, start_app_with_appointment},
     parse_pakistan_time,
     patients::TestPatient,
 };
@@ -17,11 +17,8 @@ async fn post_reschedule(patient: &TestPatient, booking: TestBooking, start: &st
 }
 
 #[tokio::test]
-async fn reschedule_exactly_4_hours_ahead_moves_the_visit() {
-    let (app, patient, doctor) = start_booking_app().await;
-    let booking = app
-        .book_confirmed_appointment(&patient, &doctor, WEDNESDAY_SLOT)
-        .await;
+async fn reschedule_exactly_4_hours_ahead_moves_the_appointment() {
+    let (app, patient, doctor, booking) = start_app_with_appointment().await;
     app.set_time("2027-03-03 06:00:00");
 
     post_reschedule(&patient, booking, LATER_SLOT)
@@ -34,10 +31,7 @@ async fn reschedule_exactly_4_hours_ahead_moves_the_visit() {
 
 #[tokio::test]
 async fn reschedule_under_4_hours_ahead_is_refused() {
-    let (app, patient, doctor) = start_booking_app().await;
-    let booking = app
-        .book_confirmed_appointment(&patient, &doctor, WEDNESDAY_SLOT)
-        .await;
+    let (app, patient, _, booking) = start_app_with_appointment().await;
     app.set_time("2027-03-03 06:00:01");
 
     let response = post_reschedule(&patient, booking, LATER_SLOT).await;
@@ -47,10 +41,7 @@ async fn reschedule_under_4_hours_ahead_is_refused() {
 
 #[tokio::test]
 async fn second_reschedule_is_refused() {
-    let (app, patient, doctor) = start_booking_app().await;
-    let booking = app
-        .book_confirmed_appointment(&patient, &doctor, WEDNESDAY_SLOT)
-        .await;
+    let (_app, patient, _, booking) = start_app_with_appointment().await;
     post_reschedule(&patient, booking, LATER_SLOT)
         .await
         .expect_status(200);
@@ -62,10 +53,7 @@ async fn second_reschedule_is_refused() {
 
 #[tokio::test]
 async fn reschedule_onto_a_held_slot_is_refused() {
-    let (app, patient, doctor) = start_booking_app().await;
-    let booking = app
-        .book_confirmed_appointment(&patient, &doctor, WEDNESDAY_SLOT)
-        .await;
+    let (app, patient, doctor, booking) = start_app_with_appointment().await;
     app.create_patient()
         .await
         .hold_slot(&doctor, LATER_SLOT)
@@ -78,10 +66,7 @@ async fn reschedule_onto_a_held_slot_is_refused() {
 
 #[tokio::test]
 async fn reschedule_does_not_restore_refund_eligibility() {
-    let (app, patient, doctor) = start_booking_app().await;
-    let booking = app
-        .book_confirmed_appointment(&patient, &doctor, WEDNESDAY_SLOT)
-        .await;
+    let (app, patient, _, booking) = start_app_with_appointment().await;
     app.set_time("2027-03-02 20:00:00");
     post_reschedule(&patient, booking, LATER_SLOT)
         .await
@@ -100,10 +85,7 @@ async fn reschedule_does_not_restore_refund_eligibility() {
 
 #[tokio::test]
 async fn reschedule_before_the_refund_deadline_moves_the_deadline() {
-    let (app, patient, doctor) = start_booking_app().await;
-    let booking = app
-        .book_confirmed_appointment(&patient, &doctor, WEDNESDAY_SLOT)
-        .await;
+    let (_app, patient, _, booking) = start_app_with_appointment().await;
 
     let appointment = post_reschedule(&patient, booking, LATER_SLOT)
         .await

@@ -2,10 +2,7 @@ use nabz_dev::socket_client::SocketClient;
 use serde_json::json;
 use uuid::Uuid;
 
-use crate::support::{
-    TestApp,
-    socket::{list_field, open_thread},
-};
+use crate::support::{TestApp, json::list_field, socket::open_thread};
 
 async fn set_appointment_status(app: &TestApp, appointment_id: Uuid, status: &str) {
     sqlx::query("UPDATE appointments SET status = ?, completed_at = ? WHERE id = ?")

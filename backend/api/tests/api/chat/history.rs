@@ -5,10 +5,7 @@ use serde_json::{Value, json};
 use sqlx::{MySql, QueryBuilder};
 use uuid::Uuid;
 
-use crate::support::{
-    TestApp,
-    socket::{TestThread, list_field},
-};
+use crate::support::{TestApp, json::list_field, socket::TestThread};
 
 async fn insert_messages(app: &TestApp, thread: &TestThread, message_count: u32) {
     let sequences = Vec::from_iter(1..=message_count);
@@ -108,6 +105,20 @@ async fn deleting_sent_messages_keeps_those_of_the_other_member() {
 
     let texts = list_field(&thread.doctor, &thread.build_path("/messages"), "text").await;
     assert_eq!(texts, json!(["Question"]));
+}
+
+#[tokio::test]
+async fn deleting_sent_messages_clears_the_other_members_unread_count() {
+    let app = TestApp::start().await;
+    let mut thread = app.create_thread().await;
+    thread.send_texts(&["Answer"]).await;
+
+    let mut context = Context::acquire(&app.state).await.unwrap();
+    context
+        .run_transaction(|transaction| delete_sent_messages(transaction, thread.patient.id).boxed())
+        .await
+        .unwrap();
+
     assert_eq!(
         list_field(&thread.doctor, "/threads", "unreadCount").await,
         json!([0])

@@ -2,10 +2,7 @@ use nabz_dev::socket_client::SocketClient;
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use crate::support::{
-    PDF_CONTENT, PNG_CONTENT, TestApp,
-    socket::{drain_payloads, list_field},
-};
+use crate::support::{PNG_CONTENT, TestApp, json::list_field, socket::drain_payloads, upload_pdf};
 
 async fn send_messages(socket: &mut SocketClient, thread_id: Uuid, message_count: u32) {
     for _ in 0..message_count {
@@ -140,11 +137,7 @@ async fn message_without_content_is_refused() {
 async fn file_that_is_not_an_image_is_refused_and_stays_unattached() {
     let app = TestApp::start().await;
     let mut thread = app.create_thread().await;
-    let file_id = thread
-        .patient
-        .upload_file("Report", PDF_CONTENT)
-        .await
-        .expect_created_id();
+    let file_id = upload_pdf(&thread.patient, "Report").await;
 
     let reply = thread
         .send_fields(json!({ "clientId": "a", "fileId": file_id }))

@@ -1,10 +1,7 @@
 use nabz_dev::client::ApiClient;
 use serde_json::{Value, json};
 
-use crate::support::{
-    TestApp,
-    socket::{TestThread, list_field},
-};
+use crate::support::{TestApp, json::list_field, socket::TestThread};
 
 async fn start_with_three_messages() -> (TestApp, TestThread) {
     let app = TestApp::start().await;

@@ -7,7 +7,7 @@ use uuid::Uuid;
 
 use crate::support::{
     TestApp,
-    appointments::{WEDNESDAY_SLOT, start_booking_app},
+    appointments::{start_app_with_appointment, start_app_with_hold},
     subscriptions::build_plan,
 };
 
@@ -23,8 +23,7 @@ async fn open_checkout_page(app: &TestApp, payment_id: Uuid) -> String {
 
 #[tokio::test]
 async fn callback_with_a_wrong_signature_or_amount_changes_nothing() {
-    let (app, patient, doctor) = start_booking_app().await;
-    let booking = patient.hold_slot(&doctor, WEDNESDAY_SLOT).await;
+    let (app, patient, _, booking) = start_app_with_hold().await;
     let gateway_ref = app.get_gateway_ref(booking.payment_id).await;
     let wrong_signature = SignedResult {
         status: Paid,
@@ -45,8 +44,7 @@ async fn callback_with_a_wrong_signature_or_amount_changes_nothing() {
 
 #[tokio::test]
 async fn browser_return_confirms_without_a_server_callback() {
-    let (app, patient, doctor) = start_booking_app().await;
-    let booking = patient.hold_slot(&doctor, WEDNESDAY_SLOT).await;
+    let (app, patient, _, booking) = start_app_with_hold().await;
     let gateway_ref = app.get_gateway_ref(booking.payment_id).await;
     let result = json!(SignedResult::new(&gateway_ref, Paid, Some(200_000)));
 
@@ -63,10 +61,7 @@ async fn browser_return_confirms_without_a_server_callback() {
 
 #[tokio::test]
 async fn failure_reported_after_the_money_arrived_changes_nothing() {
-    let (app, patient, doctor) = start_booking_app().await;
-    let booking = app
-        .book_confirmed_appointment(&patient, &doctor, WEDNESDAY_SLOT)
-        .await;
+    let (app, patient, _, booking) = start_app_with_appointment().await;
 
     app.send_callback(booking.payment_id, Failed).await;
 
@@ -82,8 +77,7 @@ async fn failure_reported_after_the_money_arrived_changes_nothing() {
 
 #[tokio::test]
 async fn inquiry_repeats_until_it_finds_a_payment_whose_callback_was_lost() {
-    let (app, patient, doctor) = start_booking_app().await;
-    let booking = patient.hold_slot(&doctor, WEDNESDAY_SLOT).await;
+    let (app, patient, _, booking) = start_app_with_hold().await;
     let gateway_ref = open_checkout_page(&app, booking.payment_id).await;
     app.advance_time(TimeDelta::minutes(10));
     app.run_due_jobs().await;
@@ -100,8 +94,7 @@ async fn inquiry_repeats_until_it_finds_a_payment_whose_callback_was_lost() {
 
 #[tokio::test]
 async fn inquiries_stop_once_the_charge_can_no_longer_be_paid() {
-    let (app, patient, doctor) = start_booking_app().await;
-    let booking = patient.hold_slot(&doctor, WEDNESDAY_SLOT).await;
+    let (app, _, _, booking) = start_app_with_hold().await;
     open_checkout_page(&app, booking.payment_id).await;
 
     app.advance_time(TimeDelta::hours(25));

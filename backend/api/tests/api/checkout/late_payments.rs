@@ -4,7 +4,7 @@ use serde_json::json;
 
 use crate::support::{
     TestApp,
-    appointments::{WEDNESDAY_SLOT, start_booking_app},
+    appointments::{WEDNESDAY_SLOT, start_app_with_hold},
 };
 
 async fn expire_holds(app: &TestApp) {
@@ -15,8 +15,7 @@ async fn expire_holds(app: &TestApp) {
 
 #[tokio::test]
 async fn late_payment_confirms_while_the_slot_is_free() {
-    let (app, patient, doctor) = start_booking_app().await;
-    let booking = patient.hold_slot(&doctor, WEDNESDAY_SLOT).await;
+    let (app, patient, _, booking) = start_app_with_hold().await;
     expire_holds(&app).await;
 
     app.send_callback(booking.payment_id, Paid).await;
@@ -28,9 +27,8 @@ async fn late_payment_confirms_while_the_slot_is_free() {
 }
 
 #[tokio::test]
-async fn late_payment_for_a_taken_slot_is_refunded_with_a_notice() {
-    let (app, patient, doctor) = start_booking_app().await;
-    let booking = patient.hold_slot(&doctor, WEDNESDAY_SLOT).await;
+async fn late_payment_for_a_taken_slot_is_refunded() {
+    let (app, patient, doctor, booking) = start_app_with_hold().await;
     app.advance_time(TimeDelta::minutes(10));
     app.create_patient()
         .await
@@ -44,6 +42,19 @@ async fn late_payment_for_a_taken_slot_is_refunded_with_a_notice() {
         patient.get_payment(booking.payment_id).await["status"],
         "refunded"
     );
+}
+
+#[tokio::test]
+async fn refund_of_a_late_payment_notifies_the_payer() {
+    let (app, _, doctor, booking) = start_app_with_hold().await;
+    app.advance_time(TimeDelta::minutes(10));
+    app.create_patient()
+        .await
+        .hold_slot(&doctor, WEDNESDAY_SLOT)
+        .await;
+
+    app.send_callback(booking.payment_id, Paid).await;
+
     assert_eq!(
         app.count_notifications_of_kind("late_payment_refund_started")
             .await,
@@ -53,8 +64,7 @@ async fn late_payment_for_a_taken_slot_is_refunded_with_a_notice() {
 
 #[tokio::test]
 async fn late_payment_for_a_date_blocked_meanwhile_is_refunded() {
-    let (app, patient, doctor) = start_booking_app().await;
-    let booking = patient.hold_slot(&doctor, WEDNESDAY_SLOT).await;
+    let (app, patient, doctor, booking) = start_app_with_hold().await;
     expire_holds(&app).await;
     let dates = json!({ "fromDate": "2027-03-03", "toDate": "2027-03-03" });
     doctor
@@ -72,8 +82,7 @@ async fn late_payment_for_a_date_blocked_meanwhile_is_refunded() {
 
 #[tokio::test]
 async fn payment_after_the_start_time_is_refunded() {
-    let (app, patient, doctor) = start_booking_app().await;
-    let booking = patient.hold_slot(&doctor, WEDNESDAY_SLOT).await;
+    let (app, patient, _, booking) = start_app_with_hold().await;
     app.set_time(WEDNESDAY_SLOT);
 
     app.send_callback(booking.payment_id, Paid).await;
@@ -86,8 +95,7 @@ async fn payment_after_the_start_time_is_refunded() {
 
 #[tokio::test]
 async fn payment_for_a_hold_that_the_patient_cancelled_is_refunded() {
-    let (app, patient, doctor) = start_booking_app().await;
-    let booking = patient.hold_slot(&doctor, WEDNESDAY_SLOT).await;
+    let (app, patient, _, booking) = start_app_with_hold().await;
     booking
         .post_transition(&patient, "cancel")
         .await
@@ -102,9 +110,8 @@ async fn payment_for_a_hold_that_the_patient_cancelled_is_refunded() {
 }
 
 #[tokio::test]
-async fn end_of_an_abandoned_attempt_leaves_the_visit_confirmed() {
-    let (app, patient, doctor) = start_booking_app().await;
-    let booking = patient.hold_slot(&doctor, WEDNESDAY_SLOT).await;
+async fn end_of_an_abandoned_attempt_leaves_the_appointment_confirmed() {
+    let (app, patient, _, booking) = start_app_with_hold().await;
     let second_payment_id = booking
         .post_transition(&patient, "payments")
         .await
@@ -121,9 +128,8 @@ async fn end_of_an_abandoned_attempt_leaves_the_visit_confirmed() {
 }
 
 #[tokio::test]
-async fn second_payment_for_one_visit_is_refunded() {
-    let (app, patient, doctor) = start_booking_app().await;
-    let booking = patient.hold_slot(&doctor, WEDNESDAY_SLOT).await;
+async fn second_payment_for_one_appointment_is_refunded() {
+    let (app, patient, _, booking) = start_app_with_hold().await;
     let second_payment_id = booking
         .post_transition(&patient, "payments")
         .await

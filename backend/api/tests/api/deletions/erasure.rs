@@ -126,6 +126,14 @@ async fn professionals_still_read_their_records_of_a_deleted_patient() {
         .get(&format!("/orders/{}", scenario.order_id))
         .await
         .expect_status(200);
+}
+
+#[tokio::test]
+async fn deletion_keeps_only_the_doctors_message() {
+    let scenario = Scenario::start().await;
+
+    scenario.delete_account(&scenario.patient).await;
+
     assert_eq!(scenario.app.count_rows("messages").await, 1);
 }
 
@@ -198,7 +206,7 @@ async fn patient_keeps_the_records_of_deleted_professionals() {
 }
 
 #[tokio::test]
-async fn deleted_user_is_told_by_mail_and_can_sign_up_again() {
+async fn deleted_user_gets_a_confirmation_mail() {
     let scenario = Scenario::start().await;
     let email = &scenario.patient.details.email;
 
@@ -210,6 +218,15 @@ async fn deleted_user_is_told_by_mail_and_can_sign_up_again() {
             .iter()
             .any(|mail| mail.to == *email && mail.subject == "Your Nabz account has been deleted")
     );
+}
+
+#[tokio::test]
+async fn email_of_a_deleted_user_signs_up_as_a_new_account() {
+    let scenario = Scenario::start().await;
+    let email = &scenario.patient.details.email;
+
+    scenario.delete_account(&scenario.patient).await;
+
     let account = json!({
         "role": "patient",
         "name": "Sana Tariq",

@@ -12,6 +12,15 @@ async fn request_is_queued_with_a_due_date_30_days_later() {
 
     let queue = admin.get("/deletion-requests").await.expect_status(200);
     assert_eq!(queue["items"][0]["dueAt"], "2027-03-31T04:00:00Z");
+}
+
+#[tokio::test]
+async fn request_notifies_the_admin() {
+    let app = TestApp::start().await;
+    app.create_admin().await;
+
+    request_deletion(&app.create_patient().await.account).await;
+
     assert_eq!(
         app.count_notifications_of_kind("deletion_requested").await,
         1
@@ -125,4 +134,16 @@ async fn completion_waits_for_a_refund_to_the_patient() {
     let response = post_transition(&admin, request_id, "complete").await;
 
     response.expect_problem(409, "account_not_settled");
+}
+
+#[tokio::test]
+async fn withdrawal_deletes_the_admins_notification() {
+    let app = TestApp::start().await;
+    app.create_admin().await;
+    let patient = app.create_patient().await;
+    let path = format!("/deletion-requests/{}", request_deletion(&patient).await);
+
+    patient.delete(&path).await.expect_status(204);
+
+    assert_eq!(app.count_rows("notifications").await, 0);
 }

@@ -5,10 +5,11 @@ use uuid::Uuid;
 
 use super::{post_transition, request_deletion};
 use crate::support::{
-    PDF_CONTENT, PNG_CONTENT, TestApp,
+    PNG_CONTENT, TestApp,
     appointments::{TestBooking, start_booking_app},
     patients::TestPatient,
     prescriptions::build_item,
+    upload_pdf,
 };
 
 pub const PATIENT_PHONE: &str = "3217654321";
@@ -72,7 +73,7 @@ impl Scenario {
             .put(&booking.build_path("note"), note)
             .await
             .expect_status(200);
-        let doctor_file_id = upload_document(&doctor, "ECG").await;
+        let doctor_file_id = upload_pdf(&doctor, "ECG").await;
         create_record(
             &doctor,
             &patient,
@@ -87,7 +88,7 @@ impl Scenario {
             json!({ "testName": "CBC" }),
         )
         .await;
-        let result = json!({ "fileIds": [upload_document(&patient, "Sana CBC").await] });
+        let result = json!({ "fileIds": [upload_pdf(&patient, "Sana CBC").await] });
         patient
             .put(&format!("/lab-orders/{lab_order_id}/result"), result)
             .await
@@ -155,11 +156,11 @@ async fn enter_own_records(patient: &TestPatient) {
         ),
         (
             "files",
-            json!({ "fileId": upload_document(patient, "Sana report").await }),
+            json!({ "fileId": upload_pdf(patient, "Sana report").await }),
         ),
         (
             "lab-results",
-            json!({ "testName": "Sana HbA1c", "fileIds": [upload_document(patient, "Sana HbA1c").await] }),
+            json!({ "testName": "Sana HbA1c", "fileIds": [upload_pdf(patient, "Sana HbA1c").await] }),
         ),
     ];
     for (collection, record) in records {
@@ -192,13 +193,6 @@ async fn create_record(
 ) -> Uuid {
     author
         .post(&patient.build_path(collection), record)
-        .await
-        .expect_created_id()
-}
-
-async fn upload_document(account: &Account, label: &str) -> Uuid {
-    account
-        .upload_file(label, PDF_CONTENT)
         .await
         .expect_created_id()
 }

@@ -60,6 +60,7 @@ async fn typed_names_resolve_to_their_ingredients() {
         ("وارفرين", json!(["warfarin"])),
         ("Vitamin B12", json!(["cyanocobalamin"])),
         ("ڈسپرین", json!(["aspirin"])),
+        ("ڈِسپرین", json!(["aspirin"])),
     ];
 
     for (name, expected) in cases {

@@ -30,7 +30,7 @@ async fn edit_shipped_rule(admin: &Account, field: &str, value: Value) -> String
 }
 
 #[tokio::test]
-async fn added_rule_applies_to_the_next_check_and_is_audited() {
+async fn added_rule_applies_to_the_next_check() {
     let app = TestApp::start().await;
     let admin = app.create_admin().await;
 
@@ -41,6 +41,18 @@ async fn added_rule_applies_to_the_next_check_and_is_audited() {
 
     let check = check_drugs(&admin, &["metformin", "naproxen"]).await;
     assert_eq!(check["interactions"][0]["note"], "Clinical note");
+}
+
+#[tokio::test]
+async fn added_rule_is_audited() {
+    let app = TestApp::start().await;
+    let admin = app.create_admin().await;
+
+    admin
+        .post("/interaction-rules", build_rule("Glucophage", "nsaids"))
+        .await
+        .expect_status(201);
+
     assert_eq!(
         app.count_rows("audit_entries WHERE target_type = 'interaction_rule'")
             .await,

@@ -1,14 +1,11 @@
 use nabz_dev::accounts::Account;
 use serde_json::json;
 
-use crate::support::{PDF_CONTENT, TestApp, patients::TestPatient};
+use crate::support::{TestApp, patients::TestPatient, upload_pdf};
 
 /// Returns the path of the file in the patient's record.
 async fn add_file(uploader: &Account, patient: &TestPatient) -> String {
-    let file_id = uploader
-        .upload_file("Report", PDF_CONTENT)
-        .await
-        .expect_created_id();
+    let file_id = upload_pdf(uploader, "Report").await;
     let path = patient.build_path("files");
     uploader
         .post(&path, json!({ "fileId": file_id }))
@@ -41,17 +38,14 @@ async fn deleting_a_file_deletes_its_content() {
     patient.delete(&path).await.expect_status(204);
     app.run_due_jobs().await;
 
-    assert_eq!(std::fs::read_dir(&app.file_directory).unwrap().count(), 0);
+    assert_eq!(app.count_stored_files(), 0);
 }
 
 #[tokio::test]
 async fn upload_of_another_user_cannot_be_attached() {
     let app = TestApp::start().await;
     let (uploader, other) = (app.create_patient().await, app.create_patient().await);
-    let file_id = uploader
-        .upload_file("Report", PDF_CONTENT)
-        .await
-        .expect_created_id();
+    let file_id = upload_pdf(&uploader, "Report").await;
 
     let response = other
         .post(&other.build_path("files"), json!({ "fileId": file_id }))
@@ -74,16 +68,24 @@ async fn file_of_another_patient_is_not_found_under_own_path() {
 }
 
 #[tokio::test]
-async fn treating_doctor_deletes_only_their_own_uploads() {
+async fn treating_doctor_deletes_their_own_upload() {
+    let app = TestApp::start().await;
+    let (patient, doctor) = (app.create_patient().await, app.create_doctor().await);
+    app.insert_appointment(&patient, &doctor, "confirmed").await;
+    let doctor_upload = add_file(&doctor, &patient).await;
+
+    doctor.delete(&doctor_upload).await.expect_status(204);
+}
+
+#[tokio::test]
+async fn treating_doctor_cannot_delete_the_patients_upload() {
     let app = TestApp::start().await;
     let (patient, doctor) = (app.create_patient().await, app.create_doctor().await);
     app.insert_appointment(&patient, &doctor, "confirmed").await;
     let patient_upload = add_file(&patient, &patient).await;
-    let doctor_upload = add_file(&doctor, &patient).await;
 
     doctor
         .delete(&patient_upload)
         .await
         .expect_problem(403, "access_denied");
-    doctor.delete(&doctor_upload).await.expect_status(204);
 }

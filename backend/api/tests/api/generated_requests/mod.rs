@@ -16,7 +16,7 @@ use nabz_dev::{
 use reqwest::RequestBuilder;
 use serde_json::Value;
 
-use crate::{auth::sign_in, support::TestApp};
+use crate::support::TestApp;
 use generator::Generator;
 
 const SEED: u64 = 1;
@@ -56,7 +56,8 @@ async fn start_seeded_app(document: &Value) -> (TestApp, Vec<Caller>) {
     accounts.dedup_by_key(|account| (account.role, account.status));
     let mut callers = Vec::new();
     for (seed, account) in (SEED..).zip(accounts) {
-        let session = sign_in(&app, &account.email, &account.password)
+        let session = app
+            .sign_in(&account.email, &account.password)
             .await
             .expect_status(200);
         callers.push(Caller {

@@ -1,9 +1,6 @@
 use serde_json::json;
 
-use crate::support::{
-    TestApp,
-    medications::{build_medication, pluck_field},
-};
+use crate::support::{TestApp, json::collect_field, medications::build_medication};
 
 #[tokio::test]
 async fn create_medication_needs_only_the_core_fields() {
@@ -45,7 +42,7 @@ async fn status_changes_at_midnight_in_pakistan() {
             .await
             .body;
         assert_eq!(
-            pluck_field(&page["items"], "status"),
+            collect_field(&page["items"], "status"),
             json!([expected]),
             "{time}"
         );
@@ -78,11 +75,11 @@ async fn list_pages_through_ongoing_then_scheduled_then_stopped() {
         .body;
 
     assert_eq!(
-        pluck_field(&first["items"], "drug"),
+        collect_field(&first["items"], "drug"),
         json!(["Newer", "Older"])
     );
     assert_eq!(
-        pluck_field(&second["items"], "drug"),
+        collect_field(&second["items"], "drug"),
         json!(["Scheduled", "Stopped"])
     );
     assert_eq!(second["nextCursor"], json!(null));
@@ -176,7 +173,7 @@ async fn delete_removes_the_medication_with_its_dose_records() {
 }
 
 #[tokio::test]
-async fn patient_stop_outlasts_a_prescription_edit_until_they_resume() {
+async fn patient_stop_persists_through_a_prescription_edit_until_they_resume() {
     let app = TestApp::start().await;
     let prescribed = app.create_prescribed_patient().await;
     let patient = &prescribed.patient;

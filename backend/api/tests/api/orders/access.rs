@@ -1,17 +1,35 @@
 use serde_json::json;
 
-use crate::support::{TestApp, medications::pluck_field};
+use crate::support::{TestApp, json::collect_field};
+
+#[tokio::test]
+async fn pharmacists_list_names_the_patient() {
+    let app = TestApp::start().await;
+    let order = app.create_order().await;
+
+    let page = order.pharmacist.get("/orders").await.expect_status(200);
+
+    assert_eq!(page["items"][0]["patientName"], "Sana Tariq");
+}
+
+#[tokio::test]
+async fn pharmacists_detail_has_the_quantity_to_dispense() {
+    let app = TestApp::start().await;
+    let order = app.create_order().await;
+
+    let detail = order.get_detail().await;
+
+    assert_eq!(detail["prescription"]["items"][0]["quantity"], 14);
+}
 
 #[tokio::test]
 async fn pharmacist_reads_of_the_list_and_the_detail_are_audited() {
     let app = TestApp::start().await;
     let order = app.create_order().await;
 
-    let page = order.pharmacist.get("/orders").await.expect_status(200);
-    let detail = order.get_detail().await;
+    order.pharmacist.get("/orders").await.expect_status(200);
+    order.get_detail().await;
 
-    assert_eq!(page["items"][0]["patientName"], "Sana Tariq");
-    assert_eq!(detail["prescription"]["items"][0]["quantity"], 14);
     assert_eq!(
         app.count_rows("audit_entries WHERE target_type = 'order' AND action = 'read'")
             .await,
@@ -94,7 +112,7 @@ async fn lists_show_a_patient_every_order_and_a_pharmacist_the_requested_status(
         ),
     ] {
         assert_eq!(
-            pluck_field(&account.get(path).await.body["items"], "status"),
+            collect_field(&account.get(path).await.body["items"], "status"),
             expected
         );
     }

@@ -21,31 +21,41 @@ async fn ready_order_shows_the_patient_its_time_total_and_note() {
     assert_eq!(detail["scheduledAt"], "2027-03-01T12:00:00Z");
     assert_eq!(detail["totalPkr"], 640);
     assert_eq!(detail["note"], "Bring change");
-    assert_eq!(
-        app.count_rows("notifications WHERE kind = 'order_ready'")
-            .await,
-        1
-    );
 }
 
 #[tokio::test]
-async fn rejecting_twice_notifies_once_and_ready_then_returns_409() {
+async fn ready_order_notifies_the_patient() {
+    let app = TestApp::start().await;
+    let order = app.create_order().await;
+
+    order.request_status("ready").await.expect_status(200);
+
+    assert_eq!(app.count_notifications_of_kind("order_ready").await, 1);
+}
+
+#[tokio::test]
+async fn second_rejection_adds_no_transition_or_notification() {
     let app = TestApp::start().await;
     let order = app.create_order().await;
 
     order.request_status("rejected").await.expect_status(200);
     let rejected = order.request_status("rejected").await.expect_status(200);
 
+    assert_eq!(rejected["history"].as_array().unwrap().len(), 2);
+    assert_eq!(app.count_notifications_of_kind("order_rejected").await, 1);
+}
+
+#[tokio::test]
+async fn rejected_order_cannot_become_ready() {
+    let app = TestApp::start().await;
+    let order = app.create_order().await;
+
+    order.request_status("rejected").await.expect_status(200);
+
     order
         .request_status("ready")
         .await
         .expect_problem(409, "order_status_conflict");
-    assert_eq!(rejected["history"].as_array().unwrap().len(), 2);
-    assert_eq!(
-        app.count_rows("notifications WHERE kind IN ('order_rejected', 'order_ready')")
-            .await,
-        1
-    );
 }
 
 #[tokio::test]
@@ -57,6 +67,13 @@ async fn rejection_needs_a_reason() {
         .post_as_pharmacist("reject", json!({ "reason": " " }))
         .await
         .expect_field_error("reason", "invalid");
+}
+
+#[tokio::test]
+async fn advance_refuses_the_rejected_status() {
+    let app = TestApp::start().await;
+    let order = app.create_order().await;
+
     order
         .post_as_pharmacist("advance", json!({ "status": "rejected" }))
         .await
@@ -97,11 +114,7 @@ async fn repeated_quote_notifies_once() {
             .expect_status(200);
     }
 
-    assert_eq!(
-        app.count_rows("notifications WHERE kind = 'order_updated'")
-            .await,
-        1
-    );
+    assert_eq!(app.count_notifications_of_kind("order_updated").await, 1);
 }
 
 #[tokio::test]

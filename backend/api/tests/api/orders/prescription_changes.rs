@@ -49,17 +49,6 @@ async fn dose_edit_blocks_a_preparing_order_until_the_pharmacist_acknowledges_it
         .edit_item(json!({ "dose": "850 mg" }))
         .await;
 
-    let detail = order.get_detail().await;
-    assert_eq!(
-        detail["acknowledgedPrescription"]["items"][0]["dose"],
-        "500 mg"
-    );
-    assert_eq!(detail["prescription"]["items"][0]["dose"], "850 mg");
-    assert_eq!(
-        app.count_rows("notifications WHERE kind = 'order_prescription_changed'")
-            .await,
-        1
-    );
     order
         .request_status("ready")
         .await
@@ -69,6 +58,43 @@ async fn dose_edit_blocks_a_preparing_order_until_the_pharmacist_acknowledges_it
         .await
         .expect_status(200);
     order.request_status("ready").await.expect_status(200);
+}
+
+#[tokio::test]
+async fn preparing_order_shows_the_acknowledged_and_the_edited_version() {
+    let app = TestApp::start().await;
+    let order = app.create_order().await;
+    order.request_status("preparing").await;
+
+    order
+        .prescribed
+        .edit_item(json!({ "dose": "850 mg" }))
+        .await;
+
+    let detail = order.get_detail().await;
+    assert_eq!(
+        detail["acknowledgedPrescription"]["items"][0]["dose"],
+        "500 mg"
+    );
+    assert_eq!(detail["prescription"]["items"][0]["dose"], "850 mg");
+}
+
+#[tokio::test]
+async fn dose_edit_notifies_the_pharmacist() {
+    let app = TestApp::start().await;
+    let order = app.create_order().await;
+    order.request_status("preparing").await;
+
+    order
+        .prescribed
+        .edit_item(json!({ "dose": "850 mg" }))
+        .await;
+
+    assert_eq!(
+        app.count_notifications_of_kind("order_prescription_changed")
+            .await,
+        1
+    );
 }
 
 #[tokio::test]

@@ -5,7 +5,7 @@ use serde_json::json;
 
 use crate::support::{
     TestApp,
-    medications::pluck_field,
+    json::collect_field,
     orders::{TestOrder, build_order_request},
 };
 
@@ -133,7 +133,7 @@ async fn random_requests_make_only_allowed_transitions_with_one_notification_eac
             );
         }
 
-        let history = pluck_field(&order.get_detail().await["history"], "status");
+        let history = collect_field(&order.get_detail().await["history"], "status");
         assert_eq!(history, json!(model.history), "seed {seed}");
         transition_count += model.history.len() as i64;
         let notifications =

@@ -14,7 +14,7 @@ async fn arrange_share(app: &TestApp) -> (TestPatient, Value) {
 }
 
 #[tokio::test]
-async fn create_order_records_consent_and_notifies_the_pharmacy() {
+async fn new_order_is_received_with_a_normalized_phone() {
     let app = TestApp::start().await;
     let (patient, request) = arrange_share(&app).await;
 
@@ -22,16 +22,30 @@ async fn create_order_records_consent_and_notifies_the_pharmacy() {
 
     assert_eq!(order["status"], "received");
     assert_eq!(order["phone"], "+923217654321");
+}
+
+#[tokio::test]
+async fn create_order_records_consent() {
+    let app = TestApp::start().await;
+    let (patient, request) = arrange_share(&app).await;
+
+    patient.post("/orders", request).await.expect_status(201);
+
     assert_eq!(
         app.count_rows("audit_entries WHERE action = 'consent'")
             .await,
         1
     );
-    assert_eq!(
-        app.count_rows("notifications WHERE kind = 'order_received'")
-            .await,
-        1
-    );
+}
+
+#[tokio::test]
+async fn create_order_notifies_the_pharmacy() {
+    let app = TestApp::start().await;
+    let (patient, request) = arrange_share(&app).await;
+
+    patient.post("/orders", request).await.expect_status(201);
+
+    assert_eq!(app.count_notifications_of_kind("order_received").await, 1);
 }
 
 #[tokio::test]

@@ -1,7 +1,6 @@
 use serde_json::json;
 
-use super::collect_field;
-use crate::support::{TestApp, prescriptions::build_item};
+use crate::support::{TestApp, json::collect_field, prescriptions::build_item};
 
 #[tokio::test]
 async fn unrelated_patient_and_doctor_cannot_read_a_prescription() {
@@ -19,7 +18,21 @@ async fn unrelated_patient_and_doctor_cannot_read_a_prescription() {
 }
 
 #[tokio::test]
-async fn another_treating_doctor_reads_but_cannot_change_a_prescription() {
+async fn another_treating_doctor_reads_a_prescription() {
+    let app = TestApp::start().await;
+    let mut fixture = app.create_prescribed_patient().await;
+    fixture.doctor = app.create_doctor().await;
+    app.insert_appointment(&fixture.patient, &fixture.doctor, "confirmed")
+        .await;
+
+    assert_eq!(
+        fixture.doctor.get(&fixture.path).await.expect_status(200),
+        fixture.prescription
+    );
+}
+
+#[tokio::test]
+async fn another_treating_doctor_cannot_change_a_prescription() {
     let app = TestApp::start().await;
     let mut fixture = app.create_prescribed_patient().await;
     fixture.doctor = app.create_doctor().await;
@@ -41,12 +54,20 @@ async fn another_treating_doctor_reads_but_cannot_change_a_prescription() {
 }
 
 #[tokio::test]
-async fn after_the_appointment_the_issuer_edits_but_cannot_issue() {
+async fn after_the_appointment_the_issuer_can_edit() {
     let app = TestApp::start().await;
     let fixture = app.create_prescribed_patient().await;
-    fixture.complete_appointment(&app).await;
+    app.mark_appointments_completed(&fixture.doctor).await;
 
     fixture.edit_dose("850 mg").await.expect_status(200);
+}
+
+#[tokio::test]
+async fn after_the_appointment_the_doctor_cannot_issue() {
+    let app = TestApp::start().await;
+    let fixture = app.create_prescribed_patient().await;
+    app.mark_appointments_completed(&fixture.doctor).await;
+
     fixture
         .post_prescription(json!({ "items": [build_item("Concor")] }))
         .await
@@ -64,7 +85,7 @@ async fn after_the_appointment_a_doctor_keeps_only_their_own_prescriptions() {
     let other = app
         .issue_prescription(&fixture.patient, &other_doctor, items)
         .await;
-    fixture.complete_appointment(&app).await;
+    app.mark_appointments_completed(&fixture.doctor).await;
 
     let page = fixture
         .doctor
@@ -74,7 +95,7 @@ async fn after_the_appointment_a_doctor_keeps_only_their_own_prescriptions() {
 
     assert_eq!(
         collect_field(&page["items"], "doctorId"),
-        [json!(fixture.doctor.id)]
+        json!([fixture.doctor.id])
     );
     let other_path = format!("/prescriptions/{}", other["id"].as_str().unwrap());
     fixture.doctor.get(&other_path).await.expect_status(403);
@@ -85,7 +106,7 @@ async fn after_the_appointment_a_doctor_keeps_only_their_own_prescriptions() {
 async fn allergy_recorded_after_the_appointment_prints_for_the_patient_but_not_the_issuer() {
     let app = TestApp::start().await;
     let fixture = app.create_prescribed_patient().await;
-    fixture.complete_appointment(&app).await;
+    app.mark_appointments_completed(&fixture.doctor).await;
     fixture.add_allergy("Peanuts").await;
 
     let issuer_copy = fixture.edit_dose("850 mg").await.expect_status(200);

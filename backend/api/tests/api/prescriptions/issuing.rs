@@ -1,7 +1,6 @@
 use serde_json::json;
 
-use super::collect_field;
-use crate::support::{TestApp, prescriptions::build_item};
+use crate::support::{TestApp, json::collect_field, prescriptions::build_item};
 
 #[tokio::test]
 async fn issued_prescription_is_listed_with_its_prescriber_and_calculated_quantity() {
@@ -18,16 +17,22 @@ async fn issued_prescription_is_listed_with_its_prescriber_and_calculated_quanti
 }
 
 #[tokio::test]
-async fn issuing_adds_the_medication_and_notifies_the_patient() {
+async fn issuing_adds_the_medication() {
     let app = TestApp::start().await;
     let fixture = app.create_prescribed_patient().await;
 
     let medications = fixture.list_records("medications").await;
 
     assert_eq!(medications[0]["prescriptionId"], fixture.prescription["id"]);
+}
+
+#[tokio::test]
+async fn issuing_notifies_the_patient() {
+    let app = TestApp::start().await;
+    app.create_prescribed_patient().await;
+
     assert_eq!(
-        app.count_rows("notifications WHERE kind = 'prescription_issued'")
-            .await,
+        app.count_notifications_of_kind("prescription_issued").await,
         1
     );
 }
@@ -55,7 +60,7 @@ async fn doses_gain_a_leading_zero_and_lose_a_trailing_zero() {
 
     assert_eq!(
         collect_field(&prescription["items"], "dose"),
-        ["0.5 tablet", "5 mg"]
+        json!(["0.5 tablet", "5 mg"])
     );
 }
 
@@ -72,7 +77,10 @@ async fn typed_quantity_applies_only_to_an_item_without_a_calculated_one() {
         .issue_prescription(&fixture.patient, &fixture.doctor, items)
         .await;
 
-    assert_eq!(collect_field(&prescription["items"], "quantity"), [14, 60]);
+    assert_eq!(
+        collect_field(&prescription["items"], "quantity"),
+        json!([14, 60])
+    );
 }
 
 #[tokio::test]
@@ -162,7 +170,7 @@ async fn list_filters_by_appointment() {
         .list_records(&format!("prescriptions?appointmentId={appointment_id}"))
         .await;
 
-    assert_eq!(collect_field(&json!(listed), "id"), [json!(id)]);
+    assert_eq!(collect_field(&json!(listed), "id"), json!([id]));
 }
 
 #[tokio::test]

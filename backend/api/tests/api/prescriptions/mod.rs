@@ -1,4 +1,6 @@
 mod access;
+mod deletion;
+mod discontinuation;
 mod editing;
 mod issuing;
 mod orders;
@@ -8,7 +10,7 @@ mod safety;
 use nabz_dev::client::ApiResponse;
 use serde_json::{Value, json};
 
-use crate::support::{TestApp, prescriptions::PrescribedPatient};
+use crate::support::prescriptions::PrescribedPatient;
 
 impl PrescribedPatient {
     async fn post_prescription(&self, body: Value) -> ApiResponse {
@@ -56,21 +58,4 @@ impl PrescribedPatient {
             .await
             .expect_status(201);
     }
-
-    async fn complete_appointment(&self, app: &TestApp) {
-        sqlx::query("UPDATE appointments SET status = 'completed' WHERE id = ?")
-            .bind(self.appointment_id)
-            .execute(&app.state.pool)
-            .await
-            .unwrap();
-    }
-}
-
-fn collect_field(records: &Value, field: &str) -> Vec<Value> {
-    records
-        .as_array()
-        .unwrap()
-        .iter()
-        .map(|record| record[field].clone())
-        .collect()
 }

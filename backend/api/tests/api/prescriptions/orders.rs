@@ -49,3 +49,26 @@ async fn pharmacy_sees_the_edit_but_not_its_override_reason() {
     assert!(detail.contains("Warfarin"));
     assert!(!detail.contains("Mechanical valve"));
 }
+
+#[tokio::test]
+async fn pharmacy_sees_a_later_allergy_while_the_order_is_open() {
+    let app = TestApp::start().await;
+    let order = app.create_order().await;
+
+    order.prescribed.add_allergy("Peanuts").await;
+
+    let prescription = &order.get_detail().await["prescription"];
+    assert_eq!(prescription["allergies"]["substances"], json!(["Peanuts"]));
+}
+
+#[tokio::test]
+async fn pharmacy_does_not_see_an_allergy_recorded_after_the_order_closed() {
+    let app = TestApp::start().await;
+    let order = app.create_order().await;
+    order.request_status("cancelled").await.expect_status(200);
+
+    order.prescribed.add_allergy("Peanuts").await;
+
+    let prescription = &order.get_detail().await["prescription"];
+    assert_eq!(prescription["allergies"]["substances"], json!([]));
+}

@@ -1,7 +1,8 @@
 use serde_json::{Value, json};
 
-use super::collect_field;
-use crate::support::{TestApp, medications::build_medication, prescriptions::PrescribedPatient};
+use crate::support::{
+    TestApp, json::collect_field, medications::build_medication, prescriptions::PrescribedPatient,
+};
 
 async fn create_open_ended_prescription(app: &TestApp) -> PrescribedPatient {
     let fixture = app.create_prescribed_patient().await;
@@ -33,7 +34,11 @@ async fn renewal_leaves_one_set_of_doses_a_day() {
         app.set_time("2027-03-02 09:00:00");
         let path = fixture.patient.build_path("doses");
         let log = fixture.patient.get(&path).await.expect_status(200);
-        assert_eq!(collect_field(&log["doses"], "slot"), [0, 3], "{start_date}");
+        assert_eq!(
+            collect_field(&log["doses"], "slot"),
+            json!([0, 3]),
+            "{start_date}"
+        );
     }
 }
 

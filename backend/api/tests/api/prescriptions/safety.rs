@@ -1,8 +1,8 @@
 use serde_json::{Value, json};
 
-use super::collect_field;
 use crate::support::{
     TestApp,
+    json::collect_field,
     prescriptions::{PrescribedPatient, build_item},
 };
 
@@ -69,7 +69,7 @@ async fn reason_is_recorded_with_the_conflicts_that_it_overrides() {
 async fn edit_runs_the_check_again() {
     let app = TestApp::start().await;
     let fixture = app.create_prescribed_patient().await;
-    fixture.complete_appointment(&app).await;
+    app.mark_appointments_completed(&fixture.doctor).await;
     fixture.add_allergy("Glucophage").await;
 
     let response = fixture.edit_dose("850 mg").await;
@@ -115,31 +115,44 @@ async fn edited_prescription_is_not_a_duplicate_of_itself() {
     assert_eq!(check["items"][0]["alerts"], json!([]));
 }
 
+/// Prednisolone in three steps, which are not in date order.
+fn build_tapering_course() -> Value {
+    let steps = [("5 mg", 17, 19), ("20 mg", 11, 13), ("10 mg", 14, 16)];
+    let items = steps.map(|(dose, start_day, stop_day)| {
+        let mut item = build_item("Prednisolone");
+        item["dose"] = json!(dose);
+        item["startDate"] = json!(format!("2027-03-{start_day}"));
+        item["stopDate"] = json!(format!("2027-03-{stop_day}"));
+        item
+    });
+    json!({ "items": items })
+}
+
 #[tokio::test]
-async fn tapering_course_has_no_duplicate_alert_and_is_stored_in_date_order() {
+async fn tapering_course_has_no_duplicate_alert() {
     let app = TestApp::start().await;
     let fixture = app.create_prescribed_patient().await;
-    let items = [("5 mg", 17, 19), ("20 mg", 11, 13), ("10 mg", 14, 16)].map(
-        |(dose, start_day, stop_day)| {
-            let mut item = build_item("Prednisolone");
-            item["dose"] = json!(dose);
-            item["startDate"] = json!(format!("2027-03-{start_day}"));
-            item["stopDate"] = json!(format!("2027-03-{stop_day}"));
-            item
-        },
+
+    let response = fixture.post_safety_check(build_tapering_course()).await;
+
+    let check = response.expect_status(200);
+    assert_eq!(
+        collect_field(&check["items"], "alerts"),
+        json!([[], [], []])
     );
-    let body = json!({ "items": items });
+}
 
-    let check = fixture
-        .post_safety_check(body.clone())
-        .await
-        .expect_status(200);
-    let prescription = fixture.post_prescription(body).await.expect_status(201);
+#[tokio::test]
+async fn tapering_course_is_stored_in_date_order() {
+    let app = TestApp::start().await;
+    let fixture = app.create_prescribed_patient().await;
 
-    assert_eq!(collect_field(&check["items"], "alerts"), vec![json!([]); 3]);
+    let response = fixture.post_prescription(build_tapering_course()).await;
+
+    let prescription = response.expect_status(201);
     assert_eq!(
         collect_field(&prescription["items"], "dose"),
-        ["20 mg", "10 mg", "5 mg"]
+        json!(["20 mg", "10 mg", "5 mg"])
     );
 }
 
@@ -158,10 +171,10 @@ async fn unknown_names_are_reported_as_not_checked() {
 }
 
 #[tokio::test]
-async fn after_the_appointment_the_check_names_only_the_conflict_and_is_audited() {
+async fn after_the_appointment_the_check_names_only_the_conflict() {
     let app = TestApp::start().await;
     let fixture = app.create_prescribed_patient().await;
-    fixture.complete_appointment(&app).await;
+    app.mark_appointments_completed(&fixture.doctor).await;
     fixture.add_allergy("Peanuts").await;
     fixture.add_own_medication("Marevan").await;
 
@@ -171,6 +184,18 @@ async fn after_the_appointment_the_check_names_only_the_conflict_and_is_audited(
 
     assert_eq!(check["items"][0]["alerts"][0]["substance"], "warfarin");
     assert_eq!(check["uncheckedAllergies"], json!([null]));
+}
+
+#[tokio::test]
+async fn after_the_appointment_the_check_is_audited() {
+    let app = TestApp::start().await;
+    let fixture = app.create_prescribed_patient().await;
+    app.mark_appointments_completed(&fixture.doctor).await;
+
+    let body =
+        json!({ "prescriptionId": fixture.prescription["id"], "items": [build_item("Brufen")] });
+    fixture.post_safety_check(body).await.expect_status(200);
+
     assert_eq!(
         app.count_rows("audit_entries WHERE target_type = 'safety_check'")
             .await,
@@ -182,7 +207,7 @@ async fn after_the_appointment_the_check_names_only_the_conflict_and_is_audited(
 async fn after_the_appointment_a_check_needs_the_doctors_own_prescription() {
     let app = TestApp::start().await;
     let fixture = app.create_prescribed_patient().await;
-    fixture.complete_appointment(&app).await;
+    app.mark_appointments_completed(&fixture.doctor).await;
 
     let response = fixture
         .post_safety_check(json!({ "items": [build_item("Brufen")] }))
@@ -212,4 +237,16 @@ async fn two_drugs_in_one_item_are_checked_against_each_other() {
     let check = fixture.check_drugs(&["Tramal + Xanax"]).await;
 
     assert_eq!(check["items"][0]["alerts"][0]["severity"], "major");
+}
+
+#[tokio::test]
+async fn refused_check_is_audited_as_denied() {
+    let app = TestApp::start().await;
+    let fixture = app.create_prescribed_patient().await;
+    app.mark_appointments_completed(&fixture.doctor).await;
+
+    let response = fixture.post_safety_check(json!({ "items": [] })).await;
+
+    response.expect_status(403);
+    assert_eq!(app.count_rows("audit_entries WHERE is_denied").await, 1);
 }

@@ -1,12 +1,12 @@
 //! Whose entries a treating doctor and the patient's account may edit or delete.
 
 use super::{
-    fixture::FullRecord,
+    fixture::{FullRecord, start_app_with_record},
     route_table::{RecordRoute, list_record_routes},
 };
-use crate::support::TestApp;
 
-const COLLECTIONS: [&str; 5] = [
+const COLLECTIONS: [&str; 6] = [
+    "medications",
     "vitals",
     "allergies",
     "family-history",
@@ -29,8 +29,7 @@ async fn create_doctor_entry(record: &FullRecord, collection: &str) -> String {
 
 #[tokio::test]
 async fn treating_doctor_cannot_edit_or_delete_what_someone_else_entered() {
-    let app = TestApp::start().await;
-    let record = FullRecord::create(&app, "Sample text").await;
+    let (app, record) = start_app_with_record().await;
     let doctor = app.create_doctor().await;
     app.insert_appointment(&record.patient, &doctor, "confirmed")
         .await;
@@ -43,8 +42,7 @@ async fn treating_doctor_cannot_edit_or_delete_what_someone_else_entered() {
 
 #[tokio::test]
 async fn treating_doctor_edits_their_own_entries() {
-    let app = TestApp::start().await;
-    let record = FullRecord::create(&app, "Sample text").await;
+    let (_app, record) = start_app_with_record().await;
     for collection in COLLECTIONS {
         let path = create_doctor_entry(&record, collection).await;
 
@@ -58,8 +56,7 @@ async fn treating_doctor_edits_their_own_entries() {
 
 #[tokio::test]
 async fn patient_deletes_entries_that_a_doctor_made() {
-    let app = TestApp::start().await;
-    let record = FullRecord::create(&app, "Sample text").await;
+    let (_app, record) = start_app_with_record().await;
     for collection in COLLECTIONS {
         let path = create_doctor_entry(&record, collection).await;
 

@@ -1,11 +1,10 @@
-use nabz_api::identity::{Role, UserStatus};
 use nabz_dev::accounts::Account;
 use serde_json::json;
 use uuid::Uuid;
 
 use crate::support::{
     TestApp,
-    patients::{TestPatient, build_full_patient_request, build_medication_with_text},
+    patients::{TestPatient, build_medication_with_text},
 };
 
 /// A patient with one record of every type, and the doctor of their confirmed appointment.
@@ -28,13 +27,8 @@ const LISTED_IDS: [(&str, &str, &str); 6] = [
 impl FullRecord {
     /// Every free-text field and file holds `text`.
     pub async fn create(app: &TestApp, text: &str) -> Self {
-        let account = app.create_account(Role::Patient, UserStatus::Active).await;
-        let request = build_full_patient_request(&account, text).await;
-        let patient_id = account.post("/patients", request).await.expect_created_id();
-        let patient = TestPatient {
-            account,
-            patient_id,
-        };
+        let patient = app.create_patient_with_records(text).await;
+        let patient_id = patient.patient_id;
         let doctor = app.create_doctor_with_hours().await;
         let appointment_id = app.insert_appointment(&patient, &doctor, "confirmed").await;
 
@@ -132,4 +126,10 @@ impl FullRecord {
             .await
             .expect_status(204);
     }
+}
+
+pub async fn start_app_with_record() -> (TestApp, FullRecord) {
+    let app = TestApp::start().await;
+    let record = FullRecord::create(&app, "Sample text").await;
+    (app, record)
 }

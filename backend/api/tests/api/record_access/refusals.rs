@@ -1,57 +1,16 @@
 use nabz_dev::accounts::Account;
 use serde_json::json;
 
-use super::{fixture::FullRecord, route_table::list_record_routes};
-use crate::support::{TestApp, appointments::WEDNESDAY_SLOT};
-
-async fn start_app_with_record() -> (TestApp, FullRecord) {
-    let app = TestApp::start().await;
-    let record = FullRecord::create(&app, "Sample text").await;
-    (app, record)
-}
+use super::{
+    fixture::{FullRecord, start_app_with_record},
+    route_table::list_record_routes,
+};
+use crate::support::appointments::WEDNESDAY_SLOT;
 
 async fn assert_every_route_refuses(record: &FullRecord, caller: &Account) {
     for route in list_record_routes() {
         let response = route.send_as(caller, record).await;
         assert_eq!(response.status, 403, "{route:?}: {}", response.body);
-    }
-}
-
-async fn count_audit_entries(
-    app: &TestApp,
-    record: &FullRecord,
-    actor: &Account,
-    is_denied: bool,
-) -> i64 {
-    let query = "SELECT COUNT(*) FROM audit_entries
-                 WHERE action = 'read' AND patient_id = ? AND actor_id = ? AND is_denied = ?";
-    sqlx::query_scalar(query)
-        .bind(record.patient.patient_id)
-        .bind(actor.id)
-        .bind(is_denied)
-        .fetch_one(&app.state.pool)
-        .await
-        .unwrap()
-}
-
-async fn assert_every_read_is_audited(
-    app: &TestApp,
-    record: &FullRecord,
-    doctor: &Account,
-    expected_status: u16,
-) {
-    let is_denied = expected_status == 403;
-    // Only patient accounts pass the access log's role check.
-    let reads = list_record_routes()
-        .filter(|route| route.method == "GET" && !route.path.ends_with("access-log"));
-    for route in reads {
-        let count_before = count_audit_entries(app, record, doctor, is_denied).await;
-        route
-            .send_as(doctor, record)
-            .await
-            .expect_status(expected_status);
-        let count_after = count_audit_entries(app, record, doctor, is_denied).await;
-        assert_eq!(count_after - count_before, 1, "{route:?}");
     }
 }
 
@@ -135,39 +94,6 @@ async fn another_patient_cannot_attach_the_file_to_their_own_record() {
     let response = caller.post(&caller.build_path("lab-results"), result).await;
 
     response.expect_problem(422, "file_not_attachable");
-}
-
-#[tokio::test]
-async fn every_read_by_the_treating_doctor_is_audited() {
-    let (app, record) = start_app_with_record().await;
-
-    assert_every_read_is_audited(&app, &record, &record.doctor, 200).await;
-}
-
-#[tokio::test]
-async fn every_denied_read_by_a_doctor_is_audited() {
-    let (app, record) = start_app_with_record().await;
-
-    assert_every_read_is_audited(&app, &record, &app.create_doctor().await, 403).await;
-}
-
-#[tokio::test]
-async fn read_of_an_order_by_its_pharmacist_is_audited() {
-    let (app, record) = start_app_with_record().await;
-    let pharmacist = app.create_pharmacist().await;
-    let order_id = record
-        .create_order(&pharmacist, "House 12, Model Town")
-        .await;
-
-    pharmacist
-        .get(&format!("/orders/{order_id}"))
-        .await
-        .expect_status(200);
-
-    assert_eq!(
-        count_audit_entries(&app, &record, &pharmacist, false).await,
-        1
-    );
 }
 
 #[tokio::test]

@@ -2,9 +2,7 @@ use nabz_dev::client::ApiResponse;
 use serde_json::{Value, json};
 
 use crate::support::{
-    TestApp,
-    medications::{TestMedication, pluck_field},
-    patients::TestPatient,
+    TestApp, json::collect_field, medications::TestMedication, patients::TestPatient,
 };
 
 const MORNING_SLOT: u8 = 0;
@@ -50,10 +48,10 @@ async fn dose_taken_after_midnight_counts_for_its_scheduled_day() {
 
     let doses = &get_dose_log(&patient, 2).await["doses"];
     assert_eq!(
-        pluck_field(doses, "date"),
+        collect_field(doses, "date"),
         json!(["2027-03-01", "2027-03-02"])
     );
-    assert_eq!(pluck_field(doses, "status"), json!(["taken", null]));
+    assert_eq!(collect_field(doses, "status"), json!(["taken", null]));
 }
 
 #[tokio::test]
@@ -67,7 +65,7 @@ async fn later_record_of_a_dose_replaces_the_earlier_one() {
             .await
             .expect_status(204);
         let doses = &get_dose_log(&patient, 1).await["doses"];
-        assert_eq!(pluck_field(doses, "status"), json!([status, null]));
+        assert_eq!(collect_field(doses, "status"), json!([status, null]));
     }
 }
 
@@ -87,7 +85,7 @@ async fn taken_dose_is_not_offered_again_after_its_time_moves() {
     patient.move_reminder(&medication, "morning", "10:30").await;
 
     let doses = &get_dose_log(&patient, 1).await["doses"];
-    assert_eq!(pluck_field(doses, "status"), json!(["taken", null]));
+    assert_eq!(collect_field(doses, "status"), json!(["taken", null]));
 }
 
 #[tokio::test]
@@ -108,11 +106,11 @@ async fn hourly_dose_keeps_its_record_when_an_earlier_dose_moves_across_midnight
     patient.move_reminder(&medication, "morning", "07:00").await;
 
     let doses = &get_dose_log(&patient, 1).await["doses"];
-    assert_eq!(pluck_field(doses, "status"), json!(["taken", null, null]));
+    assert_eq!(collect_field(doses, "status"), json!(["taken", null, null]));
 }
 
 #[tokio::test]
-async fn record_dose_refuses_a_future_date_and_an_empty_slot() {
+async fn record_dose_refuses_a_future_date() {
     let app = TestApp::start().await;
     let patient = app.create_patient().await;
     let medication = patient.add_medication(json!({})).await;
@@ -125,6 +123,16 @@ async fn record_dose_refuses_a_future_date_and_an_empty_slot() {
     )
     .await
     .expect_field_error("date", "date_in_future");
+
+    assert_eq!(app.count_rows("dose_records").await, 0);
+}
+
+#[tokio::test]
+async fn record_dose_refuses_a_slot_without_a_dose() {
+    let app = TestApp::start().await;
+    let patient = app.create_patient().await;
+    let medication = patient.add_medication(json!({})).await;
+
     record_dose(
         &patient,
         &medication,
@@ -153,7 +161,7 @@ async fn log_has_no_dose_before_the_medication_was_entered_or_after_it_was_stopp
     let doses = &get_dose_log(&patient, 7).await["doses"];
 
     assert_eq!(
-        pluck_field(doses, "date"),
+        collect_field(doses, "date"),
         json!(["2027-03-01", "2027-03-01", "2027-03-02"])
     );
 }
@@ -177,13 +185,13 @@ async fn log_lists_as_needed_unscheduled_and_future_medications() {
     let log = get_dose_log(&patient, 1).await;
 
     assert_eq!(
-        pluck_field(&log["medications"], "drug"),
+        collect_field(&log["medications"], "drug"),
         json!(["Panadol", "Ispaghol", "Metformin"])
     );
 }
 
 #[tokio::test]
-async fn doctor_reads_the_amount_taken_before_an_edit_and_is_audited() {
+async fn recorded_dose_keeps_its_amount_after_an_edit() {
     let app = TestApp::start().await;
     let prescribed = app.create_prescribed_patient().await;
     let patient = &prescribed.patient;
@@ -204,10 +212,5 @@ async fn doctor_reads_the_amount_taken_before_an_edit_and_is_audited() {
         .await
         .expect_status(200);
 
-    assert_eq!(pluck_field(&log["doses"], "amount"), json!([1.0, 2.0]));
-    assert_eq!(
-        app.count_rows("audit_entries WHERE target_type = 'dose'")
-            .await,
-        1
-    );
+    assert_eq!(collect_field(&log["doses"], "amount"), json!([1.0, 2.0]));
 }

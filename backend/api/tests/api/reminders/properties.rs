@@ -5,9 +5,7 @@ use nabz_api::time::to_pakistan_date;
 use rand::{RngExt, SeedableRng, rngs::StdRng};
 use serde_json::{Value, json};
 
-use crate::support::{
-    TestApp, medications::pluck_field, parse_pakistan_time, patients::TestPatient,
-};
+use crate::support::{TestApp, json::collect_field, parse_pakistan_time, patients::TestPatient};
 
 const SEED_COUNT: u64 = 40;
 const PERIODS: [&str; 4] = ["morning", "noon", "evening", "night"];
@@ -113,7 +111,7 @@ async fn fetch_all_fire_times(patient: &TestPatient, limit: u32) -> Vec<DateTime
     loop {
         let page = patient.get(&path).await.expect_status(200);
         let page_times: Vec<DateTime<Utc>> =
-            serde_json::from_value(pluck_field(&page["items"], "fireAt")).unwrap();
+            serde_json::from_value(collect_field(&page["items"], "fireAt")).unwrap();
         fire_times.extend(page_times);
         let Some(cursor) = page["nextCursor"].as_str() else {
             return fire_times;

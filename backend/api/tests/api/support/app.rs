@@ -13,9 +13,10 @@ use nabz_api::{
 use nabz_dev::{
     DevServer, DevServerOptions,
     accounts::{Account, AccountDetails, create_account},
-    client::ApiClient,
+    client::{ApiClient, ApiResponse},
     fakes::Fakes,
 };
+use serde_json::json;
 use sqlx::AssertSqlSafe;
 use tokio::net::TcpListener;
 use uuid::Uuid;
@@ -93,6 +94,19 @@ impl TestApp {
         self.create_account(Role::Admin, UserStatus::Active).await
     }
 
+    pub async fn sign_in(&self, email: &str, password: &str) -> ApiResponse {
+        let credentials = json!({ "email": email, "password": password });
+        self.anonymous.post("/auth/login", credentials).await
+    }
+
+    /// A session of `account` on a device named Pixel 8.
+    pub async fn open_second_session(&self, account: &Account) -> ApiClient {
+        let email = &account.details.email;
+        let request = json!({ "email": email, "password": PASSWORD, "deviceName": "Pixel 8" });
+        let response = self.anonymous.post("/auth/login", request).await;
+        account.with_token(response.expect_status(200)["token"].as_str().unwrap())
+    }
+
     /// `pakistan_time` is `YYYY-MM-DD HH:MM:SS`.
     pub fn set_time(&self, pakistan_time: &str) {
         self.fakes
@@ -117,6 +131,10 @@ impl TestApp {
             .find(|task| task.name == name);
         let task = task.unwrap_or_else(|| panic!("no scheduled task is named {name}"));
         (task.run)(self.state.clone()).await.unwrap();
+    }
+
+    pub fn count_stored_files(&self) -> usize {
+        std::fs::read_dir(&self.file_directory).unwrap().count()
     }
 
     /// `source` is a table name with an optional `WHERE` clause.

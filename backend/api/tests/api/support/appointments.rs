@@ -39,6 +39,21 @@ pub async fn start_booking_app() -> (TestApp, TestPatient, Account) {
     (app, patient, doctor)
 }
 
+/// [`start_booking_app`] with the patient's unpaid hold on [`WEDNESDAY_SLOT`].
+pub async fn start_app_with_hold() -> (TestApp, TestPatient, Account, TestBooking) {
+    let (app, patient, doctor) = start_booking_app().await;
+    let booking = patient.hold_slot(&doctor, WEDNESDAY_SLOT).await;
+    (app, patient, doctor, booking)
+}
+
+/// [`start_app_with_hold`] after the payment that confirms the appointment.
+pub async fn start_app_with_appointment() -> (TestApp, TestPatient, Account, TestBooking) {
+    let (app, patient, doctor, booking) = start_app_with_hold().await;
+    app.send_callback(booking.payment_id, ChargeStatus::Paid)
+        .await;
+    (app, patient, doctor, booking)
+}
+
 impl TestPatient {
     /// Requests a virtual slot. `start` is `YYYY-MM-DD HH:MM:SS` in Pakistan.
     pub async fn request_slot(&self, doctor: &Account, start: &str) -> ApiResponse {

@@ -4,25 +4,11 @@ use nabz_dev::accounts::Account;
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::{patients::TestPatient, prescriptions::build_item};
+use super::{json::override_fields, patients::TestPatient, prescriptions::build_item};
 
 /// Metformin as [`build_item`] gives it, with the fields of `overrides` replaced.
 pub fn build_medication(overrides: Value) -> Value {
-    let mut medication = build_item("Metformin");
-    for (field, value) in overrides.as_object().unwrap() {
-        medication[field] = value.clone();
-    }
-    medication
-}
-
-/// The value of `field` in each element of the JSON array `items`.
-pub fn pluck_field(items: &Value, field: &str) -> Value {
-    items
-        .as_array()
-        .unwrap()
-        .iter()
-        .map(|item| item[field].clone())
-        .collect()
+    override_fields(build_item("Metformin"), overrides)
 }
 
 /// The first 100 reminders' times in Pakistan, as `MM-DD HH:MM`. `query` adds query parameters.

@@ -4,6 +4,8 @@
 mod app;
 pub mod appointments;
 mod database;
+mod files;
+pub mod json;
 pub mod medications;
 pub mod orders;
 pub mod patients;
@@ -13,6 +15,4 @@ pub mod socket;
 pub mod subscriptions;
 
 pub use app::{PASSWORD, TestApp, parse_pakistan_time};
-
-pub const PDF_CONTENT: &[u8] = b"%PDF-1.4 test document";
-pub const PNG_CONTENT: &[u8] = b"\x89PNG\r\n\x1a\n test image";
+pub use files::{PDF_CONTENT, PNG_CONTENT, upload_pdf};

@@ -75,12 +75,6 @@ pub fn build_medication_with_text(text: &str) -> Value {
     })
 }
 
-/// The value of `field` in each item of a list response.
-pub fn collect_item_fields(page: &Value, field: &str) -> Vec<Value> {
-    let items = page["items"].as_array().expect("the body is a list");
-    items.iter().map(|item| item[field].clone()).collect()
-}
-
 /// A patient with a confirmed appointment.
 pub struct TreatedPatient {
     pub patient: TestPatient,
@@ -109,6 +103,17 @@ impl TestApp {
             .execute(&self.state.pool)
             .await
             .unwrap();
+    }
+
+    /// With the records of [`build_full_patient_request`].
+    pub async fn create_patient_with_records(&self, text: &str) -> TestPatient {
+        let account = self.create_account(Role::Patient, UserStatus::Active).await;
+        let request = build_full_patient_request(&account, text).await;
+        let patient_id = account.post("/patients", request).await.expect_created_id();
+        TestPatient {
+            account,
+            patient_id,
+        }
     }
 
     pub async fn create_patient(&self) -> TestPatient {

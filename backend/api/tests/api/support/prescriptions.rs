@@ -2,7 +2,10 @@ use nabz_dev::accounts::Account;
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::{TestApp, patients::TestPatient};
+use super::{
+    TestApp,
+    patients::{TestPatient, TreatedPatient},
+};
 
 /// A patient with a confirmed appointment and a prescription of metformin from its doctor.
 pub struct PrescribedPatient {
@@ -43,11 +46,11 @@ impl TestApp {
     }
 
     pub async fn create_prescribed_patient(&self) -> PrescribedPatient {
-        let patient = self.create_patient().await;
-        let doctor = self.create_doctor().await;
-        let appointment_id = self
-            .insert_appointment(&patient, &doctor, "confirmed")
-            .await;
+        let TreatedPatient {
+            patient,
+            doctor,
+            appointment_id,
+        } = self.create_treated_patient().await;
         let items = json!([build_item("Metformin")]);
         let prescription = self.issue_prescription(&patient, &doctor, items).await;
         let path = format!("/prescriptions/{}", prescription["id"].as_str().unwrap());

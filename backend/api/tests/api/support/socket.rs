@@ -71,13 +71,6 @@ pub async fn open_thread(client: &ApiClient, request: Value) -> Uuid {
     serde_json::from_value(thread["id"].take()).unwrap()
 }
 
-/// One field of every item of the list at `path`, as a JSON array.
-pub async fn list_field(client: &ApiClient, path: &str, field: &str) -> Value {
-    let page = client.get(path).await.expect_status(200);
-    let items = page["items"].as_array().unwrap();
-    items.iter().map(|item| item[field].clone()).collect()
-}
-
 /// The payloads of the frames of `event` that were published so far.
 pub async fn drain_payloads(socket: &mut SocketClient, event: &str) -> Vec<Value> {
     let frames = socket.drain_frames().await.into_iter();

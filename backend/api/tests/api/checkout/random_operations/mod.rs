@@ -70,7 +70,7 @@ fn list_refunded_references(app: &TestApp) -> Vec<String> {
 }
 
 #[tokio::test]
-async fn visits_never_overlap_and_each_payment_is_kept_or_refunded_once() {
+async fn appointments_never_overlap_and_each_payment_is_kept_or_refunded_once() {
     for seed in SEEDS {
         let scenario = Scenario::start().await;
         let app = &scenario.app;

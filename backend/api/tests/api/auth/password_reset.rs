@@ -2,7 +2,7 @@ use chrono::TimeDelta;
 use nabz_dev::{accounts::Account, client::ApiResponse};
 use serde_json::json;
 
-use crate::{auth::sign_in, support::TestApp};
+use crate::support::TestApp;
 
 const NEW_PASSWORD: &str = "a brand new password";
 
@@ -41,7 +41,7 @@ async fn emailed_code_sets_the_new_password() {
         .await
         .expect_status(204);
 
-    sign_in(&app, &account.details.email, NEW_PASSWORD)
+    app.sign_in(&account.details.email, NEW_PASSWORD)
         .await
         .expect_status(200);
 }

@@ -1,0 +1,3 @@
+mod access_log;
+mod doctor_patients;
+mod profile;

@@ -4,7 +4,12 @@ const RECORD_TYPES = ['appointment', 'payment'];
 
 /** @param {{ period: 'week' | 'month' | 'year', date?: string }} params `date` is any date in it. */
 export function useEarningsQuery(params) {
-  return useApiQuery({ path: '/earnings', params, recordTypes: RECORD_TYPES });
+  return useApiQuery({
+    path: '/earnings',
+    params,
+    recordTypes: RECORD_TYPES,
+    meta: { offlineRoles: ['doctor'] },
+  });
 }
 
 export function usePaidConsultationsQuery(params) {

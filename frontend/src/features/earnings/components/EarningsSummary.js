@@ -5,7 +5,7 @@ import { formatCompactNumber } from '@/i18n/compactNumbers';
 import { joinList } from '@/i18n/format';
 import { getToday } from '@/utils/dates';
 
-import { formatBucket, formatPaisa } from '../earningsFormat';
+import { formatBucket, formatPaisa } from '../formatEarnings';
 import { getPeriodStart } from '../periods';
 
 /** @param {{ period: string, earnings: import('@/services/apiTypes').Earnings }} props */
@@ -27,7 +27,9 @@ export function EarningsSummary({ period, earnings }) {
         <Text variant="small" color="secondary">
           {t('netFromVisits', { count: earnings.consultationCount })}
         </Text>
-        <Text variant="display">{formatPaisa(earnings.netPaisa)}</Text>
+        <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
+          {formatPaisa(earnings.netPaisa)}
+        </Text>
       </Stack>
       <BarChart
         bars={bars}

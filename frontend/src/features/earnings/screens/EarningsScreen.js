@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   IconButton,
+  LiveText,
   QueryList,
   QueryView,
   Row,
@@ -13,14 +14,13 @@ import {
   SectionHeader,
   SegmentedControl,
   SkeletonList,
-  Text,
 } from '@/components';
 import { addDaysToDate, getToday } from '@/utils/dates';
 
 import { useEarningsQuery, usePaidConsultationsQuery } from '../api/earningsQueries';
 import { EarningsSummary } from '../components/EarningsSummary';
 import { PaidConsultationCard } from '../components/PaidConsultationCard';
-import { formatPeriod } from '../earningsFormat';
+import { formatPeriod } from '../formatEarnings';
 import { addPeriods, getPeriodStart, PERIODS } from '../periods';
 
 // A visit can be paid for this far ahead.
@@ -53,9 +53,9 @@ export function EarningsScreen() {
           onPress={() => setSelection({ period, offset: offset - 1 })}
           isDirectional
         />
-        <Text aria-live="polite" variant="bodyStrong" isCentered fill>
+        <LiveText variant="bodyStrong" isCentered fill>
           {formatPeriod(period, date)}
-        </Text>
+        </LiveText>
         <IconButton
           icon={ChevronRight}
           label={t('next')}

@@ -1,45 +1,27 @@
-import Baby from 'lucide-react-native/icons/baby';
-import Bean from 'lucide-react-native/icons/bean';
-import Bone from 'lucide-react-native/icons/bone';
-import Brain from 'lucide-react-native/icons/brain';
-import Droplet from 'lucide-react-native/icons/droplet';
-import Droplets from 'lucide-react-native/icons/droplets';
-import Ear from 'lucide-react-native/icons/ear';
-import Eye from 'lucide-react-native/icons/eye';
-import Hand from 'lucide-react-native/icons/hand';
-import HandHeart from 'lucide-react-native/icons/hand-heart';
-import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Hospital from 'lucide-react-native/icons/hospital';
 import HousePlus from 'lucide-react-native/icons/house-plus';
-import Soup from 'lucide-react-native/icons/soup';
-import Sparkles from 'lucide-react-native/icons/sparkles';
-import Stethoscope from 'lucide-react-native/icons/stethoscope';
-import Venus from 'lucide-react-native/icons/venus';
 import Video from 'lucide-react-native/icons/video';
-import Wind from 'lucide-react-native/icons/wind';
 
 import { i18n } from '@/i18n';
 
-export const SPECIALTY_ICONS = {
-  general_practice: Stethoscope,
-  cardiology: HeartPulse,
-  paediatrics: Baby,
-  gynaecology: Venus,
-  dermatology: Hand,
-  endocrinology: Droplet,
-  psychiatry: HandHeart,
-  orthopaedics: Bone,
-  ent: Ear,
-  gastroenterology: Soup,
-  neurology: Brain,
-  pulmonology: Wind,
-  ophthalmology: Eye,
-  urology: Droplets,
-  nephrology: Bean,
-  dentistry: Sparkles,
-};
-
-export const SPECIALTIES = Object.keys(SPECIALTY_ICONS);
+export const SPECIALTIES = [
+  'general_practice',
+  'cardiology',
+  'paediatrics',
+  'gynaecology',
+  'dermatology',
+  'endocrinology',
+  'psychiatry',
+  'orthopaedics',
+  'ent',
+  'gastroenterology',
+  'neurology',
+  'pulmonology',
+  'ophthalmology',
+  'urology',
+  'nephrology',
+  'dentistry',
+];
 
 export const MODE_ICONS = { virtual: Video, clinic: Hospital, home: HousePlus };
 export const MODE_TONES = { virtual: 'primary', clinic: 'info', home: 'accent' };

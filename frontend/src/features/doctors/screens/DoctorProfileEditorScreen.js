@@ -4,17 +4,16 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Button,
   Card,
   ChipGroupField,
+  FormScreen,
   NumberField,
   QueryScreen,
-  Screen,
   SectionHeader,
   SegmentedField,
   SelectField,
+  SkeletonForm,
   TextField,
-  UnsavedChangesGuard,
 } from '@/components';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { showToast } from '@/services/toasts';
@@ -39,7 +38,7 @@ export function DoctorProfileEditorScreen() {
   const { t } = useTranslation('doctors');
   const query = useOwnDoctorProfileQuery();
   return (
-    <QueryScreen query={query} title={t('editor.title')}>
+    <QueryScreen query={query} title={t('editor.title')} skeleton={<SkeletonForm />}>
       {(profile) => <DoctorProfileForm profile={profile} />}
     </QueryScreen>
   );
@@ -62,17 +61,7 @@ function DoctorProfileForm({ profile }) {
   const bindField = (name) => ({ form, name, label: t(`fields.${name}`) });
 
   return (
-    <Screen
-      title={t('editor.title')}
-      footer={
-        <Button
-          size="large"
-          label={t('common:actions.save')}
-          isLoading={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
-    >
+    <FormScreen form={form} title={t('editor.title')}>
       <Card gap="lg">
         <ChipGroupField {...bindField('modes')} options={listModeOptions()} />
         <NumberField {...bindField('fee')} inputMode="numeric" hint={t('editor.feeHint')} />
@@ -102,7 +91,6 @@ function DoctorProfileForm({ profile }) {
           multiline
         />
       </Card>
-      <UnsavedChangesGuard hasUnsavedChanges={form.hasUnsavedChanges} />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -1,7 +1,14 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FormSheet, Notice, NumberField, SegmentedField, TextField } from '@/components';
+import {
+  FormSheet,
+  Notice,
+  NumberField,
+  SegmentedField,
+  SubmitButton,
+  TextField,
+} from '@/components';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { showToast } from '@/services/toasts';
 import { createTextSchema, numberSchema, yup } from '@/utils/schemas';
@@ -38,11 +45,10 @@ export function ManageSubscriptionSheet({ subscription, onClose, ...sheetProps }
     { value: 'cancel', label: t('cancel.confirm') },
   ];
   const footer = (
-    <Button
+    <SubmitButton
+      form={form}
       variant={isExtension ? 'primary' : 'danger'}
       label={t(isExtension ? 'manage.extend' : 'cancel.confirm')}
-      isLoading={form.isSubmitting}
-      onPress={form.submit}
     />
   );
   return (

@@ -5,17 +5,16 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Button,
   Card,
+  FormScreen,
   ListCard,
   Notice,
   NumberField,
   QueryScreen,
   Row,
-  Screen,
+  SkeletonForm,
   SwitchRow,
   TextField,
-  UnsavedChangesGuard,
 } from '@/components';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { showToast } from '@/services/toasts';
@@ -58,17 +57,7 @@ function PlanForm({ plan: { id, isRetired, ...details } }) {
     },
   });
   return (
-    <Screen
-      title={t(id ? 'editor.editTitle' : 'editor.newTitle')}
-      footer={
-        <Button
-          size="large"
-          label={t('common:actions.save')}
-          isLoading={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
-    >
+    <FormScreen form={form} title={t(id ? 'editor.editTitle' : 'editor.newTitle')}>
       <Card gap="lg">
         <TextField
           form={form}
@@ -113,8 +102,7 @@ function PlanForm({ plan: { id, isRetired, ...details } }) {
         />
       </ListCard>
       {id && <Notice message={t('editor.notice')} />}
-      <UnsavedChangesGuard hasUnsavedChanges={form.hasUnsavedChanges} />
-    </Screen>
+    </FormScreen>
   );
 }
 
@@ -122,7 +110,7 @@ function ExistingPlanForm({ planId }) {
   const { t } = useTranslation('subscriptions');
   const query = usePlanQuery(planId);
   return (
-    <QueryScreen query={query} title={t('editor.editTitle')}>
+    <QueryScreen query={query} title={t('editor.editTitle')} skeleton={<SkeletonForm />}>
       {(plan) => <PlanForm plan={plan} />}
     </QueryScreen>
   );

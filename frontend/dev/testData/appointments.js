@@ -1,3 +1,5 @@
+const { createDoctor } = require('./professionals');
+
 const DAY_MS = 86_400_000;
 const PAKISTAN_OFFSET_MS = 5 * 3_600_000;
 
@@ -15,6 +17,38 @@ const MONDAY = [2, 3, 4, 5, 6, 7, 8]
   .map(getDateAhead)
   .find((date) => new Date(date).getUTCDay() === 1);
 const MONDAY_SLOT = `${MONDAY}T05:00:00Z`;
+
+/** Amna Riaz and, unless `doctorOptions` names another, Dr. Sara Khan. */
+async function createParticipants(api, doctorOptions) {
+  const [patient, doctor] = await Promise.all([
+    api.createPatient(),
+    createDoctor(api, doctorOptions),
+  ]);
+  return { patient, doctor };
+}
+
+/** Names and fees that wrap on a narrow screen. */
+async function createLongNamedParticipants(api, doctorOptions) {
+  const patient = await api.createPatient({
+    name: 'Muhammad Abdul Rehman Siddiqui',
+    sex: 'male',
+    allergies: [{ substance: 'Penicillin', reaction: 'Rash', severity: 'severe' }],
+  });
+  const doctor = await createDoctor(api, {
+    name: 'Syeda Umm-e-Kulsoom Bukhari Naqvi',
+    specialty: 'gastroenterology',
+    fee: 12_500,
+    homeVisitFee: 25_000,
+    ...doctorOptions,
+  });
+  return { patient, doctor };
+}
+
+/** Moves the server's clock to `elapsedMinutes` after `instant`. */
+function setServerTime(api, instant, elapsedMinutes = 0) {
+  const offsetSeconds = Math.ceil((Date.parse(instant) - Date.now()) / 1000) + elapsedMinutes * 60;
+  return api.put('/dev/clock', { offsetSeconds });
+}
 
 /** Makes the fake gateway report `status`, which is `paid` or `failed`. */
 async function settlePayment(api, patient, paymentId, status = 'paid') {
@@ -67,11 +101,14 @@ async function requestHomeVisit(api, patient, doctor) {
 module.exports = {
   bookAppointment,
   buyPlan,
+  createLongNamedParticipants,
+  createParticipants,
   getDateAhead,
   listOpenStarts,
   MONDAY,
   MONDAY_HOURS,
   MONDAY_SLOT,
   requestHomeVisit,
+  setServerTime,
   settlePayment,
 };

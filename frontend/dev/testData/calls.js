@@ -1,13 +1,10 @@
-const { bookAppointment } = require('./appointments');
-const { createDoctor } = require('./professionals');
+const { bookAppointment, createParticipants, setServerTime } = require('./appointments');
 
-/** Books Amna Riaz with Dr. Sara Khan, and moves the server's clock to the start of the visit. */
-async function startVirtualAppointment(api) {
-  const patient = await api.createPatient();
-  const doctor = await createDoctor(api);
+/** Books a video visit, and moves the server's clock to its start. */
+async function startVirtualAppointment(api, participants) {
+  const { patient, doctor } = participants ?? (await createParticipants(api));
   const appointment = await bookAppointment(api, patient, doctor);
-  const offsetSeconds = Math.ceil((Date.parse(appointment.start) - Date.now()) / 1000);
-  await api.put('/dev/clock', { offsetSeconds });
+  await setServerTime(api, appointment.start);
   return { patient, doctor, appointmentId: appointment.id };
 }
 

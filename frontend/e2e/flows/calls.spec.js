@@ -69,3 +69,28 @@ test('the doctor opens the note and returns without ending the call', async ({ a
 
   await expectVideoBothWays(pages);
 });
+
+test('returning to the call keeps an unsaved note', async ({ api, openApp }) => {
+  const { doctor, appointmentId } = await startVirtualAppointment(api);
+  const page = await openApp(doctor);
+  await joinCall(page, appointmentId);
+  await getButton(page, 'Note').click();
+  await page.getByRole('textbox').first().fill('Palpitations at night');
+
+  await page.getByRole('button', { name: 'Tap to return to the call' }).click();
+  await getButton(page, 'Note').click();
+
+  await expect(page.getByRole('textbox').first()).toHaveValue('Palpitations at night');
+});
+
+test("a completed visit's call leads the patient to its rating", async ({ api, openApp }) => {
+  const { patient, doctor, appointmentId } = await startVirtualAppointment(api);
+  const page = await openApp(patient);
+  await joinCall(page, appointmentId);
+  await getText(page, 'Waiting room').waitFor();
+  await doctor.post(`/appointments/${appointmentId}/complete`);
+
+  await getButton(page, 'View visit').click();
+
+  await expect(getText(page, 'How was your visit?')).toBeVisible();
+});

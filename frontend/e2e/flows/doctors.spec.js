@@ -1,8 +1,5 @@
 const { startVirtualAppointment } = require('../../dev/testData/calls');
-const {
-  createPharmacist,
-  createVerifiedProfessional,
-} = require('../../dev/testData/professionals');
+const { createVerifiedProfessional } = require('../../dev/testData/professionals');
 const { fillField, getButton, getText, openScreen, selectOption } = require('../support/actions');
 const { expect, test } = require('../support/fixtures');
 
@@ -55,18 +52,6 @@ test('a verified doctor completes their profile and becomes searchable', async (
   expect((await doctor.get('/doctors?query=tanoli')).items).toMatchObject([
     { fee: 1500, experienceYears: 9 },
   ]);
-});
-
-test('a pharmacist turns delivery off', async ({ api, openApp }) => {
-  const pharmacist = await createPharmacist(api);
-  const page = await openApp(pharmacist);
-  await openScreen(page, 'PharmacyProfileEditor');
-
-  await page.getByRole('switch', { name: 'Home delivery' }).click();
-  await getButton(page, 'Save').click();
-
-  await expect(getText(page, 'Profile saved')).toBeVisible();
-  expect((await pharmacist.get('/me/pharmacy-profile')).offersDelivery).toBe(false);
 });
 
 test("a rating of a completed visit shows on the doctor's profile", async ({ api, openApp }) => {

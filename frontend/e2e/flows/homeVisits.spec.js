@@ -1,4 +1,8 @@
-const { createDoctor } = require('../../dev/testData/professionals');
+const {
+  buyPlan,
+  createParticipants,
+  requestHomeVisit,
+} = require('../../dev/testData/appointments');
 const { fillField, getButton, getText, openScreen } = require('../support/actions');
 const { payInWallet } = require('../support/checkout');
 const { expect, test } = require('../support/fixtures');
@@ -12,22 +16,43 @@ test('acceptance check 7: Doctor at Home opens Plans without a plan', async ({ a
   await expect(getText(page, "Each visit also costs the doctor's home visit fee")).toBeVisible();
 });
 
-test('a home visit goes from plan purchase to confirmation', async ({ api, openApp }) => {
-  const doctor = await createDoctor(api);
-  const page = await openApp(await api.createPatient());
-  await openScreen(page, 'HomeVisitRequest', { doctorId: doctor.user.id });
+test("buying a plan leads on to the chosen doctor's request form", async ({ api, openApp }) => {
+  const { patient, doctor } = await createParticipants(api);
+  const page = await openApp(patient);
+  await openScreen(page, 'DoctorProfile', { doctorId: doctor.user.id });
+  await page.getByRole('button', { name: 'At home' }).click();
   await payInWallet(page);
-  await getButton(page, 'Continue').click();
 
   await getButton(page, 'Request a home visit').click();
+
+  await expect(getButton(page, 'Send request')).toBeVisible();
+  await expect(getText(page, 'Dr. Sara Khan')).toBeVisible();
+});
+
+test('a subscriber sends a request', async ({ api, openApp }) => {
+  const { patient, doctor } = await createParticipants(api);
+  await buyPlan(api, patient);
+  const page = await openApp(patient);
+  await openScreen(page, 'HomeVisitRequest', { doctorId: doctor.user.id });
+
   await fillField(page, 'Address', 'House 42, Model Town');
   await fillField(page, 'Reason for the visit', 'Swollen ankles');
   await page.getByRole('radio', { name: 'Tomorrow' }).click();
-  await page.getByRole('radio', { name: '4:00 pm to 7:00 pm' }).click();
+  await page.getByRole('radio', { name: '4 pm to 7 pm' }).click();
   await getButton(page, 'Send request').click();
-  await expect(getText(page, 'Requested')).toBeVisible();
 
+  await expect(getText(page, 'Requested')).toBeVisible();
+});
+
+test('paying for an accepted request confirms it at the time that the doctor chose', async ({
+  api,
+  openApp,
+}) => {
+  const { patient, doctor } = await createParticipants(api);
+  await requestHomeVisit(api, patient, doctor);
+  const page = await openApp(patient);
   const doctorPage = await openApp(doctor);
+
   await getButton(doctorPage, 'Choose a time').click();
   await doctorPage.getByRole('radio', { name: '5:30 pm' }).click();
   await getButton(doctorPage, 'Accept request').click();

@@ -34,12 +34,12 @@ export const ROUTES = Object.freeze({
 
   BOOKING: 'Booking', // doctorId, start?, mode?, patientId?, reason?
   RESCHEDULE: 'Reschedule', // appointmentId
-  CHECKOUT: 'Checkout', // paymentId
-  DOCTOR_APPOINTMENTS: 'DoctorAppointments',
+  CHECKOUT: 'Checkout', // paymentId, homeVisit?
+  DOCTOR_APPOINTMENTS: 'DoctorAppointments', // scope?
   APPOINTMENT_DETAIL: 'AppointmentDetail', // appointmentId
   CALL: 'Call', // appointmentId
-  HOME_VISIT_REQUEST: 'HomeVisitRequest', // doctorId, patientId?
-  PLANS: 'Plans', // doctorId?
+  HOME_VISIT_REQUEST: 'HomeVisitRequest', // doctorId, patientId?, address?, reason?
+  PLANS: 'Plans', // homeVisit? (the params of HOME_VISIT_REQUEST)
   PAYMENTS: 'Payments',
   RECEIPT: 'Receipt', // paymentId
   EARNINGS: 'Earnings',

@@ -8,21 +8,18 @@ import { api, openScreen, renderApp } from '@test/renderApp';
 
 import {
   bookAppointment,
+  createParticipants,
   listOpenStarts,
   MONDAY,
   MONDAY_HOURS,
   MONDAY_SLOT,
 } from '../../../dev/testData/appointments';
-import { createDoctor } from '../../../dev/testData/professionals';
 
 let patient;
 let doctor;
 
 beforeEach(async () => {
-  [patient, doctor] = await Promise.all([
-    api.createPatient(),
-    createDoctor(api, { hours: MONDAY_HOURS }),
-  ]);
+  ({ patient, doctor } = await createParticipants(api, { hours: MONDAY_HOURS }));
 });
 
 async function selectMondaySlot(time) {
@@ -61,6 +58,16 @@ test('moves a visit to the chosen slot', async () => {
 
   await screen.findByText('Your visit has been moved');
   expect((await patient.get(`/appointments/${id}`)).start).toBe(`${MONDAY}T05:30:00Z`);
+});
+
+test('offers no second move for a visit that was already moved', async () => {
+  const { id } = await bookAppointment(api, patient, doctor, { start: MONDAY_SLOT });
+  await patient.post(`/appointments/${id}/reschedule`, { start: `${MONDAY}T05:30:00Z` });
+  await renderApp(patient);
+
+  await openScreen(ROUTES.RESCHEDULE, { appointmentId: id });
+
+  expect(await screen.findByText(/^A visit can be moved only once/)).toBeOnTheScreen();
 });
 
 test('tells a doctor that cancelling refunds the patient', async () => {

@@ -1,5 +1,11 @@
 import { i18n } from '@/i18n';
-import { formatClockTime, formatDateTime, formatDateWithWeekday, formatTime } from '@/i18n/format';
+import {
+  formatClockTime,
+  formatDateTime,
+  formatDateWithWeekday,
+  formatRelativeDate,
+  formatTime,
+} from '@/i18n/format';
 import {
   countDaysBetween,
   MINUTE_MS,
@@ -9,10 +15,27 @@ import {
   toPakistanTime,
 } from '@/utils/dates';
 
+/** `Mon 11 Jan, 5:30 pm`, which unlike `Today` can stand inside a sentence. */
+export function formatWeekdayTime(instant) {
+  return i18n.t('format.dateTime', {
+    date: formatDateWithWeekday(toPakistanDate(instant)),
+    time: formatTime(instant),
+  });
+}
+
+/** `4 pm to 7 pm`. */
+export function formatTimeRange(start, end) {
+  const [from, to] = [start, end].map((instant) => formatTime(instant).replace(':00', ''));
+  return i18n.t('appointments:time.range', { from, to });
+}
+
 /** `Today, 5:30 pm`, or the whole window of a home request that has no exact time. */
 export function formatAppointmentTime({ start, end, requestExpiresAt }) {
   if (!requestExpiresAt) return formatDateTime(start);
-  return i18n.t('appointments:time.range', { from: formatDateTime(start), to: formatTime(end) });
+  return i18n.t('format.dateTime', {
+    date: formatRelativeDate(toPakistanDate(start)),
+    time: formatTimeRange(start, end),
+  });
 }
 
 /** The instant on the phone's own clock, or null when that shows Pakistan time. */

@@ -9,6 +9,7 @@ const PERIODS = [
 
 /** Every day from `today` to the last slot's day, including days without a slot. */
 export function groupSlotsByDay(slots, today) {
+  if (slots.length === 0) return [];
   const dayCount = countDaysBetween(today, toPakistanDate(slots[slots.length - 1].start)) + 1;
   const slotsByDate = new Map(
     Array.from({ length: dayCount }, (_, index) => [addDaysToDate(today, index), []]),

@@ -1,11 +1,29 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
-import { useOpenSlotsQuery } from '@/features/schedules/api/scheduleQueries';
+import { getToday, toPakistanDate } from '@/utils/dates';
 
-/** A doctor's open slots and the chosen one. A slot that someone else takes is no longer chosen. */
-export function useSlotSelection(doctorId, mode, initialStart) {
-  const query = useOpenSlotsQuery(doctorId, { mode });
-  const [start, selectStart] = useState(initialStart);
-  const slot = query.data?.items.find((item) => item.start === start);
-  return { query, slot, selectStart };
+import { groupSlotsByDay } from './slotGroups';
+
+/**
+ * The chosen day and slot among the results of a `useOpenSlotsQuery` that have `mode`. `slot` is
+ * undefined while another day shows, and once someone else has taken it.
+ */
+export function useSlotSelection(query, mode, initialStart) {
+  const [start, setStart] = useState(initialStart);
+  const [date, selectDate] = useState(initialStart && toPakistanDate(initialStart));
+  const today = getToday();
+  const days = useMemo(
+    () => groupSlotsByDay(query.data?.items.filter((slot) => slot.mode === mode) ?? [], today),
+    [query.data, mode, today],
+  );
+  const openDays = days.filter(({ slots }) => slots.length > 0);
+  const day = openDays.find((openDay) => openDay.date === date) ?? openDays[0];
+  const slot = day?.slots.find((openSlot) => openSlot.start === start);
+
+  function selectStart(newStart) {
+    setStart(newStart);
+    selectDate(toPakistanDate(newStart));
+  }
+
+  return { query, days, day, slot, selectDate, selectStart };
 }

@@ -1,4 +1,6 @@
 /** The phone's one call. It lives outside React, so it continues while other screens are open. */
+import { AppState, Linking } from 'react-native';
+
 import { getAdapters } from '@/services/adapters';
 import { getErrorMessage } from '@/services/apiError';
 import { useSession } from '@/services/session';
@@ -59,9 +61,18 @@ export async function startDeviceCheck(appointmentId) {
 
 /** Releases the camera and microphone, unless the call was joined. */
 export function stopDeviceCheck() {
-  if (session) return;
-  endCall();
-  setState(INITIAL_CALL_STATE);
+  if (!session) endCall(getState().endReason ?? 'left');
+}
+
+/** Opens the phone's settings, and repeats the device check when the user returns. */
+export function openPermissionSettings() {
+  const startGeneration = generation;
+  const subscription = AppState.addEventListener('change', (appState) => {
+    if (appState !== 'active') return;
+    subscription.remove();
+    if (generation === startGeneration) startDeviceCheck(getState().appointmentId);
+  });
+  return Linking.openSettings();
 }
 
 export async function joinCall() {

@@ -28,6 +28,11 @@ export function selectIsJoined(call) {
   return JOINED_STATUSES.includes(call.status);
 }
 
+/** Whether the latest call, which may have ended, had both participants of `appointmentId`. */
+export function selectHasPeerJoined(call, appointmentId) {
+  return call.appointmentId === appointmentId && (call.peer !== null || call.hasPeerLeft);
+}
+
 /** Audio only stops video in both directions, whichever participant chose it. */
 export function selectIsVideoPaused(call) {
   return call.isAudioOnly || Boolean(call.peer?.isAudioOnly);

@@ -1,5 +1,5 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { NativeModules } from 'react-native';
+import { AppState, NativeModules } from 'react-native';
 import { mediaDevices } from 'react-native-webrtc';
 
 import { ROUTES } from '@/navigation/routes';
@@ -61,11 +61,29 @@ test('offers a voice call when the camera is denied', async () => {
   expect(screen.getByRole('button', { name: 'Join now' })).toBeEnabled();
 });
 
-test('offers chat and releases the camera when the microphone is denied', async () => {
-  const stream = await openCallScreen(['video']);
+test('offers chat when the microphone is denied', async () => {
+  await openCallScreen(['video']);
 
   expect(await screen.findByRole('button', { name: 'Continue in chat' })).toBeOnTheScreen();
+});
+
+test('releases the camera when the microphone is denied', async () => {
+  const stream = await openCallScreen(['video']);
+
+  await screen.findByText("Nabz can't use your microphone");
+
   expect(stream.release).toHaveBeenCalledTimes(1);
+});
+
+test('opens the camera when the user returns from allowing it in the settings', async () => {
+  await openCallScreen(['audio']);
+  await pressButton('Open settings');
+  const [, handleAppStateChange] = AppState.addEventListener.mock.lastCall;
+  mediaDevices.getUserMedia.mockResolvedValueOnce(createMediaStream(['audio', 'video']));
+
+  await act(async () => handleAppStateChange('active'));
+
+  expect(await screen.findByLabelText('Your video')).toBeOnTheScreen();
 });
 
 test('releases the devices when the user goes back without joining', async () => {
@@ -101,13 +119,20 @@ test('switches to the rear camera', async () => {
   );
 });
 
-test('a minimised call continues until sign-out', async () => {
+test('a minimised call keeps its devices', async () => {
   const stream = await openCallScreen();
   await enterWaitingRoom();
 
   await pressButton('Minimise call');
   await screen.findByText('Tap to return to the call');
+
   expect(stream.release).not.toHaveBeenCalled();
+});
+
+test('signing out releases the devices of a joined call', async () => {
+  const stream = await openCallScreen();
+  await enterWaitingRoom();
+
   await act(endSession);
 
   expect(stream.release).toHaveBeenCalledTimes(1);

@@ -2,13 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { ROUTES } from '@/navigation/routes';
 import { pressButton } from '@test/actions';
+import { waitForSynchronization } from '@test/connection';
 import { api, openScreen, renderApp } from '@test/renderApp';
 
-import { buyPlan, requestHomeVisit } from '../../../dev/testData/appointments';
-import { createDoctor } from '../../../dev/testData/professionals';
+import { buyPlan, createParticipants, requestHomeVisit } from '../../../dev/testData/appointments';
 
 test('asks for a preferred time before sending a request', async () => {
-  const [patient, doctor] = await Promise.all([api.createPatient(), createDoctor(api)]);
+  const { patient, doctor } = await createParticipants(api);
   await buyPlan(api, patient);
   await renderApp(patient);
   await openScreen(ROUTES.HOME_VISIT_REQUEST, { doctorId: doctor.user.id });
@@ -19,7 +19,7 @@ test('asks for a preferred time before sending a request', async () => {
 });
 
 test('a doctor declines a request', async () => {
-  const [patient, doctor] = await Promise.all([api.createPatient(), createDoctor(api)]);
+  const { patient, doctor } = await createParticipants(api);
   const { id } = await requestHomeVisit(api, patient, doctor);
   await renderApp(doctor);
   await openScreen(ROUTES.APPOINTMENT_DETAIL, { appointmentId: id });
@@ -28,4 +28,17 @@ test('a doctor declines a request', async () => {
   await pressButton('Decline request');
 
   expect(await screen.findByText('Declined')).toBeOnTheScreen();
+});
+
+test('booking a cancelled request again keeps its address', async () => {
+  const { patient, doctor } = await createParticipants(api);
+  const { id } = await requestHomeVisit(api, patient, doctor);
+  await patient.post(`/appointments/${id}/cancel`);
+  await renderApp(patient);
+  await waitForSynchronization();
+  await openScreen(ROUTES.APPOINTMENT_DETAIL, { appointmentId: id });
+
+  await pressButton('Book again');
+
+  expect(await screen.findByLabelText('Address')).toHaveDisplayValue('House 42, Model Town');
 });

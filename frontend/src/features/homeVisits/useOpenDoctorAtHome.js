@@ -4,12 +4,14 @@ import { useSubscriptionsQuery } from '@/features/subscriptions/api/subscription
 import { hasHomeVisitPlan } from '@/features/subscriptions/planRules';
 import { ROUTES } from '@/navigation/routes';
 
-/** Returns a function that opens the doctors who make home visits, or Plans without a plan. */
+import { getHomeVisitRoute } from './homeVisitRoute';
+
+/** Returns a function that opens `getHomeVisitRoute(homeVisit)`, through Plans without a plan. */
 export function useOpenDoctorAtHome() {
   const navigation = useNavigation();
   const { data } = useSubscriptionsQuery();
-  return function openDoctorAtHome() {
-    if (hasHomeVisitPlan(data?.items)) navigation.navigate(ROUTES.DOCTOR_SEARCH, { mode: 'home' });
-    else navigation.navigate(ROUTES.PLANS);
+  return function openDoctorAtHome(homeVisit) {
+    if (hasHomeVisitPlan(data?.items)) navigation.navigate(...getHomeVisitRoute(homeVisit));
+    else navigation.navigate(ROUTES.PLANS, { homeVisit });
   };
 }

@@ -17,9 +17,11 @@ export function useCheckout(paymentId) {
   const now = useNow(COUNTDOWN_INTERVAL_MS);
   const [pollStartedAt, setPollStartedAt] = useState(getNow);
   const query = usePaymentQuery(paymentId, {
+    staleTime: 0,
     refetchInterval: ({ state }) => shouldPoll(state.data, pollStartedAt, now) && POLL_INTERVAL_MS,
   });
-  const { status, checkoutUrl } = query.data ?? {};
+  // A cached `pending` can be out of date, and must not open the wallet.
+  const { status, checkoutUrl } = (query.isFetchedAfterMount && query.data) || {};
 
   function restartPolling() {
     setPollStartedAt(getNow());

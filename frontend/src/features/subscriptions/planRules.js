@@ -15,7 +15,7 @@ export function calculateNewEnd(plan, subscriptions, now) {
   return new Date(new Date(extended?.endsAt ?? now).getTime() + plan.periodDays * DAY_MS);
 }
 
-/** The saving per day against the dearest plan with the same benefit, rounded down. */
+/** The saving per day against the most expensive plan with the same benefit, rounded down. */
 export function calculateSavingPercent(plan, plans) {
   const getDailyPrice = ({ pricePkr, periodDays }) => pricePkr / periodDays;
   const comparablePlans = plans.filter(

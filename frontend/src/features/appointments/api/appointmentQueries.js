@@ -1,4 +1,10 @@
-import { useApiListQuery, useApiMutation, useApiQuery } from '@/services/apiHooks';
+import {
+  findListedRecord,
+  storeRecord,
+  useApiListQuery,
+  useApiMutation,
+  useApiQuery,
+} from '@/services/apiHooks';
 
 const QUERY_OPTIONS = {
   recordTypes: ['appointment', 'patient'],
@@ -15,27 +21,44 @@ export function useAppointmentsQuery(params) {
 }
 
 export function useAppointmentQuery(appointmentId) {
-  return useApiQuery({ path: `/appointments/${appointmentId}`, ...QUERY_OPTIONS });
+  return useApiQuery({
+    path: `/appointments/${appointmentId}`,
+    placeholderData: () => findListedRecord('/appointments', appointmentId),
+    ...QUERY_OPTIONS,
+  });
 }
 
-export function useCreateAppointmentMutation(options) {
+/** A `useApiMutation` whose reply is the appointment. */
+export function useAppointmentMutation({ onSuccess, ...options }) {
   return useApiMutation({
-    /** @param {import('@/services/apiTypes').CreateAppointmentRequest} booking */
-    buildRequest: (booking) => ({ method: 'post', url: '/appointments', data: booking }),
     recordTypes: CHANGED_RECORD_TYPES,
+    onSuccess(appointment) {
+      storeRecord(`/appointments/${appointment.id}`, appointment);
+      onSuccess?.();
+    },
     ...options,
   });
 }
 
-/** @param {'cancel' | 'reschedule' | 'complete' | 'no-show' | 'report' | 'payments'} action */
-export function useAppointmentActionMutation(appointmentId, action, { params, ...options }) {
+export function useCreateAppointmentMutation() {
+  return useAppointmentMutation({
+    /** @param {import('@/services/apiTypes').CreateAppointmentRequest} booking */
+    buildRequest: (booking) => ({ method: 'post', url: '/appointments', data: booking }),
+  });
+}
+
+/** @param {'cancel' | 'reschedule' | 'complete' | 'no-show' | 'report'} action */
+export function useAppointmentActionMutation(appointmentId, action, { params, onSuccess }) {
+  const url = `/appointments/${appointmentId}/${action}`;
+  return useAppointmentMutation({
+    buildRequest: (data) => ({ method: 'post', url, params, data }),
+    onSuccess,
+  });
+}
+
+export function useCreatePaymentMutation(appointmentId, options) {
   return useApiMutation({
-    buildRequest: (data) => ({
-      method: 'post',
-      url: `/appointments/${appointmentId}/${action}`,
-      params,
-      data,
-    }),
+    buildRequest: () => ({ method: 'post', url: `/appointments/${appointmentId}/payments` }),
     recordTypes: CHANGED_RECORD_TYPES,
     ...options,
   });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Divider, Icon, Row, Text } from '@/components';
+import { Card, Divider, Icon, IconText, Row, Text } from '@/components';
 import { MODE_ICONS } from '@/features/doctors/labels';
 import { ROUTES } from '@/navigation/routes';
 
@@ -26,12 +26,12 @@ export function AppointmentCard({ appointment }) {
         avatarSize={52}
         trailing={<Icon icon={ChevronRight} color="secondary" isDirectional />}
       >
-        <Row gap="xs">
-          <Icon icon={MODE_ICONS[mode]} size={16} color="primary" />
-          <Text variant="smallMedium" color="primary">
-            {t(`detail.modes.${mode}`)}
-          </Text>
-        </Row>
+        <IconText
+          icon={MODE_ICONS[mode]}
+          variant="smallMedium"
+          color="primary"
+          text={t(`detail.modes.${mode}`)}
+        />
       </CounterpartItem>
     </Card>
   );

@@ -10,7 +10,7 @@ export function ContactButtons({ appointment, canOpenRecord }) {
   const navigation = useNavigation();
   const { id: appointmentId, patientId } = appointment;
   return (
-    <Row gap="sm" align="stretch">
+    <Row gap="sm" align="stretch" wrap>
       {canOpenRecord && (
         <Button
           fill

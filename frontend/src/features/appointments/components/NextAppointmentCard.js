@@ -4,12 +4,13 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, Button, Card, ListItem, QueryView, Row, SkeletonList, Text } from '@/components';
-import { isCallOpen } from '@/features/calls/callWindow';
+import { getCallPhase } from '@/features/calls/callWindow';
 import { JoinCallButton } from '@/features/calls/components/JoinCallButton';
 import { useNow } from '@/hooks/useNow';
 import { joinDetails } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
 
+import { AppointmentNotice } from './AppointmentNotice';
 import { AppointmentStatusBadge } from './AppointmentStatusBadge';
 import { CounterpartItem } from './CounterpartItem';
 import { PayButton } from './PayButton';
@@ -27,10 +28,12 @@ function UpcomingAppointment({ appointment }) {
     navigation.navigate(ROUTES.APPOINTMENT_DETAIL, { appointmentId: appointment.id });
 
   function renderAction() {
-    if (isCallOpen(appointment, now)) return <JoinCallButton appointment={appointment} />;
+    if (getCallPhase(appointment, now) === 'open')
+      return <JoinCallButton appointment={appointment} />;
     if (status === 'awaitingPayment') {
       return (
         <>
+          <AppointmentNotice appointment={appointment} now={now} />
           <PaymentTerms start={appointment.start} />
           <PayButton appointment={appointment} />
         </>

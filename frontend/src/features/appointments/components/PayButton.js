@@ -6,13 +6,13 @@ import { Button } from '@/components';
 import { formatMoney } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
 
-import { useAppointmentActionMutation } from '../api/appointmentQueries';
+import { useCreatePaymentMutation } from '../api/appointmentQueries';
 
 /** Starts a new payment for a held appointment. It also takes the props of `Button`. */
 export function PayButton({ appointment, ...buttonProps }) {
   const { t } = useTranslation('payments');
   const navigation = useNavigation();
-  const createPayment = useAppointmentActionMutation(appointment.id, 'payments', {
+  const createPayment = useCreatePaymentMutation(appointment.id, {
     onSuccess: (payment) => navigation.navigate(ROUTES.CHECKOUT, { paymentId: payment.id }),
   });
   return (

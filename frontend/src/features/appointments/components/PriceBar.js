@@ -8,14 +8,16 @@ export function PriceBar({ amountPkr, caption, ...buttonProps }) {
   return (
     <Row>
       <Stack gap="none" style={styles.price}>
-        <Text variant="heading">{formatMoney(amountPkr)}</Text>
+        <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit>
+          {formatMoney(amountPkr)}
+        </Text>
         <Text variant="caption" color="secondary">
           {caption}
         </Text>
       </Stack>
-      <Button size="large" fill style={styles.action} {...buttonProps} />
+      <Button size="large" fill {...buttonProps} />
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ price: { flex: 3 }, action: { flex: 4 } });
+const styles = StyleSheet.create({ price: { minWidth: '40%', maxWidth: '50%' } });

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { IconText } from '@/components';
 import { useNow } from '@/hooks/useNow';
-import { formatDateWithWeekday, formatTime } from '@/i18n/format';
-import { toPakistanDate } from '@/utils/dates';
 
 import { isWithinDeadline } from '../appointmentRules';
+import { formatWeekdayTime } from '../formatAppointment';
 
 /** What the patient's cancellation would refund. `deadline` is null when nothing would be. */
 export function RefundTerms({ deadline }) {
@@ -18,9 +17,6 @@ export function RefundTerms({ deadline }) {
       <IconText variant="caption" color="warning" icon={CircleAlert} text={t('terms.noRefund')} />
     );
   }
-  const text = t('terms.refundUntil', {
-    date: formatDateWithWeekday(toPakistanDate(deadline)),
-    time: formatTime(deadline),
-  });
+  const text = t('terms.refundUntil', { time: formatWeekdayTime(deadline) });
   return <IconText variant="caption" icon={ShieldCheck} text={text} />;
 }

@@ -18,15 +18,18 @@ function getCancellationTerms({ status, refundableUntil }, role, now) {
     : { tone: 'warning', key: 'noRefund' };
 }
 
-/** The confirmation of each transition. `openTransition` names the one that shows, if any. */
-export function TransitionSheets({ appointment, now, openTransition, onClose }) {
+/**
+ * The confirmation of each transition. `openTransition` names the one that shows, for as long as
+ * `actions`, the result of `getAvailableActions`, allows it.
+ */
+export function TransitionSheets({ appointment, actions, now, openTransition, onClose }) {
   const { t } = useTranslation('appointments');
   const [reason, setReason] = useState(REPORT_REASONS[0]);
   const terms = getCancellationTerms(appointment, useCurrentUser().role, now);
-  const buildProps = (transition) => ({
+  const buildProps = (transition, isAvailable) => ({
     appointment,
     transition,
-    isOpen: openTransition === transition,
+    isOpen: openTransition === transition && isAvailable,
     onClose,
   });
   const reasonOptions = REPORT_REASONS.filter(
@@ -36,7 +39,7 @@ export function TransitionSheets({ appointment, now, openTransition, onClose }) 
   return (
     <>
       <TransitionSheet
-        {...buildProps('cancel')}
+        {...buildProps('cancel', actions.canCancel)}
         params={{ requiresRefund: terms.key !== 'noRefund' }}
       >
         {appointment.status !== 'cancelled' && (
@@ -47,13 +50,16 @@ export function TransitionSheets({ appointment, now, openTransition, onClose }) 
         )}
       </TransitionSheet>
       <TransitionSheet
-        {...buildProps('complete')}
+        {...buildProps('complete', actions.canComplete)}
         message={t('complete.message')}
         isDestructive={false}
       />
-      <TransitionSheet {...buildProps('no-show')} message={t('no-show.message')} />
       <TransitionSheet
-        {...buildProps('report')}
+        {...buildProps('no-show', actions.canMarkNoShow)}
+        message={t('no-show.message')}
+      />
+      <TransitionSheet
+        {...buildProps('report', actions.canReport)}
         message={t('report.message')}
         data={{ reason }}
         isDestructive={false}

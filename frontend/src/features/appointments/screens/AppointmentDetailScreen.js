@@ -1,18 +1,14 @@
-import Check from 'lucide-react-native/icons/check';
+import Video from 'lucide-react-native/icons/video';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, QueryScreen, Screen, SectionHeader } from '@/components';
-import { isCallOpen } from '@/features/calls/callWindow';
-import { JoinCallButton } from '@/features/calls/components/JoinCallButton';
+import { Notice, QueryScreen, Screen } from '@/components';
+import { getCallPhase } from '@/features/calls/callWindow';
 import { AnswerButtons } from '@/features/homeVisits/components/AnswerButtons';
-import { usePaymentQuery } from '@/features/payments/api/paymentQueries';
-import { PaymentCard } from '@/features/payments/components/PaymentCard';
 import { AppointmentPrescriptionsSection } from '@/features/prescriptions/components/AppointmentPrescriptionsSection';
 import { RatingCard } from '@/features/ratings/components/RatingCard';
 import { VisitNoteSection } from '@/features/visitNotes/components/VisitNoteSection';
 import { useNow } from '@/hooks/useNow';
-import { ROUTES } from '@/navigation/routes';
 import { useCurrentUser } from '@/services/currentUser';
 
 import { useAppointmentQuery } from '../api/appointmentQueries';
@@ -20,53 +16,30 @@ import { getAvailableActions } from '../appointmentRules';
 import { AppointmentNotice } from '../components/AppointmentNotice';
 import { AppointmentStatusBadge } from '../components/AppointmentStatusBadge';
 import { AppointmentSummary } from '../components/AppointmentSummary';
+import { BookAgainButton } from '../components/BookAgainButton';
 import { ContactButtons } from '../components/ContactButtons';
 import { ManageActionsCard } from '../components/ManageActionsCard';
+import { OngoingActions } from '../components/OngoingActions';
 import { PayButton } from '../components/PayButton';
+import { PaymentSection } from '../components/PaymentSection';
 import { PaymentTerms } from '../components/PaymentTerms';
-import { RefundTerms } from '../components/RefundTerms';
 import { TransitionSheets } from '../components/TransitionSheets';
 
 const RENDER_INTERVAL_MS = 5000;
 
-function PaymentSection({ appointment }) {
-  const { t } = useTranslation('payments');
-  const { data: payment } = usePaymentQuery(appointment.paymentId);
-  if (!payment?.paidAt) return null;
-  return (
-    <>
-      <SectionHeader title={t('checkout.title')} />
-      <PaymentCard payment={payment} title={t('receipt.title')}>
-        {appointment.status === 'confirmed' && (
-          <RefundTerms deadline={appointment.refundableUntil} />
-        )}
-      </PaymentCard>
-    </>
-  );
-}
-
-function AppointmentDetail({ appointment, navigation, onRefresh }) {
+function AppointmentDetail({ appointment, onRefresh }) {
   const { t } = useTranslation('appointments');
   const { role } = useCurrentUser();
   const now = useNow(RENDER_INTERVAL_MS);
   const [openTransition, setOpenTransition] = useState(null);
   const actions = getAvailableActions(appointment, role, now);
-  const canJoinCall = isCallOpen(appointment, now);
-
-  function bookAgain() {
-    const { doctorId, patientId, mode } = appointment;
-    navigation.navigate(mode === 'home' ? ROUTES.HOME_VISIT_REQUEST : ROUTES.BOOKING, {
-      doctorId,
-      patientId,
-      mode,
-    });
-  }
+  const callPhase = getCallPhase(appointment, now);
+  const canJoinCall = callPhase === 'open';
 
   function renderFooter() {
     if (actions.canAnswer)
       return <AnswerButtons appointment={appointment} size="large" variant="primary" />;
-    if (actions.canBookAgain)
-      return <Button size="large" label={t('detail.bookAgain')} onPress={bookAgain} />;
+    if (actions.canBookAgain) return <BookAgainButton appointment={appointment} />;
     if (actions.canPay) {
       return (
         <>
@@ -77,18 +50,12 @@ function AppointmentDetail({ appointment, navigation, onRefresh }) {
     }
     if (!canJoinCall && !actions.canComplete) return null;
     return (
-      <>
-        {canJoinCall && <JoinCallButton appointment={appointment} size="large" />}
-        {actions.canComplete && (
-          <Button
-            size="large"
-            variant={canJoinCall ? 'tonal' : 'primary'}
-            icon={Check}
-            label={t('complete.confirm')}
-            onPress={() => setOpenTransition('complete')}
-          />
-        )}
-      </>
+      <OngoingActions
+        appointment={appointment}
+        canJoinCall={canJoinCall}
+        canComplete={actions.canComplete}
+        onComplete={() => setOpenTransition('complete')}
+      />
     );
   }
 
@@ -101,7 +68,9 @@ function AppointmentDetail({ appointment, navigation, onRefresh }) {
     >
       <AppointmentNotice appointment={appointment} now={now} />
       <AppointmentSummary appointment={appointment}>
-        {!canJoinCall && <JoinCallButton appointment={appointment} />}
+        {callPhase === 'upcoming' && (
+          <Notice tone="neutral" icon={Video} message={t('calls:opensLater')} />
+        )}
         {actions.canChat && (
           <ContactButtons appointment={appointment} canOpenRecord={actions.canOpenRecord} />
         )}
@@ -117,6 +86,7 @@ function AppointmentDetail({ appointment, navigation, onRefresh }) {
       />
       <TransitionSheets
         appointment={appointment}
+        actions={actions}
         now={now}
         openTransition={openTransition}
         onClose={() => setOpenTransition(null)}
@@ -125,15 +95,15 @@ function AppointmentDetail({ appointment, navigation, onRefresh }) {
   );
 }
 
-export function AppointmentDetailScreen({ navigation, route }) {
+export function AppointmentDetailScreen({ route }) {
   const { t } = useTranslation('appointments');
   const query = useAppointmentQuery(route.params.appointmentId);
   return (
     <QueryScreen query={query} title={t('detail.title')}>
       {(appointment) => (
         <AppointmentDetail
+          key={appointment.id}
           appointment={appointment}
-          navigation={navigation}
           onRefresh={query.refetch}
         />
       )}

@@ -12,11 +12,11 @@ import { AppointmentCard } from '../components/AppointmentCard';
 
 const SCOPES_BY_ROLE = { patient: ['upcoming', 'past'], doctor: ['today', 'upcoming', 'past'] };
 
-export function AppointmentsScreen({ navigation }) {
+export function AppointmentsScreen({ navigation, route }) {
   const { t } = useTranslation('appointments');
   const { role } = useCurrentUser();
   const scopes = SCOPES_BY_ROLE[role];
-  const [scope, setScope] = useState(scopes[0]);
+  const [scope, setScope] = useState(route.params?.scope ?? scopes[0]);
   const query = useAppointmentsQuery({ scope });
   const openSearch = () => navigation.navigate(ROUTES.DOCTOR_SEARCH);
   const openSchedule = () => navigation.popTo(ROUTES.TABS, { screen: ROUTES.SCHEDULE });
@@ -51,7 +51,7 @@ export function AppointmentsScreen({ navigation }) {
         emptyState={{
           icon: CalendarHeart,
           title: t(`list.empty.${scope}`),
-          message: t(`list.emptyMessage.${role}`),
+          message: t(`list.emptyMessage.${scope === 'past' ? 'past' : role}`),
           action: {
             label: t(`list.emptyAction.${role}`),
             onPress: role === 'patient' ? openSearch : openSchedule,

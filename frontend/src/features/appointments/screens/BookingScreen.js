@@ -18,6 +18,7 @@ import {
 import { useDoctorQuery } from '@/features/doctors/api/doctorQueries';
 import { formatAddress, listModeOptions, MODE_ICONS } from '@/features/doctors/labels';
 import { listSlotModes } from '@/features/doctors/visitModes';
+import { useOpenSlotsQuery } from '@/features/schedules/api/scheduleQueries';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { formatDateTime } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
@@ -25,10 +26,12 @@ import { useActivePatientId } from '@/services/activePatient';
 import { createTextSchema, yup } from '@/utils/schemas';
 
 import { useCreateAppointmentMutation } from '../api/appointmentQueries';
+import { HeldSlotNotice } from '../components/HeldSlotNotice';
 import { ParticipantsCard } from '../components/ParticipantsCard';
 import { PaymentTerms } from '../components/PaymentTerms';
 import { PriceBar } from '../components/PriceBar';
 import { SlotPicker } from '../components/SlotPicker';
+import { SlotsSkeleton } from '../components/SlotsSkeleton';
 import { useSlotSelection } from '../useSlotSelection';
 
 const schema = yup.object({ reason: createTextSchema(500) });
@@ -45,13 +48,13 @@ function TermsCard() {
   );
 }
 
-function BookingForm({ doctor, navigation, params }) {
+function BookingForm({ doctor, slotsQuery, navigation, params }) {
   const { t } = useTranslation('appointments');
   const modes = listSlotModes(doctor);
   const [mode, setMode] = useState(modes.includes(params.mode) ? params.mode : modes[0]);
   const activePatientId = useActivePatientId();
   const [patientId, setPatientId] = useState(params.patientId ?? activePatientId);
-  const selection = useSlotSelection(doctor.id, mode, params.start);
+  const selection = useSlotSelection(slotsQuery, mode, params.start);
   const { slot } = selection;
   const createAppointment = useCreateAppointmentMutation();
   const form = useValidatedForm({
@@ -84,6 +87,7 @@ function BookingForm({ doctor, navigation, params }) {
   return (
     <Screen title={t('booking.title')} offlineMessage={t('booking.offline')} footer={footer}>
       <ParticipantsCard doctor={doctor} patientId={patientId} onPatientChange={setPatientId} />
+      <HeldSlotNotice doctorId={doctor.id} />
       <SegmentedControl
         label={t('booking.mode')}
         options={listModeOptions(modes)}
@@ -104,9 +108,12 @@ function BookingForm({ doctor, navigation, params }) {
         placeholder={t('common:fields.optional')}
         returnKeyType="done"
       />
-      <TermsCard />
       <EmergencyNotice />
-      <UnsavedChangesGuard hasUnsavedChanges={form.hasUnsavedChanges} />
+      <TermsCard />
+      <UnsavedChangesGuard
+        hasUnsavedChanges={form.hasUnsavedChanges}
+        isSubmitting={form.isSubmitting}
+      />
     </Screen>
   );
 }
@@ -114,9 +121,22 @@ function BookingForm({ doctor, navigation, params }) {
 export function BookingScreen({ navigation, route }) {
   const { t } = useTranslation('appointments');
   const query = useDoctorQuery(route.params.doctorId);
+  const slotsQuery = useOpenSlotsQuery(route.params.doctorId);
   return (
-    <QueryScreen query={query} title={t('booking.title')}>
-      {(doctor) => <BookingForm doctor={doctor} navigation={navigation} params={route.params} />}
+    <QueryScreen
+      query={query}
+      title={t('booking.title')}
+      offlineMessage={t('booking.offline')}
+      skeleton={<SlotsSkeleton hasDoctorCard />}
+    >
+      {(doctor) => (
+        <BookingForm
+          doctor={doctor}
+          slotsQuery={slotsQuery}
+          navigation={navigation}
+          params={route.params}
+        />
+      )}
     </QueryScreen>
   );
 }

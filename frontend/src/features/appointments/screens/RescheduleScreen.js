@@ -1,7 +1,17 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Button, Card, ListItem, Notice, QueryScreen, Screen } from '@/components';
+import {
+  Avatar,
+  Button,
+  Card,
+  EmptyState,
+  ListItem,
+  Notice,
+  QueryScreen,
+  Screen,
+} from '@/components';
+import { useOpenSlotsQuery } from '@/features/schedules/api/scheduleQueries';
 import { useNow } from '@/hooks/useNow';
 import { formatDateTime, formatDoctorName } from '@/i18n/format';
 import { showToast } from '@/services/toasts';
@@ -10,19 +20,24 @@ import { useAppointmentActionMutation, useAppointmentQuery } from '../api/appoin
 import { getRefundDeadline, isWithinDeadline } from '../appointmentRules';
 import { RefundTerms } from '../components/RefundTerms';
 import { SlotPicker } from '../components/SlotPicker';
+import { SlotsSkeleton } from '../components/SlotsSkeleton';
+import { formatWeekdayTime } from '../formatAppointment';
 import { useSlotSelection } from '../useSlotSelection';
 
 function RescheduleForm({ appointment, navigation }) {
   const { t } = useTranslation('appointments');
-  const isRefundable = isWithinDeadline(appointment.refundableUntil, useNow());
-  const selection = useSlotSelection(appointment.doctorId, appointment.mode);
+  const now = useNow();
+  const isRefundable = isWithinDeadline(appointment.refundableUntil, now);
+  const selection = useSlotSelection(useOpenSlotsQuery(appointment.doctorId), appointment.mode);
   const { slot } = selection;
   const reschedule = useAppointmentActionMutation(appointment.id, 'reschedule', {
-    onSuccess() {
-      showToast(t('reschedule.done'));
-      navigation.goBack();
-    },
+    onSuccess: () => showToast(t('reschedule.done')),
   });
+
+  const isSent = reschedule.isPending || reschedule.isSuccess;
+  if (!isSent && !isWithinDeadline(appointment.reschedulableUntil, now)) {
+    return <RescheduleUnavailable appointment={appointment} navigation={navigation} />;
+  }
 
   const footer = (
     <>
@@ -30,11 +45,11 @@ function RescheduleForm({ appointment, navigation }) {
       <Button
         size="large"
         label={
-          slot ? t('reschedule.submit', { time: formatDateTime(slot.start) }) : t('slots.choose')
+          slot ? t('reschedule.submit', { time: formatWeekdayTime(slot.start) }) : t('slots.choose')
         }
         isDisabled={!slot}
-        isLoading={reschedule.isPending}
-        onPress={() => reschedule.mutate({ start: slot.start })}
+        isLoading={isSent}
+        onPress={() => reschedule.mutate({ start: slot.start }, { onSuccess: navigation.goBack })}
       />
     </>
   );
@@ -54,11 +69,36 @@ function RescheduleForm({ appointment, navigation }) {
   );
 }
 
+/** Also shows after a move whose reply was lost, so it states the current time. */
+function RescheduleUnavailable({ appointment, navigation }) {
+  const { t } = useTranslation('appointments');
+  return (
+    <Screen title={t('reschedule.title')}>
+      <EmptyState
+        icon={CalendarClock}
+        tone="info"
+        title={
+          appointment.status === 'confirmed'
+            ? t('reschedule.current', { time: formatDateTime(appointment.start) })
+            : t('reschedule.unavailable')
+        }
+        message={t('errors.reschedule_not_allowed')}
+        action={{ label: t('viewVisit'), onPress: navigation.goBack }}
+      />
+    </Screen>
+  );
+}
+
 export function RescheduleScreen({ navigation, route }) {
   const { t } = useTranslation('appointments');
   const query = useAppointmentQuery(route.params.appointmentId);
   return (
-    <QueryScreen query={query} title={t('reschedule.title')}>
+    <QueryScreen
+      query={query}
+      title={t('reschedule.title')}
+      offlineMessage={t('booking.offline')}
+      skeleton={<SlotsSkeleton hasDoctorCard />}
+    >
       {(appointment) => <RescheduleForm appointment={appointment} navigation={navigation} />}
     </QueryScreen>
   );

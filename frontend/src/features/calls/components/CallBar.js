@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, usePreventRemoveContext } from '@react-navigation/native';
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import Video from 'lucide-react-native/icons/video';
@@ -17,15 +17,18 @@ export function CallBar({ style }) {
   const { t } = useTranslation('calls');
   const styles = useStyles();
   const navigation = useNavigation();
+  const { preventedRoutes } = usePreventRemoveContext();
   const call = useCallStore();
   if (!selectIsJoined(call)) return null;
 
   const { appointmentId, status, isMuted } = call;
+  // A form with unsaved changes stays open below the call.
+  const canPop = !Object.values(preventedRoutes).some((route) => route.preventRemove);
   return (
     <Row style={[styles.bar, style]}>
       <Touchable
         style={styles.link}
-        onPress={() => navigation.navigate(ROUTES.CALL, { appointmentId }, { pop: true })}
+        onPress={() => navigation.navigate(ROUTES.CALL, { appointmentId }, { pop: canPop })}
       >
         <Icon icon={selectIsSendingVideo(call) ? Video : VideoOff} color="onHero" />
         <Stack gap="none" fill>

@@ -5,17 +5,18 @@ import PhoneOff from 'lucide-react-native/icons/phone-off';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { Button, EmptyState, Screen } from '@/components';
 import { ROUTES } from '@/navigation/routes';
+import { useCurrentUser } from '@/services/currentUser';
 
-import { startDeviceCheck } from '../activeCall';
+import { openPermissionSettings, startDeviceCheck } from '../activeCall';
+import { isPreviousScreen } from '../isPreviousScreen';
 
 /** The first action is the primary one. */
 const OUTCOME_BY_REASON = {
-  left: { icon: PhoneOff, tone: 'primary', actionNames: ['done', 'rejoin'] },
-  closed: { icon: PhoneOff, tone: 'primary', actionNames: ['done'] },
+  left: { icon: PhoneOff, tone: 'primary', actionNames: ['appointment', 'rejoin'] },
+  closed: { icon: PhoneOff, tone: 'primary', actionNames: ['appointment'] },
   joinedElsewhere: { icon: Smartphone, tone: 'info', actionNames: ['done', 'rejoin'] },
   noMicrophone: { icon: MicOff, tone: 'warning', actionNames: ['settings', 'retry', 'chat'] },
   unsupported: { icon: VideoOff, tone: 'warning', actionNames: ['chat'] },
@@ -24,13 +25,21 @@ const OUTCOME_BY_REASON = {
 export function CallEnded({ appointmentId, reason }) {
   const { t } = useTranslation('calls');
   const navigation = useNavigation();
+  const { role } = useCurrentUser();
   const { icon, tone, actionNames } = OUTCOME_BY_REASON[reason];
   const restartCall = () => startDeviceCheck(appointmentId);
+
+  function openAppointment() {
+    if (isPreviousScreen(navigation, ROUTES.APPOINTMENT_DETAIL, appointmentId)) navigation.goBack();
+    else navigation.replace(ROUTES.APPOINTMENT_DETAIL, { appointmentId });
+  }
+
   const actions = {
+    appointment: { label: t('appointments:viewVisit'), onPress: openAppointment },
     done: { label: t('common:actions.done'), onPress: navigation.goBack },
     rejoin: { label: t('rejoin'), onPress: restartCall },
     retry: { label: t('common:actions.retry'), onPress: restartCall },
-    settings: { label: t('common:actions.openSettings'), onPress: () => Linking.openSettings() },
+    settings: { label: t('common:actions.openSettings'), onPress: openPermissionSettings },
     chat: {
       label: t('openChat'),
       icon: MessageCircle,
@@ -54,7 +63,7 @@ export function CallEnded({ appointmentId, reason }) {
         icon={icon}
         tone={tone}
         title={t(`ended.${reason}.title`)}
-        message={t(`ended.${reason}.message`)}
+        message={t(`ended.${reason}.message`, { context: role })}
       />
     </Screen>
   );

@@ -2,13 +2,13 @@ import Mic from 'lucide-react-native/icons/mic';
 import Video from 'lucide-react-native/icons/video';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Linking, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Button, Icon, ListCard, Notice, Screen, Stack, SwitchRow, Text } from '@/components';
 import { createStyles, radius, useTheme } from '@/theme';
 
 import { LocalVideo } from './LocalVideo';
-import { joinCall, setMediaState } from '../activeCall';
+import { joinCall, openPermissionSettings, setMediaState } from '../activeCall';
 import { useCallStore } from '../callStore';
 
 export function DeviceCheck({ participant }) {
@@ -45,10 +45,7 @@ export function DeviceCheck({ participant }) {
         <Notice
           tone="warning"
           message={t('check.noCamera')}
-          action={{
-            label: t('common:actions.openSettings'),
-            onPress: () => Linking.openSettings(),
-          }}
+          action={{ label: t('common:actions.openSettings'), onPress: openPermissionSettings }}
         />
       )}
       {!isChecking && (

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button, Row } from '@/components';
 import { ROUTES } from '@/navigation/routes';
 
+import { isPreviousScreen } from '../isPreviousScreen';
+
 const ROUTE_BY_SHORTCUT = {
   record: ROUTES.PATIENT_PROFILE,
   note: ROUTES.VISIT_NOTE_EDITOR,
@@ -14,8 +16,14 @@ export function DoctorShortcuts({ appointment }) {
   const { t } = useTranslation('calls');
   const navigation = useNavigation();
   const params = { patientId: appointment.patientId, appointmentId: appointment.id };
+
+  function openShortcut(routeName) {
+    if (isPreviousScreen(navigation, routeName, appointment.id)) navigation.goBack();
+    else navigation.navigate(routeName, params);
+  }
+
   return (
-    <Row gap="sm" align="stretch">
+    <Row gap="sm" align="stretch" wrap>
       {Object.entries(ROUTE_BY_SHORTCUT).map(([name, routeName]) => (
         <Button
           key={name}
@@ -23,7 +31,7 @@ export function DoctorShortcuts({ appointment }) {
           size="small"
           variant="tonal"
           label={t(`shortcuts.${name}`)}
-          onPress={() => navigation.navigate(routeName, params)}
+          onPress={() => openShortcut(routeName)}
         />
       ))}
     </Row>

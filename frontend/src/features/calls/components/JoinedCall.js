@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton, Row, Stack, Text } from '@/components';
+import { IconButton, LiveText, Row, Stack, Text } from '@/components';
 import { ROUTES } from '@/navigation/routes';
 import { getAdapters } from '@/services/adapters';
 import { useCurrentUser } from '@/services/currentUser';
@@ -42,12 +42,12 @@ export function JoinedCall({ appointment, participant }) {
           onPress={navigation.goBack}
         />
         <Stack gap="none" fill>
-          <Text role="heading" variant="bodyStrong" color="onHero" numberOfLines={1}>
+          <Text role="heading" variant="bodyStrong" color="onHero" numberOfLines={2}>
             {participant.displayName}
           </Text>
-          <Text variant="small" color="onHero" aria-live="polite">
+          <LiveText variant="small" color="onHero">
             {t(`statuses.${call.status}`)}
-          </Text>
+          </LiveText>
         </Stack>
         <IconButton
           variant="hero"

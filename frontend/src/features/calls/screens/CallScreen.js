@@ -2,7 +2,7 @@ import Video from 'lucide-react-native/icons/video';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, QueryView, Screen, SkeletonList } from '@/components';
+import { EmptyState, QueryScreen, Screen, SkeletonList } from '@/components';
 import { useAppointmentQuery } from '@/features/appointments/api/appointmentQueries';
 import { formatDoctorName } from '@/i18n/format';
 import { useCurrentUser } from '@/services/currentUser';
@@ -19,45 +19,55 @@ function getOtherParticipant({ doctor, patient }, role) {
     : { name: doctor.name, displayName: formatDoctorName(doctor.name) };
 }
 
-export function CallScreen({ route }) {
+function OtherCallInProgress({ appointmentId }) {
   const { t } = useTranslation('calls');
-  const { appointmentId } = route.params;
-  const { role } = useCurrentUser();
-  const query = useAppointmentQuery(appointmentId);
-  const call = useCallStore();
-  const isInAnotherCall = selectIsJoined(call) && call.appointmentId !== appointmentId;
-
-  useEffect(() => {
-    startDeviceCheck(appointmentId);
-    return stopDeviceCheck;
-  }, [appointmentId]);
 
   function leaveOtherCall() {
     endCall();
     startDeviceCheck(appointmentId);
   }
 
-  if (!query.data || isInAnotherCall) {
-    return (
-      <Screen title={t('title')}>
-        <QueryView query={query} skeleton={<SkeletonList count={1} bodyHeight={320} />}>
-          {() => (
-            <EmptyState
-              icon={Video}
-              title={t('otherCall.title')}
-              message={t('otherCall.message')}
-              action={{ label: t('otherCall.leave'), variant: 'danger', onPress: leaveOtherCall }}
-            />
-          )}
-        </QueryView>
-      </Screen>
-    );
-  }
+  return (
+    <Screen title={t('title')}>
+      <EmptyState
+        icon={Video}
+        title={t('otherCall.title')}
+        message={t('otherCall.message')}
+        action={{ label: t('otherCall.leave'), variant: 'danger', onPress: leaveOtherCall }}
+      />
+    </Screen>
+  );
+}
 
-  const participant = getOtherParticipant(query.data, role);
-  if (selectIsJoined(call))
-    return <JoinedCall appointment={query.data} participant={participant} />;
-  if (call.status === 'ended')
+function AppointmentCall({ appointment }) {
+  const appointmentId = appointment.id;
+  const participant = getOtherParticipant(appointment, useCurrentUser().role);
+  const call = useCallStore();
+
+  useEffect(() => {
+    startDeviceCheck(appointmentId);
+    return stopDeviceCheck;
+  }, [appointmentId]);
+
+  if (call.status === 'ended') {
     return <CallEnded appointmentId={appointmentId} reason={call.endReason} />;
-  return <DeviceCheck participant={participant} />;
+  }
+  if (!selectIsJoined(call)) return <DeviceCheck participant={participant} />;
+  if (call.appointmentId !== appointmentId) {
+    return <OtherCallInProgress appointmentId={appointmentId} />;
+  }
+  return <JoinedCall appointment={appointment} participant={participant} />;
+}
+
+export function CallScreen({ route }) {
+  const { t } = useTranslation('calls');
+  return (
+    <QueryScreen
+      query={useAppointmentQuery(route.params.appointmentId)}
+      title={t('title')}
+      skeleton={<SkeletonList count={1} bodyHeight={320} />}
+    >
+      {(appointment) => <AppointmentCall appointment={appointment} />}
+    </QueryScreen>
+  );
 }

@@ -7,14 +7,15 @@ import { useAppointmentsQuery } from '@/features/appointments/api/appointmentQue
 import { useEarningsQuery } from '@/features/earnings/api/earningsQueries';
 import { formatMoney } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
+import { MIN_TOUCH_SIZE } from '@/theme';
 
 const UNKNOWN_VALUE = '–';
 const PAISA_PER_RUPEE = 100;
 
-function Statistic({ value, label, routeName }) {
+function Statistic({ value, label, routeName, params }) {
   const navigation = useNavigation();
   return (
-    <Touchable onPress={() => navigation.navigate(routeName)} style={styles.statistic}>
+    <Touchable onPress={() => navigation.navigate(routeName, params)} style={styles.statistic}>
       <Text variant="heading" isCentered>
         {value ?? UNKNOWN_VALUE}
       </Text>
@@ -29,23 +30,24 @@ function Statistic({ value, label, routeName }) {
 export function DaySummaryCard({ todaysAppointments }) {
   const { t } = useTranslation('dashboards');
   const earnings = useEarningsQuery({ period: 'month' }).data;
-  const homeVisits = useAppointmentsQuery({ scope: 'home_requests' }).data?.items;
-  const requestCount = homeVisits?.filter((visit) => visit.requestExpiresAt).length;
-  const total = todaysAppointments?.length;
-  const done = todaysAppointments?.filter(({ status }) => status !== 'confirmed').length;
+  const homeRequests = useAppointmentsQuery({ scope: 'home_requests' }).data?.items;
+  const requestCount = homeRequests?.filter((request) => request.requestExpiresAt).length;
+  const totalCount = todaysAppointments?.length;
+  const closedCount = todaysAppointments?.filter(({ status }) => status !== 'confirmed').length;
 
   return (
     <Card>
-      <Row gap="sm" align="flex-start">
+      <Row gap="sm" align="flex-end" wrap>
         <Statistic
-          value={todaysAppointments && t('doctor.progress', { done, total })}
-          label={t('doctor.visitsDone')}
+          value={totalCount && t('doctor.progress', { done: closedCount, total: totalCount })}
+          label={t(totalCount ? 'doctor.visitsDone' : 'doctor.visitsToday')}
           routeName={ROUTES.DOCTOR_APPOINTMENTS}
         />
         <Statistic
           value={requestCount}
           label={t('doctor.homeRequests', { count: requestCount ?? 0 })}
           routeName={ROUTES.DOCTOR_APPOINTMENTS}
+          params={{ scope: 'upcoming' }}
         />
         <Statistic
           value={earnings && formatMoney(Math.floor(earnings.netPaisa / PAISA_PER_RUPEE))}
@@ -53,11 +55,15 @@ export function DaySummaryCard({ todaysAppointments }) {
           routeName={ROUTES.EARNINGS}
         />
       </Row>
-      {total > 0 && (
-        <ProgressSteps label={t('doctor.visitsDone')} stepCount={total} completedCount={done} />
+      {totalCount > 0 && (
+        <ProgressSteps
+          label={t('doctor.visitsDone')}
+          stepCount={totalCount}
+          completedCount={closedCount}
+        />
       )}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ statistic: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({ statistic: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE } });

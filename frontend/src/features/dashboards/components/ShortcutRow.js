@@ -4,16 +4,16 @@ import { StyleSheet } from 'react-native';
 import { IconCircle, Row, Text, Touchable } from '@/components';
 import { spacing } from '@/theme';
 
-/** @param {{ shortcuts: { name: string, icon: object, tone: string, onPress: Function }[] }} props */
-export function ShortcutRow({ shortcuts }) {
+/** @param {{ shortcuts: { name: string, icon: object, tone: string }[], onPress: Function }} props */
+export function ShortcutRow({ shortcuts, onPress }) {
   const { t } = useTranslation('dashboards');
   return (
     <Row gap="none" align="flex-start" style={styles.row}>
-      {shortcuts.map(({ name, icon, tone, onPress }) => (
-        <Touchable key={name} onPress={() => onPress()} style={styles.shortcut}>
-          <IconCircle icon={icon} tone={tone} size={56} />
+      {shortcuts.map((shortcut) => (
+        <Touchable key={shortcut.name} onPress={() => onPress(shortcut)} style={styles.shortcut}>
+          <IconCircle icon={shortcut.icon} tone={shortcut.tone} size={56} />
           <Text variant="captionMedium" isCentered maxFontSizeMultiplier={1.1} style={styles.label}>
-            {t(`shortcuts.${name}`)}
+            {t(`shortcuts.${shortcut.name}`)}
           </Text>
         </Touchable>
       ))}

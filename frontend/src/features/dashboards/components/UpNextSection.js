@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Avatar,
   Button,
   Card,
   EmptyState,
-  ListItem,
+  IconText,
   QueryView,
   Row,
   SectionHeader,
@@ -16,9 +16,9 @@ import {
 } from '@/components';
 import { AllergyBadges } from '@/features/allergies/components/AllergyBadges';
 import { useAppointmentsQuery } from '@/features/appointments/api/appointmentQueries';
-import { isCallOpen } from '@/features/calls/callWindow';
+import { CounterpartItem } from '@/features/appointments/components/CounterpartItem';
+import { getCallPhase } from '@/features/calls/callWindow';
 import { JoinCallButton } from '@/features/calls/components/JoinCallButton';
-import { formatAgeAndSex } from '@/features/patients/formatPatient';
 import { useNow } from '@/hooks/useNow';
 import { formatDateTime, joinDetails } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
@@ -34,11 +34,11 @@ export function UpNextSection() {
     <EmptyState
       isCompact
       icon={CalendarCheck}
-      title={t('doctor.emptyTitle')}
-      message={t('doctor.emptyMessage')}
+      title={t('appointments:list.empty.upcoming')}
+      message={t('appointments:list.emptyMessage.doctor')}
       action={{
         variant: 'tonal',
-        label: t('doctor.emptyAction'),
+        label: t('appointments:list.emptyAction.doctor'),
         onPress: () => navigation.navigate(ROUTES.SCHEDULE),
       }}
     />
@@ -55,7 +55,11 @@ export function UpNextSection() {
       <QueryView query={query} skeleton={<SkeletonList count={1} bodyHeight={84} />} isCompact>
         {({ items: [appointment] }) => (
           <Card>
-            {appointment ? <NextVisit appointment={appointment} alerts={alerts} /> : emptyState}
+            {appointment ? (
+              <NextAppointment appointment={appointment} alerts={alerts} />
+            ) : (
+              emptyState
+            )}
           </Card>
         )}
       </QueryView>
@@ -63,39 +67,34 @@ export function UpNextSection() {
   );
 }
 
-function NextVisit({ appointment, alerts }) {
+function NextAppointment({ appointment, alerts }) {
   const { t } = useTranslation('dashboards');
   const navigation = useNavigation();
   const now = useNow();
-  const { id: appointmentId, patientId, patient, mode, start, reason } = appointment;
+  const { id: appointmentId, patientId, mode, start, reason, address } = appointment;
   const openAppointment = () => navigation.navigate(ROUTES.APPOINTMENT_DETAIL, { appointmentId });
   return (
     <>
-      <ListItem
-        isFlush
-        leading={<Avatar name={patient.name} size={52} />}
-        title={patient.name}
-        subtitle={formatAgeAndSex(patient)}
-        onPress={openAppointment}
-      >
+      <CounterpartItem appointment={appointment} avatarSize={52} onPress={openAppointment}>
         <Text variant="smallStrong" color="primary">
           {joinDetails(formatDateTime(start), t(`common:modes.${mode}`))}
         </Text>
-      </ListItem>
+      </CounterpartItem>
       {Boolean(reason) && (
         <Text variant="small" numberOfLines={2}>
           {reason}
         </Text>
       )}
+      {Boolean(address) && <IconText icon={MapPin} text={address} />}
       {alerts?.patientId === patientId && <AllergyBadges summary={alerts.allergies} />}
-      <Row gap="sm" align="stretch">
+      <Row gap="sm" align="stretch" wrap>
         <Button
           fill
           variant="tonal"
-          label={t('doctor.openRecord')}
+          label={t('appointments:detail.openRecord')}
           onPress={() => navigation.navigate(ROUTES.PATIENT_PROFILE, { patientId, appointmentId })}
         />
-        {isCallOpen(appointment, now) ? (
+        {getCallPhase(appointment, now) === 'open' ? (
           <JoinCallButton fill appointment={appointment} />
         ) : (
           <Button fill label={t('doctor.openVisit')} onPress={openAppointment} />

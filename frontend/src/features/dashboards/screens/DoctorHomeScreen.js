@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { HeroHeading, HeroScreen, SectionHeader } from '@/components';
+import { HeroHeading, HeroScreen } from '@/components';
 import { useAppointmentsQuery } from '@/features/appointments/api/appointmentQueries';
-import { AppointmentCard } from '@/features/appointments/components/AppointmentCard';
 import { UnreadChatsCard } from '@/features/chat/components/UnreadChatsCard';
 import { HomeVisitRequestsSection } from '@/features/homeVisits/components/HomeVisitRequestsSection';
 import { NotificationBell } from '@/features/notifications/components/NotificationBell';
@@ -15,10 +14,12 @@ import { toPakistanDate } from '@/utils/dates';
 
 import { refetchDashboard } from '../api/dashboardQueries';
 import { DaySummaryCard } from '../components/DaySummaryCard';
+import { TodaysAppointmentsSection } from '../components/TodaysAppointmentsSection';
 import { UpNextSection } from '../components/UpNextSection';
 
 export function DoctorHomeScreen() {
-  const { t } = useTranslation('dashboards');
+  // The formatters below follow the language.
+  useTranslation();
   const user = useCurrentUser();
   const today = toPakistanDate(useNow());
   const todaysAppointments = useAppointmentsQuery({ scope: 'today', limit: 100 }).data?.items;
@@ -37,11 +38,10 @@ export function DoctorHomeScreen() {
       <UpNextSection />
       <UnreadChatsCard />
       <HomeVisitRequestsSection />
-      {todaysAppointments?.length > 0 && <SectionHeader title={t('doctor.today')} />}
-      {todaysAppointments?.map((appointment) => (
-        <AppointmentCard key={appointment.id} appointment={appointment} />
-      ))}
       <NotificationPermissionBanner />
+      {todaysAppointments?.length > 0 && (
+        <TodaysAppointmentsSection appointments={todaysAppointments} />
+      )}
     </HeroScreen>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, ListCard, ListItem, Screen, SectionHeader, Text } from '@/components';
 import { getInstalledVersion } from '@/features/appVersions/updateStatus';
 import { SignOutButton } from '@/features/auth/components/SignOutButton';
-import { formatDoctorName } from '@/i18n/format';
+import { formatUserName } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
 import { useCurrentUser } from '@/services/currentUser';
 
@@ -18,10 +18,13 @@ export function MoreScreen({ navigation }) {
       <ListCard>
         <ListItem
           leading={<Avatar name={user.name} size={56} />}
-          title={user.role === 'doctor' ? formatDoctorName(user.name) : user.name}
-          subtitle={user.email}
+          title={formatUserName(user)}
           onPress={() => navigation.navigate(ROUTES.ACCOUNT_PROFILE)}
-        />
+        >
+          <Text variant="small" color="secondary" numberOfLines={1} ellipsizeMode="middle">
+            {user.email}
+          </Text>
+        </ListItem>
       </ListCard>
       {MORE_SECTIONS_BY_ROLE[user.role].map((section) => (
         <Fragment key={section.name}>

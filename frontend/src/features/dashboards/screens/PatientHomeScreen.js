@@ -25,6 +25,19 @@ import { updatePreferences } from '@/services/preferences';
 import { refetchDashboard } from '../api/dashboardQueries';
 import { ShortcutRow } from '../components/ShortcutRow';
 
+const CARE_SHORTCUTS = [
+  { name: 'findDoctor', icon: Stethoscope, tone: 'primary', routeName: ROUTES.DOCTOR_SEARCH },
+  { name: 'doctorAtHome', icon: HousePlus, tone: 'accent', routeName: ROUTES.HOME_VISIT_REQUEST },
+  { name: 'prescriptions', icon: FileText, tone: 'info', routeName: ROUTES.PRESCRIPTIONS },
+  { name: 'labs', icon: FlaskConical, tone: 'warning', routeName: ROUTES.LAB_ORDERS },
+];
+const TOOL_SHORTCUTS = [
+  { name: 'interactions', icon: Pill, tone: 'danger', routeName: ROUTES.INTERACTION_CHECKER },
+  { name: 'bmi', icon: Scale, tone: 'success', routeName: ROUTES.BMI_CALCULATOR },
+  { name: 'growth', icon: Baby, tone: 'accent', routeName: ROUTES.CHILD_GROWTH },
+  { name: 'orders', icon: Package, tone: 'info', routeName: ROUTES.PATIENT_ORDERS },
+];
+
 function getGreetingKey(hour) {
   if (hour < 4 || hour >= 17) return 'greetings.evening';
   return hour < 12 ? 'greetings.morning' : 'greetings.afternoon';
@@ -56,66 +69,18 @@ export function PatientHomeScreen({ navigation }) {
   const { t } = useTranslation('dashboards');
   const patientId = useActivePatientId();
   const openDoctorAtHome = useOpenDoctorAtHome();
-  const createOpener = (routeName) => () => navigation.navigate(routeName);
+  const openShortcut = ({ routeName }) =>
+    routeName === ROUTES.HOME_VISIT_REQUEST ? openDoctorAtHome() : navigation.navigate(routeName);
 
   return (
     <HeroScreen hero={<PatientHero />} onRefresh={refetchDashboard}>
       <NextAppointmentCard patientId={patientId} />
-      <ShortcutRow
-        shortcuts={[
-          {
-            name: 'findDoctor',
-            icon: Stethoscope,
-            tone: 'primary',
-            onPress: createOpener(ROUTES.DOCTOR_SEARCH),
-          },
-          { name: 'doctorAtHome', icon: HousePlus, tone: 'accent', onPress: openDoctorAtHome },
-          {
-            name: 'prescriptions',
-            icon: FileText,
-            tone: 'info',
-            onPress: createOpener(ROUTES.PRESCRIPTIONS),
-          },
-          {
-            name: 'labs',
-            icon: FlaskConical,
-            tone: 'warning',
-            onPress: createOpener(ROUTES.LAB_ORDERS),
-          },
-        ]}
-      />
+      <ShortcutRow shortcuts={CARE_SHORTCUTS} onPress={openShortcut} />
       <UnreadChatsCard />
       <TodaysDosesSection patientId={patientId} />
       <NotificationPermissionBanner />
       <SectionHeader title={t('healthTools')} />
-      <ShortcutRow
-        shortcuts={[
-          {
-            name: 'interactions',
-            icon: Pill,
-            tone: 'danger',
-            onPress: createOpener(ROUTES.INTERACTION_CHECKER),
-          },
-          {
-            name: 'bmi',
-            icon: Scale,
-            tone: 'success',
-            onPress: createOpener(ROUTES.BMI_CALCULATOR),
-          },
-          {
-            name: 'growth',
-            icon: Baby,
-            tone: 'accent',
-            onPress: createOpener(ROUTES.CHILD_GROWTH),
-          },
-          {
-            name: 'orders',
-            icon: Package,
-            tone: 'info',
-            onPress: createOpener(ROUTES.PATIENT_ORDERS),
-          },
-        ]}
-      />
+      <ShortcutRow shortcuts={TOOL_SHORTCUTS} onPress={openShortcut} />
     </HeroScreen>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Avatar, Badge, Button, Card, Icon, Row, Stack, Text, Touchable } from '@/components';
+import { useOpenDoctorAtHome } from '@/features/homeVisits/useOpenDoctorAtHome';
 import { RatingLabel } from '@/features/ratings/components/RatingLabel';
 import { formatSlotStart } from '@/features/schedules/formatSchedule';
 import { formatDoctorName, formatMoney, joinDetails } from '@/i18n/format';
@@ -45,8 +46,8 @@ export function DoctorCard({ doctor, mode, nextSlot }) {
           </Stack>
         </Row>
       </Touchable>
-      <Row gap="sm" justify="space-between">
-        <Stack gap="none">
+      <Row gap="sm" wrap>
+        <Stack gap="none" style={styles.fee}>
           <Text variant="bodyStrong">
             {formatMoney(isHomeVisit ? doctor.homeVisitFee : doctor.fee)}
           </Text>
@@ -66,7 +67,7 @@ export function DoctorCard({ doctor, mode, nextSlot }) {
 
 function HomeVisitButton({ doctor }) {
   const { t } = useTranslation('doctors');
-  const navigation = useNavigation();
+  const openDoctorAtHome = useOpenDoctorAtHome();
   return (
     <Button
       variant="tonal"
@@ -75,7 +76,7 @@ function HomeVisitButton({ doctor }) {
       icon={MODE_ICONS.home}
       label={t('card.requestVisit')}
       aria-label={t('card.requestVisitFrom', { doctor: formatDoctorName(doctor.name) })}
-      onPress={() => navigation.navigate(ROUTES.HOME_VISIT_REQUEST, { doctorId: doctor.id })}
+      onPress={() => openDoctorAtHome({ doctorId: doctor.id })}
     />
   );
 }
@@ -92,8 +93,7 @@ function NextSlotButton({ doctor, slot }) {
       size="small"
       style={styles.action}
       icon={CalendarCheck}
-      // On a narrow phone the label wraps before the time, not inside it.
-      label={label.replace(/ (?=[ap]m$)/, '\u00A0')}
+      label={label}
       aria-label={t('card.bookSlot', { time: label, doctor: formatDoctorName(doctor.name) })}
       onPress={() =>
         navigation.navigate(ROUTES.BOOKING, {
@@ -106,4 +106,8 @@ function NextSlotButton({ doctor, slot }) {
   );
 }
 
-const styles = StyleSheet.create({ action: { flexShrink: 1, paddingHorizontal: spacing.md } });
+const styles = StyleSheet.create({
+  // The fee takes the spare width, so the action grows only when it wraps onto its own line.
+  fee: { flexGrow: 100 },
+  action: { flexGrow: 1, paddingHorizontal: spacing.md },
+});

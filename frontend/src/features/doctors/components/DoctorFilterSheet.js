@@ -30,7 +30,7 @@ export function DoctorFilterSheet({ isOpen, onClose, filters, onChange }) {
       isOpen={isOpen}
       onClose={onClose}
       footer={
-        <Row gap="sm" align="stretch">
+        <Row gap="sm" align="stretch" wrap>
           <Button
             fill
             variant="neutral"

@@ -1,5 +1,6 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Avatar, Badge, Card, Divider, Row, Stack, Text } from '@/components';
 import { formatDoctorName } from '@/i18n/format';
@@ -27,7 +28,7 @@ export function DoctorSummaryCard({ doctor }) {
         />
       </Stack>
       <Divider />
-      <Row gap="xs" align="flex-start">
+      <Row gap="sm" align="flex-end" wrap>
         <Statistic
           label={t('profile.experience')}
           value={t('common:format.years', { count: doctor.experienceYears })}
@@ -44,7 +45,7 @@ export function DoctorSummaryCard({ doctor }) {
 
 function Statistic({ label, value }) {
   return (
-    <Stack accessible gap="none" fill>
+    <Stack accessible gap="none" style={styles.statistic}>
       <Text variant="bodyStrong" isCentered>
         {value}
       </Text>
@@ -54,3 +55,5 @@ function Statistic({ label, value }) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ statistic: { flexGrow: 1, minWidth: '28%' } });

@@ -21,14 +21,17 @@ import { toPakistanDate } from '@/utils/dates';
 
 const SLOT_COUNT = 3;
 
-/** One slot for each start time, although two modes can share it. */
-function selectFirstSlots(slots) {
-  return slots.filter((slot, index) => slot.start !== slots[index - 1]?.start).slice(0, SLOT_COUNT);
+/** One slot for each start time, although two modes can share it. `mode` is optional. */
+function selectFirstSlots(slots, mode) {
+  return slots
+    .filter((slot) => !mode || slot.mode === mode)
+    .filter((slot, index, matches) => slot.start !== matches[index - 1]?.start)
+    .slice(0, SLOT_COUNT);
 }
 
 export function NextSlotsSection({ doctorId, mode }) {
   const { t } = useTranslation('doctors');
-  const query = useOpenSlotsQuery(doctorId, { mode });
+  const query = useOpenSlotsQuery(doctorId);
   const skeleton = (
     <Skeleton>
       <SkeletonBlock height={80} />
@@ -39,19 +42,23 @@ export function NextSlotsSection({ doctorId, mode }) {
     <>
       <SectionHeader title={t('profile.nextTimes')} />
       <QueryView query={query} skeleton={skeleton} isCompact>
-        {({ items }) =>
-          items.length === 0 ? (
-            <Notice tone="neutral" icon={CalendarOff} message={t('profile.noTimes')} />
-          ) : (
-            <Row gap="sm" align="stretch">
-              {selectFirstSlots(items).map((slot) => (
-                <SlotTile key={slot.start} doctorId={doctorId} slot={slot} />
-              ))}
-            </Row>
-          )
-        }
+        {({ items }) => <SlotRow doctorId={doctorId} slots={selectFirstSlots(items, mode)} />}
       </QueryView>
     </>
+  );
+}
+
+function SlotRow({ doctorId, slots }) {
+  const { t } = useTranslation('doctors');
+  if (slots.length === 0) {
+    return <Notice tone="neutral" icon={CalendarOff} message={t('profile.noTimes')} />;
+  }
+  return (
+    <Row gap="sm" align="stretch" wrap>
+      {slots.map((slot) => (
+        <SlotTile key={slot.start} doctorId={doctorId} slot={slot} />
+      ))}
+    </Row>
   );
 }
 
@@ -77,7 +84,8 @@ function SlotTile({ doctorId, slot: { start, mode } }) {
 
 const styles = StyleSheet.create({
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: '31%',
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,

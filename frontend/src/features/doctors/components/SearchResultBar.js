@@ -6,7 +6,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Icon, ListItem, Row, Sheet, Stack, Text, Touchable } from '@/components';
+import { Icon, ListItem, LiveText, Row, Sheet, Stack, Text, Touchable } from '@/components';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { i18n } from '@/i18n';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
@@ -37,9 +37,9 @@ export function SearchResultBar({ totalCount, city, sort, onSortChange }) {
 
   return (
     <Row style={styles.bar}>
-      <Text variant="small" color="secondary" aria-live="polite" fill>
-        {totalCount !== undefined && formatResultCount(totalCount, city)}
-      </Text>
+      <LiveText variant="small" color="secondary" fill>
+        {totalCount === undefined ? '' : formatResultCount(totalCount, city)}
+      </LiveText>
       <Touchable aria-label={`${t('sort.title')}, ${sortLabel}`} onPress={() => sheet.open()}>
         <Row gap="xs" style={styles.sortButton}>
           <Text variant="smallStrong" color="primary">

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard, ListItem, SectionHeader } from '@/components';
+import { useOpenDoctorAtHome } from '@/features/homeVisits/useOpenDoctorAtHome';
 import { formatMoney, joinDetails } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
 
@@ -10,9 +11,10 @@ import { formatAddress, MODE_ICONS, MODE_TONES } from '../labels';
 export function VisitModesSection({ doctor }) {
   const { t } = useTranslation('doctors');
   const navigation = useNavigation();
+  const openDoctorAtHome = useOpenDoctorAtHome();
 
   function openMode(mode) {
-    if (mode === 'home') navigation.navigate(ROUTES.HOME_VISIT_REQUEST, { doctorId: doctor.id });
+    if (mode === 'home') openDoctorAtHome({ doctorId: doctor.id });
     else navigation.navigate(ROUTES.BOOKING, { doctorId: doctor.id, mode });
   }
 

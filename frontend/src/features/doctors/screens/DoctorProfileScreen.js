@@ -4,18 +4,19 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
-  getVisibleData,
   ListItem,
-  QueryView,
+  QueryScreen,
   Screen,
   SectionHeader,
   SkeletonList,
   Text,
 } from '@/components';
+import { useOpenDoctorAtHome } from '@/features/homeVisits/useOpenDoctorAtHome';
 import { RatingDistributionSection } from '@/features/ratings/components/RatingDistributionSection';
 import { isolateText } from '@/i18n';
 import { joinList } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
+import { invalidateRecordTypes } from '@/services/queryClient';
 
 import { useDoctorQuery } from '../api/doctorQueries';
 import { DoctorSummaryCard } from '../components/DoctorSummaryCard';
@@ -25,50 +26,51 @@ import { isHomeVisitOffer } from '../visitModes';
 
 export function DoctorProfileScreen({ navigation, route }) {
   const { t } = useTranslation('doctors');
-  const { doctorId } = route.params;
-  const mode = route.params.mode ?? undefined;
-  const query = useDoctorQuery(doctorId);
-  const doctor = getVisibleData(query);
-  const isHomeVisit = doctor && isHomeVisitOffer(doctor, mode);
+  const { doctorId, mode } = route.params;
+  return (
+    <QueryScreen
+      query={useDoctorQuery(doctorId)}
+      title={t('profile.title')}
+      skeleton={<SkeletonList count={3} bodyHeight={88} />}
+    >
+      {(doctor) => <DoctorProfile doctor={doctor} mode={mode} navigation={navigation} />}
+    </QueryScreen>
+  );
+}
+
+function DoctorProfile({ doctor, mode, navigation }) {
+  const { t } = useTranslation('doctors');
+  const openDoctorAtHome = useOpenDoctorAtHome();
+  const doctorId = doctor.id;
+  const isHomeVisit = isHomeVisitOffer(doctor, mode);
   const primaryAction = isHomeVisit
-    ? {
-        label: t('profile.requestHomeVisit'),
-        onPress: () => navigation.navigate(ROUTES.HOME_VISIT_REQUEST, { doctorId }),
-      }
+    ? { label: t('profile.requestHomeVisit'), onPress: () => openDoctorAtHome({ doctorId }) }
     : {
-        label: t('profile.book'),
+        label: t('appointments:booking.title'),
         onPress: () => navigation.navigate(ROUTES.BOOKING, { doctorId, mode }),
       };
 
   return (
     <Screen
       title={t('profile.title')}
-      onRefresh={query.refetch}
-      footer={doctor && <Button size="large" {...primaryAction} />}
+      onRefresh={() => invalidateRecordTypes(['doctor', 'schedule'])}
+      footer={<Button size="large" {...primaryAction} />}
     >
-      <QueryView query={query} skeleton={<SkeletonList count={3} bodyHeight={88} />}>
-        {() => (
-          <>
-            <DoctorSummaryCard doctor={doctor} />
-            {!isHomeVisit && <NextSlotsSection doctorId={doctorId} mode={mode} />}
-            <VisitModesSection doctor={doctor} />
-            <SectionHeader title={t('profile.about')} />
-            <Card>
-              {doctor.biography !== '' && (
-                <Text variant="small">{isolateText(doctor.biography)}</Text>
-              )}
-              <ListItem
-                isFlush
-                icon={Languages}
-                tone="neutral"
-                title={t('fields.languages')}
-                subtitle={joinList(doctor.languages.map((language) => t(`languages.${language}`)))}
-              />
-            </Card>
-            {doctor.ratingCount > 0 && <RatingDistributionSection doctor={doctor} />}
-          </>
-        )}
-      </QueryView>
+      <DoctorSummaryCard doctor={doctor} />
+      {!isHomeVisit && <NextSlotsSection doctorId={doctorId} mode={mode} />}
+      <VisitModesSection doctor={doctor} />
+      <SectionHeader title={t('profile.about')} />
+      <Card>
+        {doctor.biography !== '' && <Text variant="small">{isolateText(doctor.biography)}</Text>}
+        <ListItem
+          isFlush
+          icon={Languages}
+          tone="neutral"
+          title={t('fields.languages')}
+          subtitle={joinList(doctor.languages.map((language) => t(`languages.${language}`)))}
+        />
+      </Card>
+      {doctor.ratingCount > 0 && <RatingDistributionSection doctor={doctor} />}
     </Screen>
   );
 }

@@ -14,9 +14,8 @@ import { DoctorFilterSheet, NO_FILTERS } from '../components/DoctorFilterSheet';
 import { SearchResultBar } from '../components/SearchResultBar';
 import { listSpecialtyOptions } from '../labels';
 
-export function DoctorSearchScreen({ route }) {
+function DoctorSearch({ initialSpecialty, initialMode }) {
   const { t } = useTranslation('doctors');
-  const { specialty: initialSpecialty = null, mode: initialMode = null } = route.params ?? {};
   const initialFilters = { ...NO_FILTERS, mode: initialMode };
   const filterSheet = useDisclosure();
   const [text, setText] = useState('');
@@ -100,4 +99,10 @@ export function DoctorSearchScreen({ route }) {
       />
     </Screen>
   );
+}
+
+/** Returning to it with another `specialty` starts a new search. */
+export function DoctorSearchScreen({ route }) {
+  const { specialty = null, mode = null } = route.params ?? {};
+  return <DoctorSearch key={specialty} initialSpecialty={specialty} initialMode={mode} />;
 }

@@ -1,22 +1,20 @@
-import { useApiMutation } from '@/services/apiHooks';
+import { useAppointmentMutation } from '@/features/appointments/api/appointmentQueries';
 
 export function useRequestHomeVisitMutation() {
-  return useApiMutation({
+  return useAppointmentMutation({
     /** @param {import('@/services/apiTypes').CreateHomeVisitRequest} request */
     buildRequest: (request) => ({ method: 'post', url: '/home-visits', data: request }),
-    recordTypes: ['appointment'],
   });
 }
 
 /** @param {'accept' | 'decline'} answer */
 export function useAnswerHomeVisitMutation(appointmentId, answer, options) {
-  return useApiMutation({
+  return useAppointmentMutation({
     buildRequest: (data) => ({
       method: 'post',
       url: `/home-visits/${appointmentId}/${answer}`,
       data,
     }),
-    recordTypes: ['appointment'],
     ...options,
   });
 }

@@ -59,7 +59,7 @@ export function AcceptSheet({ appointment, isOpen, onClose }) {
           onChange={setDurationMin}
         />
       </Field>
-      {accept.error ? (
+      {accept.error && accept.variables.start === start ? (
         <Notice tone="danger" message={getErrorMessage(accept.error)} />
       ) : (
         <Notice message={t('accept.payment', { amount: formatMoney(appointment.feePkr) })} />

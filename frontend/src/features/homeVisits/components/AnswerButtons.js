@@ -21,7 +21,7 @@ export function AnswerButtons({ appointment, size, variant = 'tonal' }) {
   });
   return (
     <>
-      <Row gap="sm" align="stretch">
+      <Row gap="sm" align="stretch" wrap>
         <Button
           fill
           size={size}
@@ -56,4 +56,4 @@ export function AnswerButtons({ appointment, size, variant = 'tonal' }) {
   );
 }
 
-const styles = StyleSheet.create({ accept: { flex: 1.4 } });
+const styles = StyleSheet.create({ accept: { flexGrow: 1.4 } });

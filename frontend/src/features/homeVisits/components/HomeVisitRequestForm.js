@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -19,9 +18,10 @@ import {
 } from '@/components';
 import { ParticipantsCard } from '@/features/appointments/components/ParticipantsCard';
 import { PriceBar } from '@/features/appointments/components/PriceBar';
+import { formatTimeRange } from '@/features/appointments/formatAppointment';
 import { useNow } from '@/hooks/useNow';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
-import { formatRelativeDate, formatTime } from '@/i18n/format';
+import { formatRelativeDate } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
 import { useActivePatientId } from '@/services/activePatient';
 import { showToast } from '@/services/toasts';
@@ -58,18 +58,23 @@ function NextStepsCard() {
   );
 }
 
-export function HomeVisitRequestForm({ doctor, initialPatientId }) {
+export function HomeVisitRequestForm({ doctor, initialValues }) {
   const { t } = useTranslation('homeVisits');
   const navigation = useNavigation();
   const now = useNow();
   const dates = listRequestDates(now);
   const activePatientId = useActivePatientId();
-  const [patientId, setPatientId] = useState(initialPatientId ?? activePatientId);
+  const [patientId, setPatientId] = useState(initialValues.patientId ?? activePatientId);
   const requestHomeVisit = useRequestHomeVisitMutation();
   const form = useValidatedForm({
     schema,
     context: { now },
-    defaultValues: { address: '', date: dates[0], startTime: null, reason: '' },
+    defaultValues: {
+      address: initialValues.address ?? '',
+      date: dates[0],
+      startTime: null,
+      reason: initialValues.reason ?? '',
+    },
     async onSubmit({ address, reason, ...choice }) {
       const { windowStart, windowEnd } = findWindow(choice, now);
       const request = { patientId, doctorId: doctor.id, address, reason, windowStart, windowEnd };
@@ -81,10 +86,7 @@ export function HomeVisitRequestForm({ doctor, initialPatientId }) {
   const date = useWatch({ control: form.control, name: 'date' });
   const windowOptions = listWindows(date, now).map(({ startTime, windowStart, windowEnd }) => ({
     value: startTime,
-    label: t('appointments:time.range', {
-      from: formatTime(windowStart),
-      to: formatTime(windowEnd),
-    }),
+    label: formatTimeRange(windowStart, windowEnd),
   }));
 
   return (
@@ -102,15 +104,16 @@ export function HomeVisitRequestForm({ doctor, initialPatientId }) {
       }
     >
       <ParticipantsCard doctor={doctor} patientId={patientId} onPatientChange={setPatientId} />
+      <EmergencyNotice />
       <Card gap="lg">
         <TextField
           form={form}
           name="address"
-          icon={MapPin}
           label={t('request.address')}
           placeholder={t('request.addressHint')}
           autoComplete="street-address"
           nextField="reason"
+          multiline
         />
         <TextField
           form={form}
@@ -133,8 +136,10 @@ export function HomeVisitRequestForm({ doctor, initialPatientId }) {
         />
       </Card>
       <NextStepsCard />
-      <EmergencyNotice />
-      <UnsavedChangesGuard hasUnsavedChanges={form.hasUnsavedChanges} />
+      <UnsavedChangesGuard
+        hasUnsavedChanges={form.hasUnsavedChanges}
+        isSubmitting={form.isSubmitting}
+      />
     </Screen>
   );
 }

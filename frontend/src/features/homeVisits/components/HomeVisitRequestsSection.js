@@ -3,29 +3,31 @@ import HousePlus from 'lucide-react-native/icons/house-plus';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 
-import { Card, IconText, ListItem, QueryView, SectionHeader, Text } from '@/components';
+import { Card, IconText, QueryView, SectionHeader, Text } from '@/components';
 import { useAppointmentsQuery } from '@/features/appointments/api/appointmentQueries';
 import { AppointmentCard } from '@/features/appointments/components/AppointmentCard';
+import { CounterpartItem } from '@/features/appointments/components/CounterpartItem';
 import { formatAppointmentTime } from '@/features/appointments/formatAppointment';
 import { isolateText } from '@/i18n';
-import { formatAge, joinList } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
 
 import { AnswerButtons } from './AnswerButtons';
 
 function RequestCard({ appointment }) {
   const navigation = useNavigation();
-  const { id, patient, address, reason } = appointment;
+  const { id, address, reason } = appointment;
   return (
     <Card>
-      <ListItem
-        isFlush
+      <CounterpartItem
+        appointment={appointment}
         icon={HousePlus}
         tone="accent"
-        title={joinList([patient.name, formatAge(patient.dob)])}
-        subtitle={formatAppointmentTime(appointment)}
         onPress={() => navigation.navigate(ROUTES.APPOINTMENT_DETAIL, { appointmentId: id })}
-      />
+      >
+        <Text variant="smallStrong" color="accent">
+          {formatAppointmentTime(appointment)}
+        </Text>
+      </CounterpartItem>
       <Text variant="small">{isolateText(reason)}</Text>
       <IconText icon={MapPin} text={isolateText(address)} />
       <AnswerButtons appointment={appointment} />
@@ -37,20 +39,22 @@ function RequestCard({ appointment }) {
 export function HomeVisitRequestsSection() {
   const { t } = useTranslation('homeVisits');
   const query = useAppointmentsQuery({ scope: 'home_requests' });
+  const requestCount = query.data?.items.length;
+  if (query.isLoading || requestCount === 0) return null;
   return (
-    <QueryView query={query} skeleton={null} isCompact>
-      {({ items }) => (
-        <>
-          {items.length > 0 && <SectionHeader title={t('requests', { count: items.length })} />}
-          {items.map((appointment) =>
+    <>
+      <SectionHeader title={t('requests', { count: requestCount ?? 0 })} />
+      <QueryView query={query} isCompact>
+        {({ items }) =>
+          items.map((appointment) =>
             appointment.requestExpiresAt ? (
               <RequestCard key={appointment.id} appointment={appointment} />
             ) : (
               <AppointmentCard key={appointment.id} appointment={appointment} />
             ),
-          )}
-        </>
-      )}
-    </QueryView>
+          )
+        }
+      </QueryView>
+    </>
   );
 }

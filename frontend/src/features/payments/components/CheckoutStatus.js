@@ -5,8 +5,9 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Timer from 'lucide-react-native/icons/timer';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import Wallet from 'lucide-react-native/icons/wallet';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { EmptyState, Icon, Row, Text } from '@/components';
@@ -51,10 +52,16 @@ export function CheckoutStatus({ payment, checkout: { state, now } }) {
   const { t } = useTranslation('payments');
   // The purpose selects a wording of its own where the catalogue has one.
   const options = { context: payment.purpose, amount: formatMoney(payment.amountPkr) };
+  const title = t(`checkout.${state}.title`, options);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
   return (
     <Animated.View key={state} entering={FadeIn} style={styles.status}>
       <EmptyState
-        title={t(`checkout.${state}.title`, options)}
+        title={title}
         message={t(`checkout.${state}.message`, options)}
         {...ILLUSTRATIONS[state]}
       >

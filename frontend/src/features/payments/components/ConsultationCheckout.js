@@ -1,16 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, QueryView, Screen, SkeletonList } from '@/components';
+import { Button, QueryView, SkeletonList } from '@/components';
 import { useAppointmentQuery } from '@/features/appointments/api/appointmentQueries';
 import { getDisplayStatus } from '@/features/appointments/appointmentRules';
 import { AppointmentSummary } from '@/features/appointments/components/AppointmentSummary';
 import { PayButton } from '@/features/appointments/components/PayButton';
 import { ROUTES } from '@/navigation/routes';
 
-import { CheckoutStatus } from './CheckoutStatus';
+import { CheckoutLayout } from './CheckoutLayout';
 
-function CheckoutActions({ appointment, payment, checkout }) {
+function NextStepButton({ appointment, isRefetching, payment, checkout }) {
   const { t } = useTranslation('payments');
   const navigation = useNavigation();
   const { id: appointmentId, doctorId, patientId, start, mode, reason } = appointment;
@@ -23,19 +24,13 @@ function CheckoutActions({ appointment, payment, checkout }) {
   }
 
   if (checkout.state === 'waiting' || checkout.state === 'stillPending') {
-    const isStillPending = checkout.state === 'stillPending';
     return (
-      <>
-        {isStillPending && (
-          <Button size="large" label={t('checkout.checkAgain')} onPress={checkout.restartPolling} />
-        )}
-        <PayButton
-          appointment={appointment}
-          size="large"
-          variant="tonal"
-          label={t('checkout.reopen')}
-        />
-      </>
+      <PayButton
+        appointment={appointment}
+        size="large"
+        variant="tonal"
+        label={t('checkout.reopen')}
+      />
     );
   }
   if (payment.status !== 'paid' && status !== 'confirmed' && mode !== 'home') {
@@ -46,26 +41,47 @@ function CheckoutActions({ appointment, payment, checkout }) {
   if (checkout.state === 'failed' && status === 'awaitingPayment') {
     return <PayButton appointment={appointment} size="large" label={t('common:actions.retry')} />;
   }
-  return <Button size="large" label={t('appointments:viewVisit')} onPress={openAppointment} />;
+  return (
+    <Button
+      size="large"
+      label={t('appointments:viewVisit')}
+      // Until the refetch ends, the visit would ask for the payment again.
+      isLoading={isRefetching && status === 'awaitingPayment'}
+      onPress={openAppointment}
+    />
+  );
 }
 
 export function ConsultationCheckout({ payment, checkout }) {
-  const { t } = useTranslation('payments');
+  const navigation = useNavigation();
   const query = useAppointmentQuery(payment.refId);
+  const appointment = query.data;
+  // Another attempt replaced this one: an earlier one was paid, or a later one's reply was lost.
+  const isSuperseded = payment.status === 'expired' && appointment?.paymentId !== payment.id;
+  const replacementId = isSuperseded ? appointment?.paymentId : null;
+
+  useEffect(() => {
+    if (replacementId) navigation.setParams({ paymentId: replacementId });
+  }, [replacementId, navigation]);
+
   return (
-    <Screen
-      title={t('checkout.title')}
-      offlineMessage={t('checkout.offline')}
-      footer={
-        query.data && (
-          <CheckoutActions appointment={query.data} payment={payment} checkout={checkout} />
+    <CheckoutLayout
+      payment={payment}
+      checkout={checkout}
+      action={
+        appointment && (
+          <NextStepButton
+            appointment={appointment}
+            isRefetching={query.isRefetching}
+            payment={payment}
+            checkout={checkout}
+          />
         )
       }
     >
-      <CheckoutStatus payment={payment} checkout={checkout} />
       <QueryView query={query} skeleton={<SkeletonList count={1} bodyHeight={112} />} isCompact>
-        {(appointment) => <AppointmentSummary appointment={appointment} />}
+        {() => <AppointmentSummary appointment={appointment} />}
       </QueryView>
-    </Screen>
+    </CheckoutLayout>
   );
 }

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Card, ListItem, Stack, Text } from '@/components';
-import { formatMoney, formatRelativeDate } from '@/i18n/format';
+import { Card, ListItem } from '@/components';
+import { formatRelativeDate } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
 import { toPakistanDate } from '@/utils/dates';
 
 import { PaymentStatusBadge } from './PaymentStatusBadge';
+import { PriceTag } from './PriceTag';
 import { PurposeIcon } from './PurposeIcon';
 import { formatPaymentTitle } from '../formatPayment';
 
@@ -25,10 +26,9 @@ export function PaymentCard({ payment, title = formatPaymentTitle(payment), chil
         title={title}
         subtitle={formatRelativeDate(toPakistanDate(payment.createdAt))}
         trailing={
-          <Stack gap="xs" align="flex-end">
-            <Text variant="bodyStrong">{formatMoney(payment.amountPkr)}</Text>
+          <PriceTag amountPkr={payment.amountPkr}>
             <PaymentStatusBadge status={payment.status} />
-          </Stack>
+          </PriceTag>
         }
       />
       {children}

@@ -1,32 +1,60 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import HousePlus from 'lucide-react-native/icons/house-plus';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Screen } from '@/components';
+import { Button } from '@/components';
+import { getHomeVisitRoute } from '@/features/homeVisits/homeVisitRoute';
+import { useSubscriptionsQuery } from '@/features/subscriptions/api/subscriptionQueries';
+import { hasHomeVisitPlan } from '@/features/subscriptions/planRules';
+import { ROUTES } from '@/navigation/routes';
 
-import { CheckoutStatus } from './CheckoutStatus';
+import { CheckoutLayout } from './CheckoutLayout';
 import { PaymentCard } from './PaymentCard';
 
-/** Every outcome leads back to Plans, which shows the subscription or sells it again. */
-export function SubscriptionCheckout({ payment, checkout }) {
+function NextStepButton({ payment }) {
   const { t } = useTranslation('payments');
   const navigation = useNavigation();
-  const footer = (
-    <>
-      {checkout.state === 'stillPending' && (
-        <Button size="large" label={t('checkout.checkAgain')} onPress={checkout.restartPolling} />
-      )}
+  const { homeVisit } = useRoute().params;
+  const { data: subscriptions, isFetching } = useSubscriptionsQuery();
+
+  if (payment.status !== 'paid') {
+    return (
       <Button
         size="large"
         variant={payment.status === 'pending' ? 'tonal' : 'primary'}
-        label={t(payment.status === 'paid' ? 'common:actions.continue' : 'checkout.backToPlans')}
+        label={t('checkout.backToPlans')}
+        onPress={() => navigation.replace(ROUTES.PLANS, { homeVisit })}
+      />
+    );
+  }
+  if (!hasHomeVisitPlan(subscriptions?.items)) {
+    return (
+      <Button
+        size="large"
+        label={t('common:actions.done')}
+        isLoading={isFetching}
         onPress={navigation.goBack}
       />
-    </>
-  );
+    );
+  }
   return (
-    <Screen title={t('checkout.title')} offlineMessage={t('checkout.offline')} footer={footer}>
-      <CheckoutStatus payment={payment} checkout={checkout} />
+    <Button
+      size="large"
+      icon={HousePlus}
+      label={t('subscriptions:requestHomeVisit')}
+      onPress={() => navigation.replace(...getHomeVisitRoute(homeVisit))}
+    />
+  );
+}
+
+export function SubscriptionCheckout({ payment, checkout }) {
+  return (
+    <CheckoutLayout
+      payment={payment}
+      checkout={checkout}
+      action={<NextStepButton payment={payment} />}
+    >
       <PaymentCard payment={payment} />
-    </Screen>
+    </CheckoutLayout>
   );
 }

@@ -10,7 +10,11 @@ function PaymentAttempt({ paymentId }) {
   const { t } = useTranslation('payments');
   const checkout = useCheckout(paymentId);
   return (
-    <QueryScreen query={checkout.query} title={t('checkout.title')}>
+    <QueryScreen
+      query={checkout.query}
+      title={t('checkout.title')}
+      offlineMessage={t('checkout.offline')}
+    >
       {(payment) =>
         payment.purpose === 'consultation' ? (
           <ConsultationCheckout payment={payment} checkout={checkout} />

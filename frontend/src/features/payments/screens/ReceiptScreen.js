@@ -7,7 +7,7 @@ import {
   DetailRow,
   Divider,
   Notice,
-  QueryView,
+  QueryScreen,
   Screen,
   SkeletonList,
   Stack,
@@ -69,25 +69,27 @@ export function ReceiptScreen({ navigation, route }) {
   const openAppointment = (appointmentId) =>
     navigation.navigate(ROUTES.APPOINTMENT_DETAIL, { appointmentId }, { pop: true });
   return (
-    <Screen
+    <QueryScreen
+      query={query}
       title={t('receipt.title')}
-      onRefresh={query.refetch}
-      footer={query.data?.paidAt && <ShareButton payment={query.data} />}
+      skeleton={<SkeletonList count={1} bodyHeight={280} />}
     >
-      <QueryView query={query} skeleton={<SkeletonList count={1} bodyHeight={280} />}>
-        {(payment) => (
-          <>
-            <ReceiptCard payment={payment} />
-            {payment.purpose === 'consultation' && (
-              <Button
-                variant="tonal"
-                label={t('appointments:viewVisit')}
-                onPress={() => openAppointment(payment.refId)}
-              />
-            )}
-          </>
-        )}
-      </QueryView>
-    </Screen>
+      {(payment) => (
+        <Screen
+          title={t('receipt.title')}
+          onRefresh={query.refetch}
+          footer={payment.paidAt && <ShareButton payment={payment} />}
+        >
+          <ReceiptCard payment={payment} />
+          {payment.purpose === 'consultation' && (
+            <Button
+              variant="tonal"
+              label={t('appointments:viewVisit')}
+              onPress={() => openAppointment(payment.refId)}
+            />
+          )}
+        </Screen>
+      )}
+    </QueryScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { useApiMutation, useApiQuery } from '@/services/apiHooks';
+import { storeRecord, useApiMutation, useApiQuery } from '@/services/apiHooks';
 
 export function useRatingQuery(appointmentId) {
   return useApiQuery({
@@ -12,12 +12,10 @@ export function useRatingDistributionQuery(doctorId) {
 }
 
 export function useCreateRatingMutation(appointmentId) {
+  const url = `/appointments/${appointmentId}/rating`;
   return useApiMutation({
-    buildRequest: (stars) => ({
-      method: 'post',
-      url: `/appointments/${appointmentId}/rating`,
-      data: { stars },
-    }),
-    recordTypes: ['appointment', 'doctor'],
+    buildRequest: (stars) => ({ method: 'post', url, data: { stars } }),
+    recordTypes: ['doctor', 'appointment'],
+    onSuccess: (rating) => storeRecord(url, rating),
   });
 }

@@ -55,7 +55,7 @@ function RatingForm({ appointmentId }) {
         <Button
           variant="tonal"
           label={t('send')}
-          isLoading={createRating.isPending || createRating.isSuccess}
+          isLoading={createRating.isPending}
           onPress={() => createRating.mutate(stars, { onSuccess: () => showToast(t('sent')) })}
         />
       )}

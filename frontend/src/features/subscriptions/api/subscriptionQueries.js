@@ -26,11 +26,10 @@ export function useSavePlanMutation(planId) {
   });
 }
 
-export function usePurchasePlanMutation(options) {
+export function usePurchasePlanMutation() {
   return useApiMutation({
     buildRequest: (planId) => ({ method: 'post', url: `/plans/${planId}/purchases` }),
     recordTypes: ['payment', 'plan'],
-    ...options,
   });
 }
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Card, ListItem, Stack, Text } from '@/components';
+import { Badge, Card, ListItem } from '@/components';
 import { SelectionMark } from '@/features/patients/components/SelectionMark';
-import { formatMoney } from '@/i18n/format';
+import { PriceTag } from '@/features/payments/components/PriceTag';
 import { useTheme } from '@/theme';
 
 import { formatPlanTerms } from '../formatPlan';
@@ -23,12 +23,11 @@ export function PlanOption({ plan, savingPercent, isSelected, onPress }) {
         title={plan.name}
         subtitle={formatPlanTerms(plan)}
         trailing={
-          <Stack gap="xs" align="flex-end">
-            <Text variant="bodyStrong">{formatMoney(plan.pricePkr)}</Text>
+          <PriceTag amountPkr={plan.pricePkr}>
             {savingPercent > 0 && (
               <Badge tone="success" label={t('saving', { percent: savingPercent })} />
             )}
-          </Stack>
+          </PriceTag>
         }
       />
     </Card>

@@ -2,8 +2,8 @@ import Crown from 'lucide-react-native/icons/crown';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Card, IconButton, ListItem, QueryList, Screen, Stack, Text } from '@/components';
-import { formatMoney } from '@/i18n/format';
+import { Badge, Card, IconButton, ListItem, QueryList, Screen } from '@/components';
+import { PriceTag } from '@/features/payments/components/PriceTag';
 import { ROUTES } from '@/navigation/routes';
 
 import { usePlansQuery } from '../api/subscriptionQueries';
@@ -20,13 +20,12 @@ function PlanCard({ plan, onPress }) {
         title={plan.name}
         subtitle={formatPlanTerms(plan)}
         trailing={
-          <Stack gap="xs" align="flex-end">
-            <Text variant="bodyStrong">{formatMoney(plan.pricePkr)}</Text>
+          <PriceTag amountPkr={plan.pricePkr}>
             <Badge
               tone={plan.isRetired ? 'neutral' : 'success'}
               label={t(plan.isRetired ? 'editor.retired' : 'editor.onSale')}
             />
-          </Stack>
+          </PriceTag>
         }
       />
     </Card>

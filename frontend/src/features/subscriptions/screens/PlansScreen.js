@@ -7,6 +7,7 @@ import {
   Card,
   EmptyState,
   IconText,
+  QueryScreen,
   QueryView,
   Screen,
   SectionHeader,
@@ -14,6 +15,7 @@ import {
   Stack,
 } from '@/components';
 import { PriceBar } from '@/features/appointments/components/PriceBar';
+import { getHomeVisitRoute } from '@/features/homeVisits/homeVisitRoute';
 import { useNow } from '@/hooks/useNow';
 import { formatDate } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
@@ -60,27 +62,22 @@ function PlanOptions({ plans, selectedPlan, onSelect }) {
   );
 }
 
-/** `doctorId` is the doctor whose home visit the patient was about to request. */
-export function PlansScreen({ navigation, route }) {
+function PlanPurchase({ plansQuery, subscriptions, homeVisit, navigation }) {
   const { t } = useTranslation('subscriptions');
   const now = useNow();
-  const plansQuery = usePlansQuery();
   const plans = plansQuery.data?.items ?? [];
-  const subscriptions = useSubscriptionsQuery().data?.items ?? [];
   const isSubscribed = hasHomeVisitPlan(subscriptions);
   const [planId, setPlanId] = useState(null);
   const plan =
     plans.find(({ id }) => id === planId) ??
     plans.find(({ includesHomeVisit }) => includesHomeVisit) ??
     plans[0];
-  const purchase = usePurchasePlanMutation({
-    onSuccess: (payment) => navigation.navigate(ROUTES.CHECKOUT, { paymentId: payment.id }),
-  });
+  const purchase = usePurchasePlanMutation();
 
-  function requestHomeVisit() {
-    const doctorId = route.params?.doctorId;
-    if (doctorId) navigation.replace(ROUTES.HOME_VISIT_REQUEST, { doctorId });
-    else navigation.replace(ROUTES.DOCTOR_SEARCH, { mode: 'home' });
+  function purchasePlan() {
+    purchase.mutate(plan.id, {
+      onSuccess: ({ id }) => navigation.replace(ROUTES.CHECKOUT, { paymentId: id, homeVisit }),
+    });
   }
 
   const footer = plan && (
@@ -94,7 +91,7 @@ export function PlansScreen({ navigation, route }) {
         label={t(isSubscribed ? 'renew' : 'appointments:booking.submit')}
         variant={isSubscribed ? 'tonal' : 'primary'}
         isLoading={purchase.isPending}
-        onPress={() => purchase.mutate(plan.id)}
+        onPress={purchasePlan}
       />
     </>
   );
@@ -110,7 +107,7 @@ export function PlansScreen({ navigation, route }) {
         <SubscriptionCard
           key={subscription.id}
           subscription={subscription}
-          onRequestHomeVisit={requestHomeVisit}
+          onRequestHomeVisit={() => navigation.replace(...getHomeVisitRoute(homeVisit))}
         />
       ))}
       <SectionHeader title={t(isSubscribed ? 'addTime' : 'choose')} />
@@ -118,5 +115,22 @@ export function PlansScreen({ navigation, route }) {
         {() => <PlanOptions plans={plans} selectedPlan={plan} onSelect={setPlanId} />}
       </QueryView>
     </Screen>
+  );
+}
+
+export function PlansScreen({ navigation, route }) {
+  const { t } = useTranslation('subscriptions');
+  const plansQuery = usePlansQuery();
+  return (
+    <QueryScreen query={useSubscriptionsQuery()} title={t('title')}>
+      {({ items }) => (
+        <PlanPurchase
+          plansQuery={plansQuery}
+          subscriptions={items}
+          homeVisit={route.params?.homeVisit}
+          navigation={navigation}
+        />
+      )}
+    </QueryScreen>
   );
 }

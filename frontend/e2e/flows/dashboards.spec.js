@@ -1,0 +1,66 @@
+const { bookAppointment, createParticipants } = require('../../dev/testData/appointments');
+const { getText } = require('../support/actions');
+const { expect, test } = require('../support/fixtures');
+
+/** Restarts the app, records the URL of each request, and holds every reply until it is released. */
+async function restartWithHeldReplies(page, api) {
+  const urls = new Set();
+  let releaseReplies;
+  const release = new Promise((resolve) => (releaseReplies = resolve));
+  await page.route(`${api.url}/**`, async (route) => {
+    urls.add(route.request().url());
+    await release;
+    await route.continue();
+  });
+  await page.reload();
+  await page.getByRole('tablist').waitFor();
+  return { urls, releaseReplies };
+}
+
+function waitForQueries(page) {
+  return page.waitForFunction(() => globalThis.nabzPreview.queryClient.isFetching() === 0);
+}
+
+for (const role of ['patient', 'doctor', 'pharmacist', 'admin']) {
+  test(`the ${role}'s dashboard sends every request before the first reply`, async ({
+    api,
+    openApp,
+  }) => {
+    const page = await openApp(await api.signInAs(role));
+    await page.addInitScript(() =>
+      Object.keys(localStorage)
+        .filter((key) => key.startsWith('encrypted:'))
+        .forEach((key) => localStorage.removeItem(key)),
+    );
+    const { urls, releaseReplies } = await restartWithHeldReplies(page, api);
+    // Requests are sent in order, so the dashboard's have all been recorded before this one.
+    await page.evaluate((url) => void fetch(url), `${api.url}/ready`);
+    await expect.poll(() => urls.has(`${api.url}/ready`)).toBe(true);
+    const initialUrls = [...urls];
+
+    releaseReplies();
+    await waitForQueries(page);
+
+    expect([...urls]).toEqual(initialUrls);
+  });
+}
+
+for (const [role, expectedName] of [
+  ['patient', 'Dr. Sara Khan'],
+  ['doctor', 'Amna Riaz'],
+]) {
+  test(`the ${role}'s dashboard shows the stored next visit before any reply`, async ({
+    api,
+    openApp,
+  }) => {
+    const participants = await createParticipants(api);
+    await bookAppointment(api, participants.patient, participants.doctor);
+    const page = await openApp(participants[role]);
+    await getText(page, expectedName).first().waitFor();
+    await page.waitForLoadState('networkidle');
+
+    await restartWithHeldReplies(page, api);
+
+    await expect(getText(page, expectedName).first()).toBeVisible();
+  });
+}

@@ -1,3 +1,4 @@
+const { bookAppointment, createLongNamedParticipants } = require('../../dev/testData/appointments');
 const { startVirtualAppointment } = require('../../dev/testData/calls');
 const { getButton, getText, openScreen } = require('../support/actions');
 const { expectRemoteVideo, joinCall, openCall } = require('../support/calls');
@@ -5,7 +6,10 @@ const { test } = require('../support/fixtures');
 const { captureScreen } = require('../support/screenshots');
 
 test('video visit', async ({ api, openApp }) => {
-  const { patient, doctor, appointmentId } = await startVirtualAppointment(api);
+  const { patient, doctor, appointmentId } = await startVirtualAppointment(
+    api,
+    await createLongNamedParticipants(api),
+  );
   const patientPage = await openApp(patient);
   await openCall(patientPage, appointmentId);
   await patientPage.getByRole('img', { name: 'Your video' }).waitFor();
@@ -16,7 +20,7 @@ test('video visit', async ({ api, openApp }) => {
 
   const doctorPage = await openApp(doctor);
   await joinCall(doctorPage, appointmentId);
-  await expectRemoteVideo(doctorPage, 'Amna Riaz');
+  await expectRemoteVideo(doctorPage, patient.user.name);
   await patientPage.getByRole('switch', { name: 'Mute' }).click();
   await captureScreen(doctorPage, 'calls-connected');
   await patientPage.getByRole('switch', { name: 'Audio only' }).click();
@@ -24,6 +28,13 @@ test('video visit', async ({ api, openApp }) => {
   await captureScreen(patientPage, 'calls-audio-only');
   await getButton(doctorPage, 'Note').click();
   await captureScreen(doctorPage, 'calls-minimised');
+  const nextAppointment = await bookAppointment(api, await api.createPatient(), doctor);
+  await openScreen(doctorPage, 'Call', { appointmentId: nextAppointment.id });
+  await getText(doctorPage, "You're in another call").waitFor();
+  await captureScreen(doctorPage, 'calls-other-call');
+  await doctorPage.getByRole('button', { name: 'Tap to return to the call' }).click();
+  await getButton(doctorPage, 'Leave call').click();
+  await captureScreen(doctorPage, 'calls-left');
 
   await doctor.post(`/appointments/${appointmentId}/complete`);
   await getText(patientPage, 'This visit has ended').waitFor();

@@ -1,7 +1,12 @@
+const {
+  createLongNamedParticipants,
+  requestHomeVisit,
+} = require('../../dev/testData/appointments');
+const { startVirtualAppointment } = require('../../dev/testData/calls');
 const { createVerifiedProfessional } = require('../../dev/testData/professionals');
 const { getButton, getText, openTab } = require('../support/actions');
 const { test } = require('../support/fixtures');
-const { captureQueryStates, captureScreen } = require('../support/screenshots');
+const { captureScreen } = require('../support/screenshots');
 
 const TALL_PHONE = { viewport: { width: 390, height: 1200 } };
 
@@ -11,8 +16,6 @@ test("patient's home and More", async ({ api, openApp }) => {
   await captureScreen(page, 'home-patient');
   await openTab(page, 'More');
   await captureScreen(page, 'more-patient');
-  await openTab(page, 'Home');
-  await captureQueryStates(page, 'home-patient');
 });
 
 test("new patient's home", async ({ api, openApp }) => {
@@ -23,15 +26,28 @@ test("new patient's home", async ({ api, openApp }) => {
   await captureScreen(page, 'home-patient-new');
 });
 
-test("doctor's home", async ({ api, openApp }) => {
+test("doctor's home and More", async ({ api, openApp }) => {
   const page = await openApp(await api.signInAs('doctor'), TALL_PHONE);
   await getText(page, 'Up next').waitFor();
   await captureScreen(page, 'home-doctor');
-  await captureQueryStates(page, 'home-doctor');
+  await openTab(page, 'More');
+  await captureScreen(page, 'more-doctor');
 });
 
 test("new doctor's home", async ({ api, openApp }) => {
   const page = await openApp(await createVerifiedProfessional(api, 'doctor'));
   await getText(page, 'Up next').waitFor();
   await captureScreen(page, 'home-doctor-new');
+});
+
+test('both homes during a visit', async ({ api, openApp }) => {
+  const { patient, doctor } = await createLongNamedParticipants(api);
+  await requestHomeVisit(api, patient, doctor);
+  await startVirtualAppointment(api, { patient, doctor });
+  const patientPage = await openApp(patient);
+  await getButton(patientPage, 'Join video visit').waitFor();
+  await captureScreen(patientPage, 'home-patient-call');
+  const doctorPage = await openApp(doctor, TALL_PHONE);
+  await getButton(doctorPage, 'Start visit').waitFor();
+  await captureScreen(doctorPage, 'home-doctor-call');
 });

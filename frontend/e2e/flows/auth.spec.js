@@ -71,15 +71,34 @@ test('asks before leaving an edited form', async ({ openApp }) => {
   await expect(getButton(page, 'Sign in')).toBeVisible();
 });
 
+async function fillResetForm(page, api, email) {
+  await getButton(page, 'Forgot password?').click();
+  await fillField(page, 'Email', email);
+  await getButton(page, 'Send code').click();
+  await fillField(page, '6-digit code', await readResetCode(api, email));
+  await fillField(page, 'New password', 'a brand new password');
+}
+
 test('resets the password with the emailed code', async ({ api, openApp }) => {
   const { user } = await api.createPatient();
   const page = await openApp();
-  await getButton(page, 'Forgot password?').click();
-  await fillField(page, 'Email', user.email);
-  await getButton(page, 'Send code').click();
+  await fillResetForm(page, api, user.email);
 
-  await fillField(page, '6-digit code', await readResetCode(api, user.email));
-  await fillField(page, 'New password', 'a brand new password');
+  await getButton(page, 'Set new password').click();
+
+  await expect(page.getByRole('tab', { name: 'More' })).toBeVisible();
+});
+
+test('a reset whose reply was lost signs in on the second attempt', async ({ api, openApp }) => {
+  const { user } = await api.createPatient();
+  const page = await openApp();
+  await fillResetForm(page, api, user.email);
+  await page.route('**/auth/reset-password', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await getButton(page, 'Set new password').click();
+  await page.getByText('This needs a connection').waitFor();
+
   await getButton(page, 'Set new password').click();
 
   await expect(page.getByRole('tab', { name: 'More' })).toBeVisible();

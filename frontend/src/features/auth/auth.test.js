@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { fillField, pressButton } from '@test/actions';
 import { api, renderApp } from '@test/renderApp';
 
 import { PASSWORD } from '../../../dev/testApi';
@@ -8,29 +9,29 @@ test('signs in and shows the tabs of the role', async () => {
   const { user } = await api.createPatient();
   await renderApp();
 
-  await userEvent.paste(await screen.findByLabelText('Email'), user.email);
-  await userEvent.paste(screen.getByLabelText('Password'), PASSWORD);
-  await userEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  await fillField('Email', user.email);
+  await fillField('Password', PASSWORD);
+  await pressButton('Sign in');
 
   expect(await screen.findByRole('tab', { name: 'More' })).toBeOnTheScreen();
 });
 
 test('names a password that is too short at sign-up', async () => {
   await renderApp();
-  await userEvent.press(await screen.findByRole('button', { name: 'Create an account' }));
+  await pressButton('Create an account');
 
-  await userEvent.paste(await screen.findByLabelText('Password'), 'short');
-  await userEvent.press(screen.getByRole('button', { name: 'Create account' }));
+  await fillField('Password', 'short');
+  await pressButton('Create account');
 
   expect(await screen.findByText('Use at least 8 characters')).toBeOnTheScreen();
 });
 
 test('asks for the emailed code after a reset request', async () => {
   await renderApp();
-  await userEvent.press(await screen.findByRole('button', { name: 'Forgot password?' }));
+  await pressButton('Forgot password?');
 
-  await userEvent.paste(await screen.findByLabelText('Email'), 'nobody@example.com');
-  await userEvent.press(screen.getByRole('button', { name: 'Send code' }));
+  await fillField('Email', 'nobody@example.com');
+  await pressButton('Send code');
 
   expect(await screen.findByLabelText('6-digit code')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, EmailField, EmptyState, Screen } from '@/components';
+import { Card, EmailField, EmptyState, FormScreen } from '@/components';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { ROUTES } from '@/navigation/routes';
 import { emailSchema, yup } from '@/utils/schemas';
@@ -23,16 +23,11 @@ export function ForgotPasswordScreen({ navigation, route }) {
   });
 
   return (
-    <Screen
+    <FormScreen
+      form={form}
       title={t('reset.title')}
-      footer={
-        <Button
-          size="large"
-          label={t('reset.sendCode')}
-          isLoading={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
+      submitLabel={t('reset.sendCode')}
+      hasUnsavedChanges={false}
     >
       <Card gap="lg">
         <EmptyState
@@ -43,6 +38,6 @@ export function ForgotPasswordScreen({ navigation, route }) {
         />
         <EmailField form={form} returnKeyType="send" onSubmitEditing={form.submit} />
       </Card>
-    </Screen>
+    </FormScreen>
   );
 }

@@ -2,7 +2,15 @@ import Hash from 'lucide-react-native/icons/hash';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, EmptyState, PasswordField, Screen, TextField } from '@/components';
+import {
+  Button,
+  Card,
+  DetailRow,
+  EmptyState,
+  FormScreen,
+  PasswordField,
+  TextField,
+} from '@/components';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { showToast } from '@/services/toasts';
 import { newPasswordSchema, yup } from '@/utils/schemas';
@@ -32,36 +40,38 @@ export function ResetPasswordScreen({ navigation, route }) {
     schema,
     defaultValues: { code: '', password: '' },
     async onSubmit({ code, password }) {
+      // An attempt whose reply was lost may have spent the code and set the password.
+      if (resetPassword.error?.isConnectionFailure && (await trySignIn(password))) return;
       await resetPassword.mutateAsync({ email, code, password });
       showToast(t('reset.done'));
       // The code is spent, so a failed sign-in continues on the sign-in screen.
-      await signIn.mutateAsync({ email, password }).catch(() => navigation.popToTop());
+      if (!(await trySignIn(password))) navigation.popToTop();
     },
   });
+
+  function trySignIn(password) {
+    return signIn.mutateAsync({ email, password }).catch(() => null);
+  }
 
   function resendCode() {
     requestCode.mutate(email, { onSuccess: () => showToast(t('reset.codeResent')) });
   }
 
   return (
-    <Screen
+    <FormScreen
+      form={form}
       title={t('reset.title')}
-      footer={
-        <Button
-          size="large"
-          label={t('reset.action')}
-          isLoading={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
+      submitLabel={t('reset.action')}
+      hasUnsavedChanges={false}
     >
       <Card gap="lg">
         <EmptyState
           isCompact
           icon={MailCheck}
           title={t('reset.sentTitle')}
-          message={t('reset.sentMessage', { email })}
+          message={t('reset.sentMessage')}
         />
+        <DetailRow label={t('common:fields.email')} value={email} />
         <TextField
           form={form}
           name="code"
@@ -87,6 +97,6 @@ export function ResetPasswordScreen({ navigation, route }) {
         isLoading={requestCode.isPending}
         onPress={resendCode}
       />
-    </Screen>
+    </FormScreen>
   );
 }

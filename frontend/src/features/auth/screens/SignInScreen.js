@@ -12,6 +12,7 @@ import {
   PasswordField,
   Row,
   Stack,
+  SubmitButton,
   Text,
 } from '@/components';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
@@ -62,10 +63,10 @@ export function SignInScreen({ navigation }) {
           {t('signIn.title')}
         </Text>
         {hasSessionExpired && !signIn.error && <Notice message={t('errors:unauthenticated')} />}
-        {signIn.error && <Notice tone="danger" message={getErrorMessage(signIn.error)} />}
-        <EmailField form={form} nextField="password" />
-        <Stack gap="xs">
+        <EmailField form={form} autoComplete="username" nextField="password" />
+        <Stack gap="sm">
           <PasswordField form={form} returnKeyType="go" onSubmitEditing={form.submit} />
+          {signIn.error && <Notice tone="danger" message={getErrorMessage(signIn.error)} />}
           <Row justify="flex-end">
             <Button
               variant="link"
@@ -76,12 +77,7 @@ export function SignInScreen({ navigation }) {
               }
             />
           </Row>
-          <Button
-            size="large"
-            label={t('signIn.action')}
-            isLoading={form.isSubmitting}
-            onPress={form.submit}
-          />
+          <SubmitButton form={form} size="large" label={t('signIn.action')} />
         </Stack>
       </Card>
       <Row gap="xs" justify="center" wrap>

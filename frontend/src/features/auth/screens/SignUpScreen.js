@@ -1,49 +1,27 @@
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Pill from 'lucide-react-native/icons/pill';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
-import User from 'lucide-react-native/icons/user';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  Card,
-  EmailField,
-  Notice,
-  PasswordField,
-  PhoneField,
-  Screen,
-  SelectField,
-  TextField,
-  UnsavedChangesGuard,
-} from '@/components';
+import { Card, FormScreen, Notice, SelectField } from '@/components';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
-import {
-  emailSchema,
-  newPasswordSchema,
-  personNameSchema,
-  phoneSchema,
-  yup,
-} from '@/utils/schemas';
+import { yup } from '@/utils/schemas';
 
+import { accountSchema, EMPTY_ACCOUNT } from '../accountForm';
 import { useSignUpMutation } from '../api/authQueries';
+import { AccountFields } from '../components/AccountFields';
 
 const ICON_BY_ROLE = { patient: HeartPulse, doctor: Stethoscope, pharmacist: Pill };
 
-const schema = yup.object({
-  role: yup.string().required(),
-  name: personNameSchema,
-  email: emailSchema,
-  phone: phoneSchema,
-  password: newPasswordSchema,
-});
+const schema = accountSchema.shape({ role: yup.string().required() });
 
 export function SignUpScreen() {
   const { t } = useTranslation('auth');
   const signUp = useSignUpMutation();
   const form = useValidatedForm({
     schema,
-    defaultValues: { role: 'patient', name: '', email: '', phone: '', password: '' },
+    defaultValues: { role: 'patient', ...EMPTY_ACCOUNT },
     fieldByErrorCode: { email_taken: 'email' },
     onSubmit: signUp.mutateAsync,
   });
@@ -54,42 +32,12 @@ export function SignUpScreen() {
   }));
 
   return (
-    <Screen
-      title={t('signUp.title')}
-      footer={
-        <Button
-          size="large"
-          label={t('signUp.action')}
-          isLoading={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
-    >
+    <FormScreen form={form} title={t('signUp.title')} submitLabel={t('signUp.action')}>
       <Card>
         <SelectField form={form} name="role" label={t('signUp.role')} options={roleOptions} />
         <Notice tone="primary" icon={ICON_BY_ROLE[role]} message={t(`signUp.roleHints.${role}`)} />
       </Card>
-      <Card gap="lg">
-        <TextField
-          form={form}
-          name="name"
-          label={t('common:fields.name')}
-          icon={User}
-          autoComplete="name"
-          autoCapitalize="words"
-          nextField="email"
-        />
-        <EmailField form={form} nextField="phone" />
-        <PhoneField form={form} nextField="password" />
-        <PasswordField
-          form={form}
-          hint={t('passwordHint')}
-          autoComplete="new-password"
-          returnKeyType="go"
-          onSubmitEditing={form.submit}
-        />
-      </Card>
-      <UnsavedChangesGuard hasUnsavedChanges={form.hasUnsavedChanges} />
-    </Screen>
+      <AccountFields form={form} passwordHint={t('passwordHint')} />
+    </FormScreen>
   );
 }

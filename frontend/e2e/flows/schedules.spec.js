@@ -8,10 +8,9 @@ test('a doctor sets overnight hours and copies them to another day', async ({ ap
   await openTab(page, 'Schedule');
 
   await page.getByRole('button', { name: 'Friday' }).click();
-  await getButton(page, 'Add hours').click();
   await pickDateTime(page, 'From', '23:00');
   await pickDateTime(page, 'Until', '01:00');
-  await expect(getText(page, '4 visits')).toBeVisible();
+  await expect(getText(page, 'Fits 4 visits')).toBeVisible();
   await page.getByRole('checkbox', { name: 'Sat' }).click();
   await getButton(page, 'Save').click();
 
@@ -20,28 +19,54 @@ test('a doctor sets overnight hours and copies them to another day', async ({ ap
   );
 });
 
-test('overlapping hours are named, and save once one period is removed', async ({
-  api,
-  openApp,
-}) => {
-  const page = await openApp(await createDoctor(api, { hours: [] }));
+async function submitOverlappingHours(page) {
   await getButton(page, 'Set your hours').click();
   await getButton(page, 'Add hours').click();
-  await getButton(page, 'Add hours').click();
   await pickDateTime(page, 'From', '12:00');
-
   await getButton(page, 'Save').click();
+}
+
+test('overlapping hours are named', async ({ api, openApp }) => {
+  const page = await openApp(await createDoctor(api, { hours: [] }));
+
+  await submitOverlappingHours(page);
+
   await expect(getText(page, 'Your hours overlap on Monday at 12:00 pm.')).toBeVisible();
+});
+
+test('hours save once the overlapping period is removed', async ({ api, openApp }) => {
+  const page = await openApp(await createDoctor(api, { hours: [] }));
+  await submitOverlappingHours(page);
+
   await getButton(page, 'Remove 9:00 am to 1:00 pm').click();
   await getButton(page, 'Save').click();
 
   await expect(getText(page, 'Hours saved')).toBeVisible();
 });
 
-test('blocking a booked date cancels its visit, and the date can be unblocked', async ({
+test('saving a second day keeps the first while the refetch is pending', async ({
   api,
   openApp,
 }) => {
+  const doctor = await createDoctor(api, { hours: [], modes: ['virtual'] });
+  const page = await openApp(doctor);
+  await openTab(page, 'Schedule');
+  await page.getByRole('button', { name: 'Monday' }).click();
+  await page.route('**/me/weekly-hours', (route) => {
+    if (route.request().method() !== 'GET') route.continue();
+  });
+
+  await getButton(page, 'Save').click();
+  await page.getByRole('button', { name: 'Tuesday' }).click();
+  await getButton(page, 'Add hours').click();
+  await getButton(page, 'Save').click();
+
+  await expect
+    .poll(async () => (await doctor.get('/me/weekly-hours')).items)
+    .toMatchObject([{ weekday: 1 }, { weekday: 2 }]);
+});
+
+test('blocking a booked date cancels its visit', async ({ api, openApp }) => {
   const doctor = await createDoctor(api);
   const patient = await api.createPatient();
   const { id } = await bookAppointment(api, patient, doctor, {
@@ -54,11 +79,22 @@ test('blocking a booked date cancels its visit, and the date can be unblocked', 
   await getButton(page, 'Block dates').click();
   await pickDateTime(page, 'First day', getDateAhead(3));
   await getButton(page, 'Cancel and refund 1 visit').click();
-  await page.getByRole('button', { name: 'Unblock' }).click();
 
-  await expect(getText(page, 'No blocked dates')).toBeVisible();
+  await expect(getText(page, 'Dates blocked')).toBeVisible();
   expect(await patient.get(`/appointments/${id}`)).toMatchObject({
     status: 'cancelled',
     cancellationReason: 'date_blocked',
   });
+});
+
+test('an unblocked date leaves the list', async ({ api, openApp }) => {
+  const doctor = await createDoctor(api);
+  await doctor.post('/me/blocked-dates', { fromDate: getDateAhead(3), toDate: getDateAhead(3) });
+  const page = await openApp(doctor);
+  await openTab(page, 'Schedule');
+  await page.getByRole('radio', { name: 'Blocked dates' }).click();
+
+  await page.getByRole('button', { name: 'Unblock' }).click();
+
+  await expect(getText(page, 'No blocked dates')).toBeVisible();
 });

@@ -12,17 +12,17 @@ function parseMinuteOfDay(time) {
 }
 
 /** An end time that is not after the start time is on the next day. */
-function calculateLength({ startTime, endTime }) {
+function calculateLengthMin({ startTime, endTime }) {
   const difference = parseMinuteOfDay(endTime) - parseMinuteOfDay(startTime);
   return difference > 0 ? difference : difference + MINUTES_PER_DAY;
 }
 
 export function isOvernight(period) {
-  return parseMinuteOfDay(period.startTime) + calculateLength(period) > MINUTES_PER_DAY;
+  return parseMinuteOfDay(period.startTime) + calculateLengthMin(period) > MINUTES_PER_DAY;
 }
 
 export function countSlots(period) {
-  return Math.floor(calculateLength(period) / period.durationMin);
+  return Math.floor(calculateLengthMin(period) / period.durationMin);
 }
 
 export function listPeriods(weeklyHours, weekday) {
@@ -34,7 +34,9 @@ export function listPeriods(weeklyHours, weekday) {
     const modes = [mode, ...(periods.get(key)?.modes ?? [])];
     periods.set(key, { startTime, endTime, durationMin, modes });
   }
-  return [...periods.values()];
+  return [...periods.values()].sort(
+    (first, second) => parseMinuteOfDay(first.startTime) - parseMinuteOfDay(second.startTime),
+  );
 }
 
 /** The whole week, with `periods` in place of the hours of each of `weekdays`. */
@@ -55,7 +57,12 @@ function getStartMinuteOfWeek({ weekday, startTime }) {
 /** The week wraps, because Saturday's overnight hours end on Sunday. */
 function containsStart(hours, other) {
   const offset = getStartMinuteOfWeek(other) - getStartMinuteOfWeek(hours) + MINUTES_PER_WEEK;
-  return offset % MINUTES_PER_WEEK < calculateLength(hours);
+  return offset % MINUTES_PER_WEEK < calculateLengthMin(hours);
+}
+
+export function arePeriodsOverlapping(period, otherPeriod) {
+  const [hours, otherHours] = [period, otherPeriod].map((times) => ({ ...times, weekday: 0 }));
+  return containsStart(hours, otherHours) || containsStart(otherHours, hours);
 }
 
 /** The first hours that start inside other hours of the same mode. */

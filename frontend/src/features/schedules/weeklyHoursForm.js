@@ -1,7 +1,12 @@
 import { formatClockTime, formatWeekday } from '@/i18n/format';
 import { yup } from '@/utils/schemas';
 
-import { countSlots, findOverlappingHours, replacePeriods } from './weeklyHours';
+import {
+  arePeriodsOverlapping,
+  countSlots,
+  findOverlappingHours,
+  replacePeriods,
+} from './weeklyHours';
 
 const DEFAULT_DURATION_MIN = 30;
 const DEFAULT_TIMES = [
@@ -39,9 +44,13 @@ export function createDaySchema(weeklyHours, weekday) {
   });
 }
 
-export function createDefaultPeriod(index, offeredModes) {
+/** A period to add to a day that already has `periods`, at free times where there are any. */
+export function createDefaultPeriod(periods, offeredModes) {
+  const freeTimes = DEFAULT_TIMES.find((times) =>
+    periods.every((period) => !arePeriodsOverlapping(period, times)),
+  );
   return {
-    ...DEFAULT_TIMES[index],
+    ...(freeTimes ?? DEFAULT_TIMES[0]),
     durationMin: DEFAULT_DURATION_MIN,
     modes: offeredModes.length > 0 ? offeredModes : ['virtual'],
   };

@@ -2,6 +2,8 @@ import { useQueries } from '@tanstack/react-query';
 
 import {
   buildQueryOptions,
+  removeListedRecords,
+  storeRecord,
   useApiListQuery,
   useApiMutation,
   useApiQuery,
@@ -53,6 +55,8 @@ export function useReplaceWeeklyHoursMutation() {
     /** @param {import('@/services/apiTypes').WeeklyHours[]} items */
     buildRequest: (items) => ({ method: 'put', url: '/me/weekly-hours', data: { items } }),
     recordTypes: ['schedule'],
+    // The next save sends the whole week, and can come before the refetch has finished.
+    onSuccess: (_, items) => storeRecord('/me/weekly-hours', { items }),
   });
 }
 
@@ -83,10 +87,10 @@ export function useBlockDatesMutation() {
   });
 }
 
-export function useUnblockDateMutation(options) {
+export function useUnblockDateMutation() {
   return useApiMutation({
     buildRequest: (date) => ({ method: 'delete', url: `/me/blocked-dates/${date}` }),
     recordTypes: ['schedule'],
-    ...options,
+    onSuccess: (_, date) => removeListedRecords('/me/blocked-dates', (item) => item.date === date),
   });
 }

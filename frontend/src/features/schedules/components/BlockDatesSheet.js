@@ -38,7 +38,7 @@ export function BlockDatesSheet({ isOpen, onClose }) {
     setRange({ fromDate, toDate: keepsToDate ? range.toDate : fromDate });
   }
 
-  function confirmBlocked() {
+  function finishBlocking() {
     showToast(t('block.done'));
     onClose();
   }
@@ -56,7 +56,7 @@ export function BlockDatesSheet({ isOpen, onClose }) {
           isDisabled={!conflictsQuery.data}
           isLoading={blockDates.isPending}
           onPress={() =>
-            blockDates.mutate({ ...range, cancelledAppointmentIds }, { onSuccess: confirmBlocked })
+            blockDates.mutate({ ...range, cancelledAppointmentIds }, { onSuccess: finishBlocking })
           }
         />
       }

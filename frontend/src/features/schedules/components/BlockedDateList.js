@@ -11,9 +11,7 @@ import { useBlockedDatesQuery, useUnblockDateMutation } from '../api/scheduleQue
 export function BlockedDateList({ header }) {
   const { t } = useTranslation('schedules');
   const query = useBlockedDatesQuery();
-  const unblockDate = useUnblockDateMutation({
-    onSuccess: () => showToast(t('blocked.unblocked')),
-  });
+  const unblockDate = useUnblockDateMutation();
 
   return (
     <QueryList
@@ -35,7 +33,9 @@ export function BlockedDateList({ header }) {
                 label={t('blocked.unblock')}
                 aria-label={t('blocked.unblockDate', { date: formatDate(date) })}
                 isLoading={unblockDate.isPending && unblockDate.variables === date}
-                onPress={() => unblockDate.mutate(date)}
+                onPress={() =>
+                  unblockDate.mutate(date, { onSuccess: () => showToast(t('blocked.unblocked')) })
+                }
               />
             }
           />

@@ -4,9 +4,18 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Card, ChipGroupField, DateTimeField, IconButton, ListItem, Row } from '@/components';
+import {
+  Card,
+  ChipGroupField,
+  DateTimeField,
+  IconButton,
+  ListItem,
+  Row,
+  Stack,
+} from '@/components';
 import { listModeOptions } from '@/features/doctors/labels';
 import { SLOT_MODES } from '@/features/doctors/visitModes';
+import { useTheme } from '@/theme';
 
 import { formatPeriod } from '../formatSchedule';
 import { countSlots, isOvernight } from '../weeklyHours';
@@ -15,6 +24,8 @@ const DURATION_OPTIONS = [10, 15, 20, 30, 45, 60].map((value) => ({ value, label
 
 export function PeriodFields({ form, index, onRemove }) {
   const { t } = useTranslation('schedules');
+  const { isLargeText } = useTheme();
+  const TimeFields = isLargeText ? Stack : Row;
   const period = useWatch({ control: form.control, name: `periods.${index}` });
   const bindField = (name) => ({
     form,
@@ -40,10 +51,10 @@ export function PeriodFields({ form, index, onRemove }) {
           />
         }
       />
-      <Row gap="sm" align="flex-start">
-        <DateTimeField {...bindField('startTime')} mode="time" fill />
-        <DateTimeField {...bindField('endTime')} mode="time" fill />
-      </Row>
+      <TimeFields gap="sm" align="stretch">
+        <DateTimeField {...bindField('startTime')} mode="time" fill={!isLargeText} />
+        <DateTimeField {...bindField('endTime')} mode="time" fill={!isLargeText} />
+      </TimeFields>
       <ChipGroupField {...bindField('modes')} options={listModeOptions(SLOT_MODES)} />
       <ChipGroupField {...bindField('durationMin')} options={DURATION_OPTIONS} />
     </Card>

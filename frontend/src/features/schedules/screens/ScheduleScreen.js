@@ -1,4 +1,3 @@
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -37,9 +36,8 @@ export function ScheduleScreen({ navigation }) {
       onRefresh={hoursQuery.refetch}
       action={
         <Button
-          variant="tonal"
+          variant="link"
           size="small"
-          icon={CalendarCheck}
           label={t('appointments')}
           onPress={() => navigation.navigate(ROUTES.DOCTOR_APPOINTMENTS)}
         />

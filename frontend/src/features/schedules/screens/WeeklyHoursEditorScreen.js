@@ -12,6 +12,7 @@ import {
   FieldError,
   QueryScreen,
   Screen,
+  SubmitButton,
   UnsavedChangesGuard,
 } from '@/components';
 import { useOwnDoctorProfileQuery } from '@/features/doctors/api/doctorQueries';
@@ -42,9 +43,16 @@ function DayForm({ title, weekday, weeklyHours }) {
   const navigation = useNavigation();
   const { data: profile } = useOwnDoctorProfileQuery();
   const replaceHours = useReplaceWeeklyHoursMutation();
+  const offeredModes = profile ? listSlotModes(profile) : [];
   const form = useValidatedForm({
     schema: createDaySchema(weeklyHours, weekday),
-    defaultValues: { periods: listPeriods(weeklyHours, weekday), copyWeekdays: [] },
+    defaultValues: {
+      periods:
+        weeklyHours.length > 0
+          ? listPeriods(weeklyHours, weekday)
+          : [createDefaultPeriod([], offeredModes)],
+      copyWeekdays: [],
+    },
     async onSubmit({ periods, copyWeekdays }) {
       await replaceHours.mutateAsync(
         replacePeriods(weeklyHours, [weekday, ...copyWeekdays], periods),
@@ -56,18 +64,17 @@ function DayForm({ title, weekday, weeklyHours }) {
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'periods' });
   const otherWeekdays = WEEKDAYS_FROM_MONDAY.filter((other) => other !== weekday);
 
+  function addPeriod() {
+    append(createDefaultPeriod(form.getValues('periods'), offeredModes));
+  }
+
   return (
     <Screen
       title={title}
       footer={
         <>
           <FieldError error={form.formState.errors.periods} />
-          <Button
-            size="large"
-            label={t('common:actions.save')}
-            isLoading={form.isSubmitting}
-            onPress={form.submit}
-          />
+          <SubmitButton form={form} size="large" />
         </>
       }
     >
@@ -85,14 +92,7 @@ function DayForm({ title, weekday, weeklyHours }) {
         <PeriodFields key={field.id} form={form} index={index} onRemove={() => remove(index)} />
       ))}
       {fields.length < MAX_PERIODS_PER_DAY && (
-        <Button
-          variant="tonal"
-          icon={Plus}
-          label={t('editor.add')}
-          onPress={() =>
-            append(createDefaultPeriod(fields.length, profile ? listSlotModes(profile) : []))
-          }
-        />
+        <Button variant="tonal" icon={Plus} label={t('editor.add')} onPress={addPeriod} />
       )}
       <Card>
         <ChipGroupField
@@ -103,7 +103,10 @@ function DayForm({ title, weekday, weeklyHours }) {
           options={otherWeekdays.map((value) => ({ value, label: formatWeekday(value, 'short') }))}
         />
       </Card>
-      <UnsavedChangesGuard hasUnsavedChanges={form.hasUnsavedChanges} />
+      <UnsavedChangesGuard
+        hasUnsavedChanges={form.hasUnsavedChanges}
+        isSubmitting={form.isSubmitting}
+      />
     </Screen>
   );
 }

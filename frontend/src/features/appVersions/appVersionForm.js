@@ -1,13 +1,13 @@
 import { createTextSchema, yup } from '@/utils/schemas';
 import { normalizeDigits } from '@/utils/typedInput';
 
-/** The server decides whether it is a version, and whether the minimum is above the latest. */
+// Only a version that isVersionBelow can compare is sent, so a raised minimum is always confirmed.
 const versionSchema = yup
   .string()
-  // The server reads `2. 0` as 2.0.0, so the check for a raised minimum must too.
-  .transform((text) => normalizeDigits(text).replace(/\s/g, ''))
+  .transform((text) => normalizeDigits(text).replace(/^v|\s/gi, ''))
   .required()
-  .max(20);
+  .max(20)
+  .matches(/^\d+(\.\d+){0,2}$/, 'errors:invalid_version');
 
 const storeUrlSchema = createTextSchema(500)
   .transform((value) => value || null)

@@ -32,12 +32,12 @@ test('the editor names a latest version that is below the minimum', async () => 
   expect(fieldError).toBeOnTheScreen();
 });
 
-test('raising the minimum asks first, also when it is typed with a stray space', async () => {
+test.each(['2. 0', 'V2'])('raising the minimum to %j asks first', async (typedVersion) => {
   setInstalledVersion('1.0.0');
   await renderApp(await api.signInAs('admin'));
   await openScreen(ROUTES.ADMIN_APP_VERSION);
 
-  await fillField('Minimum version', '2. 0');
+  await fillField('Minimum version', typedVersion);
   await pressButton('Save');
 
   expect(await screen.findByText('Block older versions?')).toBeOnTheScreen();

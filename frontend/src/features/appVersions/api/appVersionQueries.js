@@ -1,4 +1,4 @@
-import { useApiMutation, useApiQuery } from '@/services/apiHooks';
+import { storeRecord, useApiMutation, useApiQuery } from '@/services/apiHooks';
 
 export function useAppVersionQuery(options) {
   return useApiQuery({ path: '/app-version', recordTypes: ['app_version'], ...options });
@@ -9,5 +9,6 @@ export function useUpdateAppVersionMutation() {
     /** @param {import('@/services/apiTypes').AppVersion} version */
     buildRequest: (version) => ({ method: 'put', url: '/app-version', data: version }),
     recordTypes: ['app_version'],
+    onSuccess: (version) => storeRecord('/app-version', version),
   });
 }

@@ -4,16 +4,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Button,
   Card,
   ConfirmSheet,
+  FormScreen,
   ListItem,
-  QueryView,
-  Screen,
+  QueryScreen,
   SectionHeader,
-  SkeletonList,
+  SkeletonForm,
   TextField,
-  UnsavedChangesGuard,
 } from '@/components';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
@@ -34,11 +32,10 @@ const LINK_INPUT_PROPS = {
 export function AppVersionEditorScreen() {
   const { t } = useTranslation('appVersions');
   const query = useAppVersionQuery();
-  if (query.data) return <AppVersionForm published={query.data} />;
   return (
-    <Screen title={t('editor.title')}>
-      <QueryView query={query} skeleton={<SkeletonList count={2} bodyHeight={140} />} />
-    </Screen>
+    <QueryScreen query={query} title={t('editor.title')} skeleton={<SkeletonForm />}>
+      {(published) => <AppVersionForm published={published} />}
+    </QueryScreen>
   );
 }
 
@@ -70,17 +67,7 @@ function AppVersionForm({ published }) {
   }
 
   return (
-    <Screen
-      title={t('editor.title')}
-      footer={
-        <Button
-          size="large"
-          label={t('common:actions.save')}
-          isLoading={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
-    >
+    <FormScreen form={form} title={t('editor.title')} hasUnsavedChanges={form.formState.isDirty}>
       <Card gap="lg">
         <ListItem
           isFlush
@@ -131,7 +118,6 @@ function AppVersionForm({ published }) {
         // Saving can replace the navigator with the blocking screen, so the sheet leaves first.
         onClosed={() => pendingValues.minRequired === confirmedMinimum && form.submit()}
       />
-      <UnsavedChangesGuard hasUnsavedChanges={form.formState.isDirty} />
-    </Screen>
+    </FormScreen>
   );
 }

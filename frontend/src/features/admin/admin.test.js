@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { ROUTES } from '@/navigation/routes';
 import { fillField, pressButton } from '@test/actions';
@@ -9,19 +9,33 @@ async function openAsAdmin(routeName, params) {
   await openScreen(routeName, params);
 }
 
-test('the overview shows what needs attention beside its charts', async () => {
+test('the overview shows when the next deletion is due', async () => {
   await renderApp(await api.signInAs('admin'));
 
   expect(await screen.findByText('Due in 6 days')).toBeOnTheScreen();
+});
+
+test("the overview's charts have a text alternative", async () => {
+  await renderApp(await api.signInAs('admin'));
+
   expect(await screen.findByLabelText(/^Appointments per day\. Today: /)).toBeOnTheScreen();
 });
 
 test('the user search finds an account by its email', async () => {
   await openAsAdmin(ROUTES.TABS, { screen: ROUTES.ADMIN_USERS });
 
-  await fillField('Name, email or mobile number', ' MEHWISH@example.com');
+  await fillField('Name, email or mobile', ' MEHWISH@example.com');
 
-  expect(await screen.findByText('Dr. Mehwish Anwar')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText(/@example\.com/)).toHaveTextContent(/mehwish@/));
+});
+
+test("a professional's account opens their licence", async () => {
+  const { user } = await api.signInAs('doctor');
+  await openAsAdmin(ROUTES.ADMIN_USER_DETAIL, { userId: user.id });
+
+  await pressButton('Review licence');
+
+  expect(await screen.findByText('Licence approved')).toBeOnTheScreen();
 });
 
 test('a suspension needs a reason', async () => {

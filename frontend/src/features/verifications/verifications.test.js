@@ -1,14 +1,16 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { pressButton } from '@test/actions';
-import { api, renderApp } from '@test/renderApp';
+import { ROUTES } from '@/navigation/routes';
+import { fillField, pressButton } from '@test/actions';
+import { api, openScreen, renderApp } from '@test/renderApp';
 
 test('onboarding asks for the licence document', async () => {
   await renderApp(await api.signUp('doctor', 'Sara Khan'));
 
   await pressButton('Send for verification');
 
-  expect(await screen.findByText('Add a photo or PDF of your licence')).toBeOnTheScreen();
+  const [fieldError] = await screen.findAllByText('Add a photo or PDF of your licence');
+  expect(fieldError).toBeOnTheScreen();
 });
 
 test('the waiting screen opens the submitted details for editing', async () => {
@@ -28,4 +30,18 @@ test('the admin opens a submission from the tab with a count', async () => {
   expect(
     await screen.findByRole('button', { name: 'Open the licence document' }),
   ).toBeOnTheScreen();
+});
+
+test('a suggested rejection reason is added to the typed one', async () => {
+  const { user } = await api.signInAs('doctor', 'pending');
+  await renderApp(await api.signInAs('admin'));
+  await openScreen(ROUTES.VERIFICATION_REVIEW, { userId: user.id });
+  await pressButton('Reject');
+
+  await fillField('Reason', 'The stamp is missing.');
+  await pressButton('Expired');
+
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue(
+    'The stamp is missing. This licence has expired. Send the renewed one.',
+  );
 });

@@ -2,10 +2,6 @@ import { keepPreviousData } from '@tanstack/react-query';
 
 import { useApiListQuery, useApiMutation, useApiQuery } from '@/services/apiHooks';
 
-import { usePollingOptions } from './overviewQueries';
-
-const AUDIT_POLL_INTERVAL_MS = 60_000;
-
 /** @param {import('@/services/apiTypes').UserSearchRequest} search */
 export function useUserSearchQuery(search) {
   return useApiListQuery({
@@ -37,15 +33,5 @@ export function useCreateAdminMutation() {
     /** @param {import('@/services/apiTypes').NewAdminRequest} admin */
     buildRequest: (admin) => ({ method: 'post', url: '/admins', data: admin }),
     recordTypes: ['user'],
-  });
-}
-
-/** @param {{ actorId?: string, action?: string, fromDate?: string, toDate?: string }} params */
-export function useAuditEntriesQuery(params) {
-  return useApiListQuery({
-    path: '/audit-entries',
-    params,
-    recordTypes: ['audit_entry'],
-    ...usePollingOptions(AUDIT_POLL_INTERVAL_MS),
   });
 }

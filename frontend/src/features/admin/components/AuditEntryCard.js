@@ -2,10 +2,9 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, Card, IconCircle, Row, Stack, Text } from '@/components';
-import { formatDateTime, joinDetails } from '@/i18n/format';
+import { formatDateTime, formatUserName, joinDetails } from '@/i18n/format';
 
 import { AUDIT_ACTIONS } from '../auditActions';
-import { formatUserName } from '../userDisplay';
 
 const DENIED_ICON_PROPS = { icon: ShieldAlert, tone: 'danger' };
 
@@ -21,10 +20,8 @@ export function AuditEntryCard({ entry }) {
       <Row align="flex-start">
         <IconCircle {...(entry.isDenied ? DENIED_ICON_PROPS : AUDIT_ACTIONS[entry.action])} />
         <Stack gap="xs" fill>
-          <Row gap="sm">
-            <Text variant="bodyStrong" fill>
-              {actorName}
-            </Text>
+          <Row gap="sm" justify="space-between" wrap>
+            <Text variant="bodyStrong">{actorName}</Text>
             {entry.isDenied && <Badge tone="danger" label={t('audit.denied')} />}
           </Row>
           <Text variant="small">

@@ -1,34 +1,15 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import User from 'lucide-react-native/icons/user';
-import UserSearch from 'lucide-react-native/icons/user-search';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  Chip,
-  ChipGroup,
-  DateTimeInput,
-  EmptyState,
-  QueryView,
-  Row,
-  SearchInput,
-  Sheet,
-  SkeletonList,
-  Stack,
-} from '@/components';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { Button, Chip, ChipGroup, DateTimeInput, Row, Sheet } from '@/components';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { formatDayAndMonth } from '@/i18n/format';
+import { formatDayAndMonth, formatUserName } from '@/i18n/format';
 import { getToday } from '@/utils/dates';
 
-import { useUserSearchQuery } from '../api/userQueries';
 import { AUDIT_ACTIONS } from '../auditActions';
-import { formatUserName } from '../userDisplay';
-import { UserRow } from './UserRow';
-
-const MAX_ACTOR_SUGGESTIONS = 5;
+import { ActorSearch } from './ActorSearch';
 
 /** `onChange` receives the changed fields of `filter`. */
 export function AuditFilters({ filter: { actor, action, fromDate, toDate }, onChange }) {
@@ -137,39 +118,6 @@ function FilterChip({ icon, title, value, onClear, children }) {
       >
         {children(sheet.close)}
       </Sheet>
-    </>
-  );
-}
-
-function ActorSearch({ onSelect }) {
-  const { t } = useTranslation('admin');
-  const [searchText, setSearchText] = useState('');
-  const query = useUserSearchQuery({ query: useDebouncedValue(searchText) });
-  return (
-    <>
-      <SearchInput
-        placeholder={t('users.search')}
-        value={searchText}
-        onChangeText={setSearchText}
-        autoCapitalize="none"
-      />
-      <QueryView query={query} skeleton={<SkeletonList count={3} />} isCompact>
-        {({ items }) => (
-          <Stack gap="none">
-            {items.length === 0 && (
-              <EmptyState
-                icon={UserSearch}
-                title={t('users.empty')}
-                message={t('users.emptyMessage')}
-                isCompact
-              />
-            )}
-            {items.slice(0, MAX_ACTOR_SUGGESTIONS).map((user) => (
-              <UserRow key={user.id} user={user} onPress={() => onSelect(user)} />
-            ))}
-          </Stack>
-        )}
-      </QueryView>
     </>
   );
 }

@@ -60,13 +60,17 @@ function DailyChart({ days, field, formatValue = formatNumber, children }) {
     <>
       <SectionHeader title={title} />
       <Card gap="sm">
-        <BarChart
-          bars={bars}
-          height={highestBar.value > 0 ? 150 : 80}
-          formatY={formatCompactNumber}
-          description={description}
-        />
-        <Divider />
+        {highestBar.value > 0 && (
+          <>
+            <BarChart
+              bars={bars}
+              height={150}
+              formatY={formatCompactNumber}
+              description={description}
+            />
+            <Divider />
+          </>
+        )}
         {children}
       </Card>
     </>

@@ -3,12 +3,11 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Card, IconCircle, Row, Skeleton, SkeletonBlock, Stack, Text } from '@/components';
 import { formatCompactNumber } from '@/i18n/compactNumbers';
 import { formatNumber } from '@/i18n/format';
-import { spacing } from '@/theme';
+import { createStyles, spacing } from '@/theme';
 
 const MAX_HEALTHY_ERROR_PERCENT = 1;
 
@@ -20,31 +19,27 @@ export function MetricTiles({ metrics: { userCount, totals } }) {
     amount: formatCompactNumber(totals.paymentTotalPkr),
   });
   return (
-    <>
-      <Row align="stretch">
-        <MetricTile
-          icon={Users}
-          tone="primary"
-          label={t('metrics.users')}
-          value={formatNumber(userCount)}
-        />
-        <MetricTile
-          icon={CalendarCheck}
-          tone="info"
-          label={t('metrics.appointments')}
-          value={formatNumber(totals.appointmentCount)}
-        />
-      </Row>
-      <Row align="stretch">
-        <MetricTile icon={Wallet} tone="accent" label={t('metrics.payments')} value={payments} />
-        <MetricTile
-          icon={Activity}
-          tone={errorPercent > MAX_HEALTHY_ERROR_PERCENT ? 'danger' : 'success'}
-          label={t('metrics.errors')}
-          value={`${formatNumber(errorPercent)}%`}
-        />
-      </Row>
-    </>
+    <Row align="stretch" wrap>
+      <MetricTile
+        icon={Users}
+        tone="primary"
+        label={t('metrics.users')}
+        value={formatNumber(userCount)}
+      />
+      <MetricTile
+        icon={CalendarCheck}
+        tone="info"
+        label={t('metrics.appointments')}
+        value={formatNumber(totals.appointmentCount)}
+      />
+      <MetricTile icon={Wallet} tone="accent" label={t('metrics.payments')} value={payments} />
+      <MetricTile
+        icon={Activity}
+        tone={errorPercent > MAX_HEALTHY_ERROR_PERCENT ? 'danger' : 'success'}
+        label={t('metrics.errors')}
+        value={`${formatNumber(errorPercent)}%`}
+      />
+    </Row>
   );
 }
 
@@ -64,6 +59,7 @@ export function MetricTilesSkeleton() {
 }
 
 function MetricTile({ icon, tone, label, value }) {
+  const styles = useStyles();
   return (
     <Card accessible gap="sm" style={styles.tile}>
       <IconCircle icon={icon} tone={tone} />
@@ -77,9 +73,10 @@ function MetricTile({ icon, tone, label, value }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ isLargeText }) => ({
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: isLargeText ? '100%' : '45%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
@@ -87,4 +84,4 @@ const styles = StyleSheet.create({
   },
   // On a narrow phone the texts move below the icon.
   texts: { flexGrow: 1, flexBasis: 84 },
-});
+}));

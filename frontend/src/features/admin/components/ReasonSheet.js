@@ -1,13 +1,24 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, FormSheet, Text, TextField } from '@/components';
+import { Chip, FormSheet, Row, SubmitButton, Text, TextField } from '@/components';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { createTextSchema, yup } from '@/utils/schemas';
 
-const schema = yup.object({ reason: createTextSchema(500).required() });
+const schema = yup.object({ reason: createTextSchema(500).required().min(3) });
 
-/** Confirms an admin action with the reason that the audit log keeps. `onSubmit` gets the reason. */
-export function ReasonSheet({ message, confirmLabel, isDestructive, onSubmit, ...sheetProps }) {
+/**
+ * Confirms an admin action with the reason that the audit log keeps. `onSubmit` gets the reason.
+ * Each of `suggestions` (`{ label, text }`) is a chip that adds its text to the reason.
+ */
+export function ReasonSheet({
+  message,
+  hint,
+  suggestions,
+  confirmLabel,
+  isDestructive,
+  onSubmit,
+  ...sheetProps
+}) {
   const { t } = useTranslation('admin');
   const form = useValidatedForm({
     schema,
@@ -17,26 +28,39 @@ export function ReasonSheet({ message, confirmLabel, isDestructive, onSubmit, ..
       sheetProps.onClose();
     },
   });
+
+  function appendReason(text) {
+    const reason = form.getValues('reason');
+    if (reason.includes(text)) return;
+    form.setValue('reason', `${reason} ${text}`.trim(), { shouldValidate: true });
+  }
+
   return (
     <FormSheet
       hasUnsavedChanges={form.hasUnsavedChanges}
       onClosed={() => form.reset()}
       footer={
-        <Button
+        <SubmitButton
+          form={form}
           variant={isDestructive ? 'danger' : 'primary'}
           label={confirmLabel}
-          isLoading={form.isSubmitting}
-          onPress={form.submit}
         />
       }
       {...sheetProps}
     >
       <Text color="secondary">{message}</Text>
+      {suggestions && (
+        <Row gap="sm" wrap>
+          {suggestions.map(({ label, text }) => (
+            <Chip key={text} label={label} onPress={() => appendReason(text)} />
+          ))}
+        </Row>
+      )}
       <TextField
         form={form}
         name="reason"
         label={t('common:fields.reason')}
-        hint={t('reasonHint')}
+        hint={hint ?? t('reasonHint')}
         multiline
       />
     </FormSheet>

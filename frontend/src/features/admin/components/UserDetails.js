@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import IdCard from 'lucide-react-native/icons/id-card';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
@@ -17,11 +18,10 @@ import {
   Text,
 } from '@/components';
 import { isolateText } from '@/i18n';
-import { formatDate, formatPhone } from '@/i18n/format';
+import { formatDate, formatPhone, formatUserName } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
 import { toPakistanDate } from '@/utils/dates';
 
-import { formatUserName } from '../userDisplay';
 import { UserStatusBadge } from './UserRow';
 
 /** @param {{ user: import('@/services/apiTypes').UserDetail }} props */
@@ -49,7 +49,7 @@ export function UserDetails({ user }) {
           <Text role="heading" variant="heading" isCentered>
             {formatUserName(user)}
           </Text>
-          <Row gap="sm">
+          <Row gap="sm" justify="center" wrap>
             <Badge tone="info" label={t(`common:roles.${user.role}`)} />
             <UserStatusBadge status={user.status} />
           </Row>
@@ -66,6 +66,14 @@ export function UserDetails({ user }) {
         <DetailRow label={t('users.joined')} value={formatDate(toPakistanDate(user.createdAt))} />
       </Card>
       <ListCard>
+        {Boolean(user.licenceNo) && (
+          <ListItem
+            icon={IdCard}
+            tone="warning"
+            title={t('verifications:review.title')}
+            onPress={() => navigation.navigate(ROUTES.VERIFICATION_REVIEW, { userId: user.id })}
+          />
+        )}
         <ListItem
           icon={ScrollText}
           tone="accent"

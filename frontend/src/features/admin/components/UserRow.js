@@ -1,9 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Badge, ListItem, Text } from '@/components';
-import { joinDetails } from '@/i18n/format';
+import { Avatar, Badge, ListItem, Row, Stack, Text } from '@/components';
+import { formatUserName, joinDetails } from '@/i18n/format';
 
-import { formatUserName, TONE_BY_USER_STATUS } from '../userDisplay';
+const TONE_BY_USER_STATUS = {
+  active: 'success',
+  pending: 'warning',
+  rejected: 'neutral',
+  suspended: 'danger',
+};
 
 export function UserStatusBadge({ status }) {
   const { t } = useTranslation('admin');
@@ -14,15 +19,17 @@ export function UserStatusBadge({ status }) {
 export function UserRow({ user, ...itemProps }) {
   const { t } = useTranslation();
   return (
-    <ListItem
-      leading={<Avatar name={user.name} />}
-      title={formatUserName(user)}
-      trailing={user.status === 'active' ? undefined : <UserStatusBadge status={user.status} />}
-      {...itemProps}
-    >
-      <Text variant="small" color="secondary" numberOfLines={1}>
-        {joinDetails(t(`roles.${user.role}`), user.email)}
-      </Text>
+    <ListItem leading={<Avatar name={user.name} />} title={formatUserName(user)} {...itemProps}>
+      <Stack gap="xs">
+        <Text variant="small" color="secondary" numberOfLines={1}>
+          {joinDetails(t(`roles.${user.role}`), user.email)}
+        </Text>
+        {user.status !== 'active' && (
+          <Row>
+            <UserStatusBadge status={user.status} />
+          </Row>
+        )}
+      </Stack>
     </ListItem>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryList, Screen } from '@/components';
 
-import { useAuditEntriesQuery } from '../api/userQueries';
+import { useAuditEntriesQuery } from '../api/auditQueries';
 import { AuditEntryCard } from '../components/AuditEntryCard';
 import { AuditFilters } from '../components/AuditFilters';
 

@@ -1,44 +1,21 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  Card,
-  EmailField,
-  Notice,
-  PasswordField,
-  PhoneField,
-  Screen,
-  TextField,
-  UnsavedChangesGuard,
-} from '@/components';
+import { FormScreen, Notice } from '@/components';
+import { accountSchema, EMPTY_ACCOUNT } from '@/features/auth/accountForm';
+import { AccountFields } from '@/features/auth/components/AccountFields';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { showToast } from '@/services/toasts';
-import {
-  emailSchema,
-  newPasswordSchema,
-  personNameSchema,
-  phoneSchema,
-  yup,
-} from '@/utils/schemas';
 
 import { useCreateAdminMutation } from '../api/userQueries';
-
-const schema = yup.object({
-  name: personNameSchema,
-  email: emailSchema,
-  phone: phoneSchema,
-  password: newPasswordSchema,
-});
 
 /** Autofill is off, because the details belong to another person. */
 export function CreateAdminScreen({ navigation }) {
   const { t } = useTranslation('admin');
   const createAdmin = useCreateAdminMutation();
   const form = useValidatedForm({
-    schema,
-    defaultValues: { name: '', email: '', phone: '', password: '' },
+    schema: accountSchema,
+    defaultValues: EMPTY_ACCOUNT,
     fieldByErrorCode: { email_taken: 'email' },
     async onSubmit(values) {
       const { name } = await createAdmin.mutateAsync(values);
@@ -48,39 +25,9 @@ export function CreateAdminScreen({ navigation }) {
   });
 
   return (
-    <Screen
-      title={t('createAdmin.title')}
-      footer={
-        <Button
-          size="large"
-          label={t('createAdmin.action')}
-          isLoading={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
-    >
+    <FormScreen form={form} title={t('createAdmin.title')} submitLabel={t('createAdmin.action')}>
       <Notice tone="warning" icon={ShieldCheck} message={t('createAdmin.notice')} />
-      <Card gap="lg">
-        <TextField
-          form={form}
-          name="name"
-          label={t('common:fields.name')}
-          icon={User}
-          autoComplete="off"
-          autoCapitalize="words"
-          nextField="email"
-        />
-        <EmailField form={form} autoComplete="off" nextField="phone" />
-        <PhoneField form={form} autoComplete="off" nextField="password" />
-        <PasswordField
-          form={form}
-          hint={t('createAdmin.passwordHint')}
-          autoComplete="off"
-          returnKeyType="go"
-          onSubmitEditing={form.submit}
-        />
-      </Card>
-      <UnsavedChangesGuard hasUnsavedChanges={form.hasUnsavedChanges} />
-    </Screen>
+      <AccountFields form={form} passwordHint={t('createAdmin.passwordHint')} autoComplete="off" />
+    </FormScreen>
   );
 }

@@ -10,7 +10,7 @@ import { Button, Card, DetailRow, ListItem, QueryList, Screen, SkeletonList } fr
 import { formatDateTime } from '@/i18n/format';
 import { showToast } from '@/services/toasts';
 
-import { useFailingJobsQuery, useRetryJobMutation } from '../api/overviewQueries';
+import { useFailingJobsQuery, useRetryJobMutation } from '../api/jobQueries';
 
 const ICON_BY_JOB_KIND = {
   refund_payment: Wallet,

@@ -30,6 +30,11 @@ export function OverviewScreen() {
   const metricsQuery = useMetricsQuery(dayCount);
   const attentionQuery = useAttentionSummaryQuery();
   const metrics = getVisibleData(metricsQuery);
+  const refetchOverview = () => Promise.all([metricsQuery.refetch(), attentionQuery.refetch()]);
+  // One error state then stands for both.
+  const haveBothQueriesFailed = [metricsQuery, attentionQuery].every(
+    (query) => !getVisibleData(query) && !query.isFetching,
+  );
 
   function selectPeriod(value) {
     setDayCount(value);
@@ -56,15 +61,23 @@ export function OverviewScreen() {
           actions={actions}
         />
       }
-      onRefresh={() => Promise.all([metricsQuery.refetch(), attentionQuery.refetch()])}
+      onRefresh={refetchOverview}
     >
-      <QueryView query={metricsQuery} skeleton={<MetricTilesSkeleton />} isCompact>
+      <QueryView
+        query={{ ...metricsQuery, refetch: refetchOverview }}
+        skeleton={<MetricTilesSkeleton />}
+        isCompact
+      >
         {() => <MetricTiles metrics={metrics} />}
       </QueryView>
-      <SectionHeader title={t('attention.title')} />
-      <QueryView query={attentionQuery} skeleton={<SkeletonList count={2} />} isCompact>
-        {(summary) => <AttentionList summary={summary} />}
-      </QueryView>
+      {!haveBothQueriesFailed && (
+        <>
+          <SectionHeader title={t('attention.title')} />
+          <QueryView query={attentionQuery} skeleton={<SkeletonList count={2} />} isCompact>
+            {(summary) => <AttentionList summary={summary} />}
+          </QueryView>
+        </>
+      )}
       {metrics && <MetricCharts metrics={metrics} />}
       <Sheet
         title={t('overview.choosePeriod')}

@@ -2,24 +2,14 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Avatar,
-  Button,
-  Card,
-  DetailRow,
-  ListItem,
-  Notice,
-  QueryList,
-  Row,
-  Screen,
-  SkeletonList,
-} from '@/components';
+import { QueryList, Screen, SkeletonList } from '@/components';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { formatDateTime, formatDoctorName, formatMoney, joinDetails } from '@/i18n/format';
+import { formatMoney } from '@/i18n/format';
 import { showToast } from '@/services/toasts';
 
-import { useAppointmentReportsQuery, useResolveReportMutation } from '../api/overviewQueries';
+import { useAppointmentReportsQuery, useResolveReportMutation } from '../api/reportQueries';
 import { ReasonSheet } from '../components/ReasonSheet';
+import { ReportCard } from '../components/ReportCard';
 
 export function ReportedAppointmentsScreen() {
   const { t } = useTranslation('admin');
@@ -27,6 +17,8 @@ export function ReportedAppointmentsScreen() {
   const resolveReport = useResolveReportMutation();
   const sheet = useDisclosure();
   const [selection, setSelection] = useState(null);
+  // Another admin, or an attempt whose reply was lost, can decide it while the sheet is open.
+  const isSelectionListed = query.data?.items.some(({ id }) => id === selection?.report.id);
 
   function openSheet(report, action) {
     setSelection({ report, action });
@@ -56,7 +48,7 @@ export function ReportedAppointmentsScreen() {
       />
       {selection && (
         <ReasonSheet
-          isOpen={sheet.isOpen}
+          isOpen={sheet.isOpen && isSelectionListed}
           title={t(`reports.${selection.action}.title`)}
           message={t(`reports.${selection.action}.message`, {
             name: selection.report.accountName,
@@ -68,41 +60,5 @@ export function ReportedAppointmentsScreen() {
         />
       )}
     </Screen>
-  );
-}
-
-function ReportCard({ report, onResolve }) {
-  const { t } = useTranslation('admin');
-  return (
-    <Card>
-      <ListItem
-        isFlush
-        leading={<Avatar name={report.accountName} />}
-        title={report.accountName}
-        subtitle={formatDateTime(report.reportedAt)}
-      />
-      <Notice tone="warning" message={t(`reports.reasons.${report.reason}`)} />
-      <DetailRow label={t('common:roles.doctor')} value={formatDoctorName(report.doctorName)} />
-      <DetailRow
-        label={t('reports.visit')}
-        value={joinDetails(formatDateTime(report.start), t(`common:modes.${report.mode}`))}
-      />
-      <DetailRow label={t('reports.markedAs')} value={t(`reports.statuses.${report.status}`)} />
-      <DetailRow label={t('reports.fee')} value={formatMoney(report.feePkr)} />
-      <Row gap="sm">
-        <Button
-          fill
-          variant="neutral"
-          label={t('reports.dismiss.action')}
-          onPress={() => onResolve('dismiss')}
-        />
-        <Button
-          fill
-          variant="tonal"
-          label={t('reports.refund.action')}
-          onPress={() => onResolve('refund')}
-        />
-      </Row>
-    </Card>
   );
 }

@@ -1,10 +1,9 @@
 import Archive from 'lucide-react-native/icons/archive';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import Dot from 'lucide-react-native/icons/dot';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Icon, ListItem, Row, Text } from '@/components';
+import { Card, ListItem, Row, Text } from '@/components';
 
 const ICON_PROPS_BY_GROUP = {
   removed: { icon: Trash2, tone: 'danger' },
@@ -37,8 +36,10 @@ export function DeletionConsequences({ role }) {
     <Card key={group} gap="sm">
       <ListItem isFlush title={t(`groups.${group}`)} {...ICON_PROPS_BY_GROUP[group]} />
       {items.map((item) => (
-        <Row key={item} align="flex-start" gap="xs">
-          <Icon icon={Dot} color="secondary" />
+        <Row key={item} align="baseline" gap="sm">
+          <Text aria-hidden variant="small" color="secondary">
+            •
+          </Text>
           <Text variant="small" color="secondary" fill>
             {t(`items.${item}`)}
           </Text>

@@ -15,6 +15,8 @@ export function DeletionQueueScreen() {
   const processRequest = useProcessDeletionMutation();
   const confirmation = useDisclosure();
   const [selection, setSelection] = useState(null);
+  // The user can withdraw the request, or another admin complete it, while the sheet is open.
+  const isSelectionListed = query.data?.items.some(({ id }) => id === selection?.requestId);
 
   function selectAction(request, action) {
     setSelection({ requestId: request.id, name: request.name, action });
@@ -46,7 +48,7 @@ export function DeletionQueueScreen() {
       />
       {selection && (
         <ConfirmSheet
-          isOpen={confirmation.isOpen}
+          isOpen={confirmation.isOpen && isSelectionListed}
           title={t(`${selection.action}.title`)}
           message={t(`${selection.action}.message`, { name: selection.name })}
           confirmLabel={t(`${selection.action}.confirm`)}

@@ -74,7 +74,8 @@ export function DeletionRequestScreen({ navigation }) {
         )}
       </QueryView>
       <ConfirmSheet
-        isOpen={confirmation.isOpen}
+        // A live update can bring the request although its reply was lost.
+        isOpen={confirmation.isOpen && !request}
         title={t('request.confirmTitle')}
         message={t('request.confirmMessage')}
         confirmLabel={t('request.confirm')}
@@ -82,6 +83,7 @@ export function DeletionRequestScreen({ navigation }) {
         isLoading={requestDeletion.isPending}
         onConfirm={() => requestDeletion.mutate(undefined, { onSuccess: finishRequest })}
         onClose={confirmation.close}
+        onClosed={confirmation.close}
       />
     </Screen>
   );

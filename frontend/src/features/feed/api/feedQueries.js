@@ -1,4 +1,10 @@
-import { useApiListQuery, useApiMutation, useApiQuery } from '@/services/apiHooks';
+import {
+  removeListedRecords,
+  storeRecord,
+  useApiListQuery,
+  useApiMutation,
+  useApiQuery,
+} from '@/services/apiHooks';
 
 const RECORD_TYPES = ['feed_post'];
 
@@ -23,6 +29,7 @@ export function useSaveFeedPostMutation(postId) {
         ? { method: 'put', url: `/feed-posts/${postId}`, data: post }
         : { method: 'post', url: '/feed-posts', data: post },
     recordTypes: RECORD_TYPES,
+    onSuccess: (post) => storeRecord(`/feed-posts/${post.id}`, post),
   });
 }
 
@@ -30,5 +37,6 @@ export function useDeleteFeedPostMutation() {
   return useApiMutation({
     buildRequest: (postId) => ({ method: 'delete', url: `/feed-posts/${postId}` }),
     recordTypes: RECORD_TYPES,
+    onSuccess: (_, postId) => removeListedRecords('/feed-posts', ({ id }) => id === postId),
   });
 }

@@ -5,15 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import {
-  Button,
   Card,
   EmptyState,
-  QueryView,
-  Screen,
+  FormScreen,
+  QueryScreen,
   SegmentedControl,
-  SkeletonList,
+  SkeletonForm,
   TextField,
-  UnsavedChangesGuard,
 } from '@/components';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { showToast } from '@/services/toasts';
@@ -32,11 +30,15 @@ export function FeedPostEditorScreen({ navigation, route }) {
   const { t } = useTranslation('feed');
   const postId = route.params?.postId;
   const query = useFeedPostQuery(postId);
-  if (!postId || query.data) return <FeedPostForm post={query.data} onSaved={navigation.goBack} />;
+  if (!postId) return <FeedPostForm onSaved={navigation.goBack} />;
   return (
-    <Screen title={t('editor.editTitle')}>
-      <QueryView query={query} skeleton={<SkeletonList count={1} bodyHeight={360} />} />
-    </Screen>
+    <QueryScreen
+      query={query}
+      title={t('editor.editTitle')}
+      skeleton={<SkeletonForm fieldCount={3} />}
+    >
+      {(post) => <FeedPostForm post={post} onSaved={navigation.goBack} />}
+    </QueryScreen>
   );
 }
 
@@ -56,16 +58,10 @@ function FeedPostForm({ post, onSaved }) {
   });
 
   return (
-    <Screen
+    <FormScreen
+      form={form}
       title={t(post ? 'editor.editTitle' : 'editor.newTitle')}
-      footer={
-        <Button
-          size="large"
-          label={t(post ? 'common:actions.save' : 'editor.publish')}
-          isLoading={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
+      submitLabel={t(post ? 'common:actions.save' : 'editor.publish')}
     >
       <SegmentedControl
         label={t('editor.view')}
@@ -95,11 +91,11 @@ function FeedPostForm({ post, onSaved }) {
             label={t('source')}
             hint={t('editor.sourceHint')}
             autoCapitalize="none"
+            autoCorrect={false}
           />
         </Card>
       )}
-      <UnsavedChangesGuard hasUnsavedChanges={form.hasUnsavedChanges} />
-    </Screen>
+    </FormScreen>
   );
 }
 

@@ -34,7 +34,7 @@ export function FeedPostScreen({ navigation, route }) {
   }
 
   const adminActions = (
-    <Row gap="sm">
+    <Row gap="sm" wrap>
       <Button
         size="large"
         variant="danger"

@@ -1,4 +1,10 @@
-import { useApiListQuery, useApiMutation, useApiQuery } from '@/services/apiHooks';
+import {
+  removeListedRecords,
+  storeRecord,
+  useApiListQuery,
+  useApiMutation,
+  useApiQuery,
+} from '@/services/apiHooks';
 
 // Suspending or deleting a user also takes their submission out of the queue.
 const RECORD_TYPES = ['verification', 'user'];
@@ -12,6 +18,7 @@ export function useSubmitVerificationMutation() {
     /** @param {import('@/services/apiTypes').SubmitVerificationRequest} licence */
     buildRequest: (licence) => ({ method: 'put', url: '/me/verification', data: licence }),
     recordTypes: RECORD_TYPES,
+    onSuccess: (verification) => storeRecord('/me/verification', verification),
   });
 }
 
@@ -24,14 +31,23 @@ export function usePendingVerificationCount() {
 }
 
 export function useVerificationReviewQuery(userId) {
-  return useApiQuery({ path: `/verifications/${userId}`, recordTypes: RECORD_TYPES });
+  // Not cached: a resubmission would open with the rejected document.
+  return useApiQuery({ path: `/verifications/${userId}`, recordTypes: RECORD_TYPES, gcTime: 0 });
 }
 
-/** @param {'approve' | 'reject'} decision */
-export function useDecideVerificationMutation(userId, decision, onSuccess) {
+/** `version` is that of the submission that the admin sees. */
+export function useDecideVerificationMutation(userId, version, onDecided) {
   return useApiMutation({
-    buildRequest: (data) => ({ method: 'post', url: `/verifications/${userId}/${decision}`, data }),
+    /** @param {{ decision: 'approve' | 'reject', reason?: string }} request */
+    buildRequest: ({ decision, reason }) => ({
+      method: 'post',
+      url: `/verifications/${userId}/${decision}`,
+      data: { version, reason },
+    }),
     recordTypes: RECORD_TYPES,
-    onSuccess,
+    onSuccess(_, { decision }) {
+      removeListedRecords('/verifications', ({ id }) => id === userId);
+      onDecided(decision);
+    },
   });
 }

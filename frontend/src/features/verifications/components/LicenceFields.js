@@ -19,6 +19,7 @@ export function LicenceFields({ form, role }) {
         icon={User}
         autoComplete="name"
         autoCapitalize="words"
+        autoCorrect={false}
         nextField="licenceNo"
       />
       <TextField
@@ -41,6 +42,7 @@ export function LicenceFields({ form, role }) {
             {...bindField('pharmacyName')}
             icon={Store}
             autoCapitalize="words"
+            autoCorrect={false}
             nextField="address"
           />
           <TextField {...bindField('address')} autoComplete="street-address" multiline />

@@ -3,16 +3,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  ConfirmSheet,
-  FieldError,
-  Notice,
-  Screen,
-  SectionHeader,
-  Text,
-  UnsavedChangesGuard,
-} from '@/components';
+import { ConfirmSheet, FieldError, FormScreen, Notice, SectionHeader, Text } from '@/components';
 import { useUpdateCurrentUserMutation } from '@/features/auth/api/authQueries';
 import { FileAttachments } from '@/features/files/components/FileAttachments';
 import { useDisclosure } from '@/hooks/useDisclosure';
@@ -35,9 +26,12 @@ export function LicenceForm({ title, verification, onSent, children }) {
   const [isUploading, setIsUploading] = useState(false);
 
   async function sendLicence({ name, files, ...licence }) {
+    // The submission replaces this form, so the name goes first, while a failure can be retried.
+    // A verified name can change only after the submission has made the account pending.
+    const isNameChanged = name !== user.name;
+    if (isNameChanged && !isVerified) await updateUser.mutateAsync({ name });
     await submitVerification.mutateAsync({ ...licence, licenceFileId: files[0].id });
-    // A verified name is fixed, so it can change only now that the account is pending.
-    if (name !== user.name) await updateUser.mutateAsync({ name });
+    if (isNameChanged && isVerified) await updateUser.mutateAsync({ name });
     confirmation.close();
     showToast(t('form.sent'));
     if (!isVerified) onSent?.();
@@ -47,6 +41,9 @@ export function LicenceForm({ title, verification, onSent, children }) {
     schema: LICENCE_SCHEMA_BY_ROLE[user.role],
     defaultValues: getLicenceFormValues(user, verification),
     onSubmit: sendLicence,
+    // The document's own error can be scrolled out of view.
+    onInvalid: (errors) =>
+      showToast(t(errors.files ? 'form.documentRequired' : 'errors:invalid_fields'), 'danger'),
   });
   const { field: files, fieldState: filesState } = useController({
     control: form.control,
@@ -54,31 +51,17 @@ export function LicenceForm({ title, verification, onSent, children }) {
   });
 
   async function confirmIfValid() {
-    if (await form.trigger()) confirmation.open();
+    if (await form.trigger(undefined, { shouldFocus: true })) confirmation.open();
   }
 
   return (
-    <Screen
+    <FormScreen
+      form={isVerified ? { ...form, submit: confirmIfValid } : form}
       title={title}
-      footer={
-        <Button
-          size="large"
-          label={t('form.send')}
-          isDisabled={isUploading || (isVerified && !form.formState.isDirty)}
-          isLoading={form.isSubmitting}
-          onPress={isVerified ? confirmIfValid : form.submit}
-        />
-      }
+      submitLabel={t('form.send')}
+      isSubmitDisabled={isUploading || (isVerified && !form.formState.isDirty)}
     >
-      {isVerified ? (
-        <Notice
-          tone="success"
-          title={t('form.verifiedTitle')}
-          message={t('form.verifiedMessage')}
-        />
-      ) : (
-        <Notice tone="primary" icon={ShieldCheck} message={t('form.introduction')} />
-      )}
+      <StatusNotice submission={verification.submission} />
       <LicenceFields form={form} role={user.role} />
       <SectionHeader title={t('fields.document')} />
       <Text variant="small" color="secondary">
@@ -102,7 +85,25 @@ export function LicenceForm({ title, verification, onSent, children }) {
         onConfirm={form.submit}
         onClose={confirmation.close}
       />
-      <UnsavedChangesGuard hasUnsavedChanges={form.hasUnsavedChanges} />
-    </Screen>
+    </FormScreen>
   );
+}
+
+function StatusNotice({ submission }) {
+  const { t } = useTranslation('verifications');
+  if (submission?.status === 'approved') {
+    return (
+      <Notice tone="success" title={t('form.verifiedTitle')} message={t('form.verifiedMessage')} />
+    );
+  }
+  if (submission?.status === 'rejected') {
+    return (
+      <Notice
+        tone="warning"
+        title={t('form.correctionTitle')}
+        message={submission.rejectionReason}
+      />
+    );
+  }
+  return <Notice tone="primary" icon={ShieldCheck} message={t('form.introduction')} />;
 }

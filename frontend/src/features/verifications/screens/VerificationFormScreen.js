@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryScreen } from '@/components';
+import { QueryScreen, SkeletonForm } from '@/components';
 
 import { useOwnVerificationQuery } from '../api/verificationQueries';
 import { LicenceForm } from '../components/LicenceForm';
@@ -9,7 +9,7 @@ export function VerificationFormScreen({ navigation }) {
   const { t } = useTranslation('verifications');
   const query = useOwnVerificationQuery();
   return (
-    <QueryScreen query={query} title={t('form.title')}>
+    <QueryScreen query={query} title={t('form.title')} skeleton={<SkeletonForm />}>
       {(verification) => (
         <LicenceForm
           title={t('form.title')}

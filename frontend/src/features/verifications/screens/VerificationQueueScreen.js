@@ -30,15 +30,14 @@ const BADGE_BY_ROLE = {
 export function VerificationQueueScreen() {
   const { t } = useTranslation('verifications');
   const query = usePendingVerificationsQuery();
-  const count = query.data?.totalCount ?? 0;
   return (
     <Screen title={t('queue.title')} isScrollable={false}>
       <QueryList
         query={query}
         header={
-          count > 0 && (
+          query.data?.items.length > 0 && (
             <Text variant="small" color="secondary">
-              {t('queue.count', { count })}
+              {t('queue.count', { count: query.data.totalCount })}
             </Text>
           )
         }

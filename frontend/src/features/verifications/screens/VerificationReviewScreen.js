@@ -51,11 +51,11 @@ function ReviewDetails({ review: { user, submission, licenceFile, isDuplicateLic
   const { t } = useTranslation('verifications');
   return (
     <>
-      {submission.status === 'approved' && <Notice tone="success" message={t('review.approved')} />}
+      {submission.status === 'approved' && <Notice tone="success" message={t('approve.done')} />}
       {submission.status === 'rejected' && (
         <Notice
           tone="danger"
-          title={t('review.rejected')}
+          title={t('reject.done')}
           message={isolateText(submission.rejectionReason)}
         />
       )}

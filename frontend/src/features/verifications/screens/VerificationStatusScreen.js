@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import FileX from 'lucide-react-native/icons/file-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -19,7 +20,7 @@ import { LanguageSwitch } from '@/features/auth/components/LanguageSwitch';
 import { SignOutButton } from '@/features/auth/components/SignOutButton';
 import { FileRow } from '@/features/files/components/FileRow';
 import { isolateText } from '@/i18n';
-import { formatDoctorName } from '@/i18n/format';
+import { formatUserName } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
 import { useCurrentUser } from '@/services/currentUser';
 import { invalidateRecordTypes } from '@/services/queryClient';
@@ -31,7 +32,7 @@ import { SubmissionDetails } from '../components/SubmissionDetails';
 /** Onboarding and then the waiting screen. Approval replaces it, through the session's user. */
 export function VerificationStatusScreen() {
   const { t } = useTranslation('verifications');
-  const { role, name } = useCurrentUser();
+  const user = useCurrentUser();
   const query = useOwnVerificationQuery();
 
   if (query.data?.submission === null) {
@@ -44,12 +45,7 @@ export function VerificationStatusScreen() {
   }
   return (
     <HeroScreen
-      hero={
-        <HeroHeading
-          caption={t('status.welcome')}
-          title={role === 'doctor' ? formatDoctorName(name) : name}
-        />
-      }
+      hero={<HeroHeading caption={t('status.welcome')} title={formatUserName(user)} />}
       onRefresh={() => invalidateRecordTypes(['user'])}
     >
       <QueryView query={query} skeleton={<SkeletonList count={1} bodyHeight={280} />} isCompact>
@@ -98,12 +94,12 @@ function AccountActions() {
   const { t } = useTranslation('verifications');
   const navigation = useNavigation();
   return (
-    <Stack gap="xs">
-      <SignOutButton variant="neutral" />
+    <Stack gap="none">
+      <SignOutButton variant="plain" />
       <Button
         variant="plain"
-        size="small"
-        label={t('status.requestDeletion')}
+        icon={Trash2}
+        label={t('deletions:request.title')}
         onPress={() => navigation.navigate(ROUTES.DELETION_REQUEST)}
       />
     </Stack>

@@ -6,7 +6,7 @@ import { PreferencesScreen } from './screens/PreferencesScreen';
 import { RecordSummaryScreen } from './screens/RecordSummaryScreen';
 import { SignedInDevicesScreen } from './screens/SignedInDevicesScreen';
 
-const audiences = ['patient', 'doctor', 'pharmacist', 'admin', 'onboarding', 'unverified'];
+const audiences = ['patient', 'doctor', 'pharmacist', 'admin'];
 
 export default {
   screens: [

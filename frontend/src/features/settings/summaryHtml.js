@@ -40,7 +40,7 @@ function renderSection({ title, emptyText, rows }) {
 }
 
 export function renderSummaryHtml(record) {
-  const title = i18n.t('settings:summary.documentTitle');
+  const title = i18n.t('settings:summary.title');
   const body = html`<main
     lang="${i18n.language}"
     dir="${isRtlLanguage(i18n.language) ? 'rtl' : 'ltr'}"

@@ -1,4 +1,5 @@
 import { formatRelation } from '@/features/familyHistory/familyHistoryForm';
+import { formatLabValue } from '@/features/labs/labText';
 import {
   formatCourseDates,
   formatDoseSchedule,
@@ -75,15 +76,15 @@ function describeLabOrder({ testName, testedOn, resultValues, fileIds }) {
   return [
     testName,
     testedOn && formatDate(testedOn),
-    ...resultValues.map(formatLabValue),
+    ...resultValues.map(describeLabValue),
     fileIds.length > 0 && i18n.t('settings:summary.attachedReport'),
   ];
 }
 
-function formatLabValue({ name, value, unit, flag }) {
+function describeLabValue({ name, value, unit, flag }) {
   const isOutOfRange = flag === 'low' || flag === 'high';
   return joinDetails(
-    `${name}: ${value} ${unit}`.trim(),
+    `${name}: ${formatLabValue({ value, unit })}`,
     isOutOfRange && i18n.t(`settings:summary.flags.${flag}`),
   );
 }

@@ -1,4 +1,6 @@
-import { useApiListQuery, useApiMutation, useApiQuery } from '@/services/apiHooks';
+import { storeRecord, useApiListQuery, useApiMutation, useApiQuery } from '@/services/apiHooks';
+
+const OWN_PHARMACY_PATH = '/me/pharmacy-profile';
 
 export function usePharmaciesQuery({ query, city } = {}) {
   return useApiListQuery({
@@ -9,13 +11,14 @@ export function usePharmaciesQuery({ query, city } = {}) {
 }
 
 export function useOwnPharmacyQuery() {
-  return useApiQuery({ path: '/me/pharmacy-profile', recordTypes: ['pharmacy', 'user'] });
+  return useApiQuery({ path: OWN_PHARMACY_PATH, recordTypes: ['pharmacy', 'user'] });
 }
 
 export function useUpdatePharmacyMutation() {
   return useApiMutation({
     /** @param {import('@/services/apiTypes').UpdatePharmacyRequest} changes */
-    buildRequest: (changes) => ({ method: 'put', url: '/me/pharmacy-profile', data: changes }),
+    buildRequest: (changes) => ({ method: 'put', url: OWN_PHARMACY_PATH, data: changes }),
     recordTypes: ['pharmacy'],
+    onSuccess: (pharmacy) => storeRecord(OWN_PHARMACY_PATH, pharmacy),
   });
 }

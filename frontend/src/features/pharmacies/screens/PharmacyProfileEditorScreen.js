@@ -11,14 +11,13 @@ import {
   Button,
   Card,
   Divider,
+  FormScreen,
   ListItem,
   QueryScreen,
   Row,
-  Screen,
   SwitchRow,
   Text,
   TextField,
-  UnsavedChangesGuard,
 } from '@/components';
 import { formatAddress } from '@/features/doctors/labels';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
@@ -56,17 +55,7 @@ function PharmacyProfileForm({ pharmacy }) {
   const { field: delivery } = useController({ control: form.control, name: 'offersDelivery' });
 
   return (
-    <Screen
-      title={t('title')}
-      footer={
-        <Button
-          size="large"
-          label={t('common:actions.save')}
-          isLoading={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
-    >
+    <FormScreen form={form} title={t('title')}>
       <Card>
         <ListItem
           isFlush
@@ -107,11 +96,11 @@ function PharmacyProfileForm({ pharmacy }) {
           name="openingHours"
           icon={Clock}
           label={t('openingHours')}
-          placeholder={t('openingHoursExample')}
+          hint={t('openingHoursExample')}
           returnKeyType="done"
+          onSubmitEditing={form.submit}
         />
       </Card>
-      <UnsavedChangesGuard hasUnsavedChanges={form.hasUnsavedChanges} />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -1,17 +1,17 @@
-import { useApiListQuery, useApiMutation } from '@/services/apiHooks';
+import { removeListedRecords, useApiListQuery, useApiMutation } from '@/services/apiHooks';
 
-const recordTypes = ['session'];
+const RECORD_TYPES = ['session'];
 
 export function useChangePasswordMutation() {
   return useApiMutation({
     /** @param {import('@/services/apiTypes').ChangePasswordRequest} passwords */
     buildRequest: (passwords) => ({ method: 'put', url: '/me/password', data: passwords }),
-    recordTypes,
+    recordTypes: RECORD_TYPES,
   });
 }
 
 export function useSessionsQuery() {
-  return useApiListQuery({ path: '/me/sessions', recordTypes, staleTime: 0 });
+  return useApiListQuery({ path: '/me/sessions', recordTypes: RECORD_TYPES, staleTime: 0 });
 }
 
 /** Without a session id it ends every session but this phone's. */
@@ -21,6 +21,10 @@ export function useEndSessionsMutation() {
       method: 'delete',
       url: sessionId ? `/me/sessions/${sessionId}` : '/me/sessions',
     }),
-    recordTypes,
+    recordTypes: RECORD_TYPES,
+    onSuccess: (_, sessionId) =>
+      removeListedRecords('/me/sessions', ({ id, isCurrent }) =>
+        sessionId ? id === sessionId : !isCurrent,
+      ),
   });
 }

@@ -5,15 +5,13 @@ import { useTranslation } from 'react-i18next';
 import {
   Avatar,
   Badge,
-  Button,
   Card,
   DetailRow,
   Divider,
+  FormScreen,
   PhoneField,
-  Screen,
   Stack,
   TextField,
-  UnsavedChangesGuard,
 } from '@/components';
 import { useUpdateCurrentUserMutation } from '@/features/auth/api/authQueries';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
@@ -33,11 +31,8 @@ export function AccountProfileScreen({ navigation }) {
   const isNameVerified = user.status === 'active' && ['doctor', 'pharmacist'].includes(user.role);
   const form = useValidatedForm({
     schema,
-    // Without its space the number keeps its order in a right-to-left field.
-    defaultValues: {
-      name: user.name,
-      phone: normalizeDigits(formatPhone(user.phone)).replace(' ', ''),
-    },
+    // normalizeDigits removes the direction marks that formatPhone adds in Urdu.
+    defaultValues: { name: user.name, phone: normalizeDigits(formatPhone(user.phone)) },
     async onSubmit(values) {
       await updateUser.mutateAsync(values);
       showToast(t('profile.saved'));
@@ -49,17 +44,7 @@ export function AccountProfileScreen({ navigation }) {
     : { icon: User, hint: user.role === 'patient' && t('profile.patientNameHint') };
 
   return (
-    <Screen
-      title={t('profile.title')}
-      footer={
-        <Button
-          size="large"
-          label={t('common:actions.save')}
-          isLoading={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
-    >
+    <FormScreen form={form} title={t('profile.title')}>
       <Card>
         <Stack align="center" gap="sm">
           <Avatar name={user.name} size={72} />
@@ -79,12 +64,12 @@ export function AccountProfileScreen({ navigation }) {
           label={t('common:fields.name')}
           autoComplete="name"
           autoCapitalize="words"
+          autoCorrect={false}
           nextField="phone"
           {...nameProps}
         />
         <PhoneField form={form} returnKeyType="done" onSubmitEditing={form.submit} />
       </Card>
-      <UnsavedChangesGuard hasUnsavedChanges={form.hasUnsavedChanges} />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -1,7 +1,7 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Notice, PasswordField, Screen, UnsavedChangesGuard } from '@/components';
+import { Card, FormScreen, Notice, PasswordField } from '@/components';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { showToast } from '@/services/toasts';
 import { newPasswordSchema, yup } from '@/utils/schemas';
@@ -31,17 +31,7 @@ export function ChangePasswordScreen({ navigation }) {
   });
 
   return (
-    <Screen
-      title={t('password.title')}
-      footer={
-        <Button
-          size="large"
-          label={t('password.action')}
-          isLoading={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
-    >
+    <FormScreen form={form} title={t('password.title')} submitLabel={t('password.action')}>
       <Card gap="lg">
         <PasswordField
           form={form}
@@ -60,7 +50,6 @@ export function ChangePasswordScreen({ navigation }) {
         />
       </Card>
       <Notice icon={ShieldCheck} message={t('password.notice')} />
-      <UnsavedChangesGuard hasUnsavedChanges={form.hasUnsavedChanges} />
-    </Screen>
+    </FormScreen>
   );
 }

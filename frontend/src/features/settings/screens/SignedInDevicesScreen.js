@@ -14,10 +14,15 @@ import {
   Text,
 } from '@/components';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { i18n } from '@/i18n';
 import { formatDateTime } from '@/i18n/format';
 import { showToast } from '@/services/toasts';
 
 import { useEndSessionsMutation, useSessionsQuery } from '../api/accountQueries';
+
+function formatDeviceName(session) {
+  return session.deviceName || i18n.t('settings:devices.unknown');
+}
 
 export function SignedInDevicesScreen() {
   const { t } = useTranslation('settings');
@@ -25,11 +30,11 @@ export function SignedInDevicesScreen() {
   const endSessions = useEndSessionsMutation();
   const confirmation = useDisclosure();
   // Null stands for every other session.
-  const [selectedSessionId, setSelectedSessionId] = useState(null);
+  const [selectedSession, setSelectedSession] = useState(null);
   const hasOtherSessions = query.data?.items.some((session) => !session.isCurrent);
 
-  function selectSession(sessionId) {
-    setSelectedSessionId(sessionId);
+  function selectSession(session) {
+    setSelectedSession(session);
     confirmation.open();
   }
 
@@ -61,16 +66,20 @@ export function SignedInDevicesScreen() {
           </Text>
         }
         renderItem={(session) => (
-          <SessionCard session={session} onSignOut={() => selectSession(session.id)} />
+          <SessionCard session={session} onSignOut={() => selectSession(session)} />
         )}
       />
       <ConfirmSheet
         isOpen={confirmation.isOpen}
-        title={t(selectedSessionId ? 'devices.confirmOne' : 'devices.confirmOthers')}
+        title={
+          selectedSession
+            ? t('devices.confirmOne', { name: formatDeviceName(selectedSession) })
+            : t('devices.confirmOthers')
+        }
         message={t('devices.confirmMessage')}
         confirmLabel={t('auth:signOut.action')}
         isLoading={endSessions.isPending}
-        onConfirm={() => endSessions.mutate(selectedSessionId, { onSuccess: finishSignOut })}
+        onConfirm={() => endSessions.mutate(selectedSession?.id, { onSuccess: finishSignOut })}
         onClose={confirmation.close}
       />
     </Screen>
@@ -79,7 +88,7 @@ export function SignedInDevicesScreen() {
 
 function SessionCard({ session, onSignOut }) {
   const { t } = useTranslation('settings');
-  const name = session.deviceName || t('devices.unknown');
+  const name = formatDeviceName(session);
   const signOutButton = (
     <IconButton
       variant="danger"

@@ -4,6 +4,7 @@ const { bookAppointment } = require('./appointments');
 const { createDoctor } = require('./professionals');
 const { PASSWORD } = require('../testApi');
 
+const LONG_NAME = 'Syeda Umm-e-Kulsoom Fatima Gardezi';
 const REPORT_DELAY_SECONDS = 3600;
 
 /** A name that no other account in the test database has. */
@@ -29,4 +30,10 @@ async function createReportedAppointment(api, patient) {
   return appointment;
 }
 
-module.exports = { createReportedAppointment, createUniqueName, publishFeedPost, signInOnDevice };
+module.exports = {
+  createReportedAppointment,
+  createUniqueName,
+  LONG_NAME,
+  publishFeedPost,
+  signInOnDevice,
+};

@@ -1,13 +1,7 @@
 const { randomInt } = require('node:crypto');
-const { readFileSync } = require('node:fs');
-const path = require('node:path');
 
-const { toFormData } = require('axios');
+const { SAMPLE_LICENCE, uploadSampleFile } = require('./files');
 
-const LICENCE_IMAGE_PATH = path.resolve(
-  __dirname,
-  '../../../backend/dev/data/licence-specimen.png',
-);
 const LICENCE_DETAILS_BY_ROLE = {
   doctor: { specialty: 'cardiology' },
   pharmacist: { pharmacyName: 'Shifa Chemists', address: '8 Mall Road', city: 'lahore' },
@@ -32,10 +26,7 @@ function buildDailyHours({
 /** A new professional whose licence waits for an admin. */
 async function createPendingProfessional(api, role, { name = 'Sara Khan', ...licence } = {}) {
   const account = await api.signUp(role, name);
-  const file = await account.post(
-    '/files',
-    toFormData({ label: 'Licence', file: readFileSync(LICENCE_IMAGE_PATH) }),
-  );
+  const file = await uploadSampleFile(api, account, { file: SAMPLE_LICENCE, label: 'Licence' });
   await account.put('/me/verification', {
     licenceNo: `${randomInt(100_000, 1_000_000)}-P`,
     licenceFileId: file.id,
@@ -86,5 +77,4 @@ module.exports = {
   createPendingProfessional,
   createPharmacist,
   createVerifiedProfessional,
-  LICENCE_IMAGE_PATH,
 };

@@ -1,11 +1,16 @@
-const { fillField, getButton } = require('../support/actions');
+const { LONG_NAME } = require('../../dev/testData/administration');
+const { fillField, getButton, openTab, selectOption } = require('../support/actions');
 const { test } = require('../support/fixtures');
 const { captureScreen } = require('../support/screenshots');
 
 test('sign-in and password reset', async ({ openApp }) => {
   const page = await openApp();
-  await fillField(page, 'Email', 'nobody@example.com');
+  await fillField(page, 'Email', 'syeda.kulsoom.fatima.gardezi@example.com');
   await captureScreen(page, 'auth-sign-in');
+  await fillField(page, 'Password', 'wrong password');
+  await getButton(page, 'Sign in').click();
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'auth-sign-in-error');
   await getButton(page, 'Forgot password?').click();
   await captureScreen(page, 'auth-forgot-password');
   await getButton(page, 'Send code').click();
@@ -16,9 +21,18 @@ test('sign-in and password reset', async ({ openApp }) => {
 test('sign-up', async ({ openApp }) => {
   const page = await openApp();
   await getButton(page, 'Create an account').click();
-  await fillField(page, 'Full name', 'Amna Riaz');
+  await captureScreen(page, 'auth-sign-up');
+  await selectOption(page, 'I am a', 'Doctor');
+  await fillField(page, 'Full name', LONG_NAME);
   await getButton(page, 'Create account').click();
   await captureScreen(page, 'auth-sign-up-errors');
   await getButton(page, 'Back').click();
   await captureScreen(page, 'auth-discard-changes');
+});
+
+test('sign-out', async ({ api, openApp }) => {
+  const page = await openApp(await api.createPatient());
+  await openTab(page, 'More');
+  await getButton(page, 'Sign out').click();
+  await captureScreen(page, 'auth-sign-out');
 });

@@ -10,6 +10,7 @@ import { queryClient } from '@/services/queryClient';
 
 import { createPreviewAdapters } from './adapters';
 import { useDirection } from './adapters/layoutDirection';
+import { setFontScale } from './fontScale';
 
 const adapters = createPreviewAdapters();
 
@@ -17,7 +18,7 @@ const adapters = createPreviewAdapters();
 enableScreens();
 
 // The screenshot command opens screens and switches language through these.
-globalThis.nabzPreview = { navigationRef, queryClient, updatePreferences };
+globalThis.nabzPreview = { navigationRef, queryClient, setFontScale, updatePreferences };
 
 function Preview() {
   const direction = useDirection((store) => store.direction);

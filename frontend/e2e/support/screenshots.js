@@ -5,6 +5,8 @@ const { AxeBuilder } = require('@axe-core/playwright');
 const { expect } = require('@playwright/test');
 const { PNG } = require('pngjs');
 
+const { runWithLargeText } = require('./largeText');
+
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const NARROW_WIDTH = 320;
 const IMAGE_GAP = 12;
@@ -54,27 +56,6 @@ function setPreferences(page, changes) {
 }
 
 /**
- * Approximates a phone's 200% font scale, which a browser lacks. It leaves out the tab bar, and
- * ignores any other `maxFontSizeMultiplier` and layouts that read `fontScale`.
- */
-async function takeLargeTextScreenshot(page) {
-  const overrides = await page.evaluateHandle(() =>
-    [...document.querySelectorAll('[dir="auto"]:not([role="tablist"] *), input, textarea, select')]
-      .map((element) => {
-        const { fontSize, lineHeight } = getComputedStyle(element);
-        return [
-          element,
-          { fontSize: `calc(2 * ${fontSize})`, lineHeight: `calc(2 * ${lineHeight})` },
-        ];
-      })
-      .map(([element, style]) => element.animate(style, { fill: 'forwards' })),
-  );
-  const image = await takeScreenshot(page);
-  await overrides.evaluate((animations) => animations.forEach((animation) => animation.cancel()));
-  return image;
-}
-
-/**
  * Checks the current screen with axe in both themes, and writes `screenshots/<name>.png`: light,
  * dark, Urdu, 320 wide and large text, side by side.
  */
@@ -92,7 +73,7 @@ async function captureScreen(page, name) {
   await page.setViewportSize({ ...viewport, width: NARROW_WIDTH });
   const narrow = await takeScreenshot(page);
   await page.setViewportSize(viewport);
-  const largeText = await takeLargeTextScreenshot(page);
+  const largeText = await runWithLargeText(page, () => takeScreenshot(page));
   writeSideBySide(name, [light, dark, urdu, narrow, largeText]);
 }
 
@@ -134,4 +115,10 @@ async function captureQueryStates(page, name) {
   writeSideBySide(`${name}-states`, images);
 }
 
-module.exports = { captureQueryStates, captureScreen };
+module.exports = {
+  captureQueryStates,
+  captureScreen,
+  checkAccessibility,
+  takeScreenshot,
+  writeSideBySide,
+};

@@ -8,6 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary, ToastHost } from '@/components';
 import { isRtlLanguage } from '@/i18n';
+import { RelativeDateUpdater } from '@/i18n/RelativeDateUpdater';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { installAdapters } from '@/services/adapters';
 import { restorePreferences, usePreferences } from '@/services/preferences';
@@ -46,6 +47,7 @@ export function App({ adapters }) {
                 <RootNavigator />
               </ErrorBoundary>
               <ToastHost />
+              <RelativeDateUpdater />
             </ThemeProvider>
           </QueryClientProvider>
         </KeyboardProvider>

@@ -11,6 +11,8 @@ const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const RIGHT_TO_LEFT_ISOLATE = '\u2067';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
+export const DATE_CHANGED_EVENT = 'dateChanged';
+
 export const i18n = createInstance();
 
 export function isRtlLanguage(language) {
@@ -38,6 +40,7 @@ i18n.use(initReactI18next).init({
   initAsync: false,
   showSupportNotice: false,
   interpolation: { escapeValue: true, escape: isolateText },
+  react: { bindI18n: `languageChanged ${DATE_CHANGED_EVENT}` },
   saveMissing: true,
   missingKeyHandler: (languages, namespace, key) =>
     console.error(`Missing ${languages} translation for ${namespace}:${key}`),

@@ -1,6 +1,5 @@
 import { scaleLinear } from 'd3-scale';
-import { area, line } from 'd3-shape';
-import { Circle, G, Path } from 'react-native-svg';
+import { Circle, G, Polygon, Polyline } from 'react-native-svg';
 
 import { useTheme } from '@/theme';
 
@@ -39,16 +38,17 @@ export function LineChart({ series, bands = [], xDomain, xTicks, formatX, ...fra
     <ChartFrame yDomain={getExtent(points.map((point) => point.y))} {...frameProps}>
       {({ left, right, labelY, scaleY }) => {
         const scaleX = scaleLinear([minX, maxX], [left + X_PADDING, right - X_PADDING]);
-        const buildBandPath = ({ lower, upper }) =>
-          area(
-            (point) => scaleX(point.x),
-            (point) => scaleY(point.y),
-            (_, index) => scaleY(upper[index].y),
-          )(lower);
+        const buildBandOutline = ({ lower, upper }) =>
+          [...lower, ...[...upper].reverse()].map(({ x, y }) => [scaleX(x), scaleY(y)]).join(' ');
         return (
           <G>
             {bands.map((band, index) => (
-              <Path key={index} d={buildBandPath(band)} fill={colors[band.color]} opacity={0.6} />
+              <Polygon
+                key={index}
+                points={buildBandOutline(band)}
+                fill={colors[band.color]}
+                opacity={0.6}
+              />
             ))}
             {ticks.map((tick, index) => (
               <ChartLabel
@@ -80,8 +80,8 @@ function Series({ points, color = 'primary', label, isReference, scaleX, scaleY 
   const markedPositions = isReference || points.length > MAX_MARKED_POINTS ? [] : positions;
   return (
     <G>
-      <Path
-        d={line()(positions)}
+      <Polyline
+        points={positions.join(' ')}
         fill="none"
         stroke={colors[color]}
         strokeWidth={isReference ? 1 : 2.5}

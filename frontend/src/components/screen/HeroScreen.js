@@ -53,11 +53,9 @@ function HeroContent({ hero, style, children }) {
         <View style={[styles.circle, styles.largeCircle]} />
         <View style={[styles.circle, styles.smallCircle]} />
         {hero}
+        <ScreenBanners style={styles.banner} />
       </LinearGradient>
-      <Stack style={styles.content}>
-        <ScreenBanners />
-        {children}
-      </Stack>
+      <Stack style={styles.content}>{children}</Stack>
     </View>
   );
 }
@@ -90,7 +88,7 @@ export function HeroListScreen({ hero, onRefresh, children, ...listProps }) {
   );
   return (
     <HeroFrame onRefresh={onRefresh}>
-      {(scrollProps) => <QueryList header={header} {...scrollProps} {...listProps} />}
+      {(scrollProps) => <QueryList isCompact header={header} {...scrollProps} {...listProps} />}
     </HeroFrame>
   );
 }
@@ -126,6 +124,7 @@ const useStyles = createStyles(({ colors }) => ({
   circle: { position: 'absolute', borderRadius: radius.pill, backgroundColor: colors.heroCircle },
   largeCircle: { top: -70, end: -60, width: 200, height: 200 },
   smallCircle: { bottom: -70, start: -45, width: 140, height: 140 },
+  banner: { marginTop: spacing.lg, marginBottom: -spacing.sm },
   content: { marginTop: -CONTENT_OVERLAP, paddingHorizontal: spacing.lg },
   listHeader: { marginTop: -spacing.lg, marginHorizontal: -spacing.lg },
   statusBarBackground: {

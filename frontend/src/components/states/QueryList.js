@@ -1,10 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import { spacing } from '@/theme';
 
 import { Button } from '../Button';
+import { Card } from '../Card';
 import { useBottomInset } from '../screen/useBottomInset';
 import { useRefreshControl } from '../screen/useRefreshControl';
 import { Stack } from '../Stack';
@@ -12,11 +15,20 @@ import { EmptyState } from './EmptyState';
 import { getVisibleData, QueryView } from './QueryView';
 import { SkeletonList } from './Skeleton';
 
-const EMPTY_STATE_HEIGHT_SHARE = 0.55;
+const EMPTY_STATE_HEIGHT_RATIO = 0.55;
 
 function ItemSeparator() {
   return <View style={styles.separator} />;
 }
+
+function hasEqualElement({ element: previous }, { element: next }) {
+  return previous.type === next.type && shallow(previous.props, next.props);
+}
+
+/** FlashList renders every row again for a new `renderItem`. This skips those with equal props. */
+const MemoizedRow = memo(function MemoizedRow({ element }) {
+  return element;
+}, hasEqualElement);
 
 function NextPageStatus({ query }) {
   const { t } = useTranslation();
@@ -29,32 +41,45 @@ function NextPageStatus({ query }) {
  * The virtualised list of a `useApiListQuery`, with every state, pagination and pull to refresh.
  * It fills a `<Screen isScrollable={false}>`.
  * @param {object} props
- * @param {(item: object, index: number) => import('react').ReactNode} props.renderItem
+ * @param {(item: object, index: number) => import('react').ReactElement} props.renderItem
  * @param {object} props.emptyState `EmptyState` props.
  * @param {import('react').ReactNode} [props.header] Scrolls with the list and shows in every state.
+ * @param {boolean} [props.isCompact] Shows the states as cards, to fit below a tall `header`.
  */
-export function QueryList({ query, renderItem, emptyState, header, skeleton, ...listProps }) {
+export function QueryList({
+  query,
+  renderItem,
+  emptyState,
+  header,
+  skeleton,
+  isCompact,
+  ...listProps
+}) {
   const { height } = useWindowDimensions();
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(query.refetch);
+  const emptyContent = <EmptyState isCompact={isCompact} {...emptyState} />;
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
+  async function loadNextPage() {
+    if (!query.hasNextPage) return;
+    // Fetching a page would cancel a running refetch and leave the loaded rows stale.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    query.fetchNextPage({ cancelRefetch: false });
   }
 
   return (
     <FlashList
       data={getVisibleData(query)?.items ?? []}
       keyExtractor={(item) => item.id}
-      renderItem={({ item, index }) => renderItem(item, index)}
+      renderItem={({ item, index }) => <MemoizedRow element={renderItem(item, index)} />}
       ItemSeparatorComponent={ItemSeparator}
       ListHeaderComponent={
         <Stack style={header ? styles.header : styles.topGutter}>{header}</Stack>
       }
       ListEmptyComponent={
-        <View style={{ minHeight: height * EMPTY_STATE_HEIGHT_SHARE }}>
-          <QueryView query={query} skeleton={skeleton}>
-            {() => <EmptyState {...emptyState} />}
+        <View style={!isCompact && { minHeight: height * EMPTY_STATE_HEIGHT_RATIO }}>
+          <QueryView query={query} skeleton={skeleton} isCompact={isCompact}>
+            {() => (isCompact ? <Card>{emptyContent}</Card> : emptyContent)}
           </QueryView>
         </View>
       }

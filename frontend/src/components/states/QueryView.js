@@ -1,10 +1,6 @@
-import { ApiError } from '@/services/apiError';
-
 import { Card } from '../Card';
-import { ErrorState } from './ErrorState';
+import { ErrorState, OfflineState } from './ErrorState';
 import { SkeletonList } from './Skeleton';
-
-const OFFLINE_ERROR = new ApiError({ code: 'network' });
 
 /** Loaded data stays on screen through a failed refetch, unless access to it has ended. */
 export function getVisibleData(query) {
@@ -19,8 +15,11 @@ export function QueryView({ query, skeleton = <SkeletonList />, isCompact, child
   const data = getVisibleData(query);
   if (data !== undefined) return children(data);
 
-  const error = query.isPaused ? OFFLINE_ERROR : query.error;
-  if (!error || query.isFetching) return skeleton;
-  const errorState = <ErrorState error={error} onRetry={query.refetch} isCompact={isCompact} />;
-  return isCompact ? <Card>{errorState}</Card> : errorState;
+  if (!query.isPaused && (!query.error || query.isFetching)) return skeleton;
+  const state = query.isPaused ? (
+    <OfflineState isCompact={isCompact} />
+  ) : (
+    <ErrorState error={query.error} onRetry={query.refetch} isCompact={isCompact} />
+  );
+  return isCompact ? <Card>{state}</Card> : state;
 }

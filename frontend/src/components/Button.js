@@ -1,6 +1,6 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
-import { MIN_TOUCH_SIZE, radius, spacing, useTheme } from '@/theme';
+import { createStyles, MIN_TOUCH_SIZE, radius, spacing, useTheme } from '@/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -21,7 +21,8 @@ export const BUTTON_VARIANTS = {
  * @param {keyof typeof BUTTON_VARIANTS} [props.variant]
  * @param {'small' | 'medium' | 'large'} [props.size] `large` is for a screen's pinned action.
  * @param {boolean} [props.isLoading] Shows a spinner and ignores presses.
- * @param {boolean} [props.fill] Shares the width of a row.
+ * @param {boolean} [props.fill] Shares the width of a row. In a `Row` with `wrap`, buttons that
+ *   large text makes too wide move to separate lines.
  */
 export function Button({
   label,
@@ -35,6 +36,7 @@ export function Button({
   ...props
 }) {
   const { colors } = useTheme();
+  const styles = useStyles();
   const { background, foreground } = BUTTON_VARIANTS[variant];
   const surface = background ? { backgroundColor: colors[background] } : styles.withoutSurface;
   return (
@@ -56,7 +58,7 @@ export function Button({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ isLargeText }) => ({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -72,5 +74,10 @@ const styles = StyleSheet.create({
   medium: { minHeight: 48 },
   large: { minHeight: 56 },
   withoutSurface: { paddingHorizontal: 0 },
-  fill: { flex: 1, paddingHorizontal: spacing.sm },
-});
+  fill: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: isLargeText ? 'auto' : 0,
+    paddingHorizontal: spacing.sm,
+  },
+}));

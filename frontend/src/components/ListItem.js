@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, spacing } from '@/theme';
+import { createStyles, MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 import { Icon } from './Icon';
 import { IconCircle } from './IconCircle';
@@ -26,6 +26,7 @@ export function ListItem({
   children,
   ...props
 }) {
+  const styles = useStyles();
   const Container = onPress ? Touchable : View;
   return (
     <Container
@@ -34,7 +35,7 @@ export function ListItem({
       {...props}
     >
       {icon ? <IconCircle icon={icon} tone={tone} /> : leading}
-      <Stack gap="none" fill>
+      <Stack gap="none" fill style={styles.texts}>
         <Text variant="bodyStrong">{title}</Text>
         {Boolean(subtitle) && (
           <Text variant="small" color="secondary">
@@ -48,7 +49,15 @@ export function ListItem({
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: MIN_TOUCH_SIZE },
+const useStyles = createStyles(({ isLargeText }) => ({
+  row: {
+    flexDirection: 'row',
+    flexWrap: isLargeText ? 'wrap' : 'nowrap',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: MIN_TOUCH_SIZE,
+  },
+  // A wide trailing element then moves below the text, and a chevron or a switch stays beside it.
+  texts: { minWidth: isLargeText ? '52%' : 0 },
   padded: { paddingVertical: spacing.md },
-});
+}));

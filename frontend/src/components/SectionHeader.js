@@ -1,6 +1,4 @@
-import { StyleSheet } from 'react-native';
-
-import { MIN_TOUCH_SIZE, spacing } from '@/theme';
+import { createStyles, MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 import { Button } from './Button';
 import { Row } from './Stack';
@@ -8,9 +6,10 @@ import { Text } from './Text';
 
 /** @param {{ title: string, action?: { label: string, onPress: () => void } }} props */
 export function SectionHeader({ title, action }) {
+  const styles = useStyles();
   return (
-    <Row style={styles.header}>
-      <Text role="heading" variant="heading" fill>
+    <Row wrap style={styles.header}>
+      <Text role="heading" variant="heading" style={styles.title}>
         {title}
       </Text>
       {action && <Button variant="link" size="small" {...action} />}
@@ -18,6 +17,7 @@ export function SectionHeader({ title, action }) {
   );
 }
 
-const styles = StyleSheet.create({
-  header: { minHeight: MIN_TOUCH_SIZE, marginBottom: -spacing.sm },
-});
+const useStyles = createStyles(({ isLargeText }) => ({
+  header: { minHeight: MIN_TOUCH_SIZE, marginBottom: -spacing.sm, rowGap: 0 },
+  title: { flexGrow: 1, flexBasis: isLargeText ? 'auto' : 0 },
+}));

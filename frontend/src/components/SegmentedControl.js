@@ -1,4 +1,4 @@
-import { createStyles, radius, spacing } from '@/theme';
+import { createStyles, radius, spacing, useTheme } from '@/theme';
 
 import { Icon } from './Icon';
 import { Row } from './Stack';
@@ -7,9 +7,10 @@ import { Touchable } from './Touchable';
 
 /** One choice among two to four `options` (`{ value, label, icon? }`). */
 export function SegmentedControl({ label, options, value, onChange }) {
+  const { isLargeText } = useTheme();
   const styles = useStyles();
   return (
-    <Row role="radiogroup" aria-label={label} gap="none" align="stretch" style={styles.track}>
+    <Row role="radiogroup" aria-label={label} gap="none" align="stretch" wrap style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
         const color = isSelected ? 'onPrimary' : 'secondary';
@@ -33,10 +34,12 @@ export function SegmentedControl({ label, options, value, onChange }) {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isLargeText }) => ({
   track: { padding: spacing.xs, borderRadius: radius.control, backgroundColor: colors.inset },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: isLargeText ? 'auto' : 0,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

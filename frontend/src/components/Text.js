@@ -6,6 +6,8 @@ import { getTextStyle, useTheme } from '@/theme';
 import { hasUrduLetter } from '@/utils/typedInput';
 
 const MAX_FONT_SCALE = 2;
+// At twice their size, these variants break inside a word.
+const MAX_FONT_SCALE_BY_VARIANT = { display: 1.25, title: 1.5 };
 const ASCII_RUN = /([!-~]+(?: [!-~]+)*)/;
 
 /** On an Urdu screen, English keeps its own direction and font, also inside an Urdu sentence. */
@@ -41,7 +43,7 @@ export function Text({
   const themedStyle = { color: colors[color], writingDirection: isRtl ? 'rtl' : 'ltr' };
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE}
       style={[
         styles.text,
         getTextStyle(variant, content),

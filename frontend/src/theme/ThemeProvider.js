@@ -1,7 +1,10 @@
 import { createContext, use, useMemo } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 
 import { darkColors, lightColors } from './colors';
+
+// Above this font scale, content that sits side by side needs to wrap.
+const MAX_REGULAR_FONT_SCALE = 1.25;
 
 const ThemeContext = createContext({ colors: lightColors, isDark: false, isRtl: false });
 
@@ -9,9 +12,10 @@ const ThemeContext = createContext({ colors: lightColors, isDark: false, isRtl: 
 export function ThemeProvider({ themeName, isRtl, children }) {
   const systemThemeName = useColorScheme();
   const isDark = (themeName === 'system' ? systemThemeName : themeName) === 'dark';
+  const isLargeText = useWindowDimensions().fontScale > MAX_REGULAR_FONT_SCALE;
   const theme = useMemo(
-    () => ({ colors: isDark ? darkColors : lightColors, isDark, isRtl }),
-    [isDark, isRtl],
+    () => ({ colors: isDark ? darkColors : lightColors, isDark, isRtl, isLargeText }),
+    [isDark, isRtl, isLargeText],
   );
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { createStyles, getTextStyle, spacing, useTheme } from '@/theme';
+import { hasUrduLetter } from '@/utils/typedInput';
 
 import { Icon } from '../Icon';
 import { useControlStyle } from './useControlStyle';
@@ -23,12 +24,16 @@ export function Input({
   inputStyle,
   ...inputProps
 }) {
-  const { colors, isDark } = useTheme();
+  const { colors, isDark, isRtl } = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const controlStyle = useControlStyle({ isFocused, hasError });
   // A line height would push the text of a one-line iOS input off centre.
   const { fontFamily, fontSize } = getTextStyle('body', inputProps.value || inputProps.placeholder);
+  // Unlike Text, a TextInput does not mirror its alignment. A paragraph follows its own script.
+  const isRightAligned =
+    inputProps.multiline && inputProps.value ? hasUrduLetter(inputProps.value) : isRtl;
+  const textAlign = isRightAligned ? 'right' : 'left';
 
   return (
     <View style={[controlStyle, style]}>
@@ -49,7 +54,7 @@ export function Input({
         }}
         style={[
           styles.input,
-          { fontFamily, fontSize },
+          { fontFamily, fontSize, textAlign },
           inputProps.multiline && styles.multiline,
           LEFT_TO_RIGHT_MODES.includes(inputProps.inputMode) && LEFT_TO_RIGHT_STYLE,
           inputStyle,
@@ -61,15 +66,13 @@ export function Input({
   );
 }
 
-const useStyles = createStyles(({ colors, isRtl }) => ({
+const useStyles = createStyles(({ colors }) => ({
   input: {
     flex: 1,
     minWidth: 0,
     alignSelf: 'stretch',
     padding: 0,
     color: colors.text,
-    // Unlike Text, a TextInput does not mirror its alignment.
-    textAlign: isRtl ? 'right' : 'left',
     outlineStyle: 'solid',
     outlineWidth: 0,
   },

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { createStyles, spacing } from '@/theme';
@@ -10,8 +10,11 @@ import { ScreenHeader } from './ScreenHeader';
 import { useBottomInset } from './useBottomInset';
 import { useRefreshControl } from './useRefreshControl';
 
+// A taller footer above the keyboard would leave no room for the focused field.
+const MAX_STICKY_FOOTER_HEIGHT_RATIO = 0.25;
+
 /**
- * The frame of a screen: header, banners, content and a pinned `footer` that rides on the keyboard.
+ * The frame of a screen: header, banners, content and a pinned `footer` above the keyboard.
  * It also takes the props of `ScreenHeader`.
  * @param {object} props
  * @param {boolean} [props.isScrollable] False when the content scrolls and pads itself.
@@ -31,6 +34,8 @@ export function Screen({
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
+  const { height: windowHeight } = useWindowDimensions();
+  const isFooterSticky = footerHeight <= windowHeight * MAX_STICKY_FOOTER_HEIGHT_RATIO;
   const contentInset = { paddingBottom: spacing.lg + (footer ? 0 : bottomInset) };
 
   return (
@@ -40,7 +45,7 @@ export function Screen({
       {isScrollable ? (
         <KeyboardAwareScrollView
           ref={scrollRef}
-          bottomOffset={footerHeight + spacing.xxl}
+          bottomOffset={(isFooterSticky ? footerHeight : 0) + spacing.xxl}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={styles.scrollContent}
@@ -53,7 +58,7 @@ export function Screen({
         </Stack>
       )}
       {Boolean(footer) && (
-        <KeyboardStickyView offset={{ opened: bottomInset }}>
+        <KeyboardStickyView enabled={isFooterSticky} offset={{ opened: bottomInset }}>
           <Stack
             gap="sm"
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
@@ -69,7 +74,7 @@ export function Screen({
 
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
-  banner: { marginHorizontal: spacing.lg, marginTop: spacing.md },
+  banner: { marginHorizontal: spacing.lg, marginTop: spacing.md, marginBottom: spacing.xs },
   scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, padding: spacing.lg },
   footer: {

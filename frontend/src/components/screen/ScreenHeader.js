@@ -13,6 +13,9 @@ import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
 import { useIsTabScreen } from './useBottomInset';
 
+// The header does not scroll, so it must leave room for the content.
+const MAX_FONT_SCALE = 1.4;
+
 export function ScreenHeader({ title, subtitle, leading, action, onBack }) {
   const { t } = useTranslation();
   const { isDark } = useTheme();
@@ -38,17 +41,22 @@ export function ScreenHeader({ title, subtitle, leading, action, onBack }) {
             role="heading"
             variant={isTabScreen ? 'title' : 'heading'}
             numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
             {title}
           </Text>
           {Boolean(subtitle) && (
-            <Text variant="small" color="secondary" numberOfLines={1}>
+            <Text
+              variant="small"
+              color="secondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
               {subtitle}
             </Text>
           )}
         </Stack>
-        {action}
+        {Boolean(action) && <Row style={styles.action}>{action}</Row>}
       </Row>
     </View>
   );
@@ -57,4 +65,5 @@ export function ScreenHeader({ title, subtitle, leading, action, onBack }) {
 const useStyles = createStyles(({ colors }) => ({
   header: { borderBottomWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
   bar: { minHeight: 64, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  action: { maxWidth: '45%' },
 }));

@@ -3,9 +3,16 @@ import { useState } from 'react';
 import { Sheet } from './Sheet';
 import { DiscardChangesSheet } from './UnsavedChangesGuard';
 
-/** A `Sheet` that asks before it closes over unsaved changes. */
-export function FormSheet({ hasUnsavedChanges, onClose, children, ...sheetProps }) {
+/** The `Sheet` of a `useValidatedForm`. It asks before it closes over unsaved changes. */
+export function FormSheet({ form, onClose, children, ...sheetProps }) {
   const [confirmation, setConfirmation] = useState('hidden');
+
+  function requestClose() {
+    // The sheet stays, so that a save that fails keeps what was typed.
+    if (form.isSubmitting) return;
+    if (form.hasUnsavedChanges) setConfirmation('open');
+    else onClose();
+  }
 
   function closeIfDiscarded() {
     setConfirmation('hidden');
@@ -13,7 +20,7 @@ export function FormSheet({ hasUnsavedChanges, onClose, children, ...sheetProps 
   }
 
   return (
-    <Sheet onClose={hasUnsavedChanges ? () => setConfirmation('open') : onClose} {...sheetProps}>
+    <Sheet onClose={requestClose} {...sheetProps}>
       {children}
       <DiscardChangesSheet
         isOpen={confirmation === 'open'}

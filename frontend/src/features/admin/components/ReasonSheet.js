@@ -37,7 +37,7 @@ export function ReasonSheet({
 
   return (
     <FormSheet
-      hasUnsavedChanges={form.hasUnsavedChanges}
+      form={form}
       onClosed={() => form.reset()}
       footer={
         <SubmitButton

@@ -71,7 +71,7 @@ function RecordForm({ editor, config, patientId, dob }) {
     <FormSheet
       title={t(`${textPrefix}.${recordId ? 'edit' : 'add'}`)}
       isOpen={editor.isOpen}
-      hasUnsavedChanges={form.hasUnsavedChanges}
+      form={form}
       onClose={closeUnlessSubmitting}
       footer={footer}
     >

@@ -31,7 +31,7 @@ export function RejectOrderSheet({ order, isOpen, onClose }) {
       isOpen={isOpen}
       onClose={onClose}
       onClosed={() => form.reset()}
-      hasUnsavedChanges={form.hasUnsavedChanges}
+      form={form}
       footer={
         <Button
           variant="danger"

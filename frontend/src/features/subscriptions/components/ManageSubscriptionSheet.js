@@ -54,7 +54,7 @@ export function ManageSubscriptionSheet({ subscription, onClose, ...sheetProps }
   return (
     <FormSheet
       title={subscription.userName}
-      hasUnsavedChanges={form.hasUnsavedChanges}
+      form={form}
       onClose={onClose}
       footer={footer}
       {...sheetProps}

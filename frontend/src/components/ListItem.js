@@ -54,6 +54,8 @@ const useStyles = createStyles(({ isLargeText }) => ({
     flexDirection: 'row',
     flexWrap: isLargeText ? 'wrap' : 'nowrap',
     alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
     gap: spacing.md,
     minHeight: MIN_TOUCH_SIZE,
   },

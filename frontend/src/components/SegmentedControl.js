@@ -10,7 +10,14 @@ export function SegmentedControl({ label, options, value, onChange }) {
   const { isLargeText } = useTheme();
   const styles = useStyles();
   return (
-    <Row role="radiogroup" aria-label={label} gap="none" align="stretch" wrap style={styles.track}>
+    <Row
+      role="radiogroup"
+      aria-label={label}
+      gap="none"
+      align="stretch"
+      wrap={isLargeText}
+      style={styles.track}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         const color = isSelected ? 'onPrimary' : 'secondary';

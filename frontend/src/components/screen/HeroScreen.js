@@ -124,7 +124,7 @@ const useStyles = createStyles(({ colors }) => ({
   circle: { position: 'absolute', borderRadius: radius.pill, backgroundColor: colors.heroCircle },
   largeCircle: { top: -70, end: -60, width: 200, height: 200 },
   smallCircle: { bottom: -70, start: -45, width: 140, height: 140 },
-  banner: { marginTop: spacing.lg, marginBottom: -spacing.sm },
+  banner: { marginTop: spacing.lg, marginBottom: -spacing.md, marginHorizontal: -spacing.xs },
   content: { marginTop: -CONTENT_OVERLAP, paddingHorizontal: spacing.lg },
   listHeader: { marginTop: -spacing.lg, marginHorizontal: -spacing.lg },
   statusBarBackground: {

@@ -1,4 +1,5 @@
 const {
+  chooseRadio,
   fillField,
   getButton,
   getText,
@@ -7,7 +8,6 @@ const {
   pickDateTime,
 } = require('../support/actions');
 const { expect, test } = require('../support/fixtures');
-const { chooseRadio } = require('../support/medicalHistory');
 
 async function openChildGrowth({ api, openApp }) {
   const parent = await api.createPatient();

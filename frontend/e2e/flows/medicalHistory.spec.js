@@ -1,7 +1,14 @@
 const { createDoctor } = require('../../dev/testData/professionals');
-const { fillField, getButton, getSheet, getText, openScreen } = require('../support/actions');
+const {
+  chooseRadio,
+  fillField,
+  getButton,
+  getSheet,
+  getText,
+  openScreen,
+} = require('../support/actions');
 const { expect, test } = require('../support/fixtures');
-const { chooseRadio, openHistorySection } = require('../support/medicalHistory');
+const { openHistorySection } = require('../support/medicalHistory');
 
 const getInstantHoursAgo = (hourCount) =>
   new Date(Date.now() - hourCount * 3_600_000).toISOString();

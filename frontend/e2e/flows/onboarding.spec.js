@@ -2,6 +2,7 @@ const { PASSWORD } = require('../../dev/testApi');
 const { createUnclaimedPatient } = require('../../dev/testData/patients');
 const { createDoctor } = require('../../dev/testData/professionals');
 const {
+  chooseRadio,
   fillField,
   getButton,
   getSheet,
@@ -11,12 +12,7 @@ const {
 } = require('../support/actions');
 const { attachFile } = require('../support/files');
 const { expect, test } = require('../support/fixtures');
-const {
-  chooseRadio,
-  continueToSteps,
-  enterClaimCode,
-  fillDemographics,
-} = require('../support/patients');
+const { continueToSteps, enterClaimCode, fillDemographics } = require('../support/patients');
 
 test('acceptance check 1: a medication, a lab result and a file from the wizard are in Medical History', async ({
   openApp,

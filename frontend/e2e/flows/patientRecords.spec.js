@@ -1,7 +1,13 @@
 const { createTreatedPatient } = require('../../dev/testData/patients');
-const { fillField, getButton, getText, openScreen, openTab } = require('../support/actions');
+const {
+  chooseRadio,
+  fillField,
+  getButton,
+  getText,
+  openScreen,
+  openTab,
+} = require('../support/actions');
 const { expect, test } = require('../support/fixtures');
-const { chooseRadio } = require('../support/patients');
 
 test("the ordering doctor sees the patient's out-of-range result", async ({ api, openApp }) => {
   const { patient, doctor } = await createTreatedPatient(api);

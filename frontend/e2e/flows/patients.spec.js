@@ -1,7 +1,7 @@
 const { createUnclaimedPatient } = require('../../dev/testData/patients');
-const { getButton, getText, openScreen, openTab } = require('../support/actions');
+const { chooseRadio, getButton, getText, openScreen, openTab } = require('../support/actions');
 const { expect, test } = require('../support/fixtures');
-const { chooseRadio, enterClaimCode, fillDemographics } = require('../support/patients');
+const { enterClaimCode, fillDemographics } = require('../support/patients');
 
 test('a birth date does not move when it is saved three times in Toronto', async ({
   api,

@@ -1,7 +1,6 @@
 const { LONG_NAMES } = require('../../dev/testData/longNamedRecord');
-const { getButton, getText, openScreen } = require('../support/actions');
+const { chooseRadio, getButton, getText, openScreen } = require('../support/actions');
 const { test } = require('../support/fixtures');
-const { chooseRadio } = require('../support/patients');
 const { captureScreen } = require('../support/screenshots');
 
 test('BMI calculator', async ({ api, openApp }) => {

@@ -1,8 +1,14 @@
 const { createLongNamedRecord } = require('../../dev/testData/longNamedRecord');
-const { fillField, getButton, getText, openScreen, openTab } = require('../support/actions');
+const {
+  chooseRadio,
+  fillField,
+  getButton,
+  getText,
+  openScreen,
+  openTab,
+} = require('../support/actions');
 const { test } = require('../support/fixtures');
 const { openHistorySection } = require('../support/medicalHistory');
-const { chooseRadio } = require('../support/patients');
 const { captureScreen } = require('../support/screenshots');
 
 test('vitals', async ({ api, openApp }) => {

@@ -1,9 +1,16 @@
 const { LONG_NAMES } = require('../../dev/testData/longNamedRecord');
 const { createUnclaimedPatient } = require('../../dev/testData/patients');
-const { fillField, getButton, getSheet, getText, openScreen } = require('../support/actions');
+const {
+  chooseRadio,
+  fillField,
+  getButton,
+  getSheet,
+  getText,
+  openScreen,
+} = require('../support/actions');
 const { attachFile, SAMPLE_IMAGE } = require('../support/files');
 const { test } = require('../support/fixtures');
-const { chooseRadio, continueToSteps, fillDemographics } = require('../support/patients');
+const { continueToSteps, fillDemographics } = require('../support/patients');
 const { captureScreen } = require('../support/screenshots');
 
 test('wizard steps 1 to 4', async ({ api, openApp }) => {

@@ -22,6 +22,10 @@ function selectOption(scope, label, optionLabel) {
     .selectOption({ label: optionLabel });
 }
 
+function chooseRadio(scope, name) {
+  return scope.getByRole('radio', { name, exact: true }).click();
+}
+
 function openTab(page, label) {
   return page.getByRole('tab', { name: label }).click();
 }
@@ -48,6 +52,7 @@ async function openScreen(page, routeName, params) {
 }
 
 module.exports = {
+  chooseRadio,
   fillField,
   getButton,
   getSheet,

@@ -1,9 +1,8 @@
-const { openTab } = require('./actions');
-const { chooseRadio } = require('./patients');
+const { chooseRadio, openTab } = require('./actions');
 
 async function openHistorySection(page, sectionName) {
   await openTab(page, 'Health');
   await chooseRadio(page, sectionName);
 }
 
-module.exports = { chooseRadio, openHistorySection };
+module.exports = { openHistorySection };

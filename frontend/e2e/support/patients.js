@@ -1,8 +1,4 @@
-const { fillField, getButton, getText, pickDateTime } = require('./actions');
-
-function chooseRadio(scope, name) {
-  return scope.getByRole('radio', { name, exact: true }).click();
-}
+const { chooseRadio, fillField, getButton, getText, pickDateTime } = require('./actions');
 
 async function fillDemographics(page, { name, dob = '1990-04-12', sex = 'Female' } = {}) {
   if (name) await fillField(page, 'Full name', name);
@@ -25,4 +21,4 @@ async function enterClaimCode(page, code, dob) {
   await getButton(page, 'Find record').click();
 }
 
-module.exports = { chooseRadio, continueToSteps, enterClaimCode, fillDemographics };
+module.exports = { continueToSteps, enterClaimCode, fillDemographics };

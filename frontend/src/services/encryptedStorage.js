@@ -1,19 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
 
+import { createSerialQueue } from '@/utils/serialQueue';
+
 import { getAdapters } from './adapters';
 
 const ENCRYPTION_KEY_NAME = 'storageEncryptionKey';
 const ROW_PREFIX = 'encrypted:';
 
 let encryptionKey = null;
-let lastOperation = Promise.resolve();
-
-/** Operations run in call order, so an earlier write never lands after a later one or a clear. */
-function enqueueOperation(operation) {
-  lastOperation = lastOperation.then(operation, operation);
-  return lastOperation;
-}
+// An earlier write must never finish after a later one, or after a clear.
+const enqueueOperation = createSerialQueue();
 
 async function listRowKeys() {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(ROW_PREFIX));

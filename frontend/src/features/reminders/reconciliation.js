@@ -4,6 +4,7 @@ import { getAdapters } from '@/services/adapters';
 import { registerBackgroundJob } from '@/services/backgroundJobs';
 import { usePreferences } from '@/services/preferences';
 import { registerLocalDataCleaner, useSession } from '@/services/session';
+import { createSerialQueue } from '@/utils/serialQueue';
 
 import { fetchReminders, hasReminders } from './api/reminderQueries';
 import { buildReminderContent } from './reminderContent';
@@ -12,12 +13,7 @@ import { listDueReminders, planReminderWindow, selectEnabledPages } from './remi
 // After a force stop Android still lists notifications whose alarms it has deleted, so a listed
 // notification is trusted only if this process scheduled it.
 const scheduledIds = new Set();
-let lastOperation = Promise.resolve();
-
-function enqueueOperation(runOperation) {
-  lastOperation = lastOperation.then(runOperation, runOperation);
-  return lastOperation;
-}
+const enqueueOperation = createSerialQueue();
 
 /** Includes the language, because a pending notification keeps the text that it was given. */
 function getNotificationId(reminder) {

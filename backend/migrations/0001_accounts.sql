@@ -9,6 +9,9 @@ CREATE TABLE users (
     password_hash VARCHAR(60) NOT NULL,
     created_at DATETIME(6) NOT NULL,
     UNIQUE KEY users_email (email),
+    -- For doctor_profiles, which copies these columns.
+    UNIQUE KEY users_copied_columns (id, name, status),
+    KEY users_role (role),
     KEY users_role_status (role, status),
     KEY users_created_at (created_at)
 ) CHARACTER SET utf8mb4 COLLATE utf8mb4_unicode_ci;

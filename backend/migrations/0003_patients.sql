@@ -6,6 +6,7 @@ CREATE TABLE patients (
     created_by_doctor_id BINARY(16),
     ciphertext BLOB NOT NULL,
     created_at DATETIME(6) NOT NULL,
+    KEY patients_owner (owner_user_id, is_account_holder),
     KEY patients_creator (created_by_doctor_id, created_at),
     FOREIGN KEY (owner_user_id) REFERENCES users (id),
     FOREIGN KEY (created_by_doctor_id) REFERENCES users (id)

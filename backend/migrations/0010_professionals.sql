@@ -18,6 +18,9 @@ CREATE TABLE verifications (
 
 CREATE TABLE doctor_profiles (
     user_id BINARY(16) NOT NULL PRIMARY KEY,
+    -- Copies that spare lists a join. The foreign key's cascade keeps them current.
+    account_name VARCHAR(100) NOT NULL,
+    account_status VARCHAR(16) NOT NULL,
     specialty VARCHAR(32) NOT NULL,
     licence_no VARCHAR(32) NOT NULL,
     -- NULL until the doctor completes the profile. Only then are they listed.
@@ -39,15 +42,23 @@ CREATE TABLE doctor_profiles (
     rating_rank INT UNSIGNED AS (
         (20 * rating_sum + rating_count) DIV GREATEST(2 * rating_count, 1) * 1000000 + rating_count
     ) STORED,
-    KEY doctor_profiles_rating (rating_rank),
+    -- The two indexes of the default sort order cover a search result.
+    KEY doctor_profiles_rating (
+        rating_rank DESC, user_id DESC, specialty, account_name, account_status, fee, home_visit_fee,
+        offers_virtual, offers_clinic, offers_home, city, experience_years, rating_count, rating_sum
+    ),
+    KEY doctor_profiles_specialty_rating (
+        specialty, rating_rank DESC, user_id DESC, account_name, account_status, fee, home_visit_fee,
+        offers_virtual, offers_clinic, offers_home, city, experience_years, rating_count, rating_sum
+    ),
     KEY doctor_profiles_fee (fee),
     KEY doctor_profiles_home_visit_fee (home_visit_fee),
     KEY doctor_profiles_experience (experience_years),
     KEY doctor_profiles_city_rating (city, rating_rank),
-    KEY doctor_profiles_specialty_rating (specialty, rating_rank),
     KEY doctor_profiles_specialty_fee (specialty, fee),
     KEY doctor_profiles_specialty_experience (specialty, experience_years),
-    FOREIGN KEY (user_id) REFERENCES users (id)
+    FOREIGN KEY (user_id, account_name, account_status) REFERENCES users (id, name, status)
+        ON UPDATE CASCADE
 ) CHARACTER SET utf8mb4 COLLATE utf8mb4_unicode_ci;
 
 -- Each word of a doctor's verified name, and its phonetic key.

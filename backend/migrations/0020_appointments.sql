@@ -53,7 +53,10 @@ CREATE TABLE appointments (
     -- The reason and the home address. NULL when there is neither.
     ciphertext BLOB,
     created_at DATETIME(6) NOT NULL,
-    KEY appointments_doctor (doctor_id, start_at),
+    -- Covers a doctor's open slots, patient list and earnings.
+    KEY appointments_doctor (
+        doctor_id, start_at, id, end_at, status, hold_expires_at, patient_id, payment_id
+    ),
     KEY appointments_user (user_id, start_at),
     KEY appointments_patient (patient_id, doctor_id, status, start_at),
     KEY appointments_status (status, end_at),

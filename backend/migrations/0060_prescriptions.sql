@@ -7,10 +7,13 @@ CREATE TABLE prescriptions (
     -- Set in the transaction that inserts the row, once its first version exists.
     current_version_id BINARY(16),
     refill_count INT UNSIGNED NOT NULL,
+    -- Recounted from the prescription's orders whenever one is stored.
+    fill_count INT UNSIGNED NOT NULL DEFAULT 0,
+    open_order_id BINARY(16),
     created_at DATETIME(6) NOT NULL,
     updated_at DATETIME(6) NOT NULL,
     deleted_at DATETIME(6),
-    KEY prescriptions_patient (patient_id, created_at),
+    KEY prescriptions_patient (patient_id, created_at DESC, id DESC),
     FOREIGN KEY (patient_id) REFERENCES patients (id),
     FOREIGN KEY (doctor_id) REFERENCES users (id),
     FOREIGN KEY (appointment_id) REFERENCES appointments (id)

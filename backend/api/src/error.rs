@@ -94,9 +94,9 @@ impl ApiError {
         }])
     }
 
-    /// A port failed or timed out. `cause` is logged and stays out of the response.
+    /// A required service failed or timed out. `cause` is logged and stays out of the response.
     pub fn unavailable(code: &'static str, cause: &anyhow::Error) -> Self {
-        tracing::error!(code, "port call failed: {cause:#}");
+        tracing::error!(code, "service call failed: {cause:#}");
         Self::new(
             StatusCode::SERVICE_UNAVAILABLE,
             code,

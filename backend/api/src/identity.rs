@@ -33,4 +33,6 @@ pub struct CurrentUser {
     pub session_id: Uuid,
     pub role: Role,
     pub status: UserStatus,
+    /// The account holder's own patient record.
+    pub patient_id: Option<Uuid>,
 }

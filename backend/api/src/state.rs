@@ -6,7 +6,11 @@ use tokio::sync::{Notify, Semaphore};
 use tokio_util::{sync::CancellationToken, task::TaskTracker};
 
 use crate::{
-    Config, http::RequestStats, ports::Ports, rate_limits::RateLimiters, sessions::TokenCodec,
+    Config,
+    http::RequestStats,
+    ports::Ports,
+    rate_limits::RateLimiters,
+    sessions::{SessionLoader, TokenCodec},
 };
 
 /// Everything that a request or a job needs. A clone shares the same resources.
@@ -18,6 +22,7 @@ pub struct Resources {
     pub pool: MySqlPool,
     pub ports: Ports,
     pub token_codec: TokenCodec,
+    pub session_loader: SessionLoader,
     pub rate_limiters: RateLimiters,
     pub request_stats: RequestStats,
     pub password_hash_permits: Semaphore,
@@ -30,10 +35,11 @@ pub struct Resources {
 
 impl AppState {
     pub fn new(config: Config, pool: MySqlPool, ports: Ports) -> anyhow::Result<Self> {
-        // bcrypt gets a quarter of the cores, so a burst of sign-ins does not slow other requests.
-        let hash_concurrency = available_parallelism().map_or(1, NonZero::get).div_ceil(4);
+        // bcrypt gets half of the cores, so a burst of sign-ins does not stall other requests.
+        let hash_concurrency = available_parallelism().map_or(1, NonZero::get).div_ceil(2);
         Ok(Self(Arc::new(Resources {
             token_codec: TokenCodec::new(&config.session_secret)?,
+            session_loader: SessionLoader::start(pool.clone()),
             rate_limiters: RateLimiters::new(config.accounts_per_ip),
             request_stats: RequestStats::default(),
             password_hash_permits: Semaphore::new(hash_concurrency),

@@ -63,9 +63,14 @@ pub fn deserialize_present_field<'de, D: Deserializer<'de>, T: Deserialize<'de>>
 
 /// A `LIKE` pattern that matches `text` literally, anywhere in a column.
 pub fn build_contains_pattern(text: &str) -> String {
+    format!("%{}", build_prefix_pattern(text))
+}
+
+/// A `LIKE` pattern that matches `text` literally, at the start of a column. It can use an index.
+pub fn build_prefix_pattern(text: &str) -> String {
     let escaped = text
         .replace('\\', r"\\")
         .replace('%', r"\%")
         .replace('_', r"\_");
-    format!("%{escaped}%")
+    format!("{escaped}%")
 }

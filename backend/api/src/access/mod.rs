@@ -92,6 +92,9 @@ async fn find_relationship(
     action: AuditAction,
     record_type: RecordType,
 ) -> ApiResult<Option<Relationship>> {
+    if user.patient_id == Some(patient_id) {
+        return Ok(Some(Relationship::Owner));
+    }
     let patient = sqlx::query!(
         "SELECT owner_user_id, created_by_doctor_id FROM patients WHERE id = ?",
         patient_id

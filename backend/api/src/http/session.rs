@@ -19,7 +19,7 @@ pub const ANY_ROLE: u8 = PATIENT | DOCTOR | PHARMACIST | ADMIN;
 pub const UNVERIFIED: u8 = 1 << 7;
 
 /// An active user with one of the `ALLOWED` roles, as in `Session<{ PATIENT | DOCTOR }>`, and the
-/// connection that authenticated them.
+/// request's database connection.
 pub struct Session<const ALLOWED: u8> {
     pub user: CurrentUser,
     pub context: Context,
@@ -37,8 +37,7 @@ impl<const ALLOWED: u8> FromRequestParts<AppState> for Session<ALLOWED> {
                 build_unauthenticated_error("the Authorization header has no bearer token")
             })?;
         let session_id = state.token_codec.decode_session_id(token)?;
-        let mut context = Context::acquire(state).await?;
-        let user = authenticate_session(&mut context, session_id).await?;
+        let user = authenticate_session(state, session_id).await?;
 
         if ALLOWED & (1 << user.role as u8) == 0 {
             let detail = format!("role {:?} may not call this operation", user.role);
@@ -49,6 +48,7 @@ impl<const ALLOWED: u8> FromRequestParts<AppState> for Session<ALLOWED> {
             return Err(ApiError::forbidden("account_not_active", detail));
         }
 
+        let mut context = Context::acquire(state).await?;
         let idempotency_key = parts.extensions.remove::<IdempotencyKey>();
         context.idempotency_key = idempotency_key.map(|key| key.scope_to_user(user.id));
         Ok(Self { user, context })

@@ -110,6 +110,24 @@ async fn name_search_accepts_other_spellings_and_urdu_script() {
 }
 
 #[tokio::test]
+async fn name_search_with_a_common_prefix_lists_only_its_matches() {
+    let (app, patient) = start_search_app().await;
+    for number in 0..200 {
+        sqlx::query(
+            "INSERT INTO doctor_search_terms (term, doctor_id)
+             SELECT ?, user_id FROM doctor_profiles WHERE account_name = ?",
+        )
+        .bind(format!("anwar{number}"))
+        .bind(MEHWISH)
+        .execute(&app.state.pool)
+        .await
+        .unwrap();
+    }
+
+    assert_eq!(search_names(&patient, "query=anwar").await, [MEHWISH]);
+}
+
+#[tokio::test]
 async fn text_search_finds_a_specialty_by_its_everyday_names() {
     assert_queries_find(
         &[

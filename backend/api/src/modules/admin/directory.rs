@@ -10,7 +10,7 @@ use crate::{
     http::{ADMIN, Json, Page, PageQuery, Path, Query, Session},
     identity::{Role, UserStatus},
     modules::users,
-    validation::build_contains_pattern,
+    validation::build_prefix_pattern,
 };
 
 #[derive(Deserialize, ToSchema, Validate)]
@@ -73,9 +73,7 @@ async fn search_users(
     let phone = users::normalize_mobile_number(&query)
         .ok()
         .filter(|_| !query.contains(char::is_alphabetic));
-    // Without its leading wildcard the pattern can use an index.
-    let pattern =
-        build_contains_pattern(&users::normalize_name(&query, Role::Doctor)).replacen('%', "", 1);
+    let name_pattern = build_prefix_pattern(&users::normalize_name(&query, Role::Doctor));
     let users = sqlx::query_as!(
         UserSummary,
         "SELECT id, role AS `role: Role`, status AS `status: UserStatus`, name, email FROM users
@@ -85,10 +83,10 @@ async fn search_users(
             AND (? IS NULL OR role = ?) AND (? IS NULL OR status = ?)
          ORDER BY id DESC LIMIT ?",
         page.decode_cursor()?.unwrap_or(Uuid::max()),
-        pattern,
-        pattern,
-        pattern,
-        pattern,
+        name_pattern,
+        name_pattern,
+        name_pattern,
+        build_prefix_pattern(&query),
         phone,
         request.role,
         request.role,
@@ -110,12 +108,14 @@ async fn get_user_detail(
         UserDetail,
         "SELECT users.id, role AS `role: Role`, users.status AS `status: UserStatus`, users.name,
                 email, users.phone, users.created_at,
-                COALESCE(doctor_profiles.licence_no, pharmacy_profiles.licence_no) AS licence_no,
-                pharmacy_name AS `pharmacy_name?`, suspensions.reason AS `suspension_reason?`,
-                suspended_at AS `suspended_at?`
+                COALESCE(doctor_profiles.licence_no, pharmacy_profiles.licence_no,
+                         verifications.licence_no) AS licence_no,
+                pharmacy_profiles.pharmacy_name AS `pharmacy_name?`,
+                suspensions.reason AS `suspension_reason?`, suspended_at AS `suspended_at?`
          FROM users
          LEFT JOIN doctor_profiles ON doctor_profiles.user_id = users.id
          LEFT JOIN pharmacy_profiles ON pharmacy_profiles.user_id = users.id
+         LEFT JOIN verifications ON verifications.user_id = users.id
          LEFT JOIN suspensions ON suspensions.user_id = users.id
          WHERE users.id = ? AND users.status <> 'deleted'",
         id,

@@ -90,7 +90,7 @@ pub struct AppointmentDetails {
 #[serde(rename_all = "camelCase")]
 pub struct AppointmentDoctor {
     pub name: String,
-    pub specialty: Option<Specialty>,
+    pub specialty: Specialty,
     pub clinic_address: Option<String>,
 }
 

@@ -57,7 +57,7 @@ struct AppointmentRow {
     ciphertext: Option<Vec<u8>>,
     patient_ciphertext: Vec<u8>,
     doctor_name: String,
-    specialty: Option<Specialty>,
+    specialty: Specialty,
     clinic_address: Option<String>,
 }
 
@@ -73,11 +73,11 @@ macro_rules! select_appointments {
                     cancellation_reason AS `cancellation_reason: CancellationReason`, completed_at,
                     report_status AS `report_status: ReportStatus`, payment_id,
                     appointments.ciphertext, patients.ciphertext AS patient_ciphertext,
-                    users.name AS doctor_name, specialty AS `specialty?: Specialty`, clinic_address
+                    account_name AS doctor_name, specialty AS `specialty: Specialty`,
+                    clinic_address
              FROM appointments FORCE INDEX (" + $index + ")
              JOIN patients ON patients.id = patient_id
-             JOIN users ON users.id = doctor_id
-             LEFT JOIN doctor_profiles ON doctor_profiles.user_id = doctor_id"
+             JOIN doctor_profiles ON doctor_profiles.user_id = doctor_id"
                 $(+ " " + $clause)+,
             $($argument),+
         )

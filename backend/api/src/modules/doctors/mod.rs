@@ -8,6 +8,7 @@ mod search;
 mod search_terms;
 mod search_text;
 mod service;
+mod sort_order;
 
 pub use enums::{City, Specialty, VisitMode};
 pub use models::BookableDoctor;

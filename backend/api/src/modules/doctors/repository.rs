@@ -16,12 +16,11 @@ use crate::{
 /// The profile of an active doctor, complete or not.
 pub async fn get_profile(context: &mut Context, doctor_id: Uuid) -> ApiResult<DoctorProfile> {
     let row = sqlx::query!(
-        "SELECT name, specialty AS `specialty: Specialty`, licence_no, fee, home_visit_fee,
+        "SELECT account_name, specialty AS `specialty: Specialty`, licence_no, fee, home_visit_fee,
                 offers_virtual, offers_clinic, offers_home, city AS `city: City`, clinic_address,
                 gender AS `gender: DoctorGender`, languages, experience_years, biography,
                 rating_count, rating_sum
-         FROM doctor_profiles JOIN users ON users.id = user_id
-         WHERE user_id = ? AND status = 'active'",
+         FROM doctor_profiles WHERE user_id = ? AND account_status = 'active'",
         doctor_id,
     )
     .fetch_optional(context.connection())
@@ -30,7 +29,7 @@ pub async fn get_profile(context: &mut Context, doctor_id: Uuid) -> ApiResult<Do
     Ok(DoctorProfile {
         summary: DoctorSummary {
             id: doctor_id,
-            name: row.name,
+            name: row.account_name,
             specialty: row.specialty,
             fee: row.fee,
             home_visit_fee: row.home_visit_fee,
@@ -64,13 +63,10 @@ pub async fn lock_bookable_doctor(
     transaction: &mut Transaction<'_>,
     doctor_id: Uuid,
 ) -> ApiResult<BookableDoctor> {
-    // A join would lock the users row too. FOR UPDATE does not reach into a scalar subquery.
     let row = sqlx::query!(
         "SELECT fee AS `fee!`, home_visit_fee, offers_virtual, offers_clinic, offers_home
          FROM doctor_profiles
-         WHERE user_id = ? AND fee IS NOT NULL
-           AND (SELECT status FROM users WHERE users.id = user_id) = 'active'
-         FOR UPDATE",
+         WHERE user_id = ? AND fee IS NOT NULL AND account_status = 'active' FOR UPDATE",
         doctor_id,
     )
     .fetch_optional(transaction.connection())
@@ -93,11 +89,12 @@ pub async fn upsert_licence(
     licence_no: &str,
 ) -> ApiResult<()> {
     sqlx::query!(
-        "INSERT INTO doctor_profiles (user_id, specialty, licence_no) VALUES (?, ?, ?)
+        "INSERT INTO doctor_profiles (user_id, account_name, account_status, specialty, licence_no)
+         SELECT id, name, status, ?, ? FROM users WHERE id = ?
          ON DUPLICATE KEY UPDATE specialty = VALUES(specialty), licence_no = VALUES(licence_no)",
-        doctor_id,
         specialty,
         licence_no,
+        doctor_id,
     )
     .execute(context.connection())
     .await?;

@@ -6,11 +6,10 @@ use uuid::Uuid;
 
 use super::{
     enums::VisitMode,
-    models::{
-        DoctorSearchQuery, DoctorSort, DoctorSummary, calculate_average_rating, list_offered_modes,
-    },
+    models::{DoctorSearchQuery, DoctorSummary, calculate_average_rating, list_offered_modes},
     search_terms::build_phonetic_key,
     search_text::{SearchText, parse_search_text},
+    sort_order::{SortOrder, get_fee_column, get_sort_order},
 };
 use crate::{
     ApiResult,
@@ -20,16 +19,19 @@ use crate::{
 
 /// An exact count would read every matching row.
 const MAX_TOTAL_COUNT: u32 = 100;
+/// From this many matching terms, reading profiles in sort order until the page is full costs
+/// less than reading and sorting every match.
+const COMMON_NAME_TERM_COUNT: u32 = 150;
+
+struct Search<'a> {
+    query: &'a DoctorSearchQuery,
+    text: SearchText,
+    has_rare_name: bool,
+}
 
 struct SearchRow {
     sort_value: u32,
     doctor: DoctorSummary,
-}
-
-struct SortOrder {
-    column: &'static str,
-    index: &'static str,
-    is_descending: bool,
 }
 
 pub async fn search_doctors(
@@ -38,39 +40,56 @@ pub async fn search_doctors(
     page_query: &PageQuery,
 ) -> ApiResult<Page<DoctorSummary>> {
     let text = parse_search_text(query.query.as_deref().unwrap_or_default());
-    let rows = list_matches(context, query, &text, page_query).await?;
+    let search = Search {
+        query,
+        has_rare_name: has_rare_word(context, &text.name_words).await?,
+        text,
+    };
+    let rows = list_matches(context, &search, page_query).await?;
     let mut page = Page::from_rows(rows, page_query, |row| (row.sort_value, row.doctor.id));
     if query.include_total_count == Some(true) && page_query.cursor.is_none() {
         page.total_count = Some(match page.next_cursor {
-            Some(_) => count_matches(context, query, &text).await?,
+            Some(_) => count_matches(context, &search).await?,
             None => page.items.len() as i64,
         });
     }
     page.try_map(|row| Ok(row.doctor))
 }
 
+async fn has_rare_word(context: &mut Context, name_words: &[String]) -> ApiResult<bool> {
+    for word in name_words {
+        let mut sql = QueryBuilder::new("SELECT 1");
+        push_matching_terms(&mut sql, word);
+        sql.push(format!(" LIMIT 1 OFFSET {COMMON_NAME_TERM_COUNT}"));
+        let term = sql.build().fetch_optional(context.connection()).await?;
+        if term.is_none() {
+            return Ok(true);
+        }
+    }
+    Ok(false)
+}
+
 async fn list_matches(
     context: &mut Context,
-    query: &DoctorSearchQuery,
-    text: &SearchText,
+    search: &Search<'_>,
     page_query: &PageQuery,
 ) -> ApiResult<Vec<SearchRow>> {
     let SortOrder {
         column,
         is_descending,
         ..
-    } = get_sort_order(query);
+    } = get_sort_order(search.query);
     let (direction, comparison) = if is_descending {
         ("DESC", "<")
     } else {
         ("ASC", ">")
     };
     let mut sql = QueryBuilder::new(format!(
-        "SELECT user_id, name, specialty, fee, home_visit_fee, offers_virtual, offers_clinic,
-                offers_home, city, experience_years, rating_count, rating_sum,
+        "SELECT user_id, account_name, specialty, fee, home_visit_fee, offers_virtual,
+                offers_clinic, offers_home, city, experience_years, rating_count, rating_sum,
                 {column} AS sort_value"
     ));
-    push_source(&mut sql, query, text);
+    push_source(&mut sql, search);
     if let Some((sort_value, doctor_id)) = page_query.decode_cursor::<(u32, Uuid)>()? {
         sql.push(format!(" AND ({column} {comparison} "))
             .push_bind(sort_value);
@@ -90,13 +109,9 @@ async fn list_matches(
         .await?)
 }
 
-async fn count_matches(
-    context: &mut Context,
-    query: &DoctorSearchQuery,
-    text: &SearchText,
-) -> ApiResult<i64> {
+async fn count_matches(context: &mut Context, search: &Search<'_>) -> ApiResult<i64> {
     let mut sql = QueryBuilder::new("SELECT COUNT(*) FROM (SELECT user_id");
-    push_source(&mut sql, query, text);
+    push_source(&mut sql, search);
     sql.push(format!(" LIMIT {MAX_TOTAL_COUNT}) AS matches"));
     Ok(sql
         .build_query_scalar()
@@ -105,14 +120,13 @@ async fn count_matches(
 }
 
 /// Appends the `FROM` and `WHERE` clauses.
-fn push_source(sql: &mut QueryBuilder<MySql>, query: &DoctorSearchQuery, text: &SearchText) {
+fn push_source(sql: &mut QueryBuilder<MySql>, search: &Search) {
+    let query = search.query;
     sql.push(" FROM doctor_profiles");
-    if !has_indexed_filter(query, text) {
-        // Without the hint, MySQL reads and sorts the whole table.
-        sql.push(format!(" FORCE INDEX ({})", get_sort_order(query).index));
+    if let Some(index) = choose_index(search) {
+        sql.push(format!(" FORCE INDEX ({index})"));
     }
-    // STRAIGHT_JOIN reads the profiles first, in index order, so the scan stops at the limit.
-    sql.push(" STRAIGHT_JOIN users ON users.id = user_id WHERE status = 'active'");
+    sql.push(" WHERE account_status = 'active'");
     // A profile offers a mode only once it is complete.
     sql.push(match query.mode {
         Some(VisitMode::Virtual) => " AND offers_virtual",
@@ -133,10 +147,11 @@ fn push_source(sql: &mut QueryBuilder<MySql>, query: &DoctorSearchQuery, text: &
         sql.push(format!(" AND {} <= ", get_fee_column(query)))
             .push_bind(max_fee);
     }
-    push_text_conditions(sql, text);
+    push_keyword_conditions(sql, &search.text);
+    push_name_conditions(sql, search);
 }
 
-fn push_text_conditions(sql: &mut QueryBuilder<MySql>, text: &SearchText) {
+fn push_keyword_conditions(sql: &mut QueryBuilder<MySql>, text: &SearchText) {
     if !text.specialties.is_empty() {
         let mut values = sql.push(" AND specialty IN (").separated(", ");
         for specialty in &text.specialties {
@@ -150,43 +165,38 @@ fn push_text_conditions(sql: &mut QueryBuilder<MySql>, text: &SearchText) {
     if let Some(gender) = text.gender {
         sql.push(" AND gender = ").push_bind(gender);
     }
-    for word in &text.name_words {
-        // A word is alphanumeric, so it holds no LIKE wildcard.
-        sql.push(" AND user_id IN (SELECT doctor_id FROM doctor_search_terms WHERE term LIKE ")
-            .push_bind(format!("{word}%"))
-            .push(" OR term = ")
-            .push_bind(build_phonetic_key(word))
-            .push(")");
-    }
 }
 
-fn has_indexed_filter(query: &DoctorSearchQuery, text: &SearchText) -> bool {
-    query.specialty.is_some()
-        || query.city.or(text.city).is_some()
-        || !text.specialties.is_empty()
-        || !text.name_words.is_empty()
-}
-
-fn get_sort_order(query: &DoctorSearchQuery) -> SortOrder {
-    let (column, index, is_descending) = match (query.sort.unwrap_or_default(), query.mode) {
-        (DoctorSort::Rating, _) => ("rating_rank", "doctor_profiles_rating", true),
-        (DoctorSort::Experience, _) => ("experience_years", "doctor_profiles_experience", true),
-        (DoctorSort::Fee, Some(VisitMode::Home)) => {
-            ("home_visit_fee", "doctor_profiles_home_visit_fee", false)
+fn push_name_conditions(sql: &mut QueryBuilder<MySql>, search: &Search) {
+    for word in &search.text.name_words {
+        sql.push(" AND user_id IN (SELECT");
+        if !search.has_rare_name {
+            // Keeps MySQL from starting the join at the terms.
+            sql.push(" /*+ SUBQUERY(MATERIALIZATION) */");
         }
-        (DoctorSort::Fee, _) => ("fee", "doctor_profiles_fee", false),
-    };
-    SortOrder {
-        column,
-        index,
-        is_descending,
+        push_matching_terms(sql.push(" doctor_id"), word);
+        sql.push(")");
     }
 }
 
-fn get_fee_column(query: &DoctorSearchQuery) -> &'static str {
-    match query.mode {
-        Some(VisitMode::Home) => "home_visit_fee",
-        _ => "fee",
+fn push_matching_terms(sql: &mut QueryBuilder<MySql>, word: &str) {
+    // A word is alphanumeric, so it holds no LIKE wildcard.
+    sql.push(" FROM doctor_search_terms FORCE INDEX (PRIMARY) WHERE term LIKE ")
+        .push_bind(format!("{word}%"))
+        .push(" OR term = ")
+        .push_bind(build_phonetic_key(word));
+}
+
+/// The index that yields the matches in sort order. MySQL's own estimate ignores the limit.
+fn choose_index(search: &Search) -> Option<&'static str> {
+    let Search { query, text, .. } = search;
+    let sort_order = get_sort_order(query);
+    if search.has_rare_name || query.city.or(text.city).is_some() {
+        None
+    } else if query.specialty.is_some() || !text.specialties.is_empty() {
+        Some(sort_order.specialty_index)
+    } else {
+        Some(sort_order.index)
     }
 }
 
@@ -197,7 +207,7 @@ fn decode_row(row: MySqlRow) -> sqlx::Result<SearchRow> {
         sort_value: row.try_get("sort_value")?,
         doctor: DoctorSummary {
             id: row.try_get("user_id")?,
-            name: row.try_get("name")?,
+            name: row.try_get("account_name")?,
             specialty: row.try_get_unchecked("specialty")?,
             fee: row.try_get("fee")?,
             home_visit_fee: row.try_get("home_visit_fee")?,

@@ -20,6 +20,9 @@ fn normalize_dose_text(text: &str) -> String {
 }
 
 fn normalize_word(word: &str) -> String {
+    if !word.contains('.') {
+        return word.to_owned();
+    }
     let is_numeric = |character: &char| character.is_ascii_digit() || *character == '.';
     let characters: Vec<char> = word.chars().collect();
     let mut normalized = String::new();

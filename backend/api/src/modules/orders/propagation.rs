@@ -20,7 +20,7 @@ pub async fn apply_prescription_change(
     prescription_id: Uuid,
     version: u32,
 ) -> ApiResult<()> {
-    let orders = repository::lock_prescription_orders(transaction, prescription_id).await?;
+    let orders = repository::list_prescription_orders(transaction, prescription_id).await?;
     let Some(open_order) = orders.iter().find(|order| order.status.is_open()) else {
         return Ok(());
     };
@@ -39,7 +39,7 @@ pub async fn apply_prescription_deletion(
     transaction: &mut Transaction<'_>,
     prescription_id: Uuid,
 ) -> ApiResult<()> {
-    for order in repository::lock_prescription_orders(transaction, prescription_id).await? {
+    for order in repository::list_prescription_orders(transaction, prescription_id).await? {
         match order.status {
             OrderStatus::Rejected | OrderStatus::Cancelled => {}
             OrderStatus::Received => {

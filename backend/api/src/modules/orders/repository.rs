@@ -51,21 +51,26 @@ pub async fn get_order(context: &mut Context, order_id: Uuid) -> ApiResult<Order
     })
 }
 
+/// Locks the order's prescription, which guards all of its orders, and then reads.
 pub async fn lock_order(transaction: &mut Transaction<'_>, order_id: Uuid) -> ApiResult<Order> {
-    sqlx::query!("SELECT id FROM orders WHERE id = ? FOR UPDATE", order_id)
-        .fetch_optional(transaction.connection())
-        .await?;
+    sqlx::query!(
+        "SELECT id FROM prescriptions
+         WHERE id = (SELECT prescription_id FROM orders WHERE orders.id = ?) FOR UPDATE",
+        order_id,
+    )
+    .fetch_optional(transaction.connection())
+    .await?;
     get_order(transaction, order_id).await
 }
 
-pub async fn lock_prescription_orders(
+/// The caller has locked the prescription.
+pub async fn list_prescription_orders(
     transaction: &mut Transaction<'_>,
     prescription_id: Uuid,
 ) -> ApiResult<Vec<OrderState>> {
     let query = sqlx::query_as!(
         OrderState,
-        "SELECT id, status AS `status: OrderStatus` FROM orders
-         WHERE prescription_id = ? FOR UPDATE",
+        "SELECT id, status AS `status: OrderStatus` FROM orders WHERE prescription_id = ?",
         prescription_id,
     );
     Ok(query.fetch_all(transaction.connection()).await?)
@@ -113,7 +118,7 @@ pub async fn insert_order(
     )
     .execute(context.connection())
     .await?;
-    Ok(())
+    recount_fills(context, request.prescription_id).await
 }
 
 pub async fn save_order(context: &mut Context, order: &Order) -> ApiResult<()> {
@@ -132,6 +137,21 @@ pub async fn save_order(context: &mut Context, order: &Order) -> ApiResult<()> {
             .encrypt_json(TABLE, order.id, &order.content)?,
         order.closed_at,
         order.id,
+    )
+    .execute(context.connection())
+    .await?;
+    recount_fills(context, order.prescription_id).await
+}
+
+async fn recount_fills(context: &mut Context, prescription_id: Uuid) -> ApiResult<()> {
+    sqlx::query!(
+        "UPDATE prescriptions p SET
+            fill_count =
+                (SELECT COUNT(*) FROM orders WHERE prescription_id = p.id AND status = 'completed'),
+            open_order_id =
+                (SELECT id FROM orders WHERE prescription_id = p.id AND closed_at IS NULL)
+         WHERE p.id = ?",
+        prescription_id,
     )
     .execute(context.connection())
     .await?;

@@ -129,7 +129,7 @@ async fn lock_fillable_version(
     prescription_id: Uuid,
 ) -> ApiResult<u32> {
     let prescription = lock_prescription(transaction, prescription_id).await?;
-    let orders = repository::lock_prescription_orders(transaction, prescription_id).await?;
+    let orders = repository::list_prescription_orders(transaction, prescription_id).await?;
     if let Some(order) = orders.iter().find(|order| order.status.is_open()) {
         let detail = format!("the prescription has the open order {}", order.id);
         return Err(ApiError::conflict("order_already_open", detail));

@@ -132,13 +132,13 @@ async fn list_doctor_patients(
                 latest.activity_at AS `activity_at!: DateTime<Utc>`
          FROM (
             (SELECT patient_id, status AS activity, start_at AS activity_at
-             FROM appointments appointment
+             FROM appointments appointment FORCE INDEX (appointments_doctor)
              WHERE doctor_id = ? AND status IN ('confirmed', 'completed')
                AND (start_at < ? OR (start_at = ? AND patient_id < ?))
-               AND start_at = (
-                  SELECT MAX(start_at) FROM appointments
+               AND NOT EXISTS (
+                  SELECT 1 FROM appointments FORCE INDEX (appointments_patient)
                   WHERE patient_id = appointment.patient_id AND doctor_id = appointment.doctor_id
-                    AND status IN ('confirmed', 'completed'))
+                    AND status IN ('confirmed', 'completed') AND start_at > appointment.start_at)
              ORDER BY start_at DESC LIMIT ?)
             UNION
             (SELECT id, 'created', created_at FROM patients patient

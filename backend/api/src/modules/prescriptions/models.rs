@@ -109,7 +109,7 @@ pub struct Prescription {
     pub notes: String,
     pub refill_count: u32,
     /// The first fill and the refills, less the completed orders.
-    pub remaining_fill_count: i64,
+    pub remaining_fill_count: u32,
     pub open_order_id: Option<Uuid>,
     pub created_at: DateTime<Utc>,
     /// When `version` was issued.

@@ -18,8 +18,6 @@ pub struct StoredVersion {
     pub safety_override: Option<SafetyOverride>,
 }
 
-/// Its queries override nullability: with an aggregate in a subquery, MySQL describes every column
-/// of the correlated table as nullable.
 struct VersionRow {
     id: Uuid,
     patient_id: Uuid,
@@ -32,7 +30,7 @@ struct VersionRow {
     version: u32,
     updated_at: DateTime<Utc>,
     ciphertext: Vec<u8>,
-    fill_count: i64,
+    fill_count: u32,
     open_order_id: Option<Uuid>,
 }
 
@@ -54,7 +52,7 @@ impl VersionRow {
                 .collect(),
             notes: content.notes,
             refill_count: content.refill_count,
-            remaining_fill_count: (i64::from(content.refill_count) + 1 - self.fill_count).max(0),
+            remaining_fill_count: (content.refill_count + 1).saturating_sub(self.fill_count),
             open_order_id: self.open_order_id,
             created_at: self.created_at,
             updated_at: self.updated_at,
@@ -79,14 +77,9 @@ pub async fn list_prescriptions(
     let cursor = page.decode_time_cursor()?.unwrap_or(TimeCursor::MAX);
     let rows = sqlx::query_as!(
         VersionRow,
-        "SELECT p.id AS `id!`, p.patient_id AS `patient_id!`, p.doctor_id AS `doctor_id!`,
-                p.appointment_id, p.version AS `latest_version!`, p.created_at AS `created_at!`,
-                p.deleted_at, v.id AS version_id, v.version,
-                v.created_at AS updated_at, v.ciphertext,
-                (SELECT COUNT(*) FROM orders WHERE prescription_id = p.id AND status = 'completed')
-                    AS `fill_count!`,
-                (SELECT id FROM orders WHERE prescription_id = p.id AND closed_at IS NULL LIMIT 1)
-                    AS `open_order_id: Uuid`
+        "SELECT p.id, patient_id, doctor_id, appointment_id, p.version AS latest_version,
+                p.created_at, deleted_at, fill_count, open_order_id, v.id AS version_id, v.version,
+                v.created_at AS updated_at, ciphertext
          FROM prescriptions p FORCE INDEX (prescriptions_patient)
          STRAIGHT_JOIN prescription_versions v ON v.id = p.current_version_id
          WHERE p.patient_id = ? AND p.deleted_at IS NULL
@@ -117,14 +110,9 @@ pub async fn get_stored_version(
 ) -> ApiResult<StoredVersion> {
     sqlx::query_as!(
         VersionRow,
-        "SELECT p.id AS `id!`, p.patient_id AS `patient_id!`, p.doctor_id AS `doctor_id!`,
-                p.appointment_id, p.version AS `latest_version!`, p.created_at AS `created_at!`,
-                p.deleted_at, v.id AS version_id, v.version,
-                v.created_at AS updated_at, v.ciphertext,
-                (SELECT COUNT(*) FROM orders WHERE prescription_id = p.id AND status = 'completed')
-                    AS `fill_count!`,
-                (SELECT id FROM orders WHERE prescription_id = p.id AND closed_at IS NULL LIMIT 1)
-                    AS `open_order_id: Uuid`
+        "SELECT p.id, patient_id, doctor_id, appointment_id, p.version AS latest_version,
+                p.created_at, deleted_at, fill_count, open_order_id, v.id AS version_id, v.version,
+                v.created_at AS updated_at, ciphertext
          FROM prescriptions p JOIN prescription_versions v ON v.prescription_id = p.id
          WHERE p.id = ? AND p.patient_id = ? AND v.version = COALESCE(?, p.version)",
         id,

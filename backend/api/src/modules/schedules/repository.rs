@@ -76,10 +76,8 @@ pub async fn list_bookable_hours(
 ) -> ApiResult<Vec<HoursRow>> {
     let mut sql = QueryBuilder::new(
         "SELECT doctor_id, weekday, start_minute, end_minute, duration_min, mode
-         FROM weekly_hours
-         JOIN doctor_profiles ON user_id = doctor_id
-         JOIN users ON users.id = doctor_id
-         WHERE status = 'active' AND IF(mode = 'virtual', offers_virtual, offers_clinic)",
+         FROM weekly_hours JOIN doctor_profiles ON user_id = doctor_id
+         WHERE account_status = 'active' AND IF(mode = 'virtual', offers_virtual, offers_clinic)",
     );
     push_doctor_condition(&mut sql, doctor_ids);
     let query = sql.build().try_map(|row: MySqlRow| {

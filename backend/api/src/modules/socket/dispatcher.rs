@@ -29,16 +29,15 @@ pub async fn authenticate_socket(
     }
     let AuthenticateRequest { token } = parse_json_value(frame.data)?;
     let session_id = state.token_codec.decode_session_id(&token)?;
-    let mut context = Context::acquire(state).await?;
-    let user = authenticate_session(&mut context, session_id).await?;
+    let user = authenticate_session(state, session_id).await?;
     let subscription = state.ports.event_bus.subscribe_user(user);
     // A session that ended just before the subscription published no event to it.
-    authenticate_session(&mut context, session_id).await?;
+    authenticate_session(state, session_id).await?;
     Ok((user, subscription))
 }
 
 pub async fn check_session(state: &AppState, user: &CurrentUser) -> ApiResult<()> {
-    authenticate_session(&mut Context::acquire(state).await?, user.session_id).await?;
+    authenticate_session(state, user.session_id).await?;
     Ok(())
 }
 
@@ -49,14 +48,16 @@ pub async fn dispatch_frame(
     ip: IpAddr,
     frame: ClientFrame,
 ) -> ApiResult<Option<Message>> {
+    let user = authenticate_session(state, user.session_id).await?;
+    if frame.event == "session:heartbeat" {
+        return Ok(None);
+    }
+    if user.status != UserStatus::Active {
+        let detail = format!("status {:?} may not send this event", user.status);
+        return Err(ApiError::forbidden("account_not_active", detail));
+    }
     let mut context = Context::acquire(state).await?;
-    let user = authenticate_session(&mut context, user.session_id).await?;
     match frame.event.as_str() {
-        "session:heartbeat" => Ok(None),
-        _ if user.status != UserStatus::Active => {
-            let detail = format!("status {:?} may not send this event", user.status);
-            Err(ApiError::forbidden("account_not_active", detail))
-        }
         "message:send" => {
             state.rate_limiters.messages.count_request(user.id, ip)?;
             let request = parse_json_value(frame.data)?;

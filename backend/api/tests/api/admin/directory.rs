@@ -60,6 +60,27 @@ async fn search_ignores_a_doctors_title() {
 }
 
 #[tokio::test]
+async fn search_keeps_a_title_in_an_email() {
+    let app = TestApp::start().await;
+    let account = json!({
+        "role": "doctor",
+        "name": "Sana Mirza",
+        "email": "dr.mirza@example.com",
+        "phone": "03217654321",
+        "password": PASSWORD,
+    });
+    app.anonymous
+        .post("/auth/signup", account)
+        .await
+        .expect_status(201);
+
+    let search = json!({ "query": "dr.mirza@example.com" });
+    let names = search_names(&app.create_admin().await, search).await;
+
+    assert_eq!(names, json!(["Sana Mirza"]));
+}
+
+#[tokio::test]
 async fn search_treats_a_wildcard_as_text() {
     let app = TestApp::start().await;
 

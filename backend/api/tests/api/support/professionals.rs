@@ -10,10 +10,11 @@ impl TestApp {
         let doctor = self.create_account(Role::Doctor, UserStatus::Active).await;
         sqlx::query(
             "INSERT INTO doctor_profiles
-                (user_id, specialty, licence_no, fee, home_visit_fee, offers_virtual,
-                 offers_clinic, offers_home, city, clinic_address)
-             VALUES (?, 'cardiology', '12345-P', 2000, 4000, TRUE, TRUE, TRUE, 'lahore',
-                     '14 Main Boulevard, Gulberg')",
+                (user_id, account_name, account_status, specialty, licence_no, fee, home_visit_fee,
+                 offers_virtual, offers_clinic, offers_home, city, clinic_address)
+             SELECT id, name, status, 'cardiology', '12345-P', 2000, 4000, TRUE, TRUE, TRUE,
+                    'lahore', '14 Main Boulevard, Gulberg'
+             FROM users WHERE id = ?",
         )
         .bind(doctor.id)
         .execute(&self.state.pool)

@@ -1,58 +1,23 @@
 //! A token names a session row, which every request reads: sign-out and suspension apply at once.
 
+mod loader;
+mod token;
+
 use axum::http::StatusCode;
 use chrono::TimeDelta;
-use jsonwebtoken::{Algorithm, DecodingKey, EncodingKey, Header, Validation};
-use serde::{Deserialize, Serialize};
 use uuid::Uuid;
 
+pub use loader::SessionLoader;
+pub use token::TokenCodec;
+
 use crate::{
-    ApiError, ApiResult,
+    ApiError, ApiResult, AppState,
     database::{Context, Transaction},
     events::Event,
-    identity::{CurrentUser, Role, UserStatus},
+    identity::{CurrentUser, UserStatus},
 };
 
 const SESSION_DURATION: TimeDelta = TimeDelta::days(90);
-
-#[derive(Clone, Serialize, Deserialize)]
-struct Claims {
-    sid: Uuid,
-}
-
-pub struct TokenCodec {
-    encoding_key: EncodingKey,
-    decoding_key: DecodingKey,
-    validation: Validation,
-}
-
-impl TokenCodec {
-    pub fn new(secret: &str) -> anyhow::Result<Self> {
-        let mut validation = Validation::new(Algorithm::HS256);
-        // The session row holds the expiry, so the token has no `exp` claim.
-        validation.required_spec_claims.clear();
-        Ok(Self {
-            encoding_key: EncodingKey::from_secret(secret.as_bytes())?,
-            decoding_key: DecodingKey::from_secret(secret.as_bytes())?,
-            validation,
-        })
-    }
-
-    pub fn encode_token(&self, session_id: Uuid) -> anyhow::Result<String> {
-        let claims = Claims { sid: session_id };
-        Ok(jsonwebtoken::encode(
-            &Header::new(Algorithm::HS256),
-            &claims,
-            &self.encoding_key,
-        )?)
-    }
-
-    pub fn decode_session_id(&self, token: &str) -> ApiResult<Uuid> {
-        jsonwebtoken::decode::<Claims>(token, &self.decoding_key, &self.validation)
-            .map(|decoded| decoded.claims.sid)
-            .map_err(|_| build_unauthenticated_error("the bearer token is invalid"))
-    }
-}
 
 /// Returns the new session's token.
 pub async fn create_session(
@@ -76,22 +41,17 @@ pub async fn create_session(
     Ok(context.state.token_codec.encode_token(session_id)?)
 }
 
-pub async fn authenticate_session(
-    context: &mut Context,
-    session_id: Uuid,
-) -> ApiResult<CurrentUser> {
-    sqlx::query_as!(
-        CurrentUser,
-        "SELECT users.id, sessions.id AS session_id, role AS `role: Role`,
-                status AS `status: UserStatus`
-         FROM sessions JOIN users ON users.id = sessions.user_id
-         WHERE sessions.id = ? AND expires_at > ? AND status NOT IN ('suspended', 'deleted')",
-        session_id,
-        context.now(),
-    )
-    .fetch_optional(context.connection())
-    .await?
-    .ok_or_else(|| build_unauthenticated_error("the session has ended"))
+/// The caller holds no database connection: the loader needs one from the same pool.
+pub async fn authenticate_session(state: &AppState, session_id: Uuid) -> ApiResult<CurrentUser> {
+    state
+        .session_loader
+        .load_session(session_id)
+        .await
+        .map_err(|cause| ApiError::unavailable("unavailable", &cause))?
+        .filter(|session| session.expires_at > state.now())
+        .map(|session| session.user)
+        .filter(|user| !matches!(user.status, UserStatus::Suspended | UserStatus::Deleted))
+        .ok_or_else(|| build_unauthenticated_error("the session has ended"))
 }
 
 pub async fn end_session(

@@ -3,6 +3,9 @@ CREATE TABLE users (
     role VARCHAR(16) NOT NULL,
     status VARCHAR(16) NOT NULL,
     name VARCHAR(100) NOT NULL,
+    -- An index matches only a prefix, so a name is also indexed from its second and its last word.
+    name_from_second_word VARCHAR(100) AS (SUBSTRING(name, LOCATE(' ', name) + 1)) STORED,
+    name_last_word VARCHAR(100) AS (SUBSTRING_INDEX(name, ' ', -1)) STORED,
     email VARCHAR(254) NOT NULL,
     phone VARCHAR(16) NOT NULL,
     language VARCHAR(2) NOT NULL,
@@ -11,7 +14,12 @@ CREATE TABLE users (
     UNIQUE KEY users_email (email),
     -- For doctor_profiles, which copies these columns.
     UNIQUE KEY users_copied_columns (id, name, status),
+    KEY users_name (name),
+    KEY users_name_from_second_word (name_from_second_word),
+    KEY users_name_last_word (name_last_word),
+    KEY users_phone (phone),
     KEY users_role (role),
+    KEY users_status (status),
     KEY users_role_status (role, status),
     KEY users_created_at (created_at)
 ) CHARACTER SET utf8mb4 COLLATE utf8mb4_unicode_ci;

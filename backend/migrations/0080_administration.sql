@@ -1,5 +1,3 @@
-ALTER TABLE users ADD KEY users_phone (phone), ADD KEY users_status (status);
-
 CREATE TABLE suspensions (
     user_id BINARY(16) NOT NULL PRIMARY KEY,
     -- Restoring returns to this status, so it cannot bypass verification.

@@ -61,11 +61,6 @@ pub fn deserialize_present_field<'de, D: Deserializer<'de>, T: Deserialize<'de>>
     T::deserialize(deserializer).map(Some)
 }
 
-/// A `LIKE` pattern that matches `text` literally, anywhere in a column.
-pub fn build_contains_pattern(text: &str) -> String {
-    format!("%{}", build_prefix_pattern(text))
-}
-
 /// A `LIKE` pattern that matches `text` literally, at the start of a column. It can use an index.
 pub fn build_prefix_pattern(text: &str) -> String {
     let escaped = text

@@ -6,11 +6,9 @@ use uuid::Uuid;
 
 use super::{
     models::{AppointmentDetails, AppointmentStatus, Interval, NewAppointment, Reservation},
+    occupancy::{ensure_no_overlap, list_occupying_appointments},
     repository,
-    service::{
-        build_transition_error, ensure_interval_is_free, lock_own_appointment,
-        publish_appointment_change,
-    },
+    service::{build_transition_error, lock_own_appointment, publish_appointment_change},
 };
 use crate::{
     ApiError, ApiResult, RecordType,
@@ -21,7 +19,7 @@ use crate::{
     modules::{
         doctors::{VisitMode, lock_bookable_doctor},
         payments::{self, NewPayment, PAYMENT_TIMEOUT},
-        schedules::find_scheduled_slot,
+        schedules::lock_scheduled_slot,
     },
     ports::PaymentPurpose,
     validation::validate_year,
@@ -60,17 +58,17 @@ pub async fn lock_slot(
     start: DateTime<Utc>,
     mode: VisitMode,
 ) -> ApiResult<LockedSlot> {
-    let doctor = lock_bookable_doctor(transaction, doctor_id).await?;
-    match find_scheduled_slot(transaction, doctor_id, start, mode).await? {
-        Some(slot) if doctor.modes.contains(&mode) => Ok(LockedSlot {
-            interval: Interval::from_duration(slot.start, slot.duration_min),
-            fee_pkr: doctor.fee,
-        }),
-        _ => {
-            let detail = format!("the doctor offers no {mode:?} slot at start {start}");
-            Err(ApiError::conflict("slot_not_offered", detail))
-        }
-    }
+    let Some((slot, fee_pkr)) = lock_scheduled_slot(transaction, doctor_id, start, mode).await?
+    else {
+        // A doctor who is not bookable at all gets that error instead.
+        lock_bookable_doctor(transaction, doctor_id).await?;
+        let detail = format!("the doctor offers no {mode:?} slot at start {start}");
+        return Err(ApiError::conflict("slot_not_offered", detail));
+    };
+    Ok(LockedSlot {
+        interval: Interval::from_duration(slot.start, slot.duration_min),
+        fee_pkr,
+    })
 }
 
 /// Creates the hold and its payment. A refused booking or a failed charge rolls everything back,
@@ -83,7 +81,6 @@ pub async fn create_appointment(
 ) -> ApiResult<()> {
     let user_id = access.user_id();
     payments::lock_active_payer(transaction, user_id).await?;
-    repository::cancel_replaced_hold(transaction, user_id).await?;
     let slot = lock_slot(transaction, request.doctor_id, request.start, request.mode).await?;
     let reservation = Reservation {
         appointment_id: id,
@@ -92,7 +89,11 @@ pub async fn create_appointment(
         doctor_id: request.doctor_id,
         interval: slot.interval,
     };
-    ensure_interval_is_free(transaction, &reservation).await?;
+    let mut others = list_occupying_appointments(transaction, &reservation).await?;
+    for hold in others.extract_if(.., |other| other.is_hold_of(user_id)) {
+        repository::cancel_replaced_hold(transaction, hold.id).await?;
+    }
+    ensure_no_overlap(&reservation, &others)?;
 
     let payment = NewPayment {
         id: Uuid::now_v7(),

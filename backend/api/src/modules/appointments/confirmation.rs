@@ -3,9 +3,10 @@
 use super::{
     cancellation::apply_cancellation,
     models::{Appointment, AppointmentStatus, CancellationReason, Interval},
+    occupancy::ensure_interval_is_free,
     queries::get_appointment,
     repository,
-    service::{ensure_interval_is_free, publish_appointment_change, record_consent},
+    service::{publish_appointment_change, record_consent},
 };
 use crate::{
     ApiError, ApiResult,

@@ -8,6 +8,7 @@ mod completion;
 mod confirmation;
 mod listing;
 mod models;
+mod occupancy;
 mod queries;
 mod reports;
 mod repository;

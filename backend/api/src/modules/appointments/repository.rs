@@ -1,12 +1,8 @@
 use chrono::{DateTime, Utc};
 use uuid::Uuid;
 
-use super::models::{AppointmentStatus, CancellationReason, Interval, NewAppointment, Reservation};
-use crate::{
-    ApiError, ApiResult, RecordType,
-    database::Context,
-    modules::{doctors::VisitMode, schedules::MAX_APPOINTMENT_DURATION},
-};
+use super::models::{AppointmentStatus, CancellationReason, Interval, NewAppointment};
+use crate::{ApiError, ApiResult, RecordType, database::Context, modules::doctors::VisitMode};
 
 pub const TABLE: &str = "appointments";
 
@@ -15,37 +11,6 @@ pub async fn get_payer_id(context: &mut Context, id: Uuid) -> ApiResult<Uuid> {
         .fetch_optional(context.connection())
         .await?
         .ok_or_else(|| ApiError::not_found(RecordType::Appointment, id))
-}
-
-/// The doctor of another appointment that occupies the reservation's doctor or patient.
-pub async fn find_overlapping_doctor_id(
-    context: &mut Context,
-    reservation: &Reservation,
-) -> ApiResult<Option<Uuid>> {
-    let Reservation {
-        appointment_id,
-        user_id,
-        patient_id,
-        doctor_id,
-        interval,
-    } = *reservation;
-    let earliest_start = interval.start - MAX_APPOINTMENT_DURATION;
-    let now = context.now();
-    #[rustfmt::skip]
-    let query = sqlx::query_scalar!(
-        "SELECT doctor_id AS `doctor_id!: Uuid` FROM appointments FORCE INDEX (appointments_doctor)
-         WHERE doctor_id = ? AND id <> ? AND start_at > ? AND start_at < ? AND end_at > ?
-           AND status <> 'cancelled' AND (status <> 'requested' OR hold_expires_at > ?)
-         UNION ALL
-         SELECT doctor_id FROM appointments FORCE INDEX (appointments_user)
-         WHERE user_id = ? AND patient_id = ? AND doctor_id <> ?
-           AND start_at > ? AND start_at < ? AND end_at > ?
-           AND status <> 'cancelled' AND (status <> 'requested' OR hold_expires_at > ?)
-         LIMIT 1",
-        doctor_id, appointment_id, earliest_start, interval.end, interval.start, now,
-        user_id, patient_id, doctor_id, earliest_start, interval.end, interval.start, now,
-    );
-    Ok(query.fetch_optional(context.connection()).await?)
 }
 
 pub async fn count_open_home_requests(context: &mut Context, user_id: Uuid) -> ApiResult<i64> {
@@ -139,20 +104,14 @@ pub async fn insert_appointment(
     Ok(())
 }
 
-/// Cancels the account's live slot hold and expires its payment. It is one statement because
-/// every booking runs it.
-pub async fn cancel_replaced_hold(context: &mut Context, user_id: Uuid) -> ApiResult<()> {
-    let now = context.now();
+/// Also expires the hold's payment.
+pub async fn cancel_replaced_hold(context: &mut Context, id: Uuid) -> ApiResult<()> {
     sqlx::query!(
-        "UPDATE appointments FORCE INDEX (appointments_user)
-         STRAIGHT_JOIN payments ON payments.id = payment_id
+        "UPDATE appointments JOIN payments ON payments.id = payment_id
          SET appointments.status = 'cancelled', cancellation_reason = 'hold_replaced',
              payments.status = 'expired'
-         WHERE appointments.user_id = ? AND start_at > ? AND appointments.status = 'requested'
-           AND is_unpaid_hold AND hold_expires_at > ?",
-        user_id,
-        now,
-        now,
+         WHERE appointments.id = ?",
+        id,
     )
     .execute(context.connection())
     .await?;

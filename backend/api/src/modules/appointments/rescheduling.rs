@@ -6,8 +6,9 @@ use uuid::Uuid;
 
 use super::{
     booking::lock_slot,
+    occupancy::ensure_interval_is_free,
     repository,
-    service::{ensure_interval_is_free, lock_own_appointment, publish_appointment_change},
+    service::{lock_own_appointment, publish_appointment_change},
 };
 use crate::{
     ApiError, ApiResult,

@@ -3,7 +3,7 @@
 use uuid::Uuid;
 
 use super::{
-    models::{Appointment, AppointmentDetails, AppointmentStatus, Reservation},
+    models::{Appointment, AppointmentDetails, AppointmentStatus},
     queries::get_appointment,
     repository,
 };
@@ -72,24 +72,6 @@ fn authorize_participant(appointment: &Appointment, user: &CurrentUser) -> ApiRe
     } else {
         Err(build_access_denied_error(RecordType::Appointment))
     }
-}
-
-/// Call it with the account's and the doctor's rows locked: a unique index does not detect
-/// overlapping intervals.
-pub async fn ensure_interval_is_free(
-    transaction: &mut Transaction<'_>,
-    reservation: &Reservation,
-) -> ApiResult<()> {
-    let code = match repository::find_overlapping_doctor_id(transaction, reservation).await? {
-        None => return Ok(()),
-        Some(doctor_id) if doctor_id == reservation.doctor_id => "slot_taken",
-        Some(_) => "patient_has_appointment",
-    };
-    let detail = format!(
-        "start {} overlaps another appointment",
-        reservation.interval.start
-    );
-    Err(ApiError::conflict(code, detail))
 }
 
 /// Records that the account agreed to share the patient's data with the appointment's doctor.

@@ -11,7 +11,6 @@ mod service;
 mod sort_order;
 
 pub use enums::{City, Specialty, VisitMode};
-pub use models::BookableDoctor;
 pub use repository::{add_rating, lock_bookable_doctor, lock_doctor};
 pub use search_terms::list_search_terms;
 pub use service::save_verified_doctor;

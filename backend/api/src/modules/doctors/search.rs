@@ -187,11 +187,13 @@ fn push_matching_terms(sql: &mut QueryBuilder<MySql>, word: &str) {
         .push_bind(build_phonetic_key(word));
 }
 
-/// The index that yields the matches in sort order. MySQL's own estimate ignores the limit.
+/// MySQL's own choice ignores the limit, at which a read in sort order can stop.
 fn choose_index(search: &Search) -> Option<&'static str> {
     let Search { query, text, .. } = search;
     let sort_order = get_sort_order(query);
-    if search.has_rare_name || query.city.or(text.city).is_some() {
+    if search.has_rare_name {
+        Some("PRIMARY")
+    } else if query.city.or(text.city).is_some() {
         None
     } else if query.specialty.is_some() || !text.specialties.is_empty() {
         Some(sort_order.specialty_index)

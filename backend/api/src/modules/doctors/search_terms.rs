@@ -2,7 +2,7 @@
 
 use std::collections::BTreeSet;
 
-use crate::validation::normalize_digits;
+use crate::validation::split_words;
 
 /// The width of `doctor_search_terms.term`.
 const MAX_TERM_LENGTH: usize = 32;
@@ -11,30 +11,17 @@ const PHONETIC_KEY_PREFIX: char = '~';
 const VOWELS: &str = "aeiouاآأع";
 
 pub fn list_search_terms(name: &str) -> Vec<String> {
-    let terms: BTreeSet<String> = split_words(name)
+    let terms: BTreeSet<String> = split_term_words(name)
         .into_iter()
         .flat_map(|word| [build_phonetic_key(&word), word])
         .collect();
     terms.into_iter().collect()
 }
 
-/// Lower-case alphanumeric words, with the letters of an Arabic keyboard replaced by Urdu's.
-pub fn split_words(text: &str) -> Vec<String> {
-    let normalized: String = normalize_digits(text)
-        .to_lowercase()
-        .chars()
-        .filter_map(|character| match character {
-            'ي' | 'ى' => Some('ی'),
-            'ك' => Some('ک'),
-            'ه' | 'ة' => Some('ہ'),
-            // Apostrophes and vowel marks.
-            '\'' | '’' | '\u{064B}'..='\u{0652}' | '\u{0670}' => None,
-            _ => Some(character),
-        })
-        .collect();
-    normalized
-        .split(|character: char| !character.is_alphanumeric())
-        .filter(|word| !word.is_empty())
+/// The words of `text`, each cut to the length of a term.
+pub fn split_term_words(text: &str) -> Vec<String> {
+    split_words(text)
+        .iter()
         .map(|word| word.chars().take(MAX_TERM_LENGTH).collect())
         .collect()
 }

@@ -3,7 +3,7 @@
 
 use super::{
     enums::{City, DoctorGender, Specialty},
-    search_terms::split_words,
+    search_terms::split_term_words,
 };
 
 const MIN_KEYWORD_PREFIX_LENGTH: usize = 3;
@@ -66,7 +66,7 @@ pub fn parse_search_text(text: &str) -> SearchText {
         .replace("اسلام آباد", "islamabad")
         .replace("فیصل آباد", "faisalabad");
     let mut parsed = SearchText::default();
-    for word in split_words(&text) {
+    for word in split_term_words(&text) {
         if has_keyword(STOP_WORDS, &word) {
             continue;
         }

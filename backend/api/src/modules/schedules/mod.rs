@@ -8,9 +8,8 @@ mod routes;
 mod service;
 mod slots;
 
-pub use models::OpenSlot;
 pub use repository::overlaps_blocked_date;
-pub use service::find_scheduled_slot;
+pub use service::lock_scheduled_slot;
 pub use slots::{BOOKING_HORIZON, MAX_APPOINTMENT_DURATION, MIN_BOOKING_NOTICE};
 
 pub fn create_module() -> crate::Module {

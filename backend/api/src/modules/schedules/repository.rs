@@ -25,33 +25,46 @@ pub async fn list_hours(context: &mut Context, doctor_id: Uuid) -> ApiResult<Vec
     Ok(query.fetch_all(context.connection()).await?)
 }
 
-/// The hours of `mode` in which a slot at `start` would overlap no blocked date.
-pub async fn list_hours_unblocked_at(
-    context: &mut Context,
+/// Locks the doctor's profile row. Returns, each with the fee, the bookable hours of `mode` in which
+/// a slot at `start` would overlap no blocked date. It is a join because `FOR UPDATE` does not reach
+/// into a subquery, which could then miss a date that was blocked during the wait for the lock.
+pub async fn lock_hours_unblocked_at(
+    transaction: &mut Transaction<'_>,
     doctor_id: Uuid,
     start: DateTime<Utc>,
     mode: VisitMode,
-) -> ApiResult<Vec<HoursRow>> {
+) -> ApiResult<Vec<(HoursRow, u32)>> {
     // The previous day's hours can run past midnight.
     let weekday = to_pakistan_date(start).weekday();
-    let query = sqlx::query_as!(
-        HoursRow,
-        "SELECT doctor_id, weekday, start_minute, end_minute, duration_min,
-                mode AS `mode: VisitMode`
-         FROM weekly_hours
-         WHERE doctor_id = ? AND weekday IN (?, ?) AND mode = ? AND NOT EXISTS (
-             SELECT 1 FROM blocked_dates
-             WHERE blocked_dates.doctor_id = ? AND end_at > ?
-               AND start_at - INTERVAL duration_min MINUTE < ?)",
+    let query = sqlx::query!(
+        "SELECT STRAIGHT_JOIN fee AS `fee!`, weekday, start_minute, end_minute, duration_min
+         FROM doctor_profiles FORCE INDEX (PRIMARY)
+         JOIN weekly_hours ON weekly_hours.doctor_id = user_id
+         LEFT JOIN blocked_dates ON blocked_dates.doctor_id = user_id
+            AND end_at > ? AND start_at - INTERVAL duration_min MINUTE < ?
+         WHERE user_id = ? AND account_status = 'active' AND weekday IN (?, ?) AND mode = ?
+            AND IF(mode = 'virtual', offers_virtual, offers_clinic)
+            AND blocked_dates.doctor_id IS NULL
+         FOR UPDATE",
+        start,
+        start,
         doctor_id,
         weekday.pred().num_days_from_sunday(),
         weekday.num_days_from_sunday(),
         mode,
-        doctor_id,
-        start,
-        start,
     );
-    Ok(query.fetch_all(context.connection()).await?)
+    let query = query.map(|row| {
+        let hours = HoursRow {
+            doctor_id,
+            weekday: row.weekday,
+            start_minute: row.start_minute,
+            end_minute: row.end_minute,
+            duration_min: row.duration_min,
+            mode,
+        };
+        (hours, row.fee)
+    });
+    Ok(query.fetch_all(transaction.connection()).await?)
 }
 
 pub async fn overlaps_blocked_date(

@@ -18,19 +18,22 @@ use crate::{
 const MAX_DOCTOR_IDS: usize = 20;
 const LAST_MINUTE_OF_DAY: TimeDelta = TimeDelta::minutes(24 * 60 - 1);
 
-/// The slot at `start`, if the weekly hours have it, no blocked date covers it and the booking
-/// window includes it. The caller checks that no appointment occupies it.
-pub async fn find_scheduled_slot(
-    context: &mut Context,
+/// The slot at `start` and its fee, if the weekly hours have it, no blocked date covers it and the
+/// booking window includes it. The doctor is then locked. An appointment may occupy the slot.
+pub async fn lock_scheduled_slot(
+    transaction: &mut Transaction<'_>,
     doctor_id: Uuid,
     start: DateTime<Utc>,
     mode: VisitMode,
-) -> ApiResult<Option<OpenSlot>> {
-    if !get_booking_window(context.now()).contains(&start) {
+) -> ApiResult<Option<(OpenSlot, u32)>> {
+    if !get_booking_window(transaction.now()).contains(&start) {
         return Ok(None);
     }
-    let hours = repository::list_hours_unblocked_at(context, doctor_id, start, mode).await?;
-    Ok(iterate_open_slots(&hours, &[], &(start..=start), Some(mode)).next())
+    let rows = repository::lock_hours_unblocked_at(transaction, doctor_id, start, mode).await?;
+    Ok(rows.into_iter().find_map(|(hours, fee_pkr)| {
+        let slot = iterate_open_slots(&[hours], &[], &(start..=start), Some(mode)).next()?;
+        Some((slot, fee_pkr))
+    }))
 }
 
 pub async fn list_open_slots(

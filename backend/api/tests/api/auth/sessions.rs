@@ -1,4 +1,5 @@
 use chrono::TimeDelta;
+use futures_util::future::join_all;
 use serde_json::json;
 
 use crate::support::TestApp;
@@ -51,4 +52,31 @@ async fn database_outage_is_503_and_not_401() {
     app.state.pool.close().await;
 
     patient.get("/me").await.expect_problem(503, "unavailable");
+}
+
+#[tokio::test]
+async fn concurrent_requests_each_get_their_own_user() {
+    let app = TestApp::start().await;
+    let accounts = join_all((0..5).map(|_| app.create_admin())).await;
+
+    let responses = join_all(accounts.iter().map(|account| account.get("/me"))).await;
+
+    for (account, response) in accounts.iter().zip(responses) {
+        assert_eq!(response.expect_status(200)["id"], account.id.to_string());
+    }
+}
+
+#[tokio::test]
+async fn ended_session_is_refused_beside_a_concurrent_live_one() {
+    let app = TestApp::start().await;
+    let (signed_in, signed_out) = (app.create_admin().await, app.create_admin().await);
+    signed_out
+        .post("/auth/logout", json!({}))
+        .await
+        .expect_status(204);
+
+    let responses = tokio::join!(signed_in.get("/me"), signed_out.get("/me"));
+
+    responses.0.expect_status(200);
+    responses.1.expect_status(401);
 }

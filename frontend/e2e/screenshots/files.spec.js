@@ -56,4 +56,7 @@ test('camera', async ({ api, openApp }) => {
   await getButton(page, 'Take a photo').click();
   await getButton(page, 'Take the photo').waitFor();
   await captureScreen(page, 'files-camera');
+  await getButton(page, 'Take the photo').click();
+  await getButton(page, 'Use photo').waitFor();
+  await captureScreen(page, 'files-camera-review');
 });

@@ -45,7 +45,7 @@ export const ROUTES = Object.freeze({
   EARNINGS: 'Earnings',
 
   ONBOARDING: 'Onboarding',
-  PATIENT_WIZARD: 'PatientWizard',
+  PATIENT_WIZARD: 'PatientWizard', // pickerId?
   FAMILY: 'Family',
   PATIENT_EDITOR: 'PatientEditor', // patientId
   CLAIM_RECORD: 'ClaimRecord',

@@ -89,7 +89,10 @@ describe('picking', () => {
   });
 
   test.each([
-    [{ ...SAMPLE_PDF, size: TEN_MIB + 1 }, 'lab-report.pdf is 10.1 MB. A file can be up to 10 MB.'],
+    [
+      { ...SAMPLE_PDF, size: TEN_MIB + 1 },
+      'lab-report.pdf is 10.1\u00a0MB. A file can be up to 10 MB.',
+    ],
     [
       { ...SAMPLE_PDF, buffer: Buffer.from('<html>') },
       "lab-report.pdf isn't a PDF or a picture. Save it as a PDF, or take a photo of it.",

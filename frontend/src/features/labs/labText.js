@@ -3,10 +3,12 @@ import { formatNumber, joinDetails } from '@/i18n/format';
 
 const MAX_FRACTION_DIGITS = 6;
 const MAX_SUMMARY_VALUES = 2;
+const WHOLE_NUMBER = /^[1-9]\d{0,14}$/;
 
-/** `7.8 %`. */
+/** `7.80 %` or `250,000 /uL`. */
 export function formatLabValue({ value, unit }) {
-  return isolateText(`${value} ${unit}`.trim());
+  const groupedValue = WHOLE_NUMBER.test(value) ? formatNumber(Number(value)) : value;
+  return isolateText(`${groupedValue} ${unit}`.trim());
 }
 
 /** `Normal: 4 to 5.6`, or an open-ended range. */

@@ -34,3 +34,12 @@ test("a doctor can open their own allergy entry for editing, but not the patient
   expect(screen.getByRole('button', { name: /^Iodine/ })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Latex/ })).not.toBeOnTheScreen();
 });
+
+test('the header names the patient for a doctor', async () => {
+  const { doctor, patientId } = await createTreatedPatient(api);
+  await renderApp(doctor);
+
+  await openScreen(ROUTES.PATIENT_HISTORY, { patientId });
+
+  expect(await screen.findByText('Amna Riaz')).toBeOnTheScreen();
+});

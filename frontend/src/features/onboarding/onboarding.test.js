@@ -17,6 +17,7 @@ async function continueToSteps(...stepNumbers) {
   for (const stepNumber of stepNumbers) {
     await pressButton('Continue');
     await screen.findByText(`Step ${stepNumber} of 5`);
+    await screen.findByRole('button', { name: /^(Continue|Save profile)$/, busy: false });
   }
 }
 

@@ -1,8 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { reportAddedPatient } from '@/features/patients/addedPatients';
 import { completeOnboarding } from '@/features/patients/api/patientQueries';
 import { ROUTES } from '@/navigation/routes';
 import { getErrorMessage } from '@/services/apiError';
@@ -26,6 +27,7 @@ function findStepIndex(field) {
 export function useWizardNavigation() {
   const { t } = useTranslation('onboarding');
   const navigation = useNavigation();
+  const pickerId = useRoute().params?.pickerId;
   const user = useCurrentUser();
   const { mode, draft, deleteDraft, commitHandlers } = useWizard();
   const stepIndex = useDraft((state) => state.stepIndex);
@@ -42,6 +44,7 @@ export function useWizardNavigation() {
     // The user can leave the wizard while the request is in flight.
     if (!navigation.isFocused()) return;
     if (mode === 'doctor') navigation.replace(ROUTES.PATIENT_PROFILE, { patientId: patient.id });
+    if (pickerId) reportAddedPatient(pickerId, patient.id);
     if (mode === 'family') navigation.goBack();
   });
 

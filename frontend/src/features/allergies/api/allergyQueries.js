@@ -1,32 +1,25 @@
-import { buildQueryOptions, useApiMutation, useApiQuery } from '@/services/apiHooks';
-import { queryClient } from '@/services/queryClient';
+import { updateCachedRecord, useApiMutation, useApiQuery } from '@/services/apiHooks';
 
-function getSummaryOptions(patientId) {
-  return {
-    path: `/patients/${patientId}/allergy-summary`,
-    recordTypes: ['allergy'],
-    meta: { offlineRoles: ['patient'] },
-  };
-}
+const getSummaryPath = (patientId) => `/patients/${patientId}/allergy-summary`;
 
 export function useAllergySummaryQuery(patientId) {
-  return useApiQuery(getSummaryOptions(patientId));
+  return useApiQuery({
+    path: getSummaryPath(patientId),
+    recordTypes: ['allergy'],
+    meta: { offlineRoles: ['patient'] },
+  });
 }
 
 export function useAllergyDeclarationMutation(patientId) {
-  const options = getSummaryOptions(patientId);
+  const path = getSummaryPath(patientId);
   return useApiMutation({
     buildRequest: (hasNoKnownAllergies) => ({
       method: 'put',
-      url: options.path,
+      url: path,
       data: { hasNoKnownAllergies },
     }),
-    recordTypes: options.recordTypes,
-    // Otherwise the tap appears to have had no effect until the refetch ends.
+    recordTypes: ['allergy'],
     onSuccess: (_, hasNoKnownAllergies) =>
-      queryClient.setQueryData(
-        buildQueryOptions(options).queryKey,
-        (summary) => summary && { ...summary, hasNoKnownAllergies },
-      ),
+      updateCachedRecord(path, (summary) => ({ ...summary, hasNoKnownAllergies })),
   });
 }

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Card, Notice, Row, Text } from '@/components';
+import { Badge, Card, Notice, Row, Text, useIosAnnouncement } from '@/components';
+import { joinDetails } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
 import { useCurrentUser } from '@/services/currentUser';
 
@@ -12,6 +13,9 @@ import { BmiScale } from './BmiScale';
 export function BmiResultCard({ measurements, isAdult, childId }) {
   const { t } = useTranslation('calculators');
   const result = measurements && assessBmi(measurements);
+  const bmiText = result?.bmi.toFixed(1);
+  const categoryName = result?.category && t(`categories.${result.category.name}.name`);
+  useIosAnnouncement(result && joinDetails(t('bmi'), bmiText, categoryName));
   return (
     <Card>
       <Row accessible aria-live="polite" gap="sm" justify="space-between" wrap>
@@ -20,12 +24,10 @@ export function BmiResultCard({ measurements, isAdult, childId }) {
             {t('bmi')}
           </Text>
           <Text variant="display" color={result ? 'text' : 'secondary'}>
-            {result ? result.bmi.toFixed(1) : '–'}
+            {bmiText ?? '–'}
           </Text>
         </Row>
-        {result?.category && (
-          <Badge tone={result.category.tone} label={t(`categories.${result.category.name}.name`)} />
-        )}
+        {result?.category && <Badge tone={result.category.tone} label={categoryName} />}
       </Row>
       {isAdult ? (
         <>

@@ -13,6 +13,8 @@ const SCALE_MIN = 13;
 const SCALE_MAX = 40;
 const BAND_HEIGHT = 10;
 const MARKER_SIZE = 22;
+// Each label has a quarter of the card's width.
+const MAX_LABEL_SCALE = 1.2;
 
 function calculateMarkerPercent({ bmi, category }) {
   const domain = [Math.max(category.min, SCALE_MIN), Math.min(category.max, SCALE_MAX)];
@@ -54,10 +56,20 @@ export function BmiScale({ result }) {
                 />
               )}
             </View>
-            <Text variant="captionStrong" color={tone} isCentered>
+            <Text
+              variant="captionStrong"
+              color={tone}
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              isCentered
+            >
               {t(`categories.${name}.shortName`)}
             </Text>
-            <Text variant="caption" color="secondary" isCentered>
+            <Text
+              variant="caption"
+              color="secondary"
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              isCentered
+            >
               {isolateText(t(`categories.${name}.range`))}
             </Text>
           </Stack>

@@ -68,7 +68,7 @@ export function CameraModal({ isOpen, onClose, onCapture }) {
               contentFit="contain"
               style={styles.picture}
             />
-            <Row style={styles.bar}>
+            <Row wrap style={styles.bar}>
               <Button
                 variant="neutral"
                 size="large"

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components';
+import { SectionScrollView } from '@/features/medicalHistory/components/SectionScrollView';
 import { getAdapters } from '@/services/adapters';
 import { showToast } from '@/services/toasts';
 
@@ -29,12 +30,14 @@ export function PdfDocument({ uri }) {
 
   if (files.PdfView) return <files.PdfView base64={base64} />;
   return (
-    <EmptyState
-      icon={FileText}
-      tone="info"
-      title={t('pdf')}
-      message={t('pdfHint')}
-      action={{ icon: ExternalLink, label: t('openPdf'), onPress: openPdf }}
-    />
+    <SectionScrollView>
+      <EmptyState
+        icon={FileText}
+        tone="info"
+        title={t('pdf')}
+        message={t('pdfHint')}
+        action={{ icon: ExternalLink, label: t('openPdf'), onPress: openPdf }}
+      />
+    </SectionScrollView>
   );
 }

@@ -1,31 +1,27 @@
 import { getVisibleData } from '@/components';
 import { useVitalsQuery } from '@/features/vitals/api/vitalQueries';
-import { buildQueryOptions, useApiMutation, useApiQuery } from '@/services/apiHooks';
-import { queryClient } from '@/services/queryClient';
+import { updateCachedRecord, useApiMutation, useApiQuery } from '@/services/apiHooks';
 
 import { convertVitalsToEntries } from '../vitalEntries';
 
 const MAX_CHARTED_VITAL_COUNT = 100;
 
-function getGrowthOptions(patientId) {
-  return {
-    path: `/patients/${patientId}/growth`,
-    recordTypes: ['growth_entry', 'milestone'],
-    meta: { offlineRoles: ['patient'] },
-  };
-}
+const getGrowthPath = (patientId) => `/patients/${patientId}/growth`;
 
 /** Keeps a checkbox from reverting between the reply and the refetch. */
 function updateCachedMilestones(patientId, update) {
-  const { queryKey } = buildQueryOptions(getGrowthOptions(patientId));
-  queryClient.setQueryData(
-    queryKey,
-    (record) => record && { ...record, milestones: update(record.milestones) },
-  );
+  updateCachedRecord(getGrowthPath(patientId), (record) => ({
+    ...record,
+    milestones: update(record.milestones),
+  }));
 }
 
 export function useGrowthRecordQuery(patientId) {
-  return useApiQuery(getGrowthOptions(patientId));
+  return useApiQuery({
+    path: getGrowthPath(patientId),
+    recordTypes: ['growth_entry', 'milestone'],
+    meta: { offlineRoles: ['patient'] },
+  });
 }
 
 /** The latest weight and height vitals, as growth entries. */

@@ -37,13 +37,7 @@ function FamilyGrowth() {
     if (!child) return <NoChildScreen />;
     const options = childPatients.map(({ id, name }) => ({ value: id, label: name }));
     const childPicker = (
-      <ChipGroup
-        label={t('child')}
-        options={options}
-        value={child.id}
-        onChange={setSelectedId}
-        isScrollable
-      />
+      <ChipGroup label={t('child')} options={options} value={child.id} onChange={setSelectedId} />
     );
     return <ChildGrowth child={child} header={options.length > 1 && childPicker} />;
   }

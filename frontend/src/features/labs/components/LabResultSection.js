@@ -3,9 +3,10 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Badge, ListCard, ListItem, Notice, SectionHeader, Stack, Text } from '@/components';
+import { Badge, ListCard, Notice, Row, SectionHeader, Stack, Text } from '@/components';
 import { FileRow } from '@/features/files/components/FileRow';
 import { useCurrentUser } from '@/services/currentUser';
+import { spacing } from '@/theme';
 
 import { countOutOfRangeValues } from '../labStatuses';
 import { formatLabRange, formatLabValue } from '../labText';
@@ -20,17 +21,20 @@ function LabValueRow({ labValue }) {
   const { t } = useTranslation('labs');
   const { name, range, flag } = labValue;
   return (
-    <ListItem
-      accessible
-      title={name}
-      subtitle={range && formatLabRange(range)}
-      trailing={
-        <Stack gap="xs" align="flex-end" style={styles.value}>
-          <Text variant="bodyStrong">{formatLabValue(labValue)}</Text>
-          {flag && <Badge label={t(`flags.${flag}`)} {...BADGE_BY_FLAG[flag]} />}
-        </Stack>
-      }
-    />
+    <Stack accessible gap="none" style={styles.row}>
+      <Text variant="smallMedium" color="secondary">
+        {name}
+      </Text>
+      <Row gap="xs" justify="space-between" wrap>
+        <Text variant="bodyStrong">{formatLabValue(labValue)}</Text>
+        {flag && <Badge label={t(`flags.${flag}`)} {...BADGE_BY_FLAG[flag]} />}
+      </Row>
+      {range && (
+        <Text variant="caption" color="secondary">
+          {formatLabRange(range)}
+        </Text>
+      )}
+    </Stack>
   );
 }
 
@@ -68,4 +72,4 @@ export function LabResultSection({ labOrder }) {
   );
 }
 
-const styles = StyleSheet.create({ value: { maxWidth: '50%' } });
+const styles = StyleSheet.create({ row: { paddingVertical: spacing.md } });

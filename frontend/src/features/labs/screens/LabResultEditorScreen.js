@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { Card, FormScreen, QueryScreen, SkeletonForm } from '@/components';
 import { usePatientSubtitle } from '@/features/patients/usePatientSubtitle';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
-import { joinDetails } from '@/i18n/format';
 import { showToast } from '@/services/toasts';
 
 import { useLabOrderQuery, useSaveLabResultMutation } from '../api/labQueries';
@@ -16,6 +15,7 @@ function LabResultEditor({ patientId, patientName, labOrder }) {
   const { t } = useTranslation('labs');
   const navigation = useNavigation();
   const [isUploading, setIsUploading] = useState(false);
+  const isNameFixed = Boolean(labOrder?.doctorId);
   const saveResult = useSaveLabResultMutation(patientId, labOrder?.id);
   const form = useValidatedForm({
     schema: labResultSchema,
@@ -30,17 +30,13 @@ function LabResultEditor({ patientId, patientName, labOrder }) {
   return (
     <FormScreen
       form={form}
-      title={t('result.title')}
-      subtitle={joinDetails(labOrder?.testName, patientName)}
+      title={isNameFixed ? labOrder.testName : t('result.title')}
+      subtitle={patientName}
       submitLabel={t('result.save')}
       isSubmitDisabled={isUploading}
     >
       <Card>
-        <LabResultFields
-          form={form}
-          isNameFixed={Boolean(labOrder?.doctorId)}
-          onBusyChange={setIsUploading}
-        />
+        <LabResultFields form={form} isNameFixed={isNameFixed} onBusyChange={setIsUploading} />
       </Card>
     </FormScreen>
   );

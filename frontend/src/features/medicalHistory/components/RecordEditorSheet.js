@@ -53,7 +53,7 @@ function RecordForm({ editor, config, patientId, dob }) {
   }
 
   const footer = (
-    <Row gap="sm">
+    <Row gap="sm" wrap>
       {Boolean(recordId) && (
         <Button
           variant="danger"

@@ -29,7 +29,7 @@ export function MedicalHistoryScreen({ navigation, route }) {
   const activePatientId = useActivePatientId();
   const { patientId = activePatientId, section = 'vitals' } = route.params ?? {};
   const isTab = route.name === ROUTES.MEDICAL_HISTORY;
-  const patient = getVisibleData(usePatientQuery(patientId));
+  const patientQuery = usePatientQuery(patientId);
   const subtitle = usePatientSubtitle(patientId);
   const editor = useRecordEditor();
   const filePicker = useDisclosure();
@@ -46,7 +46,9 @@ export function MedicalHistoryScreen({ navigation, route }) {
   const actions = (
     <>
       {isTab && <CompactProfileSwitcher />}
-      <IconButton icon={Plus} variant="primary" label={t(`add.${section}`)} onPress={addRecord} />
+      {!patientQuery.error?.hasAccessEnded && (
+        <IconButton icon={Plus} variant="primary" label={t(`add.${section}`)} onPress={addRecord} />
+      )}
     </>
   );
   return (
@@ -63,9 +65,9 @@ export function MedicalHistoryScreen({ navigation, route }) {
       {section === 'vitals' && (
         <VitalOverview
           patientId={patientId}
-          dob={patient?.dob}
+          dob={getVisibleData(patientQuery)?.dob}
           editor={editor}
-          footer={patient && <CalculatorLink patient={patient} />}
+          footer={<CalculatorLink patientId={patientId} />}
         />
       )}
       {section === 'medications' && <MedicationList patientId={patientId} />}

@@ -7,7 +7,9 @@ import { Button, Card, Stack } from '@/components';
 import { SignOutButton } from '@/features/auth/components/SignOutButton';
 import { DemographicsFields } from '@/features/patients/components/DemographicsFields';
 import { demographicsSchema } from '@/features/patients/demographicsForm';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { ROUTES } from '@/navigation/routes';
+import { showToast } from '@/services/toasts';
 
 import { useFindDuplicatesMutation } from '../api/onboardingQueries';
 import { formatIdentity } from '../draft';
@@ -22,6 +24,7 @@ export function DemographicsStep() {
   const { mode, draft } = useWizard();
   // A claim ends onboarding without saving the draft. A saved profile can still be merged with one.
   const canClaim = !useDraft(hasRecordInput);
+  const isOnline = useIsOnline();
   const findDuplicates = useFindDuplicatesMutation();
   const [duplicate, setDuplicate] = useState(null);
   const form = useDraftForm({
@@ -42,9 +45,15 @@ export function DemographicsStep() {
 
   useCommitHandler('demographics', async () => {
     const demographics = await form.parseValues();
-    if (!demographics) return false;
+    if (!demographics) {
+      // On a small screen, the field with the error can be scrolled out of view.
+      showToast(t('errors:invalid_fields'), 'danger');
+      return false;
+    }
+    // Offline, the check waits: saving the profile runs this handler again.
+    if (mode !== 'doctor' || !isOnline) return true;
     // The mutation shows its own failure.
-    return mode !== 'doctor' || checkDuplicates(demographics).catch(() => false);
+    return checkDuplicates(demographics).catch(() => false);
   });
 
   return (

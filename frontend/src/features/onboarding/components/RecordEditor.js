@@ -65,7 +65,7 @@ export function RecordEditor({ section, entryId, isCollapsible, onClose }) {
         onPress={saveRecord}
       />
       {(isCollapsible || hasInput || !isNew) && (
-        <Row>
+        <Row wrap>
           <Button
             variant="plain"
             size="small"

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { Button, Screen, Stack, Text } from '@/components';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { getAdapters } from '@/services/adapters';
 import { spacing } from '@/theme';
 
@@ -33,6 +34,8 @@ export function Wizard() {
     submitDraft,
     dismissAlreadySaved,
   } = useWizardNavigation();
+  // The second tap of a double tap would skip a step unseen, or save the profile.
+  const isChangingStep = useDebouncedValue(stepIndex) !== stepIndex;
   const openPreviousStep = stepIndex > 0 ? () => openStep(stepIndex - 1) : undefined;
 
   function getHeaderAction() {
@@ -49,6 +52,7 @@ export function Wizard() {
     <Screen
       title={t(`titles.${mode}`)}
       subtitle={mode !== 'self' && patientName}
+      offlineMessage={t('offline')}
       isScrollable={false}
       onBack={openPreviousStep}
       action={
@@ -59,6 +63,7 @@ export function Wizard() {
           size="large"
           label={t(isLastStep ? 'finish' : 'common:actions.continue')}
           isLoading={isBusy}
+          isBusy={isBusy || isChangingStep}
           onPress={submitStep}
         />
       }

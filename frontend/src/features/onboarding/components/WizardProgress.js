@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Icon, ProgressSteps, Row, Stack, Text } from '@/components';
+import { Icon, LiveText, ProgressSteps, Row, Stack, Text } from '@/components';
 import { spacing } from '@/theme';
 
 import { useWizard } from '../wizardContext';
@@ -23,9 +23,9 @@ export function WizardProgress({ step, stepCount }) {
     <Stack style={styles.progress}>
       <ProgressSteps label={label} stepCount={stepCount} completedCount={step} />
       <Row gap="xs">
-        <Text aria-live="polite" variant="caption" color="secondary" fill>
+        <LiveText variant="caption" color="secondary" fill>
           {label}
-        </Text>
+        </LiveText>
         {indicator && (
           <>
             <Icon size={14} {...indicator} />

@@ -15,6 +15,7 @@ export function AllergyBar({ allergies }) {
   return (
     <ScrollView
       alwaysBounceVertical={false}
+      persistentScrollbar
       style={styles.allergyBar}
       contentContainerStyle={styles.allergyBarContent}
     >

@@ -7,16 +7,16 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Card, IconCircle, Row, Text, Touchable } from '@/components';
 import { ClaimCodeSheet } from '@/features/patients/components/ClaimCodeSheet';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { ROUTES } from '@/navigation/routes';
-import { spacing } from '@/theme';
+import { createStyles, spacing } from '@/theme';
 
 function ActionButton({ name, icon, tone, onPress }) {
   const { t } = useTranslation('patientRecords');
+  const styles = useStyles();
   return (
     <Touchable onPress={() => onPress()} style={styles.action}>
       <IconCircle icon={icon} tone={tone} />
@@ -30,6 +30,7 @@ function ActionButton({ name, icon, tone, onPress }) {
 /** @param {{ patient: import('@/services/apiTypes').PatientOverview, appointmentId?: string }} props */
 export function PatientActions({ patient, appointmentId }) {
   const { navigate } = useNavigation();
+  const styles = useStyles();
   const claimSheet = useDisclosure();
   const patientId = patient.id;
   return (
@@ -92,7 +93,12 @@ export function PatientActions({ patient, appointmentId }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ isLargeText }) => ({
   card: { paddingHorizontal: spacing.xs, paddingVertical: spacing.sm, gap: 0 },
-  action: { width: '33.33%', alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
-});
+  action: {
+    width: isLargeText ? '50%' : '33.33%',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
+}));

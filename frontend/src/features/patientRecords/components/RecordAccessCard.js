@@ -3,7 +3,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, Badge, Card, ListItem, Row, Stack, Text } from '@/components';
-import { formatDoctorName, formatTime, joinDetails } from '@/i18n/format';
+import { formatTime, formatUserName, joinDetails } from '@/i18n/format';
 
 const TONE_BY_OUTCOME = { viewed: 'info', changed: 'primary', denied: 'danger' };
 
@@ -12,7 +12,7 @@ function describeActor({ role, name, pharmacyName }, t) {
   if (pharmacyName) return { icon: Store, tone: 'accent', title: pharmacyName };
   return {
     leading: <Avatar name={name} />,
-    title: role === 'doctor' ? formatDoctorName(name) : name,
+    title: formatUserName({ name, role }),
   };
 }
 

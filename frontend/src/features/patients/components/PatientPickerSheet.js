@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, QueryView, Sheet, SkeletonList, Stack } from '@/components';
@@ -8,6 +8,7 @@ import { ROUTES } from '@/navigation/routes';
 
 import { PatientRow } from './PatientRow';
 import { SelectionMark } from './SelectionMark';
+import { useAddedPatientId } from '../addedPatients';
 import { usePatientsQuery } from '../api/patientQueries';
 
 /** Chooses one of the account's patients, or opens the wizard and chooses the one that it adds. */
@@ -16,16 +17,15 @@ export function PatientPickerSheet({ isOpen, onClose, title, value, onChange }) 
   const navigation = useNavigation();
   const query = usePatientsQuery();
   const [isWizardRequested, setIsWizardRequested] = useState(false);
-  const [patientsBeforeWizard, setPatientsBeforeWizard] = useState(null);
-  const patients = query.data?.items;
-  const addedPatientId =
-    patientsBeforeWizard &&
-    patients?.find(({ id }) => !patientsBeforeWizard.some((known) => known.id === id))?.id;
+  const pickerId = useId();
+  const addedPatientId = useAddedPatientId(pickerId);
+  // Until the list has the new patient, a screen could not show whom it selected.
+  const isAddedPatientListed = query.data?.items.some(({ id }) => id === addedPatientId);
 
   const selectAddedPatient = useEffectEvent(onChange);
   useEffect(() => {
-    if (addedPatientId) selectAddedPatient(addedPatientId);
-  }, [addedPatientId]);
+    if (isAddedPatientListed) selectAddedPatient(addedPatientId);
+  }, [isAddedPatientListed, addedPatientId]);
 
   function selectPatient(patientId) {
     onChange(patientId);
@@ -33,13 +33,12 @@ export function PatientPickerSheet({ isOpen, onClose, title, value, onChange }) 
   }
 
   function requestWizard() {
-    setPatientsBeforeWizard(patients);
     setIsWizardRequested(true);
     onClose();
   }
 
   function openRequestedWizard() {
-    if (isWizardRequested) navigation.navigate(ROUTES.PATIENT_WIZARD);
+    if (isWizardRequested) navigation.navigate(ROUTES.PATIENT_WIZARD, { pickerId });
     setIsWizardRequested(false);
   }
 

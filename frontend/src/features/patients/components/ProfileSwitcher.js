@@ -46,7 +46,7 @@ export function ProfileSwitcher() {
     <SwitcherButton style={styles.heroButton}>
       {(name) => (
         <>
-          <Text variant="title" color="onHero" numberOfLines={2}>
+          <Text variant="title" color="onHero" numberOfLines={2} maxFontSizeMultiplier={1.4}>
             {name}
           </Text>
           <Icon icon={ChevronDown} color="onHero" />

@@ -83,7 +83,7 @@ function VisitNoteEditor({ appointmentId, patientName, start, note }) {
       <Notice icon={Eye} message={t('writeHint')} />
       <Card gap="lg">
         <TextField form={form} name="complaint" label={t('fields.complaint')} multiline />
-        <TextField form={form} name="diagnosis" label={t('fields.diagnosis')} nextField="advice" />
+        <TextField form={form} name="diagnosis" label={t('fields.diagnosis')} multiline />
         <TextField form={form} name="advice" label={t('fields.advice')} multiline />
       </Card>
       <FollowUpCard form={form} appointmentDate={toPakistanDate(start)} />

@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
   ChipGroup,
@@ -19,6 +20,9 @@ import { UrgentCareNotice } from './UrgentCareNotice';
 
 // A partly typed value, such as the 14 of 142, must not raise an alarm.
 const ADVICE_DELAY_MS = 1000;
+// The widths at which a date and a time fit on one line.
+const DATE_FIELD_WIDTH = 172;
+const TIME_FIELD_WIDTH = 136;
 
 /**
  * The fields of `vitalSchema`. With `dob`, a dangerous reading shows advice before it is saved.
@@ -32,9 +36,8 @@ export function VitalFields({ form, dob, onAddAnother }) {
   const typedValue = `${values.value}/${values.diastolic}`;
   const isTyping = useDebouncedValue(typedValue, ADVICE_DELAY_MS) !== typedValue;
   const isComplete = vitalSchema.isValidSync(values);
-  const typeOptions = Object.entries(VITAL_TYPES).map(([value, { icon }]) => ({
+  const typeOptions = Object.keys(VITAL_TYPES).map((value) => ({
     value,
-    icon,
     label: t(`types.${value}`),
   }));
   const unitOptions = VITAL_TYPES[type].units.map((value) => ({
@@ -89,17 +92,23 @@ export function VitalFields({ form, dob, onAddAnother }) {
           ]}
         />
       )}
-      <Row align="flex-start">
-        <DateTimeField
-          form={form}
-          name="date"
-          label={t('fields.date')}
-          maximumDate={getToday()}
-          fill
-        />
-        <DateTimeField form={form} name="time" mode="time" label={t('fields.time')} fill />
-      </Row>
+      <TakenAtFields form={form} />
     </>
+  );
+}
+
+function TakenAtFields({ form }) {
+  const { t } = useTranslation('vitals');
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Row align="flex-start" wrap>
+      <View style={[styles.field, { flexBasis: DATE_FIELD_WIDTH * fontScale }]}>
+        <DateTimeField form={form} name="date" label={t('fields.date')} maximumDate={getToday()} />
+      </View>
+      <View style={[styles.field, { flexBasis: TIME_FIELD_WIDTH * fontScale }]}>
+        <DateTimeField form={form} name="time" mode="time" label={t('fields.time')} />
+      </View>
+    </Row>
   );
 }
 
@@ -124,3 +133,5 @@ function ValueFields({ form, type, unit }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ field: { flexGrow: 1, flexShrink: 1 } });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, ListCard, QueryView, SkeletonList } from '@/components';
+import { EmptyState, ListCard, QueryView } from '@/components';
 import { SectionScrollView } from '@/features/medicalHistory/components/SectionScrollView';
 import { ROUTES } from '@/navigation/routes';
 
@@ -11,14 +11,8 @@ import { VITAL_TYPES } from '../vitalTypes';
 import { UrgentCareNotice } from './UrgentCareNotice';
 import { VitalEditorSheet } from './VitalEditorSheet';
 import { VitalRow } from './VitalRow';
+import { VitalsSkeleton } from './VitalsSkeleton';
 import { VitalTrendCard } from './VitalTrendCard';
-
-const SKELETON = (
-  <>
-    <SkeletonList count={1} bodyHeight={230} />
-    <SkeletonList count={3} />
-  </>
-);
 
 /** The latest reading of each type, the first of them with its chart. */
 export function VitalOverview({ patientId, dob, editor, footer }) {
@@ -26,7 +20,7 @@ export function VitalOverview({ patientId, dob, editor, footer }) {
   return (
     <>
       <SectionScrollView onRefresh={refetchVitals}>
-        <QueryView query={query} skeleton={SKELETON}>
+        <QueryView query={query} skeleton={<VitalsSkeleton />}>
           {({ items }) => (
             <>
               <LatestVitals vitals={items} dob={dob} onAdd={editor.open} />

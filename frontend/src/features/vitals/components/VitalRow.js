@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ListItem } from '@/components';
+import { ListItem, Row } from '@/components';
 import { formatRelativeDate, joinDetails } from '@/i18n/format';
 import { toPakistanDate } from '@/utils/dates';
 
@@ -9,10 +9,11 @@ import { formatVital, getVitalNameKey, VITAL_TYPES } from '../vitalTypes';
 import { AssessmentBadge } from './AssessmentBadge';
 
 /** It also takes the props of `ListItem`. Without `dob` it shows no assessment. */
-export function VitalRow({ vital, dob, ...props }) {
+export function VitalRow({ vital, dob, editIcon, ...props }) {
   const { t } = useTranslation();
   const { icon, tone } = VITAL_TYPES[vital.type];
   const assessment = assessVital(vital, dob);
+  const badge = assessment && <AssessmentBadge assessment={assessment} />;
   return (
     <ListItem
       icon={icon}
@@ -22,7 +23,16 @@ export function VitalRow({ vital, dob, ...props }) {
         t(getVitalNameKey(vital)),
         formatRelativeDate(toPakistanDate(vital.takenAt)),
       )}
-      trailing={assessment && <AssessmentBadge assessment={assessment} />}
+      trailing={
+        editIcon ? (
+          <Row gap="sm">
+            {badge}
+            {editIcon}
+          </Row>
+        ) : (
+          badge
+        )
+      }
       {...props}
     />
   );

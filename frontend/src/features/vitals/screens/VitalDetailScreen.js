@@ -5,6 +5,7 @@ import { Button, getVisibleData, QueryList, Screen, SectionHeader } from '@/comp
 import { RecordCard } from '@/features/medicalHistory/components/RecordCard';
 import { useRecordEditor } from '@/features/medicalHistory/useRecordEditor';
 import { usePatientQuery } from '@/features/patients/api/patientQueries';
+import { usePatientSubtitle } from '@/features/patients/usePatientSubtitle';
 import { formatDateTime, joinDetails } from '@/i18n/format';
 
 import { useVitalsQuery } from '../api/vitalQueries';
@@ -12,13 +13,15 @@ import { UrgentCareNotice } from '../components/UrgentCareNotice';
 import { UsualRangeNotice } from '../components/UsualRangeNotice';
 import { VitalEditorSheet } from '../components/VitalEditorSheet';
 import { VitalRow } from '../components/VitalRow';
+import { VitalsSkeleton } from '../components/VitalsSkeleton';
 import { VitalTrendCard } from '../components/VitalTrendCard';
 import { VITAL_TYPES } from '../vitalTypes';
 
 export function VitalDetailScreen({ route }) {
   const { patientId, type } = route.params;
   const { t } = useTranslation('vitals');
-  const { name, dob } = getVisibleData(usePatientQuery(patientId)) ?? {};
+  const dob = getVisibleData(usePatientQuery(patientId))?.dob;
+  const subtitle = usePatientSubtitle(patientId);
   const query = useVitalsQuery(patientId, type);
   const editor = useRecordEditor();
   const vitals = getVisibleData(query)?.items;
@@ -35,7 +38,7 @@ export function VitalDetailScreen({ route }) {
   return (
     <Screen
       title={t(`types.${type}`)}
-      subtitle={name}
+      subtitle={subtitle}
       isScrollable={false}
       footer={
         vitals && (
@@ -51,6 +54,7 @@ export function VitalDetailScreen({ route }) {
       <QueryList
         query={query}
         header={header}
+        skeleton={<VitalsSkeleton />}
         emptyState={{
           icon: VITAL_TYPES[type].icon,
           title: t('empty.title'),
@@ -58,10 +62,12 @@ export function VitalDetailScreen({ route }) {
         }}
         renderItem={(vital) => (
           <RecordCard record={vital} onEdit={editor.open}>
-            {() => (
+            {(editIcon) => (
               <VitalRow
                 vital={vital}
                 dob={dob}
+                icon={null}
+                editIcon={editIcon}
                 subtitle={joinDetails(
                   formatDateTime(vital.takenAt),
                   vital.isFasting && t('fields.fasting'),

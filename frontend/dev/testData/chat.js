@@ -3,13 +3,12 @@ const { on, once } = require('node:events');
 
 const WebSocket = require('ws');
 
-const { bookAppointment } = require('./appointments');
-const { createDoctor } = require('./professionals');
+const { createBookedPatient } = require('./prescriptions');
 
 /** A new patient (Amna Riaz) and doctor (Sara Khan) with a confirmed appointment, and its thread. */
 async function createThread(api) {
-  const [patient, doctor] = await Promise.all([api.createPatient(), createDoctor(api)]);
-  const { id: appointmentId } = await bookAppointment(api, patient, doctor);
+  const { patient, doctor, appointment } = await createBookedPatient(api);
+  const appointmentId = appointment.id;
   const { id: threadId } = await patient.post('/threads', { appointmentId });
   return { patient, doctor, appointmentId, threadId };
 }

@@ -60,7 +60,7 @@ async function createLongNamedRecord(api) {
       'Take the iron on an empty stomach, and not with tea. Come back sooner if you feel faint.',
     followUpDate: getDateAhead(30),
   });
-  await issuePrescription(api, patient, doctor);
+  await issuePrescription(patient, doctor);
   await doctor.post(`${recordUrl}/lab-orders`, {
     testName: 'Serum ferritin and total iron-binding capacity',
     instructions: 'Fast for 10 hours, and take no iron tablet that morning.',

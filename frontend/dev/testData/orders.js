@@ -1,19 +1,25 @@
 const { buildItem, createPrescribedPatient } = require('./prescriptions');
 const { createPharmacist } = require('./professionals');
 
+/** A pickup order by default. `details` extends `POST /orders`. */
+function placeOrder({ patient, pharmacist, prescription }, details) {
+  return patient.post('/orders', {
+    prescriptionId: prescription.id,
+    pharmacyId: pharmacist.user.id,
+    type: 'pickup',
+    phone: '0321 7654321',
+    hasConsented: true,
+    ...details,
+  });
+}
+
 /** A pickup order at `received`, with everyone in it. `details` extends the prescription. */
 async function createOrder(api, details) {
   const [prescribed, pharmacist] = await Promise.all([
     createPrescribedPatient(api, details),
     createPharmacist(api),
   ]);
-  const order = await prescribed.patient.post('/orders', {
-    prescriptionId: prescribed.prescription.id,
-    pharmacyId: pharmacist.user.id,
-    type: 'pickup',
-    phone: '0321 7654321',
-    hasConsented: true,
-  });
+  const order = await placeOrder({ ...prescribed, pharmacist });
   return { ...prescribed, pharmacist, order };
 }
 
@@ -25,4 +31,4 @@ function editPrescribedItem(doctor, prescription, overrides) {
   });
 }
 
-module.exports = { createOrder, editPrescribedItem };
+module.exports = { createOrder, editPrescribedItem, placeOrder };

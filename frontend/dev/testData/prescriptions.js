@@ -17,7 +17,7 @@ function buildItem(overrides) {
 }
 
 /** `doctor` needs a confirmed appointment with `patient`. `details` extends the request. */
-function issuePrescription(api, patient, doctor, details) {
+function issuePrescription(patient, doctor, details) {
   return doctor.post(`/patients/${patient.user.patientId}/prescriptions`, {
     items: [buildItem()],
     ...details,
@@ -37,7 +37,7 @@ async function createPrescribedPatient(api, { patientDetails, ...details } = {})
   const booked = await createBookedPatient(api, patientDetails);
   return {
     ...booked,
-    prescription: await issuePrescription(api, booked.patient, booked.doctor, details),
+    prescription: await issuePrescription(booked.patient, booked.doctor, details),
   };
 }
 

@@ -49,7 +49,7 @@ test('warns that signing out deletes an unsent message', async () => {
 test('leaves nothing of the first user stored, sent, scheduled or pushed for the next one', async () => {
   const thread = await createThread(api);
   const { patient, doctor, threadId } = thread;
-  await issuePrescription(api, patient, doctor);
+  await issuePrescription(patient, doctor);
   await renderApp(patient);
   await openScreen(ROUTES.PRESCRIPTIONS);
   await waitFor(async () => expect(await readStoredJson()).toContain('Metformin'));

@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { ROUTES } from '@/navigation/routes';
+import { navigationRef } from '@/services/navigationRef';
 import { queryClient } from '@/services/queryClient';
 import { fillField, pressButton } from '@test/actions';
 import { restartApp, setAirplaneMode, waitForSynchronization } from '@test/connection';
@@ -86,6 +87,18 @@ test('names the limit and disables Send for a message over 4,000 characters', as
 
   expect(screen.getByText('Use 4,000 characters or fewer')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+test("a closed thread leads the patient to the doctor's profile", async () => {
+  const { doctor, appointmentId } = await openThreadAsPatient();
+  await doctor.post(`/appointments/${appointmentId}/cancel`);
+
+  await pressButton('Book a visit');
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({
+    name: 'DoctorProfile',
+    params: { doctorId: doctor.user.id },
+  });
 });
 
 test('counts unread messages on the tab until their thread is opened', async () => {

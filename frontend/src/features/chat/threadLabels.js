@@ -1,11 +1,10 @@
 import { i18n } from '@/i18n';
-import { formatDayAndMonth, formatDoctorName, formatRelativeDate, formatTime } from '@/i18n/format';
-import { getToday, toPakistanDate } from '@/utils/dates';
+import { formatDayAndMonth, formatUserName } from '@/i18n/format';
+import { toPakistanDate } from '@/utils/dates';
 
 /** @param {import('@/services/apiTypes').ThreadPeer} peer */
-export function formatPeerName({ name, role }) {
-  if (!name) return i18n.t('deletedUser');
-  return role === 'doctor' ? formatDoctorName(name) : name;
+export function formatPeerName(peer) {
+  return peer.name ? formatUserName(peer) : i18n.t('deletedUser');
 }
 
 /** `order` for a thread with a pharmacy, and `visit` for one with a doctor. */
@@ -23,9 +22,4 @@ export function formatAvailability(thread, user) {
 export function formatPreview({ lastMessage }) {
   if (!lastMessage) return i18n.t('chat:deletedMessage');
   return lastMessage.text?.replace(/\s+/g, ' ') ?? i18n.t('chat:photo');
-}
-
-export function formatLastActivity({ lastMessageAt }) {
-  const date = toPakistanDate(lastMessageAt);
-  return date === getToday() ? formatTime(lastMessageAt) : formatRelativeDate(date);
 }

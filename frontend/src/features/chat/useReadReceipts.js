@@ -14,7 +14,7 @@ export function useReadReceipts(threadId, messages) {
   const isConnected = useIsSocketConnected();
   const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
   const isInView = useIsFocused() && isAppActive;
-  const newestReceived = messages?.find((message) => message.senderId !== user.id);
+  const newestReceived = messages.find((message) => message.senderId !== user.id);
   const unreadSequence = newestReceived?.readBy.length === 0 ? newestReceived.sequence : null;
 
   useEffect(() => (isInView ? muteTarget(threadId) : undefined), [isInView, threadId]);

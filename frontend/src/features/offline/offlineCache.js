@@ -18,10 +18,6 @@ function keepFirstPage({ state: { data, dataUpdatedAt }, ...row }) {
   return { ...row, state: { data: firstPageData, dataUpdatedAt } };
 }
 
-function hasAccessEnded({ state }) {
-  return state.error?.status === 403 || state.error?.status === 404;
-}
-
 /**
  * Stores each query whose `meta.offlineRoles` has the user's role, and restores it when a screen
  * first observes it. Returns the function that stops the cache.
@@ -43,7 +39,7 @@ export function startOfflineCache(user) {
     if (query.state.data !== undefined) return;
     await persister.retrieveQuery(query.queryHash, ({ state }) => {
       // Unlike setQueryData, setState does not count as a fetch and leaves a running one alone.
-      if (query.state.data === undefined && !hasAccessEnded(query)) {
+      if (query.state.data === undefined && !query.state.error?.hasAccessEnded) {
         query.setState({ ...state, status: 'success' });
       }
     });
@@ -54,7 +50,7 @@ export function startOfflineCache(user) {
       await restoreQuery(query);
     } else if (action?.type === 'success') {
       await persister.persistQuery(query);
-    } else if (action?.type === 'error' && hasAccessEnded(query)) {
+    } else if (action?.type === 'error' && action.error.hasAccessEnded) {
       await persister.removeQueries({ queryKey: query.queryKey, exact: true });
     }
   }

@@ -3,6 +3,8 @@ import { invalidateQueries, queryClient } from '@/services/queryClient';
 
 import { chatKeys } from './chatQueries';
 
+const EMPTY_PAGES = { pages: [{ items: [] }], pageParams: [null] };
+
 function updatePages(threadId, updateItems) {
   const queryKey = chatKeys.messages(threadId);
   const state = queryClient.getQueryState(queryKey);
@@ -21,6 +23,10 @@ function updatePages(threadId, updateItems) {
 /** @param {import('@/services/apiTypes').Message} message */
 export function applyNewMessage(message) {
   const queryKey = chatKeys.messages(message.threadId);
+  // A message that is sent while the history loads must not vanish when it leaves the queue.
+  if (queryClient.getQueryState(queryKey)?.status === 'pending') {
+    queryClient.setQueryData(queryKey, EMPTY_PAGES);
+  }
   const newestItems = queryClient.getQueryData(queryKey)?.pages[0].items ?? [];
   if (newestItems.some(({ id }) => id === message.id)) return;
 

@@ -1,5 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -17,10 +18,25 @@ const MAX_MESSAGE_CHARACTERS = 4000;
 const LINE_HEIGHT = 22;
 const INPUT_PADDING = 10;
 
+const PhotoButton = memo(function PhotoButton({ threadId, onSend }) {
+  const { t } = useTranslation('chat');
+  const picker = useDisclosure();
+
+  function sendImage(pickedFile) {
+    enqueueImage(threadId, pickedFile).then(onSend, () => showToast(t('storageFailed'), 'danger'));
+  }
+
+  return (
+    <>
+      <IconButton icon={Camera} label={t('sendPhoto')} onPress={picker.open} />
+      <FilePicker isOpen={picker.isOpen} onClose={picker.close} onPick={sendImage} isImageOnly />
+    </>
+  );
+});
+
 export function Composer({ threadId, onSend }) {
   const { t } = useTranslation('chat');
   const [draft, setDraft] = useDraft(threadId);
-  const picker = useDisclosure();
   const { fontScale } = useWindowDimensions();
   const singleLineStyle = { height: LINE_HEIGHT * fontScale + 2 * INPUT_PADDING };
   const text = draft.trim();
@@ -31,10 +47,6 @@ export function Composer({ threadId, onSend }) {
     setDraft('');
   }
 
-  function sendImage(pickedFile) {
-    enqueueImage(threadId, pickedFile).then(onSend, () => showToast(t('storageFailed'), 'danger'));
-  }
-
   return (
     <Stack gap="sm">
       {isTooLong && (
@@ -43,7 +55,7 @@ export function Composer({ threadId, onSend }) {
         </Text>
       )}
       <Row gap="sm" align="flex-end">
-        <IconButton icon={Camera} label={t('sendPhoto')} onPress={picker.open} />
+        <PhotoButton threadId={threadId} onSend={onSend} />
         <Input
           label={t('message')}
           placeholder={t('message')}
@@ -63,7 +75,6 @@ export function Composer({ threadId, onSend }) {
           onPress={sendText}
         />
       </Row>
-      <FilePicker isOpen={picker.isOpen} onClose={picker.close} onPick={sendImage} isImageOnly />
     </Stack>
   );
 }

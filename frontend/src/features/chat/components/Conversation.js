@@ -1,14 +1,12 @@
-import Lock from 'lucide-react-native/icons/lock';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import {
   EmergencyNotice,
   EmptyState,
   getVisibleData,
-  Notice,
   QueryView,
   Stack,
   useBottomInset,
@@ -17,12 +15,13 @@ import { useCurrentUser } from '@/services/currentUser';
 import { createStyles, spacing } from '@/theme';
 import { getToday } from '@/utils/dates';
 
+import { ClosedThreadNotice } from './ClosedThreadNotice';
 import { Composer } from './Composer';
 import { MessageList, MessageListSkeleton } from './MessageList';
 import { useMessagesQuery } from '../api/chatQueries';
 import { buildMessageRows } from '../messageRows';
 import { useQueuedMessages } from '../outgoingMessages';
-import { formatPeerName, getThreadSubject } from '../threadLabels';
+import { formatPeerName } from '../threadLabels';
 import { useReadReceipts } from '../useReadReceipts';
 
 /** @param {{ thread: import('@/services/apiTypes').Thread }} props */
@@ -45,15 +44,20 @@ export function Conversation({ thread }) {
         {rows.length > 0 ? (
           <MessageList ref={listRef} rows={rows} query={query} />
         ) : (
-          <QueryView query={query} skeleton={<MessageListSkeleton />}>
-            {() => (
-              <EmptyState
-                icon={MessagesSquare}
-                title={t('emptyThread.title')}
-                message={t('emptyThread.message', { name: formatPeerName(thread.peer) })}
-              />
-            )}
-          </QueryView>
+          // Scrollable, so that it fits above the keyboard and a tap closes the keyboard.
+          <ScrollView contentContainerStyle={styles.emptyContent}>
+            <QueryView query={query} skeleton={<MessageListSkeleton />}>
+              {() => (
+                <EmptyState
+                  icon={MessagesSquare}
+                  title={t('emptyThread.title')}
+                  message={
+                    thread.isOpen && t('emptyThread.message', { name: formatPeerName(thread.peer) })
+                  }
+                />
+              )}
+            </QueryView>
+          </ScrollView>
         )}
       </Stack>
       <View style={[styles.footer, { paddingBottom: spacing.md + bottomInset }]}>
@@ -63,12 +67,7 @@ export function Conversation({ thread }) {
             onSend={() => listRef.current?.scrollToOffset({ offset: 0 })}
           />
         ) : (
-          <Notice
-            tone="neutral"
-            icon={Lock}
-            title={t('closed.title')}
-            message={t(`closed.${getThreadSubject(thread, user)}`)}
-          />
+          <ClosedThreadNotice thread={thread} />
         )}
       </View>
     </>
@@ -76,6 +75,7 @@ export function Conversation({ thread }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  emptyContent: { flexGrow: 1 },
   footer: {
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,

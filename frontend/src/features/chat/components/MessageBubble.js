@@ -22,6 +22,11 @@ const APPEARANCE_BY_STATUS = {
   refused: { surface: 'refused', textColor: 'text', captionColor: 'danger', icon: CircleAlert },
 };
 
+/** The query cache copies every message when one is added, but only a status can change. */
+function isSameBubble(previous, next) {
+  return previous.status === next.status && previous.message.clientId === next.message.clientId;
+}
+
 /** `message` and `status` come from a row of `buildMessageRows`. */
 export const MessageBubble = memo(function MessageBubble({ message, status }) {
   const { t } = useTranslation('chat');
@@ -34,7 +39,7 @@ export const MessageBubble = memo(function MessageBubble({ message, status }) {
       <View style={[styles.bubble, styles[surface]]}>
         {imageId && <QueuedImage imageId={imageId} />}
         {fileId && !imageId && <SentImage fileId={fileId} />}
-        <View style={styles.content}>
+        <View accessible style={styles.content}>
           {Boolean(text) && (
             <Text color={textColor} selectable style={styles.text}>
               {text}
@@ -45,7 +50,7 @@ export const MessageBubble = memo(function MessageBubble({ message, status }) {
               {sentAt ? formatTime(sentAt) : t(`status.${status}`)}
             </Text>
             {icon && (
-              <View accessible role="img" aria-hidden={!sentAt} aria-label={t(`status.${status}`)}>
+              <View role="img" aria-hidden={!sentAt} aria-label={t(`status.${status}`)}>
                 <Icon icon={icon} size={15} color={captionColor} />
               </View>
             )}
@@ -55,7 +60,7 @@ export const MessageBubble = memo(function MessageBubble({ message, status }) {
       {status === 'refused' && <RefusalDetails message={message} />}
     </Stack>
   );
-});
+}, isSameBubble);
 
 function RefusalDetails({ message }) {
   const { t } = useTranslation();

@@ -26,7 +26,7 @@ function renderRow({ item: { message, status, date, isFirstOfDay } }) {
 
 /** Inverted, so it opens at the newest message and stays there when the keyboard opens. */
 export function MessageList({ ref, rows, query }) {
-  const { t, i18n } = useTranslation('chat');
+  const { t } = useTranslation('chat');
 
   function loadOlderMessages() {
     if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
@@ -46,12 +46,14 @@ export function MessageList({ ref, rows, query }) {
       ref={ref}
       inverted
       data={rows}
-      extraData={i18n.language}
       renderItem={renderRow}
       ListFooterComponent={query.hasNextPage ? loadOlderButton : null}
       onEndReached={loadOlderMessages}
       onEndReachedThreshold={1}
       initialNumToRender={14}
+      windowSize={7}
+      // Without it, FlatList renders every mounted row again while it scrolls.
+      strictMode
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card, CountBadge, Icon, Row, Stack, Text } from '@/components';
-import { joinList } from '@/i18n/format';
+import { formatTimeOrDate, joinList } from '@/i18n/format';
 import { useCurrentUser } from '@/services/currentUser';
 
 import { PeerAvatar } from './PeerAvatar';
 import { useQueuedMessages } from '../outgoingMessages';
-import { formatLastActivity, formatPeerName, formatPreview } from '../threadLabels';
+import { formatPeerName, formatPreview } from '../threadLabels';
 
 /** @param {{ thread: import('@/services/apiTypes').Thread }} props */
 export function ThreadCard({ thread, onPress }) {
@@ -24,7 +24,7 @@ export function ThreadCard({ thread, onPress }) {
     formatPeerName(peer),
     unreadCount && t('unread', { count: unreadCount }),
     isOwnPreview ? `${t('ownPrefix')} ${preview}` : preview,
-    formatLastActivity(thread),
+    formatTimeOrDate(thread.lastMessageAt),
     !isOpen && t('availability.closed'),
   ];
 
@@ -34,15 +34,16 @@ export function ThreadCard({ thread, onPress }) {
         <PeerAvatar peer={peer} size={48} />
         <Stack gap="xs" fill>
           <Row gap="sm">
-            <Text variant="bodyStrong" numberOfLines={1} fill>
+            <Text variant="bodyStrong" numberOfLines={2} fill>
               {formatPeerName(peer)}
             </Text>
             <Text
               variant={unreadCount ? 'captionStrong' : 'caption'}
               color={unreadCount ? 'primary' : 'secondary'}
+              maxFontSizeMultiplier={1.3}
               style={styles.fixedText}
             >
-              {formatLastActivity(thread)}
+              {formatTimeOrDate(thread.lastMessageAt)}
             </Text>
           </Row>
           <Row gap="xs">

@@ -65,7 +65,7 @@ test("an admin's new brand is used by the next check", async ({ api, openApp }) 
   expect(check.interactions).toMatchObject([{ severity: 'major' }]);
 });
 
-test('an admin edits a shipped rule and restores it', async ({ api, openApp }) => {
+test('restoring an edited rule brings back its shipped severity', async ({ api, openApp }) => {
   const page = await openApp(await api.signInAs('admin'));
   await openScreen(page, 'AdminDrugData');
   await fillField(page, 'Search by drug or class', 'ramelteon');

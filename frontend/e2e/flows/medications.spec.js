@@ -16,9 +16,28 @@ const {
 } = require('../support/actions');
 const { expect, test } = require('../support/fixtures');
 
+const DOSE_DATE = getDateAhead(2);
+
 async function openMedicationsTab(page) {
   await openTab(page, 'Health');
   await page.getByRole('radio', { name: 'Medicines' }).click();
+}
+
+async function openMedication(openApp, patient) {
+  const page = await openApp(patient);
+  await openMedicationsTab(page);
+  await page.getByRole('button', { name: /Metformin/ }).click();
+  return page;
+}
+
+async function openPrescribedNoonDose(api, openApp) {
+  const schedule = { type: 'daily', amounts: { noon: 1 } };
+  const { patient } = await createPrescribedPatient(api, {
+    items: [buildItem({ startDate: DOSE_DATE, stopDate: DOSE_DATE, schedule })],
+  });
+  const page = await openMedication(openApp, patient);
+  await expect.poll(() => listPendingDoseInstants(page)).toEqual([`${DOSE_DATE}T09:00:00Z`]);
+  return page;
 }
 
 function listPendingDoseInstants(page) {
@@ -42,50 +61,64 @@ test('acceptance check 5: a medication that stopped yesterday has a stopped badg
   await expect(getText(page.getByRole('button', { name: /Metformin/ }), 'Stopped')).toBeVisible();
 });
 
-test('a patient adds, edits and deletes a medication', async ({ api, openApp }) => {
-  const patient = await api.createPatient();
-  const page = await openApp(patient);
+test('a patient adds a medication', async ({ api, openApp }) => {
+  const page = await openApp(await api.createPatient());
   await openMedicationsTab(page);
+  await getText(page, 'No medicines yet').waitFor();
 
-  await openScreen(page, 'MedicationEditor', { patientId: patient.user.patientId });
+  await getButton(page, 'Add a medicine').click();
   await fillField(page, 'Medicine', 'Amlodipine');
   await fillField(page, 'Dose', '5.0 mg');
   await page.getByRole('radio', { name: 'Twice a day' }).click();
   await fillField(page, 'Night', '.5');
   await getButton(page, 'Save medicine').click();
-  await getText(page, '1 tablet in the morning and 0.5 tablet at night, daily.').click();
+
+  await expect(page.getByRole('button', { name: /^Amlodipine 5\smg/ })).toContainText(
+    '1 tablet in the morning and 0.5 tablet at night, daily.',
+  );
+});
+
+test('a patient changes a medication to an hourly schedule', async ({ api, openApp }) => {
+  const page = await openMedication(
+    openApp,
+    await api.createPatient({ medications: [buildItem()] }),
+  );
 
   await getButton(page, 'Edit medicine').click();
   await page.getByRole('radio', { name: 'Other' }).click();
   await selectOption(page, 'Repeats', 'Every few hours');
-  await fillField(page, 'Every how many hours', '۸');
+  await fillField(page, 'Hours from one dose to the next', '۸');
   await getButton(page, 'Save medicine').click();
-  await expect(getText(page, '0.5 tablet every 8 hours.')).toBeVisible();
-  await expect(getText(page, 'Amlodipine 5 mg')).toBeVisible();
+
+  await expect(getText(page, '1 tablet every 8 hours, after food.')).toBeVisible();
+});
+
+test('a patient deletes a medication', async ({ api, openApp }) => {
+  const page = await openMedication(
+    openApp,
+    await api.createPatient({ medications: [buildItem()] }),
+  );
 
   await getButton(page, 'Delete medicine').click();
   await getButton(page, 'Delete').click();
+
   await expect(getText(page, 'No medicines yet')).toBeVisible();
 });
 
-test('moving and stopping a prescribed medication update its reminders', async ({
-  api,
-  openApp,
-}) => {
-  const date = getDateAhead(2);
-  const schedule = { type: 'daily', amounts: { noon: 1 } };
-  const { patient } = await createPrescribedPatient(api, {
-    items: [buildItem({ startDate: date, stopDate: date, schedule })],
-  });
-  const page = await openApp(patient);
-  await openMedicationsTab(page);
-  await page.getByRole('button', { name: /Metformin/ }).click();
+test('moving a reminder time moves the pending reminder', async ({ api, openApp }) => {
+  const page = await openPrescribedNoonDose(api, openApp);
 
   await pickDateTime(page, 'Noon', '15:30');
-  await expect.poll(() => listPendingDoseInstants(page)).toEqual([`${date}T10:30:00Z`]);
+
+  await expect.poll(() => listPendingDoseInstants(page)).toEqual([`${DOSE_DATE}T10:30:00Z`]);
+});
+
+test('stopping a prescribed medication cancels its reminders', async ({ api, openApp }) => {
+  const page = await openPrescribedNoonDose(api, openApp);
 
   await getButton(page, "I've stopped taking this").click();
   await getButton(page, 'Mark as stopped').click();
+
   await expect.poll(() => listPendingDoseInstants(page)).toEqual([]);
 });
 

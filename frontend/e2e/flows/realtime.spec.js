@@ -46,7 +46,7 @@ test('an edit made offline says that it needs a connection', async ({ api, openA
   ).toBeVisible();
 });
 
-test("a cancellation appears in the patient's open list and opens its visit", async ({
+test('a notification that arrives in the open list leads to its visit', async ({
   api,
   openApp,
 }) => {

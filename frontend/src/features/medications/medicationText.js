@@ -20,10 +20,11 @@ function joinWithConjunction(items, t) {
   return t('sentence.conjunction', { first, last: items.at(-1) });
 }
 
-/** `Metformin 500 mg`. */
+/** `Metformin 500 mg`, with a no-break space between a number and its unit. */
 export function formatMedicationName({ drug, dose }) {
   const hasDoseInName = drug.toLowerCase().endsWith(` ${dose.toLowerCase()}`);
-  return !dose || hasDoseInName ? drug : `${drug} ${dose}`;
+  const name = !dose || hasDoseInName ? drug : `${drug} ${dose}`;
+  return name.replace(/(\d) (?=[a-z]{1,3}\b)/gi, '$1\u00A0');
 }
 
 /** `0.5 tablet` or `60 tablets`. */

@@ -41,7 +41,9 @@ test.each([
 });
 
 test('does not repeat a dose that the drug name includes', () => {
-  expect(formatMedicationName({ drug: 'Klaricid 500 MG', dose: '500 mg' })).toBe('Klaricid 500 MG');
+  expect(formatMedicationName({ drug: 'Klaricid 500 MG', dose: '500 mg' })).toBe(
+    'Klaricid 500\u00A0MG',
+  );
 });
 
 test('names both years of a course that spans them', () => {

@@ -126,16 +126,24 @@ test('silences only clinical updates when update reminders are off', async () =>
   expect(await listPresentedTitles()).toEqual(['Visit cancelled']);
 });
 
-test('shows a push as a toast, and the banner, when the permission is denied', async () => {
+test('shows a push as a toast when the permission is denied', async () => {
   setPermissionStatus('denied');
   const patient = await api.createPatient();
   await renderApp(patient);
-  await openScreen(ROUTES.NOTIFICATIONS);
+  await screen.findByRole('tab', { name: 'More' });
 
   await receivePush(patient, 'order_ready', 'Your order is ready');
 
   expect(await screen.findByText('Your order is ready: Open Nabz.')).toBeOnTheScreen();
-  expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
+});
+
+test('says that notifications are off when the permission is denied', async () => {
+  setPermissionStatus('denied');
+  await renderApp(await api.createPatient());
+
+  await openScreen(ROUTES.NOTIFICATIONS);
+
+  expect(await screen.findByText('Notifications are off')).toBeOnTheScreen();
 });
 
 test('removes the banner once the user grants the permission from it', async () => {

@@ -10,6 +10,17 @@ import {
 const EARLY_DOSE_MS = HOUR_MS;
 const LATE_DOSE_MS = 6 * HOUR_MS;
 
+export function getDoseKey({ medicationId, date, slot }) {
+  return `${medicationId} ${date} ${slot}`;
+}
+
+export function setDoseStatus(log, recordedDose, status) {
+  const doses = log.doses.map((dose) =>
+    getDoseKey(dose) === getDoseKey(recordedDose) ? { ...dose, status } : dose,
+  );
+  return { ...log, doses };
+}
+
 /** The period of the day that the dose's time falls in. */
 export function getDosePeriod({ scheduledAt }) {
   const time = toPakistanTime(scheduledAt);

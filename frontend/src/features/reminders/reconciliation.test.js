@@ -45,9 +45,9 @@ test('keeps a distant appointment among 60 pending notifications', async () => {
   ]);
 });
 
-test('a pending notification opens the dose list and names no drug or dose', async () => {
+test('a pending notification opens the dose list', async () => {
   const patient = await api.createPatient();
-  await addMedication(patient, { drug: 'Metformin', dose: '500 mg' });
+  await addMedication(patient);
 
   const [request] = await runBackgroundTask(patient);
 
@@ -55,13 +55,31 @@ test('a pending notification opens the dose list and names no drug or dose', asy
     routeName: 'TodaysDoses',
     params: { patientId: patient.user.patientId },
   });
-  expect(JSON.stringify(request)).not.toMatch(/Metformin|500 mg|tablet/);
 });
 
-test('sign-out cancels every reminder, and a late reply schedules none', async () => {
+test('a pending notification names no drug or dose', async () => {
+  const patient = await api.createPatient();
+  await addMedication(patient, { drug: 'Metformin', dose: '500 mg' });
+
+  const [request] = await runBackgroundTask(patient);
+
+  expect(JSON.stringify(request)).not.toMatch(/Metformin|500\smg|tablet/);
+});
+
+test('sign-out cancels every reminder', async () => {
   const patient = await api.createPatient();
   await addMedication(patient);
   await runBackgroundTask(patient);
+
+  await endSession();
+
+  expect(await getAllScheduledNotificationsAsync()).toEqual([]);
+});
+
+test('a reply that arrives after sign-out schedules no reminder', async () => {
+  const patient = await api.createPatient();
+  await addMedication(patient);
+  await startSession(patient);
   const lateReply = await fetchReminders();
 
   await endSession();

@@ -1,20 +1,20 @@
 import { HOUR_MS } from '@/utils/dates';
 
+import { REMINDER_KINDS } from './reminderKinds';
+
 // iOS keeps 64 pending notifications and silently drops the rest.
 const MAX_PENDING_NOTIFICATIONS = 60;
 
-const PREFERENCE_BY_KIND = {
-  appointment: 'appointmentReminders',
-  medication: 'medicationReminders',
-};
+/** The kinds that the phone schedules, in order of priority. */
+export const SCHEDULED_KINDS = ['appointment', 'medication'];
 
 const getFireTime = (reminder) => Date.parse(reminder.fireAt);
 
 /** The pages of the kinds that are switched on, appointments first. */
 export function selectEnabledPages(pageByKind, preferences) {
-  return Object.keys(PREFERENCE_BY_KIND)
-    .filter((kind) => preferences[PREFERENCE_BY_KIND[kind]])
-    .map((kind) => pageByKind[kind]);
+  return SCHEDULED_KINDS.filter((kind) => preferences[REMINDER_KINDS[kind].preference]).map(
+    (kind) => pageByKind[kind],
+  );
 }
 
 /** The reminders whose time came within the last hour. */

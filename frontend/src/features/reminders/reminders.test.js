@@ -1,22 +1,19 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  cancelAllScheduledNotificationsAsync,
+  getAllScheduledNotificationsAsync,
+} from 'expo-notifications';
 
 import { ROUTES } from '@/navigation/routes';
 import { getAdapters } from '@/services/adapters';
 import { addDaysToDate, getToday, toPakistanTime } from '@/utils/dates';
+import { setPermissionStatus } from '@test/__mocks__/expo-notifications';
 import { pressButton } from '@test/actions';
 import { api, openScreen, renderApp } from '@test/renderApp';
 
 import { addDueMedication, addMedication } from '../../../dev/testData/medications';
 import { editPrescribedItem } from '../../../dev/testData/orders';
 import { buildItem, createPrescribedPatient } from '../../../dev/testData/prescriptions';
-
-import {
-  cancelAllScheduledNotificationsAsync,
-  getAllScheduledNotificationsAsync,
-} from 'expo-notifications';
-
-// Only the mock exports this.
-const { setPermissionStatus } = require('expo-notifications');
 
 const COURSE_DATE = addDaysToDate(getToday(), 2);
 const ONE_DAY_COURSE = { startDate: COURSE_DATE, stopDate: COURSE_DATE };

@@ -17,6 +17,7 @@ export function CurrentMedicationsButton({ onLoad }) {
   const isFamilyMember = patient?.isAccountHolder === false;
 
   async function loadNames() {
+    if (!query.data && query.isPaused) return showToast(t('errors:network'), 'danger');
     const { data, error } = query.data ? query : await query.refetch();
     if (!data) return showToast(getErrorMessage(error), 'danger');
     if (data.items.length === 0) return showToast(t('checker.noCurrent'), 'info');

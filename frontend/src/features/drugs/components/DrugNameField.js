@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { Field, Input, Text, Touchable } from '@/components';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import { createStyles, MIN_TOUCH_SIZE, radius, spacing } from '@/theme';
+import { createStyles, MIN_TOUCH_SIZE, radius, spacing, useTheme } from '@/theme';
 
 import { useDrugSuggestionsQuery } from '../api/drugQueries';
 import { capitalizeName, describeIngredients } from '../drugNames';
@@ -19,7 +19,7 @@ function useDrugSuggestions(text) {
   const name = text.trim();
   const query = useDebouncedValue(name, SEARCH_DELAY_MS);
   const { data, isPlaceholderData } = useDrugSuggestionsQuery(query, {
-    enabled: query.length >= MIN_QUERY_LENGTH,
+    enabled: query.length >= MIN_QUERY_LENGTH && query.length <= MAX_NAME_LENGTH,
   });
   if (!data || Math.min(name.length, query.length) < MIN_QUERY_LENGTH)
     return { ingredients: [], suggestions: [] };
@@ -53,7 +53,7 @@ export function DrugNameInput({
   error,
   value,
   onChangeText,
-  onSelect = onChangeText,
+  onSelect,
   ...inputProps
 }) {
   const { t } = useTranslation('drugs');
@@ -64,7 +64,8 @@ export function DrugNameInput({
   const wasFocused = useDebouncedValue(isFocused);
   const { ingredients, suggestions } = useDrugSuggestions(value);
   const description = describeIngredients(value, ingredients);
-  const isCombination = ingredients.length > 1;
+  const { isLargeText } = useTheme();
+  const isDescriptionInline = ingredients.length === 1 && !isLargeText;
 
   function changeText(text) {
     setIsTyping(true);
@@ -82,7 +83,7 @@ export function DrugNameInput({
     </Text>
   );
   return (
-    <Field label={label} hint={(isCombination && description) || hint} error={error}>
+    <Field label={label} hint={(!isDescriptionInline && description) || hint} error={error}>
       <Input
         label={label}
         icon={Pill}
@@ -92,10 +93,11 @@ export function DrugNameInput({
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         hasError={Boolean(error)}
-        maxLength={MAX_NAME_LENGTH}
+        returnKeyType="next"
+        submitBehavior="submit"
         autoCorrect={false}
         autoComplete="off"
-        trailing={description !== '' && !isCombination && ingredientLabel}
+        trailing={description !== '' && isDescriptionInline && ingredientLabel}
         {...inputProps}
       />
       {isTyping && (isFocused || wasFocused) && suggestions.length > 0 && (
@@ -109,20 +111,29 @@ export function DrugNameInput({
   );
 }
 
-export function DrugNameField({ form, name, ...props }) {
+/** The return key and a pressed suggestion both move to `nextField`. */
+export function DrugNameField({ form, name, nextField }) {
   const { t } = useTranslation('drugs');
   const {
     field: { ref, value, onChange },
     fieldState,
   } = useController({ control: form.control, name });
+
+  function selectName(drugName) {
+    onChange(drugName);
+    form.setFocus(nextField);
+  }
+
   return (
     <DrugNameInput
       ref={ref}
       label={t('medicine')}
       value={value ?? ''}
       onChangeText={onChange}
+      onSelect={selectName}
+      onSubmitEditing={() => form.setFocus(nextField)}
       error={fieldState.error}
-      {...props}
+      maxLength={MAX_NAME_LENGTH}
     />
   );
 }

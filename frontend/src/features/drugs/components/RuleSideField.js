@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ListItem, QueryView, Row, Sheet, Stack, TextField } from '@/components';
+import { Chip, Icon, ListItem, QueryView, Row, Sheet, Stack, TextField } from '@/components';
 import { useDisclosure } from '@/hooks/useDisclosure';
 
 import { useDrugClassesQuery } from '../api/drugQueries';
@@ -16,6 +16,7 @@ function ClassList({ onSelect }) {
             key={name}
             title={capitalizeName(name)}
             subtitle={ingredients.join(', ')}
+            trailing={<Icon icon={Plus} color="primary" />}
             onPress={() => onSelect(name)}
           />
         ))

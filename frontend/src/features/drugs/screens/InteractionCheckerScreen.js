@@ -81,8 +81,6 @@ export function InteractionCheckerScreen() {
           onChangeText={setText}
           onSelect={addNames}
           onSubmitEditing={() => addNames(text)}
-          submitBehavior="submit"
-          returnKeyType="next"
           trailing={
             text.trim() !== '' && (
               <Button

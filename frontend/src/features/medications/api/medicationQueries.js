@@ -1,4 +1,12 @@
-import { useApiListQuery, useApiMutation, useApiQuery } from '@/services/apiHooks';
+import {
+  findListedRecord,
+  storeRecord,
+  updateCachedRecord,
+  useApiListQuery,
+  useApiMutation,
+  useApiQuery,
+} from '@/services/apiHooks';
+import { getNow } from '@/utils/clock';
 
 const recordTypes = ['medication'];
 const meta = { offlineRoles: ['patient'] };
@@ -12,7 +20,12 @@ export function useMedicationsQuery(patientId, params) {
 }
 
 export function useMedicationQuery(patientId, medicationId) {
-  return useApiQuery({ path: getPath({ patientId, id: medicationId }), recordTypes, meta });
+  return useApiQuery({
+    path: getPath({ patientId, id: medicationId }),
+    placeholderData: () => findListedRecord(getListPath(patientId), medicationId),
+    recordTypes,
+    meta,
+  });
 }
 
 /** Creates a medication when `medicationId` is absent. */
@@ -23,6 +36,7 @@ export function useSaveMedicationMutation(patientId, medicationId) {
         ? { method: 'patch', url: getPath({ patientId, id: medicationId }), data }
         : { method: 'post', url: getListPath(patientId), data },
     recordTypes,
+    onSuccess: (medication) => storeRecord(getPath(medication), medication),
   });
 }
 
@@ -34,27 +48,42 @@ export function useDeleteMedicationMutation(medication, options) {
   });
 }
 
-export function useSetReminderTimesMutation(medication, options) {
+/** These requests have no reply body, so `buildChanges(data)` gives the fields that they set. */
+function useUpdateMutation(medication, { method, action, buildChanges, onSuccess }) {
+  const path = getPath(medication);
   return useApiMutation({
-    /** @param {import('@/services/apiTypes').ReminderTimes} data */
-    buildRequest: (data) => ({ method: 'put', url: `${getPath(medication)}/reminder-times`, data }),
+    buildRequest: (data) => ({ method, url: `${path}/${action}`, data }),
     recordTypes,
-    ...options,
+    onSuccess(_, data) {
+      updateCachedRecord(path, (cached) => ({ ...cached, ...buildChanges(data) }));
+      onSuccess();
+    },
   });
 }
 
-export function useStopMedicationMutation(medication, options) {
-  return useApiMutation({
-    buildRequest: () => ({ method: 'post', url: `${getPath(medication)}/stop` }),
-    recordTypes,
-    ...options,
+export function useSetReminderTimesMutation(medication, { onSuccess }) {
+  return useUpdateMutation(medication, {
+    method: 'put',
+    action: 'reminder-times',
+    buildChanges: (reminderTimes) => ({ reminderTimes }),
+    onSuccess,
   });
 }
 
-export function useResumeMedicationMutation(medication, options) {
-  return useApiMutation({
-    buildRequest: () => ({ method: 'post', url: `${getPath(medication)}/resume` }),
-    recordTypes,
-    ...options,
+export function useStopMedicationMutation(medication, { onSuccess }) {
+  return useUpdateMutation(medication, {
+    method: 'post',
+    action: 'stop',
+    buildChanges: () => ({ status: 'stopped', patientStoppedAt: getNow().toISOString() }),
+    onSuccess,
+  });
+}
+
+export function useResumeMedicationMutation(medication, { onSuccess }) {
+  return useUpdateMutation(medication, {
+    method: 'post',
+    action: 'resume',
+    buildChanges: () => ({ patientStoppedAt: null }),
+    onSuccess,
   });
 }

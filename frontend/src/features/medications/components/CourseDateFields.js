@@ -1,9 +1,10 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { ChipGroup, DateTimeField, Row } from '@/components';
+import { ChipGroup, DateTimeField } from '@/components';
 import { addDaysToDate, countDaysBetween } from '@/utils/dates';
+
+import { FieldRow } from './FieldRow';
 
 const COURSE_DAY_COUNTS = [3, 5, 7, 14, 30];
 const OPEN_ENDED = null;
@@ -25,22 +26,18 @@ export function CourseDateFields({ form, namePrefix }) {
 
   return (
     <>
-      <Row gap="sm" align="flex-start" wrap>
-        <View style={styles.dateField}>
-          <DateTimeField form={form} name={startName} label={t('fields.startDate')} />
-        </View>
-        <View style={styles.dateField}>
-          <DateTimeField
-            form={form}
-            name={stopName}
-            label={t('fields.stopDate')}
-            placeholder={t('fields.noStopDate')}
-            hint={dayCount > 0 && !COURSE_DAY_COUNTS.includes(dayCount) && formatDays(dayCount)}
-            initialValue={startDate}
-            minimumDate={startDate}
-          />
-        </View>
-      </Row>
+      <FieldRow minFieldWidth={150}>
+        <DateTimeField form={form} name={startName} label={t('fields.startDate')} />
+        <DateTimeField
+          form={form}
+          name={stopName}
+          label={t('fields.stopDate')}
+          placeholder={t('fields.noStopDate')}
+          hint={dayCount > 0 && !COURSE_DAY_COUNTS.includes(dayCount) && formatDays(dayCount)}
+          initialValue={startDate}
+          minimumDate={startDate}
+        />
+      </FieldRow>
       <ChipGroup
         label={t('fields.duration')}
         options={[
@@ -53,5 +50,3 @@ export function CourseDateFields({ form, namePrefix }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ dateField: { flexGrow: 1, flexBasis: 150 } });

@@ -21,7 +21,7 @@ export function DoseAmountsField({ form, name, label, onEdit }) {
 
   return (
     <Field label={label} error={fieldState.error}>
-      <Row gap="sm" align="stretch">
+      <Row gap="sm" align="stretch" wrap>
         {DAY_PERIODS.map((period) => (
           <PeriodTile
             key={period}

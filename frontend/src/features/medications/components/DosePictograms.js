@@ -18,7 +18,7 @@ export function PeriodTile({ period, hasDose, amountLabel, children, ...props })
   const styles = useStyles();
   const color = hasDose ? 'primary' : 'secondary';
   return (
-    <Stack gap="xs" fill style={[styles.tile, hasDose && styles.activeTile]} {...props}>
+    <Stack gap="xs" style={[styles.tile, hasDose && styles.activeTile]} {...props}>
       <Row gap="xs" justify="center" wrap>
         <Icon icon={PERIOD_ICONS[period]} color={color} />
         {Boolean(amountLabel) && (
@@ -40,7 +40,7 @@ export function DosePictograms({ schedule }) {
   const { t } = useTranslation('medications');
   if (!schedule?.amounts) return null;
   return (
-    <Row gap="sm" align="stretch">
+    <Row gap="sm" align="stretch" wrap>
       {DAY_PERIODS.map((period) => {
         const amount = schedule.amounts[period] ?? 0;
         return (
@@ -59,8 +59,10 @@ export function DosePictograms({ schedule }) {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isLargeText }) => ({
   tile: {
+    flexGrow: 1,
+    flexBasis: isLargeText ? '45%' : 0,
     paddingVertical: spacing.sm,
     borderRadius: radius.control,
     backgroundColor: colors.inset,

@@ -53,10 +53,8 @@ export function MedicationCard({ medication, isExpanded, onPress, children }) {
   return (
     <Card onPress={onPress}>
       <Stack gap="none">
-        <Row gap="sm" align="flex-start">
-          <Text variant="bodyStrong" fill>
-            {isolateText(formatMedicationName(medication))}
-          </Text>
+        <Row gap="xs" justify="space-between" wrap>
+          <Text variant="bodyStrong">{isolateText(formatMedicationName(medication))}</Text>
           {Boolean(status) && (
             <Badge label={t(`statuses.${status}`)} tone={TONE_BY_STATUS[status]} />
           )}

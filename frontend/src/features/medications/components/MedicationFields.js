@@ -1,41 +1,42 @@
 import { useTranslation } from 'react-i18next';
 
-import { Row, SelectField, Stack, TextField } from '@/components';
+import { SelectField, Stack, TextField } from '@/components';
 import { DrugNameField } from '@/features/drugs/components/DrugNameField';
+import { isolateText } from '@/i18n';
 
 import { DOSE_UNITS, MEAL_TIMINGS } from '../doseSchedule';
 import { CourseDateFields } from './CourseDateFields';
+import { FieldRow } from './FieldRow';
 import { ScheduleFields } from './ScheduleFields';
 
 /**
  * The fields of one medication, whose values come from `createMedicationValues`.
  * @param {object} props
  * @param {string} [props.namePrefix] The medication's path in `form`, such as `items.0.`.
- * @param {import('react').ReactNode} [props.drugField] Replaces the default drug name field.
+ * @param {import('react').ReactNode} [props.drugAlerts] Shown below the drug name.
  */
-export function MedicationFields({ form, namePrefix = '', drugField }) {
+export function MedicationFields({ form, namePrefix = '', drugAlerts }) {
   const { t } = useTranslation('medications');
   return (
     <Stack>
-      {drugField ?? <DrugNameField form={form} name={`${namePrefix}drug`} />}
-      <Row gap="sm" align="flex-start">
+      <DrugNameField form={form} name={`${namePrefix}drug`} nextField={`${namePrefix}dose`} />
+      {drugAlerts}
+      <FieldRow minFieldWidth={120}>
         <TextField
           form={form}
           name={`${namePrefix}dose`}
           label={t('fields.dose')}
-          placeholder={t('fields.example', { value: '500 mg' })}
+          placeholder={isolateText(t('fields.example', { value: '500 mg' }))}
           autoCapitalize="none"
           autoCorrect={false}
-          fill
         />
         <SelectField
           form={form}
           name={`${namePrefix}doseUnit`}
           label={t('fields.doseUnit')}
           options={DOSE_UNITS.map((value) => ({ value, label: t(`units.${value}`) }))}
-          fill
         />
-      </Row>
+      </FieldRow>
       <ScheduleFields form={form} namePrefix={namePrefix} />
       <SelectField
         form={form}

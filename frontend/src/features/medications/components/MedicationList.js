@@ -25,15 +25,22 @@ function MedicationBadges({ medication }) {
 }
 
 /** Ongoing, then scheduled, then stopped. It fills a `<Screen isScrollable={false}>`. */
-export function MedicationList({ patientId, header }) {
+export function MedicationList({ patientId }) {
   const { t } = useTranslation('medications');
   const navigation = useNavigation();
   return (
     <QueryList
       query={useMedicationsQuery(patientId)}
-      header={header}
       skeleton={<SkeletonList count={3} bodyHeight={58} />}
-      emptyState={{ icon: Pill, title: t('list.emptyTitle'), message: t('list.emptyMessage') }}
+      emptyState={{
+        icon: Pill,
+        title: t('list.emptyTitle'),
+        message: t('list.emptyMessage'),
+        action: {
+          label: t('list.add'),
+          onPress: () => navigation.navigate(ROUTES.MEDICATION_EDITOR, { patientId }),
+        },
+      }}
       renderItem={(medication) => (
         <MedicationCard
           medication={medication}

@@ -1,12 +1,12 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Card, DateTimeInput, ListItem, Row, SectionHeader, Text } from '@/components';
+import { Card, DateTimeInput, ListItem, SectionHeader, Text } from '@/components';
 import { showToast } from '@/services/toasts';
 
 import { useSetReminderTimesMutation } from '../api/medicationQueries';
 import { listDosePeriods } from '../doseSchedule';
+import { FieldRow } from './FieldRow';
 
 /** The patient's own times for a medication. Each change is saved at once. */
 export function ReminderTimesSection({ medication }) {
@@ -36,18 +36,17 @@ export function ReminderTimesSection({ medication }) {
     <>
       <SectionHeader title={t('reminderTimes.title')} />
       <Card>
-        <Row align="flex-start" wrap>
+        <FieldRow minFieldWidth={140}>
           {periods.map((period) => (
-            <View key={period} style={styles.timeField}>
-              <DateTimeInput
-                mode="time"
-                label={t(isHourly ? 'reminderTimes.hourlyOrigin' : `periods.${period}`)}
-                value={times[period]}
-                onChange={(time) => mutation.mutate({ ...times, [period]: time })}
-              />
-            </View>
+            <DateTimeInput
+              key={period}
+              mode="time"
+              label={t(isHourly ? 'reminderTimes.hourlyOrigin' : `periods.${period}`)}
+              value={times[period]}
+              onChange={(time) => mutation.mutate({ ...times, [period]: time })}
+            />
           ))}
-        </Row>
+        </FieldRow>
         <Text variant="caption" color="secondary">
           {t('reminderTimes.hint')}
         </Text>
@@ -55,5 +54,3 @@ export function ReminderTimesSection({ medication }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ timeField: { flexGrow: 1, flexBasis: 140 } });

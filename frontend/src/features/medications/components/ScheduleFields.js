@@ -40,6 +40,8 @@ export function ScheduleFields({ form, namePrefix }) {
   const [scheduleType, amounts, frequency, doseUnit] = useWatch({
     control: form.control,
     name: ['scheduleType', 'amounts', 'frequency', 'doseUnit'].map(getName),
+    // Names match by prefix otherwise, and `dose` is a prefix of `doseUnit`.
+    exact: true,
   });
   // A removed item of a field array renders once more, without values.
   if (!amounts) return null;

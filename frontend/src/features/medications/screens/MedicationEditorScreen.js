@@ -1,15 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  Card,
-  getVisibleData,
-  QueryView,
-  Screen,
-  SkeletonList,
-  UnsavedChangesGuard,
-} from '@/components';
+import { Card, FormScreen, QueryScreen, SkeletonForm } from '@/components';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { showToast } from '@/services/toasts';
 
@@ -34,34 +26,29 @@ function MedicationEditor({ patientId, medication }) {
   });
 
   return (
-    <Screen
+    <FormScreen
+      form={form}
       title={t(medication ? 'editor.editTitle' : 'editor.addTitle')}
-      footer={
-        <Button
-          size="large"
-          label={t('editor.save')}
-          isLoading={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
+      submitLabel={t('editor.save')}
     >
       <Card>
         <MedicationFields form={form} />
       </Card>
-      <UnsavedChangesGuard hasUnsavedChanges={form.hasUnsavedChanges} />
-    </Screen>
+    </FormScreen>
   );
 }
 
 function ExistingMedicationEditor({ patientId, medicationId }) {
   const { t } = useTranslation('medications');
   const query = useMedicationQuery(patientId, medicationId);
-  const medication = getVisibleData(query);
-  if (medication) return <MedicationEditor patientId={patientId} medication={medication} />;
   return (
-    <Screen title={t('editor.editTitle')}>
-      <QueryView query={query} skeleton={<SkeletonList count={1} bodyHeight={360} />} />
-    </Screen>
+    <QueryScreen
+      query={query}
+      title={t('editor.editTitle')}
+      skeleton={<SkeletonForm fieldCount={6} />}
+    >
+      {(medication) => <MedicationEditor patientId={patientId} medication={medication} />}
+    </QueryScreen>
   );
 }
 

@@ -26,7 +26,12 @@ export function NotificationCard({ notification, onPress }) {
             <Text variant={isRead ? 'body' : 'bodyStrong'} fill>
               {title}
             </Text>
-            <Text variant="caption" color="secondary" style={styles.time}>
+            <Text
+              variant="caption"
+              color="secondary"
+              maxFontSizeMultiplier={1.3}
+              style={styles.time}
+            >
               {time}
             </Text>
           </Row>

@@ -1,13 +1,17 @@
-import { useApiMutation, useApiQuery } from '@/services/apiHooks';
+import { updateCachedRecord, useApiMutation, useApiQuery } from '@/services/apiHooks';
 import { getToday } from '@/utils/dates';
+
+import { setDoseStatus } from '../doseLog';
 
 const recordTypes = ['dose', 'medication'];
 const NEW_DAY_REFETCH_INTERVAL_MS = 5000;
 
+const getPath = (patientId) => `/patients/${patientId}/doses`;
+
 /** The last `dayCount` days. It is refetched whenever it is shown, and after midnight. */
 export function useDoseLogQuery(patientId, dayCount) {
   return useApiQuery({
-    path: `/patients/${patientId}/doses`,
+    path: getPath(patientId),
     params: { dayCount },
     recordTypes,
     meta: { offlineRoles: ['patient'] },
@@ -22,14 +26,18 @@ export function useTodaysDosesQuery(patientId) {
 }
 
 /** A null `status` deletes the record. */
-export function useRecordDoseMutation(patientId, { medicationId, date, slot }, options) {
+export function useRecordDoseMutation(patientId, dose, { onSuccess }) {
+  const { medicationId, date, slot } = dose;
   return useApiMutation({
     buildRequest: (status) => ({
       method: 'put',
-      url: `/patients/${patientId}/doses`,
+      url: getPath(patientId),
       data: { medicationId, date, slot, status },
     }),
     recordTypes: ['dose'],
-    ...options,
+    onSuccess(_, status) {
+      updateCachedRecord(getPath(patientId), (log) => setDoseStatus(log, dose, status));
+      onSuccess();
+    },
   });
 }

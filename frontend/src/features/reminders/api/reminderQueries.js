@@ -2,7 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 
 import { apiClient } from '@/services/apiClient';
 
-const REMINDER_KINDS = ['appointment', 'medication'];
+import { SCHEDULED_KINDS } from '../reminderWindow';
+
 const PAGE_LIMIT = 100;
 const DUE_LOOKBACK_MINUTES = 60;
 const REMINDER_ROLES = ['patient', 'doctor'];
@@ -17,7 +18,7 @@ export function hasReminders(user) {
  */
 export async function fetchReminders(signal) {
   const pages = await Promise.all(
-    REMINDER_KINDS.map(async (kind) => {
+    SCHEDULED_KINDS.map(async (kind) => {
       const params = { kind, limit: PAGE_LIMIT, lookbackMinutes: DUE_LOOKBACK_MINUTES };
       return [kind, (await apiClient.get('/reminders', { params, signal })).data];
     }),

@@ -8,6 +8,7 @@ import { isolateText } from '@/i18n';
 import { joinDetails } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
 
+import { getDoseKey } from '../doseLog';
 import { DoseRow } from './DoseRow';
 
 /** Timed doses, then the medications that are ongoing without one. */
@@ -17,7 +18,7 @@ export function DoseListCard({ doses = [], otherMedications = [], now }) {
   return (
     <ListCard>
       {doses.map((dose) => (
-        <DoseRow key={`${dose.medicationId} ${dose.date} ${dose.slot}`} dose={dose} now={now} />
+        <DoseRow key={getDoseKey(dose)} dose={dose} now={now} />
       ))}
       {otherMedications.map((medication) => (
         <ListItem

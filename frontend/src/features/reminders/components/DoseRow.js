@@ -8,6 +8,7 @@ import { formatDoseAmount, formatMedicationName } from '@/features/medications/m
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { isolateText } from '@/i18n';
 import { formatDateTime, formatTime, joinDetails } from '@/i18n/format';
+import { createStyles, spacing } from '@/theme';
 import { toPakistanDate } from '@/utils/dates';
 
 import { useRecordDoseMutation } from '../api/doseQueries';
@@ -27,6 +28,7 @@ const ACTIONS = [
 /** One dose. "Take" records a due one at once, and the row opens a sheet with every action. */
 export function DoseRow({ dose, now }) {
   const { t } = useTranslation('reminders');
+  const styles = useStyles();
   const { medication, status, scheduledAt, timing } = dose;
   const isOverdue = !status && timing === 'overdue';
   const sheet = useDisclosure();
@@ -51,8 +53,8 @@ export function DoseRow({ dose, now }) {
     />
   ));
   return (
-    <Row gap="none">
-      <Stack fill>
+    <Row gap="none" wrap>
+      <Stack style={styles.summary}>
         <ListItem
           {...iconProps}
           title={name}
@@ -73,6 +75,7 @@ export function DoseRow({ dose, now }) {
           aria-label={t('dose.takeLabel', { name, time })}
           isLoading={mutation.isPending}
           onPress={() => mutation.mutate('taken')}
+          style={styles.takeButton}
         />
       )}
       <Sheet title={name} isOpen={sheet.isOpen} onClose={sheet.close} footer={actionButtons}>
@@ -90,3 +93,8 @@ export function DoseRow({ dose, now }) {
     </Row>
   );
 }
+
+const useStyles = createStyles(({ isLargeText }) => ({
+  summary: { flexGrow: 1, flexBasis: isLargeText ? '100%' : 0 },
+  takeButton: isLargeText ? { flexGrow: 1, marginBottom: spacing.md } : {},
+}));

@@ -15,7 +15,7 @@ export function NoDosesState({ patientId, isCompact }) {
       title={t('today.emptyTitle')}
       message={t('today.emptyMessage')}
       action={{
-        label: t('today.addMedication'),
+        label: t('medications:list.add'),
         icon: Plus,
         variant: isCompact ? 'tonal' : 'primary',
         onPress: () => navigation.navigate(ROUTES.MEDICATION_EDITOR, { patientId }),

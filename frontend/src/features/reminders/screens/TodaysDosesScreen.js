@@ -99,7 +99,7 @@ export function TodaysDosesScreen({ navigation, route }) {
           onPress={() => navigation.navigate(ROUTES.REMINDER_SETTINGS)}
         />
       }
-      offlineMessage={t('today.offline')}
+      offlineMessage={query.data && t('today.offline')}
       onRefresh={query.refetch}
     >
       {isAwaitingFreshData ? (

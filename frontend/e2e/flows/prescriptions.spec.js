@@ -35,9 +35,7 @@ test('issues a suggested brand despite an allergy only with a reason', async ({ 
   await fillCourse(page, '625 mg');
   await getButton(page, 'Review and issue').click();
   await getButton(page, 'Issue prescription').click();
-  await expect(
-    getText(page, 'Give a reason for prescribing despite a major alert').first(),
-  ).toBeVisible();
+  await expect(getText(page, 'Give a reason for prescribing despite a major alert')).toBeVisible();
   await getButton(page, 'Tolerated before').click();
   await getButton(page, 'Issue prescription').click();
 
@@ -58,6 +56,8 @@ test('keeps the other items when one is removed', async ({ api, openApp }) => {
   await fillCourse(page, '.5 sachet');
   await page.getByRole('button', { name: /^Metformin/ }).click();
   await getButton(page, 'Remove this medicine').click();
+  await getButton(page, 'Remove medicine').click();
+  await getButton(page, 'Hide details').waitFor({ state: 'detached' });
   await getButton(page, 'Review changes').click();
   await getButton(page, 'Save changes').click();
 

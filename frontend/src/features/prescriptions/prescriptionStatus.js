@@ -2,6 +2,11 @@ import { i18n } from '@/i18n';
 import { formatDate, joinDetails } from '@/i18n/format';
 import { toPakistanDate } from '@/utils/dates';
 
+/** The items that the doctor has not discontinued. Their courses may have ended. */
+export function listActiveItems(items) {
+  return items.filter((item) => !item.discontinuedAt);
+}
+
 export function hasCurrentItem({ items }) {
   return items.some((item) => item.status !== 'stopped');
 }

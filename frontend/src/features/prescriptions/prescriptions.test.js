@@ -84,6 +84,35 @@ test('fills the editor from the last prescription', async () => {
   expect(await screen.findByText('Simvastatin 20 mg')).toBeOnTheScreen();
 });
 
+test('adds no second blank item', async () => {
+  await openEditor();
+  await fillField('Medicine', 'Panadol');
+
+  await pressButton('Add medicine');
+  await pressButton('Add medicine');
+
+  expect(screen.getAllByText(/^Medicine \d$/)).toHaveLength(1);
+});
+
+test('leaves a blank item out of the review', async () => {
+  await openEditor();
+  await pressButton('Repeat last');
+  await pressButton('Add medicine');
+
+  await pressButton('Review and issue');
+
+  expect(await screen.findByText('Review for Amna Riaz')).toBeOnTheScreen();
+});
+
+test('offers no review of an unchanged prescription', async () => {
+  const { id: prescriptionId, patientId } = fixture.prescription;
+  await renderApp(fixture.doctor);
+
+  await openScreen(ROUTES.PRESCRIPTION_EDITOR, { patientId, prescriptionId });
+
+  expect(await screen.findByRole('button', { name: 'Review changes' })).toBeDisabled();
+});
+
 test('does not render the form again while the doctor types', async () => {
   await openEditor();
   await fillField('Dose', '5');

@@ -1,6 +1,6 @@
 import { keepPreviousData } from '@tanstack/react-query';
 
-import { useApiListQuery, useApiMutation, useApiQuery } from '@/services/apiHooks';
+import { storeRecord, useApiListQuery, useApiMutation, useApiQuery } from '@/services/apiHooks';
 import { useCurrentUser } from '@/services/currentUser';
 
 const CHANGED_RECORD_TYPES = ['prescription', 'medication'];
@@ -61,10 +61,11 @@ export function useSavePrescriptionMutation(patientId, prescriptionId) {
         : { method: 'post', url: getListPath(patientId), data },
     recordTypes: CHANGED_RECORD_TYPES,
     hasInlineError: true,
+    onSuccess: (prescription) => storeRecord(getPath(prescription.id), prescription),
   });
 }
 
-export function useDiscontinueItemMutation(prescriptionId, options) {
+export function useDiscontinueItemMutation(prescriptionId, { onSuccess }) {
   return useApiMutation({
     buildRequest: (itemId) => ({
       method: 'post',
@@ -72,7 +73,10 @@ export function useDiscontinueItemMutation(prescriptionId, options) {
       data: { itemId },
     }),
     recordTypes: CHANGED_RECORD_TYPES,
-    ...options,
+    onSuccess(prescription) {
+      storeRecord(getPath(prescriptionId), prescription);
+      onSuccess();
+    },
   });
 }
 

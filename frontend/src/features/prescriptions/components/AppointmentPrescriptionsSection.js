@@ -10,6 +10,7 @@ import { useCurrentUser } from '@/services/currentUser';
 
 import { PrescriptionCard } from './PrescriptionCard';
 import { usePrescriptionsQuery, useRepeatablePrescriptionQuery } from '../api/prescriptionQueries';
+import { listActiveItems } from '../prescriptionStatus';
 
 function PrescribingActions({ patientId, appointmentId }) {
   const { t } = useTranslation('prescriptions');
@@ -26,9 +27,7 @@ function PrescribingActions({ patientId, appointmentId }) {
           tone="info"
           title={t('editor.repeatLast')}
           subtitle={joinList([
-            ...new Set(
-              repeatable.items.filter((item) => !item.discontinuedAt).map((item) => item.drug),
-            ),
+            ...new Set(listActiveItems(repeatable.items).map((item) => item.drug)),
           ])}
           onPress={() => openEditor(true)}
         />

@@ -1,15 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  ChipGroup,
-  getVisibleData,
-  QueryView,
-  Row,
-  Screen,
-  SkeletonList,
-} from '@/components';
+import { Button, getVisibleData, QueryView, Row, Screen, SkeletonList } from '@/components';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { ROUTES } from '@/navigation/routes';
 import { useCurrentUser } from '@/services/currentUser';
@@ -20,31 +12,13 @@ import { DiscontinueButton } from '../components/DiscontinueButton';
 import { PharmacyAction } from '../components/PharmacyAction';
 import { PrescriptionView } from '../components/PrescriptionView';
 import { PrintButton } from '../components/PrintButton';
+import { VersionPicker } from '../components/VersionPicker';
 import { isInEffect } from '../prescriptionStatus';
-
-/** Selecting the latest version gives undefined, so that the screen follows later edits. */
-function VersionPicker({ prescription: { version, latestVersion }, onChange }) {
-  const { t } = useTranslation('prescriptions');
-  if (latestVersion === 1) return null;
-  const versions = Array.from({ length: latestVersion }, (_, index) => latestVersion - index);
-  return (
-    <ChipGroup
-      label={t('detail.versions')}
-      options={versions.map((value) => ({
-        value,
-        label: t(value === latestVersion ? 'detail.latestVersion' : 'version', { version: value }),
-      }))}
-      value={version}
-      onChange={(value) => onChange(value === latestVersion ? undefined : value)}
-      isScrollable
-    />
-  );
-}
 
 function IssuerActions({ onDelete, onEdit }) {
   const { t } = useTranslation();
   return (
-    <Row gap="sm">
+    <Row gap="sm" wrap>
       <Button size="large" variant="danger" label={t('actions.delete')} onPress={onDelete} />
       <Button size="large" icon={Pencil} label={t('actions.edit')} onPress={onEdit} fill />
     </Row>
@@ -80,20 +54,19 @@ export function PrescriptionDetailScreen({ navigation, route }) {
       footer={renderFooter()}
       onRefresh={query.refetch}
     >
+      <VersionPicker
+        prescriptionId={prescriptionId}
+        version={version}
+        onChange={(value) => navigation.setParams({ version: value })}
+      />
       <QueryView query={query} skeleton={<SkeletonList count={3} bodyHeight={96} />}>
         {() => (
-          <>
-            <VersionPicker
-              prescription={prescription}
-              onChange={(value) => navigation.setParams({ version: value })}
-            />
-            <PrescriptionView
-              prescription={prescription}
-              renderItemAction={(item) =>
-                canEdit && <DiscontinueButton prescriptionId={prescriptionId} item={item} />
-              }
-            />
-          </>
+          <PrescriptionView
+            prescription={prescription}
+            renderItemAction={(item) =>
+              canEdit && <DiscontinueButton prescriptionId={prescriptionId} item={item} />
+            }
+          />
         )}
       </QueryView>
       <DeletePrescriptionSheet

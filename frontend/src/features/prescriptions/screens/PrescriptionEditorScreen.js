@@ -1,22 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { QueryView, Screen, SkeletonList } from '@/components';
+import { QueryScreen, SkeletonForm } from '@/components';
 import { usePatientQuery } from '@/features/patients/api/patientQueries';
 import { ROUTES } from '@/navigation/routes';
 import { getToday } from '@/utils/dates';
 
 import { usePrescriptionQuery, useRepeatablePrescriptionQuery } from '../api/prescriptionQueries';
 import { PrescriptionEditor } from '../components/editor/PrescriptionEditor';
-import { createPrescriptionValues, createRepeatValues } from '../prescriptionForm';
+import { createPrescriptionValues } from '../prescriptionForm';
+import { createRepeatValues } from '../repeatedPrescription';
 
-function PendingScreen({ title, query }) {
-  return (
-    <Screen title={title}>
-      <QueryView query={query} skeleton={<SkeletonList count={1} bodyHeight={380} />} />
-    </Screen>
-  );
-}
+const skeleton = <SkeletonForm fieldCount={6} />;
 
 function NewPrescription({ patientId, appointmentId, shouldRepeatLast }) {
   const { t } = useTranslation('prescriptions');
@@ -25,7 +20,7 @@ function NewPrescription({ patientId, appointmentId, shouldRepeatLast }) {
   const repeatableQuery = useRepeatablePrescriptionQuery(patientId);
   const title = t('editor.newTitle');
   const pendingQuery = [patientQuery, repeatableQuery].find(({ data }) => data === undefined);
-  if (pendingQuery) return <PendingScreen title={title} query={pendingQuery} />;
+  if (pendingQuery) return <QueryScreen query={pendingQuery} title={title} skeleton={skeleton} />;
 
   const repeatable = repeatableQuery.data;
   const isRepeat = shouldRepeatLast && repeatable !== null;
@@ -48,16 +43,18 @@ function ExistingPrescription({ prescriptionId }) {
   const navigation = useNavigation();
   const query = usePrescriptionQuery(prescriptionId);
   const title = t('editor.editTitle');
-  const prescription = query.data;
-  if (!prescription) return <PendingScreen title={title} query={query} />;
   return (
-    <PrescriptionEditor
-      title={title}
-      patient={{ id: prescription.patientId, ...prescription.patient }}
-      prescription={prescription}
-      defaultValues={createPrescriptionValues(prescription)}
-      onSaved={() => navigation.goBack()}
-    />
+    <QueryScreen query={query} title={title} skeleton={skeleton}>
+      {(prescription) => (
+        <PrescriptionEditor
+          title={title}
+          patient={{ id: prescription.patientId, ...prescription.patient }}
+          prescription={prescription}
+          defaultValues={createPrescriptionValues(prescription)}
+          onSaved={() => navigation.goBack()}
+        />
+      )}
+    </QueryScreen>
   );
 }
 

@@ -1,17 +1,16 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import Trash from 'lucide-react-native/icons/trash';
 import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card, DetailRow, Icon, IconButton, NumberField, Row, Text } from '@/components';
-import { DrugNameField } from '@/features/drugs/components/DrugNameField';
 import { MedicationFields } from '@/features/medications/components/MedicationFields';
 import { formatDoseAmount } from '@/features/medications/medicationText';
 
 import { ItemAlerts } from './ItemAlerts';
 import { ItemSummary } from './ItemSummary';
+import { RemoveItemButton } from './RemoveItemButton';
 import { calculateItemQuantity } from '../../prescriptionForm';
 
 function selectCalculatedQuantity(item) {
@@ -49,12 +48,6 @@ export function ExpandedItem({ form, index, hasHeader, onShown, onCollapse, onRe
     hasLayout.current = true;
   }
 
-  const drugField = (
-    <>
-      <DrugNameField form={form} name={`items.${index}.drug`} />
-      <ItemAlerts form={form} index={index} canOverride />
-    </>
-  );
   return (
     <Card onLayout={reportFirstLayout}>
       {hasHeader && (
@@ -62,16 +55,15 @@ export function ExpandedItem({ form, index, hasHeader, onShown, onCollapse, onRe
           <Text role="heading" variant="bodyStrong" fill>
             {t('editor.itemTitle', { number: index + 1 })}
           </Text>
-          <IconButton
-            icon={Trash}
-            variant="danger"
-            label={t('editor.removeItem')}
-            onPress={onRemove}
-          />
+          <RemoveItemButton form={form} index={index} onRemove={onRemove} />
           <IconButton icon={ChevronUp} label={t('editor.collapseItem')} onPress={onCollapse} />
         </Row>
       )}
-      <MedicationFields form={form} namePrefix={`items.${index}.`} drugField={drugField} />
+      <MedicationFields
+        form={form}
+        namePrefix={`items.${index}.`}
+        drugAlerts={<ItemAlerts form={form} index={index} canOverride />}
+      />
       <QuantityField form={form} index={index} />
     </Card>
   );

@@ -7,7 +7,7 @@ import { Keyboard } from 'react-native';
 import { Button, Screen, UnsavedChangesGuard } from '@/components';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
-import { showToast } from '@/services/toasts';
+import { dismissToast, showToast } from '@/services/toasts';
 import { spacing } from '@/theme';
 import { getToday } from '@/utils/dates';
 
@@ -18,11 +18,12 @@ import { SafetyCheckProvider } from './SafetyCheckProvider';
 import { useSavePrescriptionMutation } from '../../api/prescriptionQueries';
 import {
   createItemValues,
-  createRepeatValues,
+  isBlankItem,
   MAX_ITEM_COUNT,
   prescriptionSchema,
   toPrescriptionRequest,
 } from '../../prescriptionForm';
+import { createRepeatValues } from '../../repeatedPrescription';
 import { PatientSummary } from '../PatientSummary';
 
 /**
@@ -60,8 +61,11 @@ export function PrescriptionEditor({
   });
 
   function addItem() {
-    append(createItemValues(), { shouldFocus: false });
-    setExpandedIndex(fields.length);
+    const items = form.getValues('items');
+    const blankIndex = items.findIndex(isBlankItem);
+    setExpandedIndex(blankIndex === -1 ? items.length : blankIndex);
+    if (blankIndex === -1) append(createItemValues(), { shouldFocus: false });
+    else form.setFocus(`items.${blankIndex}.drug`);
   }
 
   function removeItem(index) {
@@ -70,7 +74,7 @@ export function PrescriptionEditor({
   }
 
   function repeatLast() {
-    const typedItems = form.getValues('items').filter((item) => item.drug.trim() !== '');
+    const typedItems = form.getValues('items').filter((item) => !isBlankItem(item));
     replace([...typedItems, ...createRepeatValues(repeatable, getToday()).items]);
     setExpandedIndex(null);
     setHasRepeated(true);
@@ -78,6 +82,7 @@ export function PrescriptionEditor({
 
   function openReview() {
     Keyboard.dismiss();
+    dismissToast();
     mutation.reset();
     reviewSheet.open();
   }
@@ -85,6 +90,13 @@ export function PrescriptionEditor({
   function showFirstError(errors) {
     if (errors.items) setExpandedIndex(errors.items.findIndex(Boolean));
     showToast(t('errors:invalid_fields'), 'danger');
+  }
+
+  function reviewPrescription() {
+    const items = form.getValues('items');
+    const blankIndex = items.findIndex(isBlankItem);
+    if (blankIndex !== -1 && items.length > 1) removeItem(blankIndex);
+    form.handleSubmit(openReview, showFirstError)();
   }
 
   function loadLatestVersion() {
@@ -118,7 +130,9 @@ export function PrescriptionEditor({
             size="large"
             label={t(`editor.${mode}.review`)}
             isLoading={mutation.isPending || mutation.isSuccess}
-            onPress={form.handleSubmit(openReview, showFirstError)}
+            // An unchanged save would notify the patient and hold up the pharmacy's order.
+            isDisabled={mode === 'edit' && !form.formState.isDirty}
+            onPress={reviewPrescription}
           />
         }
       >

@@ -21,13 +21,13 @@ function UncheckedNotice({ title, names }) {
 
 function SafetyCheckStatus() {
   const { t } = useTranslation('prescriptions');
-  const { result, hasFailed, isRunning, rerun } = useSafetyCheck();
+  const { result, hasFailed, isRunning, rerunCheck } = useSafetyCheck();
   if (hasFailed) {
     return (
       <Notice
         tone="warning"
         message={t('review.checkFailed')}
-        action={{ label: t('common:actions.retry'), onPress: rerun }}
+        action={{ label: t('common:actions.retry'), onPress: rerunCheck }}
       />
     );
   }
@@ -58,16 +58,23 @@ export function ReviewSheet({
   ...sheetProps
 }) {
   const { t } = useTranslation('prescriptions');
-  const { result, isRunning, rerun } = useSafetyCheck();
+  const { result, isRunning, rerunCheck } = useSafetyCheck();
   const hasMajorAlert = result?.items.some(({ alerts }) =>
     alerts.some((alert) => alert.severity === 'major'),
   );
+  const { items, notes, refillCount } = form.getValues();
   const isStale = error?.code === 'stale_prescription_version';
 
   async function submitPrescription() {
+    if (hasMajorAlert && form.getValues('overrideReason').trim() === '') {
+      // The focus scrolls to the field, which a long prescription pushes out of view.
+      const message = 'errors:override_reason_required';
+      form.setError('overrideReason', { message }, { shouldFocus: true });
+      return;
+    }
     await form.submit();
     // The server found a conflict with a record that is newer than the displayed check.
-    if (form.getFieldState('overrideReason').invalid && !hasMajorAlert) rerun();
+    if (form.getFieldState('overrideReason').invalid && !hasMajorAlert) rerunCheck();
   }
 
   const footer = (
@@ -89,14 +96,15 @@ export function ReviewSheet({
   );
   return (
     <Sheet title={t('review.title', { name: patientName })} footer={footer} {...sheetProps}>
-      {form.getValues('items').map((_, index) => (
+      {items.map((_, index) => (
         <Fragment key={index}>
           <ItemSummary form={form} index={index} />
           <ItemAlerts form={form} index={index} />
           <Divider />
         </Fragment>
       ))}
-      <DetailRow label={t('refills')} value={form.getValues('refillCount')} />
+      <DetailRow label={t('refills')} value={refillCount} />
+      {notes.trim() !== '' && <DetailRow label={t('notes')} value={notes} />}
       {hasMajorAlert && <OverrideReasonField form={form} />}
       <SafetyCheckStatus />
     </Sheet>

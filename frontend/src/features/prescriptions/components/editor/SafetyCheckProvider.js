@@ -1,4 +1,4 @@
-import { createContext, use } from 'react';
+import { createContext, use, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
@@ -26,12 +26,12 @@ export function SafetyCheckProvider({ form, patientId, prescriptionId, children 
   const checkedJson = useDebouncedValue(coursesJson, CHECK_DELAY_MS);
   const query = useSafetyCheckQuery(patientId, { prescriptionId, items: JSON.parse(checkedJson) });
   const hasFailed = query.isError || query.isPaused;
-  const safetyCheck = {
-    result: query.data,
-    hasFailed,
-    isRunning: !hasFailed && (query.isFetching || checkedJson !== coursesJson),
-    rerun: query.refetch,
-  };
+  const isRunning = !hasFailed && (query.isFetching || checkedJson !== coursesJson);
+  // Every item's alerts read it, and this component renders on each keystroke in a drug name.
+  const safetyCheck = useMemo(
+    () => ({ result: query.data, hasFailed, isRunning, rerunCheck: query.refetch }),
+    [query.data, hasFailed, isRunning, query.refetch],
+  );
   return <SafetyCheckContext value={safetyCheck}>{children}</SafetyCheckContext>;
 }
 

@@ -69,7 +69,7 @@ export const ROUTES = Object.freeze({
   PRESCRIPTION_DETAIL: 'PrescriptionDetail', // prescriptionId, version?
   PRESCRIPTION_EDITOR: 'PrescriptionEditor', // patientId, appointmentId?, prescriptionId?, shouldRepeatLast?
   INTERACTION_CHECKER: 'InteractionChecker',
-  SHARE_PRESCRIPTION: 'SharePrescription', // prescriptionId, pharmacy?
+  SHARE_PRESCRIPTION: 'SharePrescription', // prescriptionId, pharmacy?, previousOrder?
   PATIENT_ORDERS: 'PatientOrders',
   ORDER_DETAIL: 'OrderDetail', // orderId
   ORDER_PRESCRIPTION: 'OrderPrescription', // orderId

@@ -13,6 +13,16 @@ export const shareSchema = yup.object({
   ),
 });
 
+/** A repeated order starts from the details of `previousOrder`. */
+export function createShareValues(user, { pharmacy, previousOrder }) {
+  const canDeliver = pharmacy?.offersDelivery ?? true;
+  return {
+    type: canDeliver && previousOrder ? previousOrder.type : 'pickup',
+    phone: (previousOrder?.phone ?? user.phone).replace(/^\+92/, '0'),
+    address: previousOrder?.address ?? '',
+  };
+}
+
 export const rejectionSchema = yup.object({ reason: createTextSchema(500).required() });
 
 export const fulfilmentSchema = yup.object({

@@ -4,6 +4,7 @@ import { ROUTES } from '@/navigation/routes';
 import { pressButton } from '@test/actions';
 import { api, openScreen, renderApp } from '@test/renderApp';
 
+import { createLongNamedOrder } from '../../../dev/testData/longNamedPrescription';
 import { createOrder } from '../../../dev/testData/orders';
 import { createPrescribedPatient } from '../../../dev/testData/prescriptions';
 
@@ -29,6 +30,17 @@ test('the patient cancels a received order from the order list', async () => {
   await pressButton('Yes, cancel it');
 
   expect(await screen.findByText('Order cancelled')).toBeOnTheScreen();
+});
+
+test("a refill starts from the previous order's delivery address", async () => {
+  const { patient, pharmacist, order } = await createLongNamedOrder(api);
+  await pharmacist.post(`/orders/${order.id}/advance`, { status: 'completed' });
+  await renderApp(patient);
+  await openScreen(ROUTES.ORDER_DETAIL, { orderId: order.id });
+
+  await pressButton('Order a refill (1 left)');
+
+  expect(await screen.findByLabelText('Delivery address')).toHaveDisplayValue(/^House 214-B/);
 });
 
 test('the pharmacist opens the shared prescription from the dashboard', async () => {

@@ -1,7 +1,14 @@
-import { useApiListQuery, useApiMutation, useApiQuery } from '@/services/apiHooks';
+import {
+  updateCachedRecord,
+  useApiListQuery,
+  useApiMutation,
+  useApiQuery,
+} from '@/services/apiHooks';
 
 const recordTypes = ['order'];
 const listMeta = { offlineRoles: ['patient', 'pharmacist'] };
+
+const getPath = (orderId) => `/orders/${orderId}`;
 
 /** Without a `status`, a patient gets every order and a pharmacist gets the open ones. */
 export function useOrdersQuery(status) {
@@ -14,7 +21,7 @@ export function useOrderCountsQuery() {
 
 export function useOrderQuery(orderId) {
   return useApiQuery({
-    path: `/orders/${orderId}`,
+    path: getPath(orderId),
     recordTypes: ['order', 'prescription', 'allergy'],
     meta: { offlineRoles: ['patient'] },
   });
@@ -28,19 +35,30 @@ export function useCreateOrderMutation() {
   });
 }
 
+/** The reply has no prescription, so it is applied only to a detail that shows the same version. */
+function storeOrder(order) {
+  updateCachedRecord(getPath(order.id), (detail) =>
+    detail.prescriptionVersion === order.prescriptionVersion ? { ...detail, ...order } : detail,
+  );
+}
+
 export function useUpdateOrderMutation(orderId) {
   return useApiMutation({
     /** @param {import('@/services/apiTypes').OrderQuote} data */
-    buildRequest: (data) => ({ method: 'patch', url: `/orders/${orderId}`, data }),
+    buildRequest: (data) => ({ method: 'patch', url: getPath(orderId), data }),
     recordTypes,
+    onSuccess: storeOrder,
   });
 }
 
 /** @param {'advance' | 'reject' | 'acknowledge' | 'cancel'} transition */
-export function useOrderTransitionMutation(orderId, transition, options) {
+export function useOrderTransitionMutation(orderId, transition, { onSuccess } = {}) {
   return useApiMutation({
-    buildRequest: (data) => ({ method: 'post', url: `/orders/${orderId}/${transition}`, data }),
+    buildRequest: (data) => ({ method: 'post', url: `${getPath(orderId)}/${transition}`, data }),
     recordTypes,
-    ...options,
+    onSuccess(order) {
+      storeOrder(order);
+      onSuccess?.();
+    },
   });
 }

@@ -4,25 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar, Badge, Card, Divider, Icon, IconCircle, ListItem, Row, Text } from '@/components';
 import { isolateText } from '@/i18n';
-import {
-  formatDateTime,
-  formatMoney,
-  formatRelativeDate,
-  formatTime,
-  joinDetails,
-} from '@/i18n/format';
+import { formatDateTime, formatMoney, formatTimeOrDate, joinDetails } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
 import { useCurrentUser } from '@/services/currentUser';
-import { getToday, toPakistanDate } from '@/utils/dates';
 
 import { ORDER_STATUS_STYLES, ORDER_TYPE_ICONS } from '../orderLabels';
 import { isOrderOpen } from '../orderRules';
 import { OrderStatusBadge } from './OrderStatusBadge';
-
-function formatPlacementTime(createdAt) {
-  const date = toPakistanDate(createdAt);
-  return date === getToday() ? formatTime(createdAt) : formatRelativeDate(date);
-}
 
 /** @param {{ order: import('@/services/apiTypes').OrderSummary }} props */
 export function OrderCard({ order }) {
@@ -47,7 +35,7 @@ export function OrderCard({ order }) {
         title={isolateText(title || t('common:deletedUser'))}
         subtitle={joinDetails(
           t('title', { number: order.number }),
-          formatPlacementTime(order.createdAt),
+          formatTimeOrDate(order.createdAt),
           familyMemberName,
         )}
         trailing={<OrderStatusBadge order={order} />}

@@ -4,14 +4,15 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
 import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 
 import { Avatar, Button, Card, Icon, IconButton, ListItem, Row, Text } from '@/components';
-import { AllergyBadges } from '@/features/allergies/components/AllergyBadges';
+import { PrescriptionAllergyBadges } from '@/features/prescriptions/components/PrescriptionAllergyBadges';
 import { isolateText } from '@/i18n';
 import { formatAge, formatDoctorName, formatPhone, joinDetails, joinList } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
 import { showToast } from '@/services/toasts';
+import { spacing } from '@/theme';
 
 import { isOrderOpen } from '../orderRules';
 
@@ -49,9 +50,8 @@ function ChatButton({ order, label }) {
 export function OrderPatientCard({ order }) {
   const { t } = useTranslation('orders');
   const { patient, prescriber, allergies } = order.prescription;
-  const allergyItems = allergies.substances.map((substance) => ({ substance }));
   return (
-    <Card gap="xs">
+    <Card>
       <ListItem
         leading={<Avatar name={patient.name} />}
         title={joinList([patient.name, formatAge(patient.dob)])}
@@ -59,10 +59,12 @@ export function OrderPatientCard({ order }) {
         trailing={<ChatButton order={order} label={t('contact.chatWithPatient')} />}
         isFlush
       />
-      <Row gap="none" justify="space-between" wrap>
-        <AllergyBadges summary={{ ...allergies, items: allergyItems }} />
-        {Boolean(order.phone) && <CallButton phone={order.phone} />}
-      </Row>
+      <PrescriptionAllergyBadges allergies={allergies} />
+      {Boolean(order.phone) && (
+        <Row style={styles.phoneRow}>
+          <CallButton phone={order.phone} />
+        </Row>
+      )}
       {isOrderOpen(order) && Boolean(order.address) && (
         <Row gap="sm" align="flex-start">
           <Icon icon={MapPin} size={18} color="secondary" />
@@ -96,3 +98,5 @@ export function OrderPharmacyCard({ order }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ phoneRow: { marginVertical: -spacing.sm } });

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Card, IconCircle, Row, Stack, Text } from '@/components';
 import { formatNumber } from '@/i18n/format';
-import { spacing } from '@/theme';
+import { createStyles, spacing } from '@/theme';
 
 import { ORDER_STATUS_STYLES } from '../orderLabels';
 
@@ -17,6 +16,7 @@ const COUNT_FIELD_BY_STATUS = {
 /** Each tile selects its status. A dash stands for a count that has not loaded. */
 export function OrderCountTiles({ counts, onSelect }) {
   const { t } = useTranslation('orders');
+  const styles = useStyles();
   return (
     <Row align="stretch" wrap>
       {Object.entries(COUNT_FIELD_BY_STATUS).map(([status, field]) => (
@@ -36,6 +36,6 @@ export function OrderCountTiles({ counts, onSelect }) {
   );
 }
 
-const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: '45%', paddingHorizontal: spacing.md },
-});
+const useStyles = createStyles(({ isLargeText }) => ({
+  tile: { flexGrow: 1, flexBasis: isLargeText ? '100%' : '45%', paddingHorizontal: spacing.md },
+}));

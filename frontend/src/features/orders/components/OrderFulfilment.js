@@ -1,15 +1,15 @@
-import { useWatch } from 'react-hook-form';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, ConfirmSheet, Notice, Row, Screen, UnsavedChangesGuard } from '@/components';
+import { Card, Notice, Screen, UnsavedChangesGuard } from '@/components';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { showToast } from '@/services/toasts';
 
 import { useOrderTransitionMutation, useUpdateOrderMutation } from '../api/orderQueries';
 import { createFulfilmentValues, fulfilmentSchema, toOrderQuote } from '../orderForms';
-import { getStatusKey } from '../orderLabels';
-import { isOrderOpen, listNextStatuses, listOrderSteps, needsAcknowledgement } from '../orderRules';
+import { isOrderOpen, listOrderSteps, needsAcknowledgement } from '../orderRules';
+import { FulfilmentActions } from './FulfilmentActions';
 import { FulfilmentFields } from './FulfilmentFields';
 import { OrderPatientCard } from './OrderContacts';
 import { OrderHistorySection } from './OrderHistorySection';
@@ -20,64 +20,10 @@ import { PrescriptionChangesCard } from './PrescriptionChangesCard';
 import { RejectionNotice } from './RejectionNotice';
 import { RejectOrderSheet } from './RejectOrderSheet';
 
-function AcknowledgeButton({ order }) {
-  const { t } = useTranslation('orders');
-  const mutation = useOrderTransitionMutation(order.id, 'acknowledge', {
-    onSuccess: () => showToast(t('changes.acknowledged')),
-  });
-  return (
-    <Button
-      size="large"
-      label={t('changes.acknowledge')}
-      isLoading={mutation.isPending}
-      onPress={() => mutation.mutate({ version: order.prescriptionVersion })}
-      fill
-    />
-  );
-}
-
-/** Completing uses one of the prescription's fills and cannot be undone, so it asks first. */
-function AdvanceButton({ order, form }) {
-  const { t } = useTranslation('orders');
-  const sheet = useDisclosure();
-  const status = useWatch({ control: form.control, name: 'status' });
-  const isAdvancing = listNextStatuses(order).includes(status);
-  const label = t(
-    isAdvancing
-      ? `fulfilment.actions.${getStatusKey({ ...order, status })}`
-      : 'fulfilment.sendUpdate',
-  );
-
-  function confirmCompletion() {
-    sheet.close();
-    form.submit();
-  }
-
-  return (
-    <>
-      <Button
-        size="large"
-        label={label}
-        isLoading={form.isSubmitting}
-        onPress={status === 'completed' ? sheet.open : form.submit}
-        fill
-      />
-      <ConfirmSheet
-        isOpen={sheet.isOpen}
-        title={t('fulfilment.completeTitle')}
-        message={t('fulfilment.completeMessage')}
-        confirmLabel={t('fulfilment.complete')}
-        isDestructive={false}
-        onConfirm={confirmCompletion}
-        onClose={sheet.close}
-      />
-    </>
-  );
-}
-
 /** The pharmacist's order screen. It also takes the props of `Screen`. */
 export function OrderFulfilment({ order, ...screenProps }) {
   const { t } = useTranslation('orders');
+  const scrollRef = useRef(null);
   const rejectSheet = useDisclosure();
   const advanceMutation = useOrderTransitionMutation(order.id, 'advance');
   const updateMutation = useUpdateOrderMutation(order.id);
@@ -93,21 +39,17 @@ export function OrderFulfilment({ order, ...screenProps }) {
     },
   });
   const isOpen = isOrderOpen(order);
-  const hasChanged = needsAcknowledgement(order);
+  const isUnacknowledged = needsAcknowledgement(order);
 
-  const actions = (
-    <Row gap="sm" align="stretch">
-      <Button size="large" variant="danger" label={t('reject.action')} onPress={rejectSheet.open} />
-      {hasChanged ? (
-        <AcknowledgeButton order={order} />
-      ) : (
-        <AdvanceButton order={order} form={form} />
-      )}
-    </Row>
-  );
+  // The changes are at the top, and the pinned button could acknowledge them unseen.
+  useEffect(() => {
+    if (isUnacknowledged) scrollRef.current?.scrollTo({ y: 0 });
+  }, [isUnacknowledged, order.prescriptionVersion]);
+
+  const actions = <FulfilmentActions order={order} form={form} onReject={rejectSheet.open} />;
   return (
-    <Screen footer={isOpen && actions} {...screenProps}>
-      {hasChanged && <PrescriptionChangesCard order={order} />}
+    <Screen scrollRef={scrollRef} footer={isOpen && actions} {...screenProps}>
+      {isUnacknowledged && <PrescriptionChangesCard order={order} />}
       {listOrderSteps(order).includes(order.status) && (
         <Card>
           <OrderProgress order={order} />
@@ -117,7 +59,7 @@ export function OrderFulfilment({ order, ...screenProps }) {
       <RejectionNotice order={order} />
       <OrderPatientCard order={order} />
       <OrderItemsSection order={order} />
-      {isOpen && !hasChanged && <FulfilmentFields form={form} order={order} />}
+      {isOpen && !isUnacknowledged && <FulfilmentFields form={form} order={order} />}
       {!isOpen && (
         <>
           <OrderQuoteCard order={order} />
@@ -125,7 +67,10 @@ export function OrderFulfilment({ order, ...screenProps }) {
         </>
       )}
       <RejectOrderSheet order={order} isOpen={rejectSheet.isOpen} onClose={rejectSheet.close} />
-      <UnsavedChangesGuard hasUnsavedChanges={isOpen && form.hasUnsavedChanges} />
+      <UnsavedChangesGuard
+        hasUnsavedChanges={isOpen && form.hasUnsavedChanges}
+        isSubmitting={form.isSubmitting}
+      />
     </Screen>
   );
 }

@@ -1,40 +1,38 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ProgressSteps, Row, Stack, Text } from '@/components';
 
-import { formatOrderStatus, getStatusKey } from '../orderLabels';
+import { formatOrderStatus } from '../orderLabels';
 import { listOrderSteps } from '../orderRules';
 
-/** The steps of an order that was neither rejected nor cancelled. */
+/**
+ * The steps of an order that was neither rejected nor cancelled, each as wide as its label needs.
+ * The header's badge gives the status to screen readers and in large text.
+ */
 export function OrderProgress({ order }) {
   const { t } = useTranslation('orders');
   const steps = listOrderSteps(order);
+  const currentIndex = steps.indexOf(order.status);
   return (
-    <Stack gap="sm">
-      <ProgressSteps
-        label={formatOrderStatus(order)}
-        stepCount={steps.length}
-        completedCount={steps.indexOf(order.status) + 1}
-      />
-      <Row aria-hidden gap="xs" justify="space-around" align="flex-start">
-        {steps.map((status) => {
-          const isCurrent = status === order.status;
-          return (
-            <Text
-              key={status}
-              variant={isCurrent ? 'captionStrong' : 'caption'}
-              color={isCurrent ? 'primary' : 'secondary'}
-              isCentered
-            >
-              {t(
-                status === 'out_for_delivery'
-                  ? 'sentStep'
-                  : `statuses.${getStatusKey({ ...order, status })}`,
-              )}
-            </Text>
-          );
-        })}
-      </Row>
-    </Stack>
+    <Row aria-hidden gap="xs" align="flex-start">
+      {steps.map((status, index) => (
+        <Stack key={status} gap="sm" style={styles.step}>
+          <ProgressSteps stepCount={1} completedCount={index <= currentIndex ? 1 : 0} />
+          <Text
+            variant={index === currentIndex ? 'captionStrong' : 'caption'}
+            color={index === currentIndex ? 'primary' : 'secondary'}
+            allowFontScaling={false}
+            isCentered
+          >
+            {status === 'out_for_delivery'
+              ? t('sentStep')
+              : formatOrderStatus({ ...order, status })}
+          </Text>
+        </Stack>
+      ))}
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({ step: { flexGrow: 1, flexShrink: 1 } });

@@ -14,6 +14,7 @@ import {
   Screen,
   Stack,
   Text,
+  useIosAnnouncement,
 } from '@/components';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { isolateText } from '@/i18n';
@@ -33,13 +34,15 @@ import { RejectionNotice } from './RejectionNotice';
 function StatusCard({ order }) {
   const { t } = useTranslation('orders');
   const statusKey = getStatusKey(order);
+  const title = t(`tracking.titles.${statusKey}`);
+  useIosAnnouncement(title);
   return (
     <Card gap="lg">
       <Row aria-live="polite">
         <IconCircle {...ORDER_STATUS_STYLES[order.status]} size={56} />
         <Stack gap="none" fill>
           <Text role="heading" variant="heading">
-            {t(`tracking.titles.${statusKey}`)}
+            {title}
           </Text>
           <Text variant="small" color="secondary">
             {t(`tracking.messages.${statusKey}`, { context: order.type })}
@@ -55,7 +58,7 @@ function StatusCard({ order }) {
 function OrderAgainButton({ order }) {
   const { t } = useTranslation('orders');
   const navigation = useNavigation();
-  const { prescriptionId, prescription, pharmacy } = order;
+  const { prescriptionId, prescription, pharmacy, type, phone, address } = order;
   const isRefill = order.status === 'completed';
   return (
     <Button
@@ -70,6 +73,7 @@ function OrderAgainButton({ order }) {
         navigation.navigate(ROUTES.SHARE_PRESCRIPTION, {
           prescriptionId,
           pharmacy: isRefill ? pharmacy : null,
+          previousOrder: { type, phone, address },
         })
       }
     />

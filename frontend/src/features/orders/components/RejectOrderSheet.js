@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Chip, FormSheet, Row, Text, TextField } from '@/components';
+import { Chip, FormSheet, Row, SubmitButton, Text, TextField } from '@/components';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { showToast } from '@/services/toasts';
 
@@ -32,14 +32,7 @@ export function RejectOrderSheet({ order, isOpen, onClose }) {
       onClose={onClose}
       onClosed={() => form.reset()}
       form={form}
-      footer={
-        <Button
-          variant="danger"
-          label={t('reject.confirm')}
-          isLoading={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
+      footer={<SubmitButton form={form} variant="danger" label={t('reject.confirm')} />}
     >
       <Text color="secondary">{t('reject.message')}</Text>
       <Row gap="sm" wrap>

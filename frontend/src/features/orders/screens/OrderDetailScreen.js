@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { getVisibleData, QueryView, Screen, SkeletonList } from '@/components';
+import { QueryScreen, SkeletonList } from '@/components';
 import { useCurrentUser } from '@/services/currentUser';
 
 import { useOrderQuery } from '../api/orderQueries';
@@ -10,25 +10,27 @@ import { OrderTracking } from '../components/OrderTracking';
 
 export function OrderDetailScreen({ route }) {
   const { t } = useTranslation('orders');
-  const isPharmacist = useCurrentUser().role === 'pharmacist';
+  const user = useCurrentUser();
   const query = useOrderQuery(route.params.orderId);
-  const order = getVisibleData(query);
-  if (!order) {
-    return (
-      <Screen title={t('untitled')}>
-        <QueryView query={query} skeleton={<SkeletonList count={3} bodyHeight={40} />} />
-      </Screen>
-    );
-  }
-
+  const isPharmacist = user.role === 'pharmacist';
   const OrderScreen = isPharmacist ? OrderFulfilment : OrderTracking;
+  const isForFamilyMember = (order) => !isPharmacist && order.patientId !== user.patientId;
   return (
-    <OrderScreen
-      key={order.id}
-      order={order}
-      title={t('title', { number: order.number })}
-      action={<OrderStatusBadge order={order} />}
-      onRefresh={query.refetch}
-    />
+    <QueryScreen
+      query={query}
+      title={t('untitled')}
+      skeleton={<SkeletonList count={3} bodyHeight={40} />}
+    >
+      {(order) => (
+        <OrderScreen
+          key={order.id}
+          order={order}
+          title={t('title', { number: order.number })}
+          subtitle={isForFamilyMember(order) && order.prescription.patient.name}
+          action={<OrderStatusBadge order={order} />}
+          onRefresh={query.refetch}
+        />
+      )}
+    </QueryScreen>
   );
 }

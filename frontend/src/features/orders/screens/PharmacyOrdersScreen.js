@@ -76,7 +76,7 @@ export function PharmacyOrdersScreen() {
           message={t('dashboard.unacknowledged', { count: unacknowledgedCount })}
         />
       )}
-      <SectionHeader title={t('common:tabs.orders')} />
+      <SectionHeader title={t(status === ALL_OPEN ? 'common:tabs.orders' : `statuses.${status}`)} />
       <ChipGroup
         label={t('dashboard.filter')}
         options={[{ value: ALL_OPEN, label: t('dashboard.allOpen') }, ...statusOptions]}

@@ -1,6 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
-import Send from 'lucide-react-native/icons/send';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,10 +5,8 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
-  Icon,
-  ListItem,
+  FormScreen,
   PhoneField,
-  Row,
   Screen,
   SegmentedField,
   Text,
@@ -24,33 +19,12 @@ import { useCurrentUser } from '@/services/currentUser';
 import { showToast } from '@/services/toasts';
 
 import { useCreateOrderMutation } from '../api/orderQueries';
-import { PharmacyCard, PharmacyPicker } from '../components/PharmacyPicker';
-import { shareSchema } from '../orderForms';
+import { ConsentCard } from '../components/ConsentCard';
+import { PharmacyCard } from '../components/PharmacyCard';
+import { PharmacyPicker } from '../components/PharmacyPicker';
+import { createShareValues, shareSchema } from '../orderForms';
 import { ORDER_TYPE_ICONS } from '../orderLabels';
 import { ORDER_TYPES } from '../orderRules';
-
-function ConsentCard({ orderType }) {
-  const { t } = useTranslation('orders');
-  return (
-    <Card>
-      <ListItem
-        icon={ShieldCheck}
-        tone="info"
-        title={t('consent.title')}
-        subtitle={t('consent.message')}
-        isFlush
-      />
-      {['prescription', 'patient', orderType].map((key) => (
-        <Row key={key} gap="sm" align="flex-start">
-          <Icon icon={Check} size={18} color="primary" />
-          <Text variant="small" fill>
-            {t(`consent.items.${key}`)}
-          </Text>
-        </Row>
-      ))}
-    </Card>
-  );
-}
 
 export function SharePrescriptionScreen({ navigation, route }) {
   const { t } = useTranslation('orders');
@@ -59,11 +33,7 @@ export function SharePrescriptionScreen({ navigation, route }) {
   const mutation = useCreateOrderMutation();
   const form = useValidatedForm({
     schema: shareSchema,
-    defaultValues: {
-      type: 'pickup',
-      phone: useCurrentUser().phone.replace(/^\+92/, '0'),
-      address: '',
-    },
+    defaultValues: createShareValues(useCurrentUser(), route.params),
     async onSubmit(values) {
       const order = await mutation.mutateAsync({
         ...values,
@@ -82,28 +52,16 @@ export function SharePrescriptionScreen({ navigation, route }) {
     setPharmacy(selected);
   }
 
-  const guard = <UnsavedChangesGuard hasUnsavedChanges={form.hasUnsavedChanges} />;
   if (!pharmacy) {
     return (
       <Screen title={t('pharmacies.title')} isScrollable={false}>
         <PharmacyPicker onSelect={selectPharmacy} />
-        {guard}
+        <UnsavedChangesGuard hasUnsavedChanges={form.hasUnsavedChanges} />
       </Screen>
     );
   }
   return (
-    <Screen
-      title={t('share.title')}
-      footer={
-        <Button
-          size="large"
-          icon={Send}
-          label={t('share.confirm')}
-          isLoading={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
-    >
+    <FormScreen form={form} title={t('share.title')} submitLabel={t('share.confirm')}>
       <PharmacyCard
         pharmacy={pharmacy}
         trailing={
@@ -143,7 +101,6 @@ export function SharePrescriptionScreen({ navigation, route }) {
         </Text>
       </Card>
       <ConsentCard orderType={orderType} />
-      {guard}
-    </Screen>
+    </FormScreen>
   );
 }

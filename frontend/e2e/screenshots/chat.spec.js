@@ -1,8 +1,9 @@
-const { createThread, sendMessages } = require('../../dev/testData/chat');
+const { sendMessages } = require('../../dev/testData/chat');
+const { createLongNamedPrescription } = require('../../dev/testData/longNamedPrescription');
 const { getButton, getText, openTab } = require('../support/actions');
 const { openThread, sendText } = require('../support/chat');
 const { test } = require('../support/fixtures');
-const { captureQueryStates, captureScreen } = require('../support/screenshots');
+const { captureScreen } = require('../support/screenshots');
 
 test('chat list and a thread with a photo', async ({ api, openApp }) => {
   const page = await openApp(await api.signInAs('doctor'));
@@ -11,11 +12,11 @@ test('chat list and a thread with a photo', async ({ api, openApp }) => {
   await page.getByRole('button', { name: /^Sana Tariq, You/ }).click();
   await getButton(page, 'Open photo').waitFor();
   await captureScreen(page, 'chat-thread');
-  await captureQueryStates(page, 'chat-thread');
 });
 
 test('empty, queued and refused messages', async ({ api, openApp }) => {
-  const { patient, doctor, threadId, appointmentId } = await createThread(api);
+  const { patient, doctor, appointment } = await createLongNamedPrescription(api);
+  const { id: threadId } = await patient.post('/threads', { appointmentId: appointment.id });
   const page = await openThread(await openApp(patient), threadId);
   await captureScreen(page, 'chat-thread-empty');
 
@@ -26,12 +27,14 @@ test('empty, queued and refused messages', async ({ api, openApp }) => {
   await sendText(page, "Should I take today's tablet first?");
   await captureScreen(page, 'chat-thread-offline');
 
-  await doctor.post(`/appointments/${appointmentId}/cancel`);
+  await doctor.post(`/appointments/${appointment.id}/cancel`);
   await page.context().setOffline(false);
   await getText(page, 'Not sent').waitFor();
   await captureScreen(page, 'chat-thread-closed');
 
   await getButton(page, 'Back').click();
+  await openTab(page, 'Chats');
+  await captureScreen(page, 'chat-list-unsent');
   await openTab(page, 'More');
   await getButton(page, 'Sign out').click();
   await captureScreen(page, 'chat-sign-out-warning');
@@ -43,5 +46,4 @@ test('empty chat list', async ({ api, openApp }) => {
   await page.reload();
   await openTab(page, 'Chats');
   await captureScreen(page, 'chat-list-empty');
-  await captureQueryStates(page, 'chat-list');
 });

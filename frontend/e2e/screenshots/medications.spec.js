@@ -1,10 +1,18 @@
-const { addDueMedication } = require('../../dev/testData/medications');
+const { createLongNamedPrescription } = require('../../dev/testData/longNamedPrescription');
+const { addDueMedication, addMedication } = require('../../dev/testData/medications');
 const { fillField, getButton, openScreen, openTab, selectOption } = require('../support/actions');
 const { test } = require('../support/fixtures');
-const { captureQueryStates, captureScreen } = require('../support/screenshots');
+const { captureScreen } = require('../support/screenshots');
 
 test('medication list and detail', async ({ api, openApp }) => {
-  const page = await openApp(await api.signInAs('patient'));
+  const { patient } = await createLongNamedPrescription(api);
+  await addMedication(patient, {
+    drug: 'Gaviscon',
+    dose: '',
+    frequency: 'For heartburn',
+    schedule: null,
+  });
+  const page = await openApp(patient);
   await openTab(page, 'Health');
   await page.getByRole('radio', { name: 'Medicines' }).click();
   await captureScreen(page, 'medications-list');
@@ -17,7 +25,6 @@ test('medication list and detail', async ({ api, openApp }) => {
   await captureScreen(page, 'medications-detail');
   await getButton(page, "I've stopped taking this").click();
   await captureScreen(page, 'medications-stop');
-  await captureQueryStates(page, 'medications-detail');
 });
 
 test('medication editor', async ({ api, openApp }) => {
@@ -45,22 +52,35 @@ test('doses and reminder settings', async ({ api, openApp }) => {
   await captureScreen(page, 'reminders-dose-history');
   await openScreen(page, 'TodaysDoses');
   await captureScreen(page, 'reminders-today');
-  await page
-    .getByRole('button', { name: /^Simvastatin/ })
-    .last()
-    .click();
-  await captureScreen(page, 'reminders-dose-sheet');
-  await captureQueryStates(page, 'reminders-today');
 });
 
-test('no doses, and a due reminder without permission', async ({ api, openApp }) => {
+test('no medications', async ({ api, openApp }) => {
   const patient = await api.createPatient();
   const page = await openApp(patient);
+  await openTab(page, 'Health');
+  await page.getByRole('radio', { name: 'Medicines' }).click();
+  await captureScreen(page, 'medications-list-empty');
   await openScreen(page, 'TodaysDoses');
   await captureScreen(page, 'reminders-today-empty');
+  await openScreen(page, 'DoseHistory', { patientId: patient.user.patientId });
+  await captureScreen(page, 'reminders-dose-history-empty');
+  await openScreen(page, 'ReminderSettings');
+  await captureScreen(page, 'reminders-settings-empty');
+});
+
+test('a due reminder without permission', async ({ api, openApp }) => {
+  const { patient } = await createLongNamedPrescription(api);
   await addDueMedication(patient);
+  const page = await openApp(patient);
   await page.evaluate(() => localStorage.setItem('preview:notificationPermission', 'denied'));
   await page.reload();
   await getButton(page, "See what's due").waitFor();
   await captureScreen(page, 'reminders-in-app');
+  await getButton(page, "See what's due").click();
+  await captureScreen(page, 'reminders-today-due');
+  await page
+    .getByRole('button', { name: /^Metformin hydrochloride/ })
+    .first()
+    .click();
+  await captureScreen(page, 'reminders-dose-sheet');
 });

@@ -1,46 +1,28 @@
-const { getDateAhead } = require('../../dev/testData/appointments');
-const { buildItem, createPrescribedPatient } = require('../../dev/testData/prescriptions');
+const { createLongNamedPrescription } = require('../../dev/testData/longNamedPrescription');
 const { fillField, getButton, getText, openScreen } = require('../support/actions');
 const { test } = require('../support/fixtures');
-const { captureQueryStates, captureScreen } = require('../support/screenshots');
-
-const SAMPLE = {
-  patientDetails: {
-    allergies: [{ substance: 'Penicillin', reaction: 'Rash', severity: 'severe' }],
-  },
-  items: [
-    buildItem(),
-    buildItem({
-      drug: 'Simvastatin',
-      dose: '20 mg',
-      directions: '',
-      stopDate: getDateAhead(29),
-      schedule: { type: 'daily', amounts: { night: 1 } },
-    }),
-  ],
-  refillCount: 1,
-};
+const { captureScreen } = require('../support/screenshots');
 
 test("patient's list and detail", async ({ api, openApp }) => {
-  const page = await openApp(await api.signInAs('patient'));
+  const page = await openApp((await createLongNamedPrescription(api)).patient);
   await openScreen(page, 'Prescriptions');
   await captureScreen(page, 'prescriptions-list');
   await page.getByRole('button', { name: /Active/ }).click();
   await captureScreen(page, 'prescriptions-detail');
-  await captureQueryStates(page, 'prescriptions-detail');
 });
 
 test('empty list', async ({ api, openApp }) => {
   const page = await openApp(await api.createPatient());
   await openScreen(page, 'Prescriptions');
   await captureScreen(page, 'prescriptions-empty');
-  await captureQueryStates(page, 'prescriptions-list');
 });
 
 test('editor', async ({ api, openApp }) => {
-  const { patient, doctor } = await createPrescribedPatient(api, SAMPLE);
+  const { patient, doctor } = await createLongNamedPrescription(api);
   const page = await openApp(doctor);
   await openScreen(page, 'PrescriptionEditor', { patientId: patient.user.patientId });
+  await getButton(page, 'Repeat last').waitFor();
+  await captureScreen(page, 'prescriptions-editor-empty');
   await fillField(page, 'Medicine', 'clari');
   await page.getByRole('button', { name: /^Klaricid/ }).waitFor();
   await captureScreen(page, 'prescriptions-editor-suggestions');
@@ -57,7 +39,7 @@ test('editor', async ({ api, openApp }) => {
 });
 
 test('repeated prescription', async ({ api, openApp }) => {
-  const { doctor, appointment } = await createPrescribedPatient(api, SAMPLE);
+  const { doctor, appointment } = await createLongNamedPrescription(api);
   const page = await openApp(doctor);
   await openScreen(page, 'AppointmentDetail', { appointmentId: appointment.id });
   const repeatButton = page.getByRole('button', { name: /^Repeat last/ });
@@ -65,11 +47,13 @@ test('repeated prescription', async ({ api, openApp }) => {
   await captureScreen(page, 'prescriptions-appointment-section');
   await repeatButton.click();
   await captureScreen(page, 'prescriptions-editor-repeat');
-  await captureQueryStates(page, 'prescriptions-editor');
+  await page.getByRole('button', { name: /^Simvastatin/ }).click();
+  await getButton(page, 'Remove this medicine').click();
+  await captureScreen(page, 'prescriptions-editor-remove');
 });
 
 test("doctor's detail", async ({ api, openApp }) => {
-  const { doctor, prescription } = await createPrescribedPatient(api, SAMPLE);
+  const { doctor, prescription } = await createLongNamedPrescription(api);
   await doctor.post(`/prescriptions/${prescription.id}/discontinue`, {
     itemId: prescription.items[1].id,
   });
@@ -81,4 +65,7 @@ test("doctor's detail", async ({ api, openApp }) => {
   await getButton(page, 'Cancel').click();
   await getButton(page, 'Delete').click();
   await captureScreen(page, 'prescriptions-delete');
+  await getButton(page, 'Cancel').click();
+  await page.getByRole('radio', { name: 'Version 1' }).click();
+  await captureScreen(page, 'prescriptions-earlier-version');
 });

@@ -42,13 +42,22 @@ function findListedThread(threadId) {
   return pages.flatMap((page) => page.items).find((thread) => thread.id === threadId);
 }
 
+/** Once its id is known it is read by id, because the POST refuses an empty thread that has closed. */
+async function fetchThreadOf(request, knownThread) {
+  const response = knownThread
+    ? await apiClient.get(`/threads/${knownThread.id}`)
+    : await apiClient.post('/threads', request);
+  return response.data;
+}
+
 /** Takes one of the three ids. The thread of an appointment or an order is created on first use. */
 export function useThreadQuery({ threadId, appointmentId, orderId }) {
   const source = threadId
     ? { path: `/threads/${threadId}`, placeholderData: () => findListedThread(threadId) }
     : {
         queryKey: ['chat', 'threadOf', appointmentId ?? orderId],
-        queryFn: async () => (await apiClient.post('/threads', { appointmentId, orderId })).data,
+        queryFn: ({ queryKey }) =>
+          fetchThreadOf({ appointmentId, orderId }, queryClient.getQueryData(queryKey)),
       };
   return useApiQuery({ ...source, recordTypes: THREAD_RECORD_TYPES, meta });
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
@@ -5,6 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card, CountBadge, Icon, Row, Stack, Text } from '@/components';
 import { formatTimeOrDate, joinList } from '@/i18n/format';
+import { ROUTES } from '@/navigation/routes';
 import { useCurrentUser } from '@/services/currentUser';
 
 import { PeerAvatar } from './PeerAvatar';
@@ -12,8 +14,9 @@ import { useQueuedMessages } from '../outgoingMessages';
 import { formatPeerName, formatPreview } from '../threadLabels';
 
 /** @param {{ thread: import('@/services/apiTypes').Thread }} props */
-export function ThreadCard({ thread, onPress }) {
+export function ThreadCard({ thread }) {
   const { t } = useTranslation('chat');
+  const navigation = useNavigation();
   const user = useCurrentUser();
   const unsentCount = useQueuedMessages().filter(({ threadId }) => threadId === thread.id).length;
   const { peer, unreadCount, isOpen } = thread;
@@ -29,7 +32,10 @@ export function ThreadCard({ thread, onPress }) {
   ];
 
   return (
-    <Card aria-label={joinList(labelParts.filter(Boolean))} onPress={onPress}>
+    <Card
+      aria-label={joinList(labelParts.filter(Boolean))}
+      onPress={() => navigation.navigate(ROUTES.THREAD, { threadId: thread.id })}
+    >
       <Row>
         <PeerAvatar peer={peer} size={48} />
         <Stack gap="xs" fill>

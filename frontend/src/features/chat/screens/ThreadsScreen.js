@@ -27,12 +27,7 @@ export function ThreadsScreen({ navigation }) {
       <QueryList
         query={query}
         header={permission !== 'granted' && <NotificationPermissionBanner />}
-        renderItem={(thread) => (
-          <ThreadCard
-            thread={thread}
-            onPress={() => navigation.navigate(ROUTES.THREAD, { threadId: thread.id })}
-          />
-        )}
+        renderItem={(thread) => <ThreadCard thread={thread} />}
         emptyState={{
           icon: MessagesSquare,
           title: t('emptyList.title'),

@@ -29,6 +29,7 @@ import { useRevealFocusedInput } from './useRevealFocusedInput';
 
 const SLIDE_TIMING = { duration: 280, easing: Easing.out(Easing.cubic) };
 const CLOSING_DRAG_DISTANCE = 80;
+const DOUBLE_TAP_TIMEOUT_MS = 400;
 
 // A nested sheet is hidden before its parent. Asked to dismiss a modal that presents another, iOS
 // dismisses only the inner one, and the empty outer one then blocks every touch.
@@ -78,6 +79,19 @@ export function Sheet({ isOpen, onClose, onClosed, ...panelProps }) {
   );
 }
 
+/** It ignores presses while the sheet opens, so that a double tap does not close it again. */
+function ScrimButton({ onPress }) {
+  const [mountedAtMs] = useState(Date.now);
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => Date.now() - mountedAtMs > DOUBLE_TAP_TIMEOUT_MS && onPress()}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
 function SheetPanel({ isOpen, onClose, title, footer, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -112,12 +126,7 @@ function SheetPanel({ isOpen, onClose, title, footer, children }) {
       style={[styles.container, { paddingTop: insets.top + spacing.xl }, !isOpen && styles.closing]}
     >
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={() => onClose()}
-          style={StyleSheet.absoluteFill}
-        />
+        <ScrimButton onPress={onClose} />
       </Animated.View>
       <Animated.View
         onAccessibilityEscape={onClose}

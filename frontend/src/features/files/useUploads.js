@@ -1,4 +1,6 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
+
+import { createSerialQueue } from '@/utils/serialQueue';
 
 import { uploadFile } from './api/uploadFile';
 
@@ -10,7 +12,7 @@ import { uploadFile } from './api/uploadFile';
 export function useUploads() {
   const [uploadsById, setUploadsById] = useState({});
   const [abortControllers] = useState(() => new Map());
-  const lastUpload = useRef(Promise.resolve());
+  const [enqueueUpload] = useState(createSerialQueue);
 
   useEffect(
     () => () => abortControllers.forEach((controller) => controller.abort()),
@@ -38,7 +40,7 @@ export function useUploads() {
     }
 
     setStatus(0);
-    lastUpload.current = lastUpload.current.then(async () => {
+    enqueueUpload(async () => {
       try {
         await onUploaded(await uploadFile(pickedFile, { signal, onProgress: setStatus }));
         removeUpload(upload);

@@ -5,6 +5,7 @@
 import { isPickedFile } from '@/features/files/preparePickedFile';
 import { deleteStoredFile, loadPickedFile, storePickedFile } from '@/features/files/storedFiles';
 import { encryptedStorage } from '@/services/encryptedStorage';
+import { createSerialQueue } from '@/utils/serialQueue';
 
 function listPickedFiles({ files, editors }) {
   return [...files, ...(editors.labResults?.values.files ?? [])].filter(isPickedFile);
@@ -16,13 +17,8 @@ function omitFileContent(draft) {
 
 export function createDraftStorage(storageKey) {
   const storedFileIds = new Set();
-  let lastWrite = Promise.resolve();
-
-  /** Storing a file is slow, and its row must not overwrite a later one. */
-  function enqueueWrite(write) {
-    lastWrite = lastWrite.then(write, write);
-    return lastWrite;
-  }
+  // Storing a file is slow, and its row must not overwrite a later one.
+  const enqueueWrite = createSerialQueue();
 
   async function storeNewFiles(pickedFiles) {
     for (const pickedFile of pickedFiles.filter(({ id }) => !storedFileIds.has(id))) {

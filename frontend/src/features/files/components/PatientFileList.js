@@ -58,7 +58,8 @@ export function PatientFileList({ patientId, editor, picker, uploader }) {
     showToast(t('added'));
   }
 
-  const header = (rejection !== null || isPreparing || uploads.length > 0) && (
+  const isAdding = isPreparing || uploads.length > 0;
+  const header = (rejection !== null || isAdding) && (
     <>
       {rejection !== null && (
         <Notice tone="danger" message={rejection} onDismiss={() => setRejection(null)} />
@@ -87,6 +88,7 @@ export function PatientFileList({ patientId, editor, picker, uploader }) {
           action: { label: t('addFile'), onPress: picker.open },
         }}
         renderItem={(file) => <PatientFileCard file={file} onEdit={editor.open} />}
+        {...(isAdding && { ListEmptyComponent: null })}
       />
       <FilePicker
         isOpen={picker.isOpen}

@@ -47,11 +47,6 @@ function RecordForm({ editor, config, patientId, dob }) {
     },
   });
 
-  /** The typed values must still be there if the request fails. */
-  function closeUnlessSubmitting() {
-    if (!form.isSubmitting) editor.close();
-  }
-
   const footer = (
     <Row gap="sm" wrap>
       {Boolean(recordId) && (
@@ -72,7 +67,7 @@ function RecordForm({ editor, config, patientId, dob }) {
       title={t(`${textPrefix}.${recordId ? 'edit' : 'add'}`)}
       isOpen={editor.isOpen}
       form={form}
-      onClose={closeUnlessSubmitting}
+      onClose={editor.close}
       footer={footer}
     >
       <Fields form={form} dob={dob} />

@@ -88,8 +88,8 @@ function PatientProfile({ patient, appointmentId, timelineQuery, category, onCat
           icon: ScrollText,
           title: t('timeline.emptyTitle'),
           message: t('timeline.emptyMessage'),
-          isCompact: true,
         }}
+        isCompact
         renderItem={(entry, index) => (
           <DayGroupedItem at={entry.at} previousAt={timelineQuery.data.items[index - 1]?.at}>
             <TimelineCard entry={entry} patient={patient} />

@@ -40,9 +40,8 @@ function DoctorNote({ appointment, note }) {
   );
 }
 
-function PatientNote({ appointment, note }) {
+function PatientNote({ note }) {
   const { t } = useTranslation('visitNotes');
-  if (!note && appointment.status !== 'completed') return null;
   return (
     <>
       <SectionHeader title={t('summaryTitle')} />
@@ -65,7 +64,10 @@ function PatientNote({ appointment, note }) {
 
 function NoteQueryView({ appointment }) {
   const query = useVisitNoteQuery(appointment.id);
-  const Note = useCurrentUser().role === 'doctor' ? DoctorNote : PatientNote;
+  const isDoctor = useCurrentUser().role === 'doctor';
+  const Note = isDoctor ? DoctorNote : PatientNote;
+  // A patient rarely has a note before the visit ends, so no space is reserved for one.
+  if (!isDoctor && appointment.status !== 'completed' && !query.data?.note) return null;
   return (
     <QueryView query={query} skeleton={<SkeletonList count={1} />} isCompact>
       {({ note }) => <Note appointment={appointment} note={note} />}

@@ -1,10 +1,10 @@
-import { scaleBand } from 'd3-scale';
 import { G, Rect } from 'react-native-svg';
 
 import { useTheme } from '@/theme';
 
 import { ChartFrame, ChartLabel } from './ChartFrame';
 
+const BAR_WIDTH_RATIO = 0.65;
 const MIN_LABEL_SPACING = 34;
 const LABEL_CHARACTER_WIDTH = 8;
 
@@ -23,13 +23,14 @@ export function BarChart({ bars, color = 'chartBar', ...frameProps }) {
   return (
     <ChartFrame yDomain={[0, maxValue]} hasIntegerValues {...frameProps}>
       {({ left, right, bottom, labelY, scaleY }) => {
-        const scaleX = scaleBand([...bars.keys()], [left, right]).padding(0.35);
-        const barWidth = scaleX.bandwidth();
-        const labelInterval = Math.ceil(labelWidth / scaleX.step());
+        const columnWidth = (right - left) / bars.length;
+        const getCenterX = (index) => left + (index + 0.5) * columnWidth;
+        const barWidth = columnWidth * BAR_WIDTH_RATIO;
+        const labelInterval = Math.ceil(labelWidth / columnWidth);
         return bars.map((bar, index) => (
           <G key={index}>
             <Rect
-              x={scaleX(index)}
+              x={getCenterX(index) - barWidth / 2}
               y={scaleY(bar.value)}
               width={barWidth}
               height={bottom - scaleY(bar.value)}
@@ -37,12 +38,7 @@ export function BarChart({ bars, color = 'chartBar', ...frameProps }) {
               fill={bar.isHighlighted ? colors.primary : colors[color]}
             />
             {index % labelInterval === Math.floor(labelInterval / 2) && (
-              <ChartLabel
-                x={scaleX(index) + barWidth / 2}
-                y={labelY}
-                text={bar.label}
-                textAnchor="middle"
-              />
+              <ChartLabel x={getCenterX(index)} y={labelY} text={bar.label} textAnchor="middle" />
             )}
           </G>
         ));

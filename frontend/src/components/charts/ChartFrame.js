@@ -1,6 +1,7 @@
-import { scaleLinear } from 'd3-scale';
+import { ticks as listTicks, nice } from 'd3-array';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { interpolate } from 'react-native-reanimated';
 import { G, Line, Svg, Text as SvgText } from 'react-native-svg';
 
 import { isolateText } from '@/i18n';
@@ -41,10 +42,11 @@ export function ChartFrame({
   const [width, setWidth] = useState(0);
   const bottom = height - BOTTOM_MARGIN;
   const right = width - RIGHT_MARGIN;
-  const scaleY = scaleLinear(yDomain, [bottom, TOP_MARGIN]).nice(Y_TICK_COUNT);
-  const ticks = scaleY
-    .ticks(Y_TICK_COUNT)
-    .filter((tick) => !hasIntegerValues || Number.isInteger(tick));
+  const roundedDomain = nice(...yDomain, Y_TICK_COUNT);
+  const scaleY = (value) => interpolate(value, roundedDomain, [bottom, TOP_MARGIN]);
+  const ticks = listTicks(...roundedDomain, Y_TICK_COUNT).filter(
+    (tick) => !hasIntegerValues || Number.isInteger(tick),
+  );
   const left =
     Math.max(1, ...ticks.map((tick) => formatY(tick).length)) * LABEL_CHARACTER_WIDTH + LABEL_GAP;
 

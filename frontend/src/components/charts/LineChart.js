@@ -1,4 +1,4 @@
-import { scaleLinear } from 'd3-scale';
+import { interpolate } from 'react-native-reanimated';
 import { Circle, G, Polygon, Polyline } from 'react-native-svg';
 
 import { useTheme } from '@/theme';
@@ -37,7 +37,7 @@ export function LineChart({ series, bands = [], xDomain, xTicks, formatX, ...fra
   return (
     <ChartFrame yDomain={getExtent(points.map((point) => point.y))} {...frameProps}>
       {({ left, right, labelY, scaleY }) => {
-        const scaleX = scaleLinear([minX, maxX], [left + X_PADDING, right - X_PADDING]);
+        const scaleX = (x) => interpolate(x, [minX, maxX], [left + X_PADDING, right - X_PADDING]);
         const buildBandOutline = ({ lower, upper }) =>
           [...lower, ...[...upper].reverse()].map(({ x, y }) => [scaleX(x), scaleY(y)]).join(' ');
         return (

@@ -1,5 +1,3 @@
-import { scaleLinear } from 'd3-scale';
-
 import { calculateMeasurement, getMaxAgeDays, isCovered } from './zScores';
 
 const DAYS_PER_MONTH = 30.4375;
@@ -38,11 +36,11 @@ export function buildAgeAxis({ indicator, sex, ageDays }, points) {
 /** The part of each percentile curve that lies in `[startDays, endDays]`. */
 export function listPercentileCurves({ indicator, sex }, [startDays, endDays]) {
   if (!isCovered({ indicator, sex, ageDays: startDays })) return [];
-  const getAgeDays = scaleLinear(
-    [0, CURVE_SEGMENT_COUNT],
-    [startDays, Math.min(endDays, getMaxAgeDays(indicator, sex))],
+  const spanDays = Math.min(endDays, getMaxAgeDays(indicator, sex)) - startDays;
+  const ages = Array.from(
+    { length: CURVE_SEGMENT_COUNT + 1 },
+    (_, index) => startDays + spanDays * (index / CURVE_SEGMENT_COUNT),
   );
-  const ages = Array.from({ length: CURVE_SEGMENT_COUNT + 1 }, (_, index) => getAgeDays(index));
   return Object.entries(Z_BY_PERCENTILE).map(([percentile, z]) => ({
     percentile,
     points: ages.map((ageDays) => ({

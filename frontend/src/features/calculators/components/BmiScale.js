@@ -1,6 +1,6 @@
-import { scaleLinear } from 'd3-scale';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { interpolate } from 'react-native-reanimated';
 
 import { Row, Stack, Text } from '@/components';
 import { isolateText } from '@/i18n';
@@ -18,7 +18,7 @@ const MAX_LABEL_SCALE = 1.2;
 
 function calculateMarkerPercent({ bmi, category }) {
   const domain = [Math.max(category.min, SCALE_MIN), Math.min(category.max, SCALE_MAX)];
-  return scaleLinear(domain, [10, 90]).clamp(true)(bmi);
+  return interpolate(bmi, domain, [10, 90], 'clamp');
 }
 
 /** The four adult categories, with a marker at `result` when there is one. */

@@ -2,15 +2,7 @@ import Hash from 'lucide-react-native/icons/hash';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  Card,
-  DetailRow,
-  EmptyState,
-  FormScreen,
-  PasswordField,
-  TextField,
-} from '@/components';
+import { Button, Card, EmptyState, FormScreen, PasswordField, Text, TextField } from '@/components';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { showToast } from '@/services/toasts';
 import { newPasswordSchema, yup } from '@/utils/schemas';
@@ -71,7 +63,9 @@ export function ResetPasswordScreen({ navigation, route }) {
           title={t('reset.sentTitle')}
           message={t('reset.sentMessage')}
         />
-        <DetailRow label={t('common:fields.email')} value={email} />
+        <Text variant="smallStrong" isCentered>
+          {email}
+        </Text>
         <TextField
           form={form}
           name="code"

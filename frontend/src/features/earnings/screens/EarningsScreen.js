@@ -15,6 +15,7 @@ import {
   SegmentedControl,
   SkeletonList,
 } from '@/components';
+import { BOOKING_HORIZON_DAYS } from '@/features/schedules/api/scheduleQueries';
 import { addDaysToDate, getToday } from '@/utils/dates';
 
 import { useEarningsQuery, usePaidConsultationsQuery } from '../api/earningsQueries';
@@ -23,17 +24,15 @@ import { PaidConsultationCard } from '../components/PaidConsultationCard';
 import { formatPeriod } from '../formatEarnings';
 import { addPeriods, getPeriodStart, PERIODS } from '../periods';
 
-// A visit can be paid for this far ahead.
-const BOOKING_WINDOW_DAYS = 30;
-
 export function EarningsScreen() {
   const { t } = useTranslation('earnings');
   const [{ period, offset }, setSelection] = useState({ period: 'month', offset: 0 });
   const date = addPeriods(period, getPeriodStart(period, getToday()), offset);
   const earningsQuery = useEarningsQuery({ period, date });
   const consultationsQuery = usePaidConsultationsQuery({ period, date });
+  // A visit can be paid for this far ahead.
   const hasNextPeriod =
-    addPeriods(period, date, 1) <= addDaysToDate(getToday(), BOOKING_WINDOW_DAYS);
+    addPeriods(period, date, 1) <= addDaysToDate(getToday(), BOOKING_HORIZON_DAYS);
   // Without consultations, the list's own empty or failed state stands for the whole screen.
   const hasSummary = consultationsQuery.isLoading || consultationsQuery.data?.items.length > 0;
   const refetchAll = () => Promise.all([earningsQuery.refetch(), consultationsQuery.refetch()]);

@@ -10,22 +10,17 @@ import {
 } from '@/services/apiHooks';
 import { addDaysToDate, getToday, MINUTE_MS } from '@/utils/dates';
 
-const BOOKING_HORIZON_DAYS = 30;
+export const BOOKING_HORIZON_DAYS = 30;
 const MAX_DOCTOR_IDS_PER_REQUEST = 20;
 const OFFLINE_META = { offlineRoles: ['doctor'] };
 // No live update announces another patient's booking, or that a slot has become too near.
 const SLOT_QUERY_OPTIONS = { recordTypes: ['schedule', 'appointment'], refetchInterval: MINUTE_MS };
 
-export function useOpenSlotsQuery(doctorId, options = {}) {
-  const {
-    fromDate = getToday(),
-    toDate = addDaysToDate(getToday(), BOOKING_HORIZON_DAYS),
-    mode,
-  } = options;
+export function useOpenSlotsQuery(doctorId) {
+  const fromDate = getToday();
   return useApiQuery({
     path: `/doctors/${doctorId}/open-slots`,
-    params: { fromDate, toDate, mode },
-    enabled: Boolean(doctorId),
+    params: { fromDate, toDate: addDaysToDate(fromDate, BOOKING_HORIZON_DAYS) },
     ...SLOT_QUERY_OPTIONS,
   });
 }

@@ -20,11 +20,12 @@ function moveReminders(patient, medication, times) {
 }
 
 /** Adds a medication whose only daily dose is due in the current minute. */
-async function addDueMedication(patient) {
+async function addDueMedication(patient, overrides) {
   const pakistanTime = new Date(Date.now() + PAKISTAN_OFFSET_MS).toISOString();
   const medication = await addMedication(patient, {
     startDate: pakistanTime.slice(0, 10),
     schedule: { type: 'daily', amounts: { noon: 1 } },
+    ...overrides,
   });
   await moveReminders(patient, medication, { noon: pakistanTime.slice(11, 16) });
   return medication;

@@ -69,8 +69,8 @@ test('no medications', async ({ api, openApp }) => {
 });
 
 test('a due reminder without permission', async ({ api, openApp }) => {
-  const { patient } = await createLongNamedPrescription(api);
-  await addDueMedication(patient);
+  const patient = await api.createPatient();
+  await addDueMedication(patient, { drug: 'Metformin hydrochloride extended release' });
   const page = await openApp(patient);
   await page.evaluate(() => localStorage.setItem('preview:notificationPermission', 'denied'));
   await page.reload();

@@ -60,7 +60,7 @@ test("doctor's detail", async ({ api, openApp }) => {
   const page = await openApp(doctor);
   await openScreen(page, 'PrescriptionDetail', { prescriptionId: prescription.id });
   await captureScreen(page, 'prescriptions-detail-doctor');
-  await getButton(page, 'Discontinue Metformin 500 mg').click();
+  await page.getByRole('button', { name: /^Discontinue Metformin/ }).click();
   await captureScreen(page, 'prescriptions-discontinue');
   await getButton(page, 'Cancel').click();
   await getButton(page, 'Delete').click();

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Badge, Card, Row, Stack, Text } from '@/components';
 import { isolateText, isRtlLanguage } from '@/i18n';
 import { formatDate } from '@/i18n/format';
+import { useTheme } from '@/theme';
 import { toPakistanDate } from '@/utils/dates';
 
 import { formatCourseDates, formatDoseSchedule, formatMedicationName } from '../medicationText';
@@ -49,12 +50,15 @@ function EndOfCourseNote({ medication }) {
  */
 export function MedicationCard({ medication, isExpanded, onPress, children }) {
   const { t } = useTranslation('medications');
+  const { isLargeText } = useTheme();
   const { status, directions } = medication;
   return (
     <Card onPress={onPress}>
       <Stack gap="none">
-        <Row gap="xs" justify="space-between" wrap>
-          <Text variant="bodyStrong">{isolateText(formatMedicationName(medication))}</Text>
+        <Row gap="xs" align="flex-start" justify="space-between" wrap={isLargeText}>
+          <Text variant="bodyStrong" fill={!isLargeText}>
+            {isolateText(formatMedicationName(medication))}
+          </Text>
           {Boolean(status) && (
             <Badge label={t(`statuses.${status}`)} tone={TONE_BY_STATUS[status]} />
           )}

@@ -36,7 +36,7 @@ export function ReminderTimesSection({ medication }) {
     <>
       <SectionHeader title={t('reminderTimes.title')} />
       <Card>
-        <FieldRow minFieldWidth={140}>
+        <FieldRow minFieldWidth={136}>
           {periods.map((period) => (
             <DateTimeInput
               key={period}

@@ -5,6 +5,7 @@ import { Button, ConfirmSheet, Row } from '@/components';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { showToast } from '@/services/toasts';
+import { useTheme } from '@/theme';
 
 import { useOrderTransitionMutation } from '../api/orderQueries';
 import { getStatusKey } from '../orderLabels';
@@ -71,12 +72,19 @@ function AdvanceButton({ order, form, isDisabled }) {
 
 export function FulfilmentActions({ order, form, onReject }) {
   const { t } = useTranslation('orders');
+  const { isLargeText } = useTheme();
   // A new step's button takes the place of the old one, so it ignores a tap meant for that one.
   const step = [order.status, order.prescriptionVersion, order.acknowledgedVersion].join();
   const isNewStep = useDebouncedValue(step, DOUBLE_TAP_INTERVAL_MS) !== step;
   return (
     <Row gap="sm" align="stretch" wrap>
-      <Button size="large" variant="danger" label={t('reject.action')} onPress={onReject} />
+      <Button
+        size="large"
+        variant="danger"
+        label={t('reject.action')}
+        onPress={onReject}
+        fill={isLargeText}
+      />
       {needsAcknowledgement(order) ? (
         <AcknowledgeButton order={order} isDisabled={isNewStep} />
       ) : (

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Card, IconCircle, Row, Stack, Text } from '@/components';
 import { formatNumber } from '@/i18n/format';
-import { createStyles, spacing } from '@/theme';
+import { spacing, useTheme } from '@/theme';
 
 import { ORDER_STATUS_STYLES } from '../orderLabels';
 
@@ -16,13 +17,13 @@ const COUNT_FIELD_BY_STATUS = {
 /** Each tile selects its status. A dash stands for a count that has not loaded. */
 export function OrderCountTiles({ counts, onSelect }) {
   const { t } = useTranslation('orders');
-  const styles = useStyles();
+  const { isLargeText } = useTheme();
   return (
     <Row align="stretch" wrap>
       {Object.entries(COUNT_FIELD_BY_STATUS).map(([status, field]) => (
         <Card key={status} onPress={() => onSelect(status)} style={styles.tile}>
           <Row gap="sm">
-            <IconCircle {...ORDER_STATUS_STYLES[status]} />
+            {!isLargeText && <IconCircle {...ORDER_STATUS_STYLES[status]} />}
             <Stack gap="none" fill>
               <Text variant="heading">{counts ? formatNumber(counts[field]) : '–'}</Text>
               <Text variant="caption" color="secondary">
@@ -36,6 +37,6 @@ export function OrderCountTiles({ counts, onSelect }) {
   );
 }
 
-const useStyles = createStyles(({ isLargeText }) => ({
-  tile: { flexGrow: 1, flexBasis: isLargeText ? '100%' : '45%', paddingHorizontal: spacing.md },
-}));
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, flexBasis: '45%', paddingHorizontal: spacing.md },
+});

@@ -13,6 +13,7 @@ import { getToday } from '@/utils/dates';
 
 import { ExpandedItem, CollapsedItem } from './ItemEditor';
 import { NotesAndRefillsCard } from './NotesAndRefillsCard';
+import { RepeatButton } from './RepeatButton';
 import { ReviewSheet } from './ReviewSheet';
 import { SafetyCheckProvider } from './SafetyCheckProvider';
 import { useSavePrescriptionMutation } from '../../api/prescriptionQueries';
@@ -114,17 +115,7 @@ export function PrescriptionEditor({
       <Screen
         title={title}
         scrollRef={scrollRef}
-        action={
-          repeatable &&
-          !hasRepeated && (
-            <Button
-              variant="link"
-              size="small"
-              label={t('editor.repeatLast')}
-              onPress={repeatLast}
-            />
-          )
-        }
+        action={repeatable && !hasRepeated && <RepeatButton onPress={repeatLast} />}
         footer={
           <Button
             size="large"

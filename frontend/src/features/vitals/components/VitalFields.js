@@ -11,6 +11,7 @@ import {
   SegmentedField,
 } from '@/components';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useTheme } from '@/theme';
 import { getToday } from '@/utils/dates';
 
 import { getVitalFormValues, toVitalRequest, vitalSchema } from '../vitalForm';
@@ -114,6 +115,8 @@ function TakenAtFields({ form }) {
 
 function ValueFields({ form, type, unit }) {
   const { t } = useTranslation('vitals');
+  // At a large font scale, a half-width field has no room for both the number and its unit.
+  const pressureUnit = useTheme().isLargeText ? undefined : unit;
   if (unit === 'in') return <FeetAndInchesFields form={form} />;
   if (type !== 'bp')
     return (
@@ -125,11 +128,17 @@ function ValueFields({ form, type, unit }) {
         form={form}
         name="value"
         label={t('fields.systolic')}
-        unit={unit}
+        unit={pressureUnit}
         nextField="diastolic"
         fill
       />
-      <NumberField form={form} name="diastolic" label={t('fields.diastolic')} unit={unit} fill />
+      <NumberField
+        form={form}
+        name="diastolic"
+        label={t('fields.diastolic')}
+        unit={pressureUnit}
+        fill
+      />
     </Row>
   );
 }

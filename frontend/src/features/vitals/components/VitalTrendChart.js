@@ -11,6 +11,14 @@ import { convertToChartUnit } from '../vitalTrend';
 import { formatUnit, formatVital } from '../vitalTypes';
 
 export const TREND_CHART_HEIGHT = 180;
+const LABEL_MARGIN_RATIO = 0.2;
+
+/** Extends below the lowest point, so that the diastolic label clears the date axis. */
+function calculatePressureDomain(vitals) {
+  const min = Math.min(...vitals.map((vital) => vital.diastolic));
+  const max = Math.max(...vitals.map((vital) => vital.value));
+  return [min - (max - min) * LABEL_MARGIN_RATIO, max];
+}
 
 function formatAxisDate(time, period) {
   const date = toPakistanDate(time);
@@ -62,6 +70,7 @@ export function VitalTrendChart({ trend, period }) {
         series={series}
         xDomain={[Date.parse(trend.from), Date.parse(trend.to)]}
         formatX={(time) => formatAxisDate(time, period)}
+        {...(type === 'bp' && { yDomain: calculatePressureDomain(vitals) })}
       />
       {notes.length > 0 && (
         <Text variant="caption" color="secondary">

@@ -96,5 +96,5 @@ export function DoseRow({ dose, now }) {
 
 const useStyles = createStyles(({ isLargeText }) => ({
   summary: { flexGrow: 1, flexBasis: isLargeText ? '100%' : 0 },
-  takeButton: isLargeText ? { flexGrow: 1, marginBottom: spacing.md } : {},
+  takeButton: isLargeText ? { flexGrow: 1, marginBottom: spacing.md } : { marginStart: spacing.sm },
 }));

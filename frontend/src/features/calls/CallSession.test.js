@@ -128,6 +128,15 @@ test('fails and tries again when a connection stays new for 15 seconds', async (
   expect(patient.connections).toHaveLength(2);
 });
 
+test('keeps an attempt that has been connecting for 25 seconds', async () => {
+  const participants = [await joinAs('patient'), await joinAs('doctor')];
+  participants.forEach(({ connections }) => connections[0].setConnectionState('connecting'));
+
+  await jest.advanceTimersByTimeAsync(25_000);
+
+  expect(participants.map(({ state }) => state.status)).toEqual(['connecting', 'connecting']);
+});
+
 test('returns to the waiting room when the other participant leaves', async () => {
   const { patient, doctor } = await connectCall();
 

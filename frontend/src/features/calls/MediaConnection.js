@@ -1,7 +1,9 @@
 import { isConnectionPoor, summarizeStats } from './connectionQuality';
 
 // A rejected TURN credential leaves connectionState at `new`, so the attempt needs a timeout.
-const CONNECT_TIMEOUT_MS = 15_000;
+const NEW_TIMEOUT_MS = 15_000;
+// ICE and DTLS need several round trips, which take seconds each on a slow link.
+const CONNECTING_TIMEOUT_MS = 30_000;
 const DISCONNECTED_TIMEOUT_MS = 4000;
 
 /** One attempt at an `RTCPeerConnection`. It is never restarted: a failed one is replaced. */
@@ -24,7 +26,7 @@ export class MediaConnection {
     peerConnection.ontrack = ({ streams }) => listener.onRemoteStream(streams[0]);
     peerConnection.onicecandidate = ({ candidate }) => this.#sendCandidate(candidate);
     peerConnection.onconnectionstatechange = () => this.#handleStateChange();
-    this.#scheduleFailure(CONNECT_TIMEOUT_MS);
+    this.#scheduleFailure(NEW_TIMEOUT_MS);
   }
 
   sendOffer() {
@@ -95,7 +97,9 @@ export class MediaConnection {
 
   #handleStateChange() {
     const state = this.#peerConnection.connectionState;
-    if (state === 'connected') {
+    if (state === 'connecting') {
+      this.#scheduleFailure(CONNECTING_TIMEOUT_MS);
+    } else if (state === 'connected') {
       clearTimeout(this.#failureTimeout);
       this.hasConnected = true;
       this.#listener.onConnectedChange(true);

@@ -5,11 +5,13 @@ import { formatSpecialist } from '@/features/doctors/labels';
 import { formatAgeAndSex } from '@/features/patients/formatPatient';
 import { formatDoctorName, joinDetails } from '@/i18n/format';
 import { useCurrentUser } from '@/services/currentUser';
+import { useTheme } from '@/theme';
 
 /** The other participant: the doctor for a patient account, and the patient for a doctor. */
 export function CounterpartItem({ appointment, avatarSize, ...listItemProps }) {
   const { t } = useTranslation('appointments');
   const user = useCurrentUser();
+  const { isLargeText } = useTheme();
   const { doctor, patient, patientId } = appointment;
   const isDoctor = user.role === 'doctor';
   const doctorDetails = joinDetails(
@@ -19,7 +21,10 @@ export function CounterpartItem({ appointment, avatarSize, ...listItemProps }) {
   return (
     <ListItem
       isFlush
-      leading={<Avatar name={isDoctor ? patient.name : doctor.name} size={avatarSize} />}
+      // Beside an avatar, large text breaks inside a long specialty.
+      leading={
+        !isLargeText && <Avatar name={isDoctor ? patient.name : doctor.name} size={avatarSize} />
+      }
       title={isDoctor ? patient.name : formatDoctorName(doctor.name)}
       subtitle={isDoctor ? formatAgeAndSex(patient) : doctorDetails}
       {...listItemProps}

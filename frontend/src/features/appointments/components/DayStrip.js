@@ -1,15 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components';
 import { formatDateWithWeekday, formatWeekday, joinList } from '@/i18n/format';
-import { spacing } from '@/theme';
+import { spacing, useTheme } from '@/theme';
 import { getToday, getWeekday } from '@/utils/dates';
 
 import { OptionTile } from './OptionTile';
 
 const TILE_WIDTH = 70;
+const LARGE_TEXT_TILE_WIDTH = 120;
 
 function DayTile({ day, isSelected, width, onPress }) {
   const { t } = useTranslation('appointments');
@@ -42,7 +43,7 @@ function DayTile({ day, isSelected, width, onPress }) {
 /** A scrolling choice among the result of `groupSlotsByDay`. */
 export function DayStrip({ days, value, onChange }) {
   const { t } = useTranslation('appointments');
-  const tileWidth = TILE_WIDTH * Math.max(1, useWindowDimensions().fontScale);
+  const tileWidth = useTheme().isLargeText ? LARGE_TEXT_TILE_WIDTH : TILE_WIDTH;
   const itemLength = tileWidth + spacing.sm;
   const [initialIndex] = useState(() =>
     Math.max(0, days.findIndex(({ date }) => date === value) - 1),

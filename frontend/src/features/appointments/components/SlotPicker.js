@@ -19,7 +19,7 @@ import {
   Text,
 } from '@/components';
 import { formatMonth, formatTime } from '@/i18n/format';
-import { spacing } from '@/theme';
+import { spacing, useTheme } from '@/theme';
 
 import { DayStrip } from './DayStrip';
 import { OptionTile } from './OptionTile';
@@ -28,12 +28,11 @@ import { formatLocalTime } from '../formatAppointment';
 import { groupSlotsByPeriod } from '../slotGroups';
 
 const PERIOD_ICONS = { earlyMorning: Moon, morning: Sunrise, afternoon: Sun, evening: Sunset };
-const LARGE_FONT_SCALE = 1.3;
 
 function PeriodSlots({ period, selection }) {
   const { t } = useTranslation('appointments');
-  const { width: windowWidth, fontScale } = useWindowDimensions();
-  const columnCount = fontScale > LARGE_FONT_SCALE ? 2 : 3;
+  const { width: windowWidth } = useWindowDimensions();
+  const columnCount = useTheme().isLargeText ? 2 : 3;
   const width = Math.floor((windowWidth - 2 * spacing.lg + spacing.sm) / columnCount - spacing.sm);
   const label = t(`slots.periods.${period.name}`);
   return (

@@ -11,7 +11,6 @@ import {
   Notice,
   NumberField,
   QueryScreen,
-  Row,
   SkeletonForm,
   SwitchRow,
   TextField,
@@ -66,23 +65,14 @@ function PlanForm({ plan: { id, isRetired, ...details } }) {
           autoCapitalize="words"
           nextField="pricePkr"
         />
-        <Row align="flex-start">
-          <NumberField
-            fill
-            form={form}
-            name="pricePkr"
-            label={t('editor.price')}
-            inputMode="numeric"
-            nextField="periodDays"
-          />
-          <NumberField
-            fill
-            form={form}
-            name="periodDays"
-            label={t('editor.period')}
-            inputMode="numeric"
-          />
-        </Row>
+        <NumberField
+          form={form}
+          name="pricePkr"
+          label={t('editor.price')}
+          inputMode="numeric"
+          nextField="periodDays"
+        />
+        <NumberField form={form} name="periodDays" label={t('editor.period')} inputMode="numeric" />
       </Card>
       <ListCard>
         <SwitchField

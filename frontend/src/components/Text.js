@@ -60,7 +60,7 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   centered: { textAlign: 'center' },
   fill: { flex: 1 },
 });

@@ -36,7 +36,7 @@ export function LineChart({ series, bands = [], xDomain, xTicks, formatX, ...fra
 
   return (
     <ChartFrame yDomain={getExtent(points.map((point) => point.y))} {...frameProps}>
-      {({ left, right, labelY, scaleY }) => {
+      {({ left, right, bottom, labelY, scaleY }) => {
         const scaleX = (x) => interpolate(x, [minX, maxX], [left + X_PADDING, right - X_PADDING]);
         const buildBandOutline = ({ lower, upper }) =>
           [...lower, ...[...upper].reverse()].map(({ x, y }) => [scaleX(x), scaleY(y)]).join(' ');
@@ -60,7 +60,7 @@ export function LineChart({ series, bands = [], xDomain, xTicks, formatX, ...fra
               />
             ))}
             {series.map((entry, index) => (
-              <Series key={index} scaleX={scaleX} scaleY={scaleY} {...entry} />
+              <Series key={index} scaleX={scaleX} scaleY={scaleY} bottom={bottom} {...entry} />
             ))}
           </G>
         );
@@ -69,14 +69,20 @@ export function LineChart({ series, bands = [], xDomain, xTicks, formatX, ...fra
   );
 }
 
-function Series({ points, color = 'primary', label, isReference, scaleX, scaleY }) {
+/** On the side that the line does not come from, unless the label would cover the x axis. */
+function calculateLabelY(positions, bottom) {
+  const [, lastY] = positions.at(-1);
+  const [, earlierY] = positions[Math.floor(positions.length * 0.7)];
+  const belowY = lastY + 18;
+  return earlierY < lastY && belowY <= bottom ? belowY : Math.min(earlierY, lastY) - 10;
+}
+
+function Series({ points, color = 'primary', label, isReference, scaleX, scaleY, bottom }) {
   const { colors } = useTheme();
   if (points.length === 0) return null;
   const positions = points.map((point) => [scaleX(point.x), scaleY(point.y)]);
   const [lastX, lastY] = positions[positions.length - 1];
-  // The label goes on the side that the line does not come from.
-  const isFalling = positions[Math.floor(positions.length * 0.7)][1] < lastY;
-  const labelOffset = isReference ? -3 : isFalling ? 18 : -10;
+  const labelY = isReference ? lastY - 3 : calculateLabelY(positions, bottom);
   const markedPositions = isReference || points.length > MAX_MARKED_POINTS ? [] : positions;
   return (
     <G>
@@ -100,12 +106,7 @@ function Series({ points, color = 'primary', label, isReference, scaleX, scaleY 
         />
       ))}
       {Boolean(label) && (
-        <ChartLabel
-          x={lastX + X_PADDING}
-          y={Math.max(10, lastY + labelOffset)}
-          text={label}
-          textAnchor="end"
-        />
+        <ChartLabel x={lastX + X_PADDING} y={Math.max(10, labelY)} text={label} textAnchor="end" />
       )}
     </G>
   );

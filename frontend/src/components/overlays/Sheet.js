@@ -19,7 +19,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles, radius, spacing } from '@/theme';
+import { createStyles, MAX_HEADER_FONT_SCALE, radius, spacing } from '@/theme';
 
 import { IconButton } from '../IconButton';
 import { Row, Stack } from '../Stack';
@@ -134,7 +134,12 @@ function SheetPanel({ isOpen, onClose, title, footer, children }) {
       >
         <GestureDetector gesture={dragGesture}>
           <Row collapsable={false} style={styles.header}>
-            <Text role="heading" variant="heading" fill>
+            <Text
+              role="heading"
+              variant="heading"
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              fill
+            >
               {title}
             </Text>
             <IconButton icon={X} label={t('actions.close')} onPress={onClose} />

@@ -6,15 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles, spacing, useTheme } from '@/theme';
+import { createStyles, MAX_HEADER_FONT_SCALE, spacing, useTheme } from '@/theme';
 
 import { IconButton } from '../IconButton';
 import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
 import { useIsTabScreen } from './useBottomInset';
-
-// The header does not scroll, so it must leave room for the content.
-const MAX_FONT_SCALE = 1.4;
 
 export function ScreenHeader({ title, subtitle, leading, action, onBack }) {
   const { t } = useTranslation();
@@ -41,7 +38,7 @@ export function ScreenHeader({ title, subtitle, leading, action, onBack }) {
             role="heading"
             variant={isTabScreen ? 'title' : 'heading'}
             numberOfLines={2}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           >
             {title}
           </Text>
@@ -50,7 +47,7 @@ export function ScreenHeader({ title, subtitle, leading, action, onBack }) {
               variant="small"
               color="secondary"
               numberOfLines={1}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             >
               {subtitle}
             </Text>

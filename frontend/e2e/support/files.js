@@ -1,5 +1,5 @@
 const { getButton } = require('./actions');
-const { SAMPLE_IMAGE, SAMPLE_LICENCE, SAMPLE_PDF } = require('../../dev/testData/files');
+const { SAMPLE_IMAGE, SAMPLE_PDF } = require('../../dev/testData/files');
 
 /** `file` is `{ name, mimeType, buffer }`, or an array of those. */
 async function attachFile(
@@ -12,4 +12,4 @@ async function attachFile(
   await (await fileChooser).setFiles(file);
 }
 
-module.exports = { attachFile, SAMPLE_IMAGE, SAMPLE_LICENCE, SAMPLE_PDF };
+module.exports = { attachFile, SAMPLE_IMAGE, SAMPLE_PDF };

@@ -11,7 +11,7 @@ const REQUEST_TIMEOUT_MS = 15_000;
 /** Rejects with an `ApiError`. */
 export const apiClient = create({ timeout: REQUEST_TIMEOUT_MS });
 
-export function getAuthorizationHeader() {
+function getAuthorizationHeader() {
   const { token } = useSession.getState();
   return token ? `Bearer ${token}` : undefined;
 }

@@ -8,7 +8,7 @@ import { useRef } from 'react';
 
 import { apiClient } from './apiClient';
 import { getErrorMessage } from './apiError';
-import { invalidateRecordTypes, queryClient } from './queryClient';
+import { invalidateRecordTypes } from './queryClient';
 import { dismissErrorToast, showToast } from './toasts';
 
 /** Search terms that must stay out of the URL go in `body`, which makes the request a POST. */
@@ -89,35 +89,4 @@ export function useApiMutation({
       if (!hasInlineError) showToast(getErrorMessage(error), 'danger');
     },
   });
-}
-
-/** Shows the reply to a write at once: on a slow link, the refetch takes another round trip. */
-export function storeRecord(path, data) {
-  queryClient.setQueryData(buildQueryOptions({ path }).queryKey, data);
-}
-
-/** Like `storeRecord`, for a change to the loaded records of `path`, whatever their params. */
-export function updateCachedRecord(path, updateRecord) {
-  queryClient.setQueriesData(
-    { queryKey: ['record', path] },
-    (record) => record && updateRecord(record),
-  );
-}
-
-/** A record that a mounted list already shows. */
-export function findListedRecord(path, id) {
-  return queryClient
-    .getQueriesData({ queryKey: ['list', path], type: 'active' })
-    .flatMap(([, data]) => data?.pages ?? [])
-    .flatMap((page) => page.items)
-    .find((item) => item.id === id);
-}
-
-/** Takes the records that a write has settled out of the lists of `path`, before their refetch. */
-export function removeListedRecords(path, isRemoved) {
-  const filterPage = (page) => ({ ...page, items: page.items.filter((item) => !isRemoved(item)) });
-  queryClient.setQueriesData(
-    { queryKey: ['list', path] },
-    (data) => data && { ...data, pages: data.pages.map(filterPage) },
-  );
 }

@@ -1,4 +1,5 @@
-import { removeListedRecords, useApiListQuery, useApiMutation } from '@/services/apiHooks';
+import { useApiListQuery, useApiMutation } from '@/services/apiHooks';
+import { removeListedRecords } from '@/services/recordCache';
 
 export function useAppointmentReportsQuery() {
   return useApiListQuery({ path: '/admin/appointment-reports', recordTypes: ['appointment'] });

@@ -1,4 +1,5 @@
-import { updateCachedRecord, useApiMutation, useApiQuery } from '@/services/apiHooks';
+import { useApiMutation, useApiQuery } from '@/services/apiHooks';
+import { updateCachedRecord } from '@/services/recordCache';
 
 const getSummaryPath = (patientId) => `/patients/${patientId}/allergy-summary`;
 

@@ -1,4 +1,5 @@
-import { storeRecord, useApiMutation, useApiQuery } from '@/services/apiHooks';
+import { useApiMutation, useApiQuery } from '@/services/apiHooks';
+import { storeRecord } from '@/services/recordCache';
 
 export function useAppVersionQuery(options) {
   return useApiQuery({ path: '/app-version', recordTypes: ['app_version'], ...options });

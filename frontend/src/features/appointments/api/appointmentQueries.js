@@ -1,10 +1,5 @@
-import {
-  findListedRecord,
-  storeRecord,
-  useApiListQuery,
-  useApiMutation,
-  useApiQuery,
-} from '@/services/apiHooks';
+import { useApiListQuery, useApiMutation, useApiQuery } from '@/services/apiHooks';
+import { findListedRecord, storeRecord } from '@/services/recordCache';
 
 const QUERY_OPTIONS = {
   recordTypes: ['appointment', 'patient'],

@@ -1,10 +1,5 @@
-import {
-  removeListedRecords,
-  storeRecord,
-  useApiListQuery,
-  useApiMutation,
-  useApiQuery,
-} from '@/services/apiHooks';
+import { useApiListQuery, useApiMutation, useApiQuery } from '@/services/apiHooks';
+import { removeListedRecords, storeRecord } from '@/services/recordCache';
 
 const OWN_REQUEST_PATH = '/me/deletion-request';
 const RECORD_TYPES = ['deletion_request'];

@@ -1,10 +1,5 @@
-import {
-  removeListedRecords,
-  storeRecord,
-  useApiListQuery,
-  useApiMutation,
-  useApiQuery,
-} from '@/services/apiHooks';
+import { useApiListQuery, useApiMutation, useApiQuery } from '@/services/apiHooks';
+import { removeListedRecords, storeRecord } from '@/services/recordCache';
 
 const RECORD_TYPES = ['feed_post'];
 

@@ -1,6 +1,7 @@
 import { getVisibleData } from '@/components';
 import { useVitalsQuery } from '@/features/vitals/api/vitalQueries';
-import { updateCachedRecord, useApiMutation, useApiQuery } from '@/services/apiHooks';
+import { useApiMutation, useApiQuery } from '@/services/apiHooks';
+import { updateCachedRecord } from '@/services/recordCache';
 
 import { convertVitalsToEntries } from '../vitalEntries';
 

@@ -1,11 +1,5 @@
-import {
-  findListedRecord,
-  storeRecord,
-  updateCachedRecord,
-  useApiListQuery,
-  useApiMutation,
-  useApiQuery,
-} from '@/services/apiHooks';
+import { useApiListQuery, useApiMutation, useApiQuery } from '@/services/apiHooks';
+import { findListedRecord, storeRecord, updateCachedRecord } from '@/services/recordCache';
 import { getNow } from '@/utils/clock';
 
 const recordTypes = ['medication'];

@@ -1,9 +1,5 @@
-import {
-  updateCachedRecord,
-  useApiListQuery,
-  useApiMutation,
-  useApiQuery,
-} from '@/services/apiHooks';
+import { useApiListQuery, useApiMutation, useApiQuery } from '@/services/apiHooks';
+import { updateCachedRecord } from '@/services/recordCache';
 
 const recordTypes = ['order'];
 const listMeta = { offlineRoles: ['patient', 'pharmacist'] };

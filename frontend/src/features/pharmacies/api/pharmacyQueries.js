@@ -1,4 +1,5 @@
-import { storeRecord, useApiListQuery, useApiMutation, useApiQuery } from '@/services/apiHooks';
+import { useApiListQuery, useApiMutation, useApiQuery } from '@/services/apiHooks';
+import { storeRecord } from '@/services/recordCache';
 
 const OWN_PHARMACY_PATH = '/me/pharmacy-profile';
 

@@ -1,7 +1,8 @@
 import { keepPreviousData } from '@tanstack/react-query';
 
-import { storeRecord, useApiListQuery, useApiMutation, useApiQuery } from '@/services/apiHooks';
+import { useApiListQuery, useApiMutation, useApiQuery } from '@/services/apiHooks';
 import { useCurrentUser } from '@/services/currentUser';
+import { storeRecord } from '@/services/recordCache';
 
 const CHANGED_RECORD_TYPES = ['prescription', 'medication'];
 const meta = { offlineRoles: ['patient'] };

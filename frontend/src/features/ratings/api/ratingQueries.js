@@ -1,4 +1,5 @@
-import { storeRecord, useApiMutation, useApiQuery } from '@/services/apiHooks';
+import { useApiMutation, useApiQuery } from '@/services/apiHooks';
+import { storeRecord } from '@/services/recordCache';
 
 export function useRatingQuery(appointmentId) {
   return useApiQuery({

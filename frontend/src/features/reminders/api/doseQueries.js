@@ -1,4 +1,5 @@
-import { updateCachedRecord, useApiMutation, useApiQuery } from '@/services/apiHooks';
+import { useApiMutation, useApiQuery } from '@/services/apiHooks';
+import { updateCachedRecord } from '@/services/recordCache';
 import { getToday } from '@/utils/dates';
 
 import { setDoseStatus } from '../doseLog';

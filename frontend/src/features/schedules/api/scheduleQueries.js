@@ -2,12 +2,11 @@ import { useQueries } from '@tanstack/react-query';
 
 import {
   buildQueryOptions,
-  removeListedRecords,
-  storeRecord,
   useApiListQuery,
   useApiMutation,
   useApiQuery,
 } from '@/services/apiHooks';
+import { removeListedRecords, storeRecord } from '@/services/recordCache';
 import { addDaysToDate, getToday, MINUTE_MS } from '@/utils/dates';
 
 export const BOOKING_HORIZON_DAYS = 30;

@@ -1,10 +1,5 @@
-import {
-  removeListedRecords,
-  storeRecord,
-  useApiListQuery,
-  useApiMutation,
-  useApiQuery,
-} from '@/services/apiHooks';
+import { useApiListQuery, useApiMutation, useApiQuery } from '@/services/apiHooks';
+import { removeListedRecords, storeRecord } from '@/services/recordCache';
 
 // Suspending or deleting a user also takes their submission out of the queue.
 const RECORD_TYPES = ['verification', 'user'];

@@ -61,9 +61,9 @@ CREATE TABLE doctor_profiles (
         ON UPDATE CASCADE
 ) CHARACTER SET utf8mb4 COLLATE utf8mb4_unicode_ci;
 
--- Each word of a doctor's verified name, and its phonetic key.
+-- The words of a doctor's verified name and their phonetic keys, alone and in pairs.
 CREATE TABLE doctor_search_terms (
-    term VARCHAR(32) NOT NULL,
+    term VARCHAR(65) NOT NULL,
     doctor_id BINARY(16) NOT NULL,
     PRIMARY KEY (term, doctor_id),
     FOREIGN KEY (doctor_id) REFERENCES users (id)

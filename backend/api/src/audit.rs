@@ -1,6 +1,7 @@
 //! The audit writer. An entry names who did what to which record, and holds no clinical content.
 
 use serde::{Deserialize, Serialize};
+use sqlx::QueryBuilder;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -55,21 +56,35 @@ impl NewAuditEntry {
 }
 
 pub async fn write_audit_entry(context: &mut Context, entry: NewAuditEntry) -> ApiResult<()> {
-    sqlx::query!(
+    write_audit_entries(context, &[entry]).await
+}
+
+pub async fn write_audit_entries(
+    context: &mut Context,
+    entries: &[NewAuditEntry],
+) -> ApiResult<()> {
+    if entries.is_empty() {
+        return Ok(());
+    }
+    let now = context.now();
+    QueryBuilder::new(
         "INSERT INTO audit_entries
             (id, actor_id, action, target_type, target_id, patient_id, is_denied, reason,
-             created_at)
-         VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)",
-        Uuid::now_v7(),
-        entry.actor_id,
-        entry.action,
-        entry.target_type,
-        entry.target_id,
-        entry.patient_id,
-        entry.is_denied,
-        entry.reason,
-        context.now(),
+             created_at) ",
     )
+    .push_values(entries, |mut values, entry| {
+        values
+            .push_bind(Uuid::now_v7())
+            .push_bind(entry.actor_id)
+            .push_bind(entry.action)
+            .push_bind(entry.target_type)
+            .push_bind(entry.target_id)
+            .push_bind(entry.patient_id)
+            .push_bind(entry.is_denied)
+            .push_bind(&entry.reason)
+            .push_bind(now);
+    })
+    .build()
     .execute(context.connection())
     .await?;
     Ok(())

@@ -41,8 +41,12 @@ impl AuthoredTable {
             .bind(record_id)
             .bind(patient_id)
             .fetch_optional(context.connection())
-            .await?
-            .ok_or_else(|| ApiError::not_found(record_type, record_id))?;
+            .await?;
+        let Some(author_id) = author_id else {
+            // A user without access must not learn which records exist.
+            authorize_patient_access(context, user, patient_id, action, record_type).await?;
+            return Err(ApiError::not_found(record_type, record_id));
+        };
         authorize_record_change(context, user, patient_id, author_id, action, record_type).await
     }
 }

@@ -4,9 +4,10 @@ mod context;
 mod idempotency;
 mod transaction;
 
-use std::time::Duration;
+use std::{io, time::Duration};
 
-use sqlx::{Executor, MySqlPool, migrate::Migrator, mysql::MySqlPoolOptions};
+use sqlx::{Connection, Executor, MySqlPool, migrate::Migrator, mysql::MySqlPoolOptions};
+use tokio::time::timeout;
 
 pub use context::Context;
 pub use idempotency::{IdempotencyKey, delete_expired_idempotency_keys};
@@ -17,6 +18,8 @@ pub static MIGRATOR: Migrator = sqlx::migrate!("../migrations");
 const MAX_CONNECTIONS: u32 = 32;
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(5);
 const MAX_IDLE_WITHOUT_PING: Duration = Duration::from_secs(1);
+/// After a failover, an idle connection may never answer.
+const PING_TIMEOUT: Duration = Duration::from_millis(250);
 
 pub async fn connect_pool(database_url: &str) -> sqlx::Result<MySqlPool> {
     MySqlPoolOptions::new()
@@ -27,7 +30,9 @@ pub async fn connect_pool(database_url: &str) -> sqlx::Result<MySqlPool> {
         .before_acquire(|connection, metadata| {
             Box::pin(async move {
                 if metadata.idle_for > MAX_IDLE_WITHOUT_PING {
-                    sqlx::Connection::ping(connection).await?;
+                    timeout(PING_TIMEOUT, connection.ping())
+                        .await
+                        .map_err(io::Error::from)??;
                 }
                 Ok(true)
             })

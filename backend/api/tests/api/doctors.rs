@@ -110,9 +110,19 @@ async fn name_search_accepts_other_spellings_and_urdu_script() {
 }
 
 #[tokio::test]
+async fn name_search_accepts_an_initial() {
+    assert_queries_find(&["M. Anwar", "anwar m"], &[MEHWISH]).await;
+}
+
+#[tokio::test]
+async fn name_search_needs_every_word_to_match() {
+    assert_queries_find(&["Mehwish Qureshi", "Mehwish Anwar Khattak"], &[]).await;
+}
+
+#[tokio::test]
 async fn name_search_with_a_common_prefix_lists_only_its_matches() {
     let (app, patient) = start_search_app().await;
-    for number in 0..200 {
+    for number in 0..250 {
         sqlx::query(
             "INSERT INTO doctor_search_terms (term, doctor_id)
              SELECT ?, user_id FROM doctor_profiles WHERE account_name = ?",

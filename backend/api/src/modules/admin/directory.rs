@@ -74,9 +74,11 @@ async fn search_users(
         .ok()
         .filter(|_| !query.contains(char::is_alphabetic));
     let name_pattern = build_prefix_pattern(&users::normalize_name(&query, Role::Doctor));
+    // An index intersection would read and sort every user of a role.
     let users = sqlx::query_as!(
         UserSummary,
-        "SELECT id, role AS `role: Role`, status AS `status: UserStatus`, name, email FROM users
+        "SELECT /*+ SET_VAR(optimizer_switch = 'index_merge_intersection=off') */
+                id, role AS `role: Role`, status AS `status: UserStatus`, name, email FROM users
          WHERE id < ? AND status <> 'deleted'
             AND (name LIKE ? OR name_from_second_word LIKE ? OR name_last_word LIKE ?
                 OR email LIKE ? OR phone = ?)

@@ -104,12 +104,12 @@ pub async fn insert_appointment(
     Ok(())
 }
 
-/// Also expires the hold's payment.
+/// Also expires the hold's payment, unless that arrived and is being refunded.
 pub async fn cancel_replaced_hold(context: &mut Context, id: Uuid) -> ApiResult<()> {
     sqlx::query!(
         "UPDATE appointments JOIN payments ON payments.id = payment_id
          SET appointments.status = 'cancelled', cancellation_reason = 'hold_replaced',
-             payments.status = 'expired'
+             payments.status = IF(payments.status = 'pending', 'expired', payments.status)
          WHERE appointments.id = ?",
         id,
     )

@@ -2,6 +2,7 @@
 
 mod enums;
 mod models;
+mod name_filter;
 mod repository;
 mod routes;
 mod search;

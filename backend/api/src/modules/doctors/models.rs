@@ -97,7 +97,8 @@ pub struct DoctorSearchQuery {
     pub max_fee: Option<u32>,
     #[param(inline)]
     pub sort: Option<DoctorSort>,
-    /// Adds `totalCount` to the first page. Counting stops at 100.
+    /// Adds `totalCount` to the first page. Counting stops at 100. A search by name has one only
+    /// when its matches fit the page.
     pub include_total_count: Option<bool>,
 }
 

@@ -1,4 +1,5 @@
 use serde_json::json;
+use sqlx::QueryBuilder;
 use uuid::Uuid;
 
 use super::{
@@ -112,15 +113,16 @@ pub async fn replace_search_terms(
     )
     .execute(transaction.connection())
     .await?;
-    for term in terms {
-        sqlx::query!(
-            "INSERT INTO doctor_search_terms (term, doctor_id) VALUES (?, ?)",
-            term,
-            doctor_id,
-        )
+    if terms.is_empty() {
+        return Ok(());
+    }
+    QueryBuilder::new("INSERT INTO doctor_search_terms (term, doctor_id) ")
+        .push_values(terms, |mut values, term| {
+            values.push_bind(term).push_bind(doctor_id);
+        })
+        .build()
         .execute(transaction.connection())
         .await?;
-    }
     Ok(())
 }
 

@@ -7,7 +7,7 @@ use uuid::Uuid;
 use super::{
     enums::VisitMode,
     models::{DoctorSearchQuery, DoctorSummary, calculate_average_rating, list_offered_modes},
-    search_terms::build_phonetic_key,
+    name_filter::NameFilter,
     search_text::{SearchText, parse_search_text},
     sort_order::{SortOrder, get_fee_column, get_sort_order},
 };
@@ -19,14 +19,11 @@ use crate::{
 
 /// An exact count would read every matching row.
 const MAX_TOTAL_COUNT: u32 = 100;
-/// From this many matching terms, reading profiles in sort order until the page is full costs
-/// less than reading and sorting every match.
-const COMMON_NAME_TERM_COUNT: u32 = 150;
 
 struct Search<'a> {
     query: &'a DoctorSearchQuery,
     text: SearchText,
-    has_rare_name: bool,
+    name: NameFilter,
 }
 
 struct SearchRow {
@@ -42,31 +39,19 @@ pub async fn search_doctors(
     let text = parse_search_text(query.query.as_deref().unwrap_or_default());
     let search = Search {
         query,
-        has_rare_name: has_rare_word(context, &text.name_words).await?,
+        name: NameFilter::from_words(context, &text.name_words).await?,
         text,
     };
     let rows = list_matches(context, &search, page_query).await?;
     let mut page = Page::from_rows(rows, page_query, |row| (row.sort_value, row.doctor.id));
     if query.include_total_count == Some(true) && page_query.cursor.is_none() {
-        page.total_count = Some(match page.next_cursor {
-            Some(_) => count_matches(context, &search).await?,
-            None => page.items.len() as i64,
-        });
-    }
-    page.try_map(|row| Ok(row.doctor))
-}
-
-async fn has_rare_word(context: &mut Context, name_words: &[String]) -> ApiResult<bool> {
-    for word in name_words {
-        let mut sql = QueryBuilder::new("SELECT 1");
-        push_matching_terms(&mut sql, word);
-        sql.push(format!(" LIMIT 1 OFFSET {COMMON_NAME_TERM_COUNT}"));
-        let term = sql.build().fetch_optional(context.connection()).await?;
-        if term.is_none() {
-            return Ok(true);
+        if page.next_cursor.is_none() {
+            page.total_count = Some(page.items.len() as i64);
+        } else if search.text.name_words.is_empty() {
+            page.total_count = Some(count_matches(context, &search).await?);
         }
     }
-    Ok(false)
+    page.try_map(|row| Ok(row.doctor))
 }
 
 async fn list_matches(
@@ -148,7 +133,7 @@ fn push_source(sql: &mut QueryBuilder<MySql>, search: &Search) {
             .push_bind(max_fee);
     }
     push_keyword_conditions(sql, &search.text);
-    push_name_conditions(sql, search);
+    search.name.push_conditions(sql);
 }
 
 fn push_keyword_conditions(sql: &mut QueryBuilder<MySql>, text: &SearchText) {
@@ -167,31 +152,11 @@ fn push_keyword_conditions(sql: &mut QueryBuilder<MySql>, text: &SearchText) {
     }
 }
 
-fn push_name_conditions(sql: &mut QueryBuilder<MySql>, search: &Search) {
-    for word in &search.text.name_words {
-        sql.push(" AND user_id IN (SELECT");
-        if !search.has_rare_name {
-            // Keeps MySQL from starting the join at the terms.
-            sql.push(" /*+ SUBQUERY(MATERIALIZATION) */");
-        }
-        push_matching_terms(sql.push(" doctor_id"), word);
-        sql.push(")");
-    }
-}
-
-fn push_matching_terms(sql: &mut QueryBuilder<MySql>, word: &str) {
-    // A word is alphanumeric, so it holds no LIKE wildcard.
-    sql.push(" FROM doctor_search_terms FORCE INDEX (PRIMARY) WHERE term LIKE ")
-        .push_bind(format!("{word}%"))
-        .push(" OR term = ")
-        .push_bind(build_phonetic_key(word));
-}
-
 /// MySQL's own choice ignores the limit, at which a read in sort order can stop.
 fn choose_index(search: &Search) -> Option<&'static str> {
     let Search { query, text, .. } = search;
     let sort_order = get_sort_order(query);
-    if search.has_rare_name {
+    if search.name.is_rare {
         Some("PRIMARY")
     } else if query.city.or(text.city).is_some() {
         None

@@ -3,7 +3,6 @@
 use std::collections::BTreeSet;
 
 use chrono::{DateTime, Utc};
-use futures_util::FutureExt;
 use uuid::Uuid;
 
 use super::{
@@ -12,8 +11,8 @@ use super::{
 };
 use crate::{
     ApiResult, RecordType,
-    audit::{AuditAction, NewAuditEntry, write_audit_entry},
-    database::{Context, Transaction},
+    audit::{AuditAction::Read, NewAuditEntry, write_audit_entries},
+    database::Context,
     http::{Page, PageQuery, TimeCursor},
     modules::patients::decrypt_demographics,
     time::get_start_of_day,
@@ -99,33 +98,24 @@ pub async fn list_pharmacy_orders(
     .fetch_all(context.connection())
     .await?;
     let summaries = build_summary_page(context, rows, page)?;
-    context
-        .run_transaction(|transaction| {
-            audit_reads(transaction, pharmacy_id, &summaries.items).boxed()
-        })
-        .await?;
+    audit_reads(context, pharmacy_id, &summaries.items).await?;
     Ok(summaries)
 }
 
 async fn audit_reads(
-    transaction: &mut Transaction<'_>,
+    context: &mut Context,
     pharmacy_id: Uuid,
     orders: &[OrderSummary],
 ) -> ApiResult<()> {
     let patient_ids: BTreeSet<Uuid> = orders.iter().map(|order| order.patient_id).collect();
-    for patient_id in patient_ids {
-        let entry = NewAuditEntry {
+    let entries: Vec<_> = patient_ids
+        .into_iter()
+        .map(|patient_id| NewAuditEntry {
             patient_id: Some(patient_id),
-            ..NewAuditEntry::new(
-                pharmacy_id,
-                AuditAction::Read,
-                RecordType::Order,
-                patient_id,
-            )
-        };
-        write_audit_entry(transaction, entry).await?;
-    }
-    Ok(())
+            ..NewAuditEntry::new(pharmacy_id, Read, RecordType::Order, patient_id)
+        })
+        .collect();
+    write_audit_entries(context, &entries).await
 }
 
 fn build_summary_page(

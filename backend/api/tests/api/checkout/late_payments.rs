@@ -5,6 +5,7 @@ use serde_json::json;
 use crate::support::{
     TestApp,
     appointments::{WEDNESDAY_SLOT, start_app_with_hold},
+    professionals::submit_licence,
 };
 
 async fn expire_holds(app: &TestApp) {
@@ -36,6 +37,23 @@ async fn late_payment_for_a_taken_slot_is_refunded() {
         .await;
 
     app.send_callback(booking.payment_id, Paid).await;
+    app.run_due_jobs().await;
+
+    assert_eq!(
+        patient.get_payment(booking.payment_id).await["status"],
+        "refunded"
+    );
+}
+
+#[tokio::test]
+async fn replacing_a_hold_keeps_the_refund_of_its_refused_payment() {
+    let (app, patient, doctor, booking) = start_app_with_hold().await;
+    let licence = json!({ "licenceNo": "54321-P", "specialty": "cardiology" });
+    submit_licence(&doctor, licence).await.expect_status(200);
+    app.send_callback(booking.payment_id, Paid).await;
+
+    let other_doctor = app.create_doctor_with_hours().await;
+    patient.hold_slot(&other_doctor, WEDNESDAY_SLOT).await;
     app.run_due_jobs().await;
 
     assert_eq!(

@@ -1,5 +1,6 @@
 use nabz_dev::accounts::Account;
 use serde_json::json;
+use uuid::Uuid;
 
 use super::{
     fixture::{FullRecord, start_app_with_record},
@@ -68,6 +69,18 @@ async fn every_route_refuses_an_admin() {
     let (app, record) = start_app_with_record().await;
 
     assert_every_route_refuses(&record, &app.create_admin().await).await;
+}
+
+#[tokio::test]
+async fn unknown_record_id_is_refused_without_access_to_the_patient() {
+    let (app, record) = start_app_with_record().await;
+    let path = record
+        .patient
+        .build_path(&format!("allergies/{}", Uuid::nil()));
+
+    let response = app.create_doctor().await.delete(&path).await;
+
+    response.expect_problem(403, "access_denied");
 }
 
 #[tokio::test]

@@ -17,15 +17,17 @@ import { formatCity } from '../labels';
 const MAX_TOTAL_COUNT = 100;
 const SORT_ICONS = { rating: Star, fee: Wallet, experience: GraduationCap };
 
-function formatResultCount(count, city) {
-  const doctors =
-    count >= MAX_TOTAL_COUNT
-      ? i18n.t('doctors:search.countAtLeast', { minimum: count })
-      : i18n.t('doctors:search.count', { count });
+/** A search by name has no `totalCount` when it has a second page. */
+function formatResultCount({ items, totalCount }, hasNextPage, city) {
+  const count = totalCount ?? items.length;
+  const isMinimum = totalCount === undefined ? hasNextPage : totalCount >= MAX_TOTAL_COUNT;
+  const doctors = isMinimum
+    ? i18n.t('doctors:search.countAtLeast', { minimum: count })
+    : i18n.t('doctors:search.count', { count });
   return city ? i18n.t('doctors:search.countInCity', { doctors, city: formatCity(city) }) : doctors;
 }
 
-export function SearchResultBar({ totalCount, city, sort, onSortChange }) {
+export function SearchResultBar({ search, city, sort, onSortChange }) {
   const { t } = useTranslation('doctors');
   const sheet = useDisclosure();
   const sortLabel = t(`sort.${sort}`);
@@ -38,7 +40,7 @@ export function SearchResultBar({ totalCount, city, sort, onSortChange }) {
   return (
     <Row style={styles.bar}>
       <LiveText variant="small" color="secondary" fill>
-        {totalCount === undefined ? '' : formatResultCount(totalCount, city)}
+        {search.data ? formatResultCount(search.data, search.hasNextPage, city) : ''}
       </LiveText>
       <Touchable aria-label={`${t('sort.title')}, ${sortLabel}`} onPress={() => sheet.open()}>
         <Row gap="xs" style={styles.sortButton}>

@@ -72,7 +72,7 @@ function DoctorSearch({ initialSpecialty, initialMode }) {
               onChange={setSpecialty}
             />
             <SearchResultBar
-              totalCount={search.data?.totalCount}
+              search={search}
               city={filters.city}
               sort={sort}
               onSortChange={setSort}

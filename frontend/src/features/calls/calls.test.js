@@ -6,7 +6,7 @@ import { ROUTES } from '@/navigation/routes';
 import { apiClient } from '@/services/apiClient';
 import { endSession } from '@/services/session';
 import { createMediaStream } from '@test/__mocks__/react-native-webrtc';
-import { pressButton } from '@test/actions';
+import { fillField, pressButton } from '@test/actions';
 import { api, openScreen, renderApp } from '@test/renderApp';
 
 import { bookAppointment } from '../../../dev/testData/appointments';
@@ -127,6 +127,19 @@ test('a minimised call keeps its devices', async () => {
   await screen.findByText('Tap to return to the call');
 
   expect(stream.release).not.toHaveBeenCalled();
+});
+
+test('an ended call leads back to an unsaved form', async () => {
+  await openCallScreen();
+  await enterWaitingRoom();
+  await openScreen(ROUTES.MEDICATION_EDITOR, { patientId: patient.user.patientId });
+  await fillField('Dose', '500 mg');
+  await pressButton(/Tap to return to the call/);
+  await pressButton('Leave call');
+
+  await pressButton('Back to unsaved changes');
+
+  expect(await screen.findByDisplayValue('500 mg')).toBeOnTheScreen();
 });
 
 test('signing out releases the devices of a joined call', async () => {

@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemoveContext } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import Video from 'lucide-react-native/icons/video';
@@ -11,19 +11,19 @@ import { createStyles, MIN_TOUCH_SIZE, radius, spacing } from '@/theme';
 
 import { setMediaState } from '../activeCall';
 import { selectIsJoined, selectIsSendingVideo, useCallStore } from '../callStore';
+import { useHasUnsavedForm } from '../useHasUnsavedForm';
 
 /** The minimised call, on every other screen. */
 export function CallBar({ style }) {
   const { t } = useTranslation('calls');
   const styles = useStyles();
   const navigation = useNavigation();
-  const { preventedRoutes } = usePreventRemoveContext();
+  // A form with unsaved changes stays open below the call.
+  const canPop = !useHasUnsavedForm();
   const call = useCallStore();
   if (!selectIsJoined(call)) return null;
 
   const { appointmentId, status, isMuted } = call;
-  // A form with unsaved changes stays open below the call.
-  const canPop = !Object.values(preventedRoutes).some((route) => route.preventRemove);
   return (
     <Row style={[styles.bar, style]}>
       <Touchable

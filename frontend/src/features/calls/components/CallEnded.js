@@ -12,6 +12,7 @@ import { useCurrentUser } from '@/services/currentUser';
 
 import { openPermissionSettings, startDeviceCheck } from '../activeCall';
 import { isPreviousScreen } from '../isPreviousScreen';
+import { useHasUnsavedForm } from '../useHasUnsavedForm';
 
 /** The first action is the primary one. */
 const OUTCOME_BY_REASON = {
@@ -26,6 +27,7 @@ export function CallEnded({ appointmentId, reason }) {
   const { t } = useTranslation('calls');
   const navigation = useNavigation();
   const { role } = useCurrentUser();
+  const hasUnsavedForm = useHasUnsavedForm();
   const { icon, tone, actionNames } = OUTCOME_BY_REASON[reason];
   const restartCall = () => startDeviceCheck(appointmentId);
 
@@ -35,7 +37,10 @@ export function CallEnded({ appointmentId, reason }) {
   }
 
   const actions = {
-    appointment: { label: t('appointments:viewVisit'), onPress: openAppointment },
+    // The appointment's screen would cover the form, and offer completion before the form is saved.
+    appointment: hasUnsavedForm
+      ? { label: t('returnToForm'), onPress: navigation.goBack }
+      : { label: t('appointments:viewVisit'), onPress: openAppointment },
     done: { label: t('common:actions.done'), onPress: navigation.goBack },
     rejoin: { label: t('rejoin'), onPress: restartCall },
     retry: { label: t('common:actions.retry'), onPress: restartCall },

@@ -41,15 +41,19 @@ export function usePrescriptionQuery(prescriptionId, version) {
   });
 }
 
-/** @param {import('@/services/apiTypes').SafetyCheckRequest} body */
-export function useSafetyCheckQuery(patientId, body) {
+/**
+ * While `isFrozen`, a loaded result is not refetched. Another `body` is still checked.
+ * @param {import('@/services/apiTypes').SafetyCheckRequest} body
+ */
+export function useSafetyCheckQuery(patientId, body, { isFrozen }) {
+  const hasDrugName = body.items.some((item) => item.drug !== '');
   return useApiQuery({
     path: `/patients/${patientId}/safety-checks`,
     body,
     recordTypes: ['allergy', 'medication'],
     placeholderData: keepPreviousData,
     gcTime: 0,
-    enabled: body.items.some((item) => item.drug !== ''),
+    enabled: ({ state }) => hasDrugName && !(isFrozen && state.data),
   });
 }
 

@@ -60,6 +60,9 @@ export function PrescriptionEditor({
     control: form.control,
     name: 'items',
   });
+  // A check that runs after the save would report the saved items as duplicates of themselves.
+  const mayBeSaved =
+    mutation.isPending || mutation.isSuccess || mutation.error?.isConnectionFailure;
 
   function addItem() {
     const items = form.getValues('items');
@@ -75,16 +78,23 @@ export function PrescriptionEditor({
   }
 
   function repeatLast() {
-    const typedItems = form.getValues('items').filter((item) => !isBlankItem(item));
-    replace([...typedItems, ...createRepeatValues(repeatable, getToday()).items]);
+    const { items, notes, refillCount } = form.getValues();
+    const repeatValues = createRepeatValues(repeatable, getToday());
+    replace([...items.filter((item) => !isBlankItem(item)), ...repeatValues.items]);
+    if (notes === '') form.setValue('notes', repeatValues.notes);
+    // Refills apply to every item, so a typed one must not inherit them.
+    if (refillCount === '0' && items.every(isBlankItem))
+      form.setValue('refillCount', repeatValues.refillCount);
     setExpandedIndex(null);
     setHasRepeated(true);
   }
 
-  function openReview() {
+  function openReview(values) {
+    const request = toPrescriptionRequest(values, appointmentId);
     Keyboard.dismiss();
     dismissToast();
-    mutation.reset();
+    // An unchanged request is a retry under the same idempotency key, so `mayBeSaved` still holds.
+    if (JSON.stringify(request) !== JSON.stringify(mutation.variables)) mutation.reset();
     reviewSheet.open();
   }
 
@@ -110,7 +120,8 @@ export function PrescriptionEditor({
     <SafetyCheckProvider
       form={form}
       patientId={patient.id}
-      prescriptionId={prescription?.id ?? mutation.data?.id}
+      prescriptionId={prescription?.id}
+      isFrozen={mayBeSaved}
     >
       <Screen
         title={title}

@@ -19,12 +19,13 @@ function selectCourses(items) {
 }
 
 /** Runs the safety check whenever a drug name or a date of `form` changes. */
-export function SafetyCheckProvider({ form, patientId, prescriptionId, children }) {
+export function SafetyCheckProvider({ form, patientId, prescriptionId, isFrozen, children }) {
   const courses = useWatch({ control: form.control, name: 'items', compute: selectCourses });
   // Debounced as text, so that an equal list does not restart the delay.
   const coursesJson = JSON.stringify(courses);
   const checkedJson = useDebouncedValue(coursesJson, CHECK_DELAY_MS);
-  const query = useSafetyCheckQuery(patientId, { prescriptionId, items: JSON.parse(checkedJson) });
+  const request = { prescriptionId, items: JSON.parse(checkedJson) };
+  const query = useSafetyCheckQuery(patientId, request, { isFrozen });
   const hasFailed = query.isError || query.isPaused;
   const isRunning = !hasFailed && (query.isFetching || checkedJson !== coursesJson);
   // Every item's alerts read it, and this component renders on each keystroke in a drug name.

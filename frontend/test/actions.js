@@ -2,7 +2,7 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 import { Platform } from 'react-native';
 
 export async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
+  await userEvent.press(await screen.findByRole('button', { name, busy: false }));
 }
 
 export async function chooseRadio(name) {

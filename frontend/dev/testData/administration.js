@@ -1,11 +1,11 @@
 const { randomUUID } = require('node:crypto');
 
-const { bookAppointment } = require('./appointments');
+const { bookAppointment, setServerTime } = require('./appointments');
 const { createDoctor } = require('./professionals');
 const { PASSWORD } = require('../testApi');
 
 const LONG_NAME = 'Syeda Umm-e-Kulsoom Fatima Gardezi';
-const REPORT_DELAY_SECONDS = 3600;
+const REPORT_DELAY_MINUTES = 60;
 
 /** A name that no other account in the test database has. */
 function createUniqueName(firstName) {
@@ -24,8 +24,7 @@ async function publishFeedPost(api, post) {
 /** Leaves the server's clock after the visit, so only a test with its own server may call it. */
 async function createReportedAppointment(api, patient) {
   const appointment = await bookAppointment(api, patient, await createDoctor(api));
-  const secondsUntilStart = Math.round((Date.parse(appointment.start) - Date.now()) / 1000);
-  await api.put('/dev/clock', { offsetSeconds: secondsUntilStart + REPORT_DELAY_SECONDS });
+  await setServerTime(api, appointment.start, REPORT_DELAY_MINUTES);
   await patient.post(`/appointments/${appointment.id}/report`, { reason: 'doctor_absent' });
   return appointment;
 }

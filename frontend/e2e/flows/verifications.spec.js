@@ -76,3 +76,21 @@ test('changing a verified licence returns to the waiting screen', async ({ api, 
 
   await expect(getText(page, WAITING_TITLE)).toBeVisible();
 });
+
+test("a verified doctor's new name is kept when its request fails", async ({ api, openApp }) => {
+  const page = await openApp(await createDoctor(api));
+  await openScreen(page, 'VerificationForm');
+  await fillField(page, 'Name on the licence', 'Sara Ali Khan');
+  await page.route('**/me', (route) =>
+    route.request().method() === 'PATCH' ? route.abort() : route.fallback(),
+  );
+  await getButton(page, 'Send for verification').click();
+  await getButton(page, 'Pause and send').click();
+  await page.getByText("Your new name, Sara Ali Khan, wasn't sent.").waitFor();
+  await page.unroute('**/me');
+
+  await getButton(page, 'Edit details').click();
+  await getButton(page, 'Send for verification').click();
+
+  await expect(getText(page, 'Dr. Sara Ali Khan')).toBeVisible();
+});

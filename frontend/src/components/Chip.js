@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useRevealOnLayout } from './useRevealOnLayout';
+import { useRevealSelectedItem } from './useRevealSelectedItem';
 
 /** A button by default. Inside `ChipGroup` it is a radio or a checkbox. */
 export function Chip({ label, icon, isSelected = false, role = 'button', onPress, ...props }) {
@@ -35,10 +35,11 @@ export function Chip({ label, icon, isSelected = false, role = 'button', onPress
  */
 export function ChipGroup({ label, options, value, onChange, isScrollable }) {
   const styles = useStyles();
-  const { scrollViewRef, revealItem } = useRevealOnLayout();
+  const { scrollViewRef, recordLayout, recordPress } = useRevealSelectedItem(value);
   const isMultiple = Array.isArray(value);
 
   function selectOption(optionValue) {
+    recordPress(optionValue);
     if (!isMultiple) return onChange(optionValue);
     return onChange(
       value.includes(optionValue)
@@ -60,7 +61,7 @@ export function ChipGroup({ label, options, value, onChange, isScrollable }) {
           role={isMultiple ? 'checkbox' : 'radio'}
           isSelected={isMultiple ? value.includes(optionValue) : value === optionValue}
           onPress={() => selectOption(optionValue)}
-          onLayout={(event) => value === optionValue && revealItem(event)}
+          onLayout={(event) => recordLayout(optionValue, event.nativeEvent.layout)}
           {...option}
         />
       ))}

@@ -1,6 +1,8 @@
 import { Pressable } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
+export const DOUBLE_TAP_TIMEOUT_MS = 400;
+
 const PRESSED_SCALE = 0.97;
 const PRESSED_OPACITY = 0.8;
 const DISABLED_OPACITY = 0.5;

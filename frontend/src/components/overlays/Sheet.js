@@ -24,12 +24,12 @@ import { createStyles, MAX_HEADER_FONT_SCALE, radius, spacing } from '@/theme';
 import { IconButton } from '../IconButton';
 import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
+import { DOUBLE_TAP_TIMEOUT_MS } from '../Touchable';
 import { ToastHost } from './ToastHost';
 import { useRevealFocusedInput } from './useRevealFocusedInput';
 
 const SLIDE_TIMING = { duration: 280, easing: Easing.out(Easing.cubic) };
 const CLOSING_DRAG_DISTANCE = 80;
-const DOUBLE_TAP_TIMEOUT_MS = 400;
 
 // A nested sheet is hidden before its parent. Asked to dismiss a modal that presents another, iOS
 // dismisses only the inner one, and the empty outer one then blocks every touch.

@@ -14,6 +14,7 @@ import { showToast } from '@/services/toasts';
 import { LicenceFields } from './LicenceFields';
 import { useSubmitVerificationMutation } from '../api/verificationQueries';
 import { getLicenceFormValues, LICENCE_SCHEMA_BY_ROLE } from '../licenceForm';
+import { setUnsentName, useUnsentName } from '../unsentName';
 
 /** A whole screen. A verified professional confirms first, because sending pauses their account. */
 export function LicenceForm({ title, verification, onSent, children }) {
@@ -24,14 +25,21 @@ export function LicenceForm({ title, verification, onSent, children }) {
   const updateUser = useUpdateCurrentUserMutation();
   const confirmation = useDisclosure();
   const [isUploading, setIsUploading] = useState(false);
+  const unsentName = useUnsentName();
 
   async function sendLicence({ name, files, ...licence }) {
     // The submission replaces this form, so the name goes first, while a failure can be retried.
     // A verified name can change only after the submission has made the account pending.
     const isNameChanged = name !== user.name;
     if (isNameChanged && !isVerified) await updateUser.mutateAsync({ name });
-    await submitVerification.mutateAsync({ ...licence, licenceFileId: files[0].id });
-    if (isNameChanged && isVerified) await updateUser.mutateAsync({ name });
+    try {
+      await submitVerification.mutateAsync({ ...licence, licenceFileId: files[0].id });
+      if (isNameChanged && isVerified) await updateUser.mutateAsync({ name });
+    } catch (error) {
+      if (isNameChanged && isVerified) setUnsentName(name);
+      throw error;
+    }
+    setUnsentName(null);
     confirmation.close();
     showToast(t('form.sent'));
     if (!isVerified) onSent?.();
@@ -39,7 +47,7 @@ export function LicenceForm({ title, verification, onSent, children }) {
 
   const form = useValidatedForm({
     schema: LICENCE_SCHEMA_BY_ROLE[user.role],
-    defaultValues: getLicenceFormValues(user, verification),
+    defaultValues: getLicenceFormValues({ ...user, name: unsentName ?? user.name }, verification),
     onSubmit: sendLicence,
     // The document's own error can be scrolled out of view.
     onInvalid: (errors) =>

@@ -7,6 +7,8 @@ export const EMPTY_VALUE_ROW = { name: '', value: '', unit: '', low: '', high: '
 
 const DECIMAL_COMMA = /^\d+,\d+$/;
 const NUMBER_WITH_UNIT = /^([\d.,]+) ?(%|\/?[a-zµ][a-zµ/]*)$/i;
+// As a unit, the `lakh` of `2.5 lakh` would have 2.5 compared with the range.
+const MULTIPLIER = /^(k|thousand|lakh|lac|million)s?$/i;
 
 /** A number loses its digit grouping but keeps its trailing zeros. Other text stays as typed. */
 function normalizeLabValue(text) {
@@ -16,8 +18,9 @@ function normalizeLabValue(text) {
 /** Moves the unit of `7.8%` or `162 mg/dL` to its field: only a number is compared with a range. */
 function separateUnit(row) {
   const [, value, unit] = normalizeDigits(row.value).match(NUMBER_WITH_UNIT) ?? [];
+  if (!unit || MULTIPLIER.test(unit)) return row;
   const typedUnit = row.unit.trim();
-  if (!unit || (typedUnit && typedUnit.toLowerCase() !== unit.toLowerCase())) return row;
+  if (typedUnit && typedUnit.toLowerCase() !== unit.toLowerCase()) return row;
   return { ...row, value, unit: typedUnit || unit };
 }
 

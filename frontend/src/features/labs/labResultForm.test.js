@@ -18,6 +18,8 @@ test.each([
   ['2,50,000', '250000'],
   [' Not detected ', 'Not detected'],
   ['<0.01', '<0.01'],
+  ['2.5 lakh', '2.5 lakh'],
+  ['250k', '250k'],
 ])('the typed value %s is sent as %s', (value, expected) => {
   expect(parseRows({ value })[0].value).toBe(expected);
 });

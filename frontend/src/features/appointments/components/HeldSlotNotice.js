@@ -15,7 +15,7 @@ export function HeldSlotNotice({ doctorId }) {
   const { t } = useTranslation('appointments');
   const navigation = useNavigation();
   const now = useNow();
-  const { data, isStale, isFetchedAfterMount } = useAppointmentsQuery({ scope: 'upcoming' });
+  const { data, isFetching, isFetchedAfterMount } = useAppointmentsQuery({ scope: 'upcoming' });
   const hold = data?.items.find(
     (appointment) =>
       appointment.doctorId === doctorId &&
@@ -23,7 +23,7 @@ export function HeldSlotNotice({ doctorId }) {
       getDisplayStatus(appointment, now) === 'awaitingPayment',
   );
   // A cached list can still have the hold that a failed payment has just released.
-  if (!hold || (isStale && !isFetchedAfterMount)) return null;
+  if (!hold || (isFetching && !isFetchedAfterMount)) return null;
   return (
     <Notice
       tone="warning"

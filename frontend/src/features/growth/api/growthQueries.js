@@ -1,6 +1,7 @@
 import { getVisibleData } from '@/components';
 import { useVitalsQuery } from '@/features/vitals/api/vitalQueries';
 import { useApiMutation, useApiQuery } from '@/services/apiHooks';
+import { invalidateRecordTypes } from '@/services/queryClient';
 import { updateCachedRecord } from '@/services/recordCache';
 
 import { convertVitalsToEntries } from '../vitalEntries';
@@ -23,6 +24,10 @@ export function useGrowthRecordQuery(patientId) {
     recordTypes: ['growth_entry', 'milestone'],
     meta: { offlineRoles: ['patient'] },
   });
+}
+
+export function refetchGrowth() {
+  return invalidateRecordTypes(['growth_entry', 'vital']);
 }
 
 /** The latest weight and height vitals, as growth entries. */

@@ -17,7 +17,7 @@ import { useRecordEditor } from '@/features/medicalHistory/useRecordEditor';
 import { joinDetails } from '@/i18n/format';
 import { getToday } from '@/utils/dates';
 
-import { useGrowthRecordQuery, useVitalEntries } from '../api/growthQueries';
+import { refetchGrowth, useGrowthRecordQuery, useVitalEntries } from '../api/growthQueries';
 import { formatChildAge } from '../formatChildAge';
 import { getGrowthEntryFormValues, growthEntrySchema } from '../growthEntryForm';
 import { GrowthEntryFields } from './GrowthEntryFields';
@@ -52,7 +52,7 @@ export function ChildGrowth({ child, header }) {
       <Screen
         title={t('title')}
         subtitle={joinDetails(child.name, formatChildAge(child.dob, getToday()))}
-        onRefresh={query.refetch}
+        onRefresh={refetchGrowth}
         footer={
           canAddEntry && (
             <Button size="large" icon={Plus} label={t('editor.add')} onPress={editor.open} />

@@ -179,16 +179,25 @@ test('says that a payment is refunded when it arrives after the slot was taken',
   await expect(getText(page, 'Your payment arrived too late')).toBeVisible();
 });
 
-test('shows the refund before a cancellation, and then refunds', async ({ api, openApp }) => {
+async function openCancellationSheet({ api, openApp }) {
   const { patient, doctor } = await createMondayParticipants(api);
   await bookAppointment(api, patient, doctor, { start: MONDAY_SLOT });
   const page = await openApp(patient);
   await openTab(page, 'Visits');
   await page.getByRole('button', { name: /Confirmed.*Dr\. Sara Khan/ }).click();
-
   await getButton(page, 'Cancel visit').click();
-  const sheet = getSheet(page, 'Cancel this visit?');
+  return { page, sheet: getSheet(page, 'Cancel this visit?') };
+}
+
+test('shows the refund before a cancellation', async ({ api, openApp }) => {
+  const { sheet } = await openCancellationSheet({ api, openApp });
+
   await expect(getText(sheet, "You'll get the full Rs 2,000 back in your wallet.")).toBeVisible();
+});
+
+test('refunds a cancellation made over 24 hours ahead', async ({ api, openApp }) => {
+  const { page, sheet } = await openCancellationSheet({ api, openApp });
+
   await getButton(sheet, 'Cancel visit').click();
 
   await expect(getText(page, 'Refunded')).toBeVisible();

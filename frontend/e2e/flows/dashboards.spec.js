@@ -21,6 +21,12 @@ function waitForQueries(page) {
   return page.waitForFunction(() => globalThis.nabzPreview.queryClient.isFetching() === 0);
 }
 
+function waitForStoredNextAppointment(page) {
+  return page.waitForFunction(() =>
+    Object.keys(localStorage).some((key) => key.includes('"/appointments",{"limit":1,')),
+  );
+}
+
 for (const role of ['patient', 'doctor', 'pharmacist', 'admin']) {
   test(`the ${role}'s dashboard sends every request before the first reply`, async ({
     api,
@@ -56,8 +62,7 @@ for (const [role, expectedName] of [
     const participants = await createParticipants(api);
     await bookAppointment(api, participants.patient, participants.doctor);
     const page = await openApp(participants[role]);
-    await getText(page, expectedName).first().waitFor();
-    await page.waitForLoadState('networkidle');
+    await waitForStoredNextAppointment(page);
 
     await restartWithHeldReplies(page, api);
 

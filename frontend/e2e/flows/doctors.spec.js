@@ -17,18 +17,29 @@ test('a patient finds a doctor by name and opens booking from the next slot', as
   await expect(getButton(page, 'Continue to pay')).toBeEnabled();
 });
 
-test('filters and the sort order narrow the search', async ({ api, openApp }) => {
+async function openFilteredSearch({ api, openApp }) {
   const page = await openApp(await api.createPatient());
   await openScreen(page, 'DoctorSearch');
-
   await getButton(page, 'Filters').click();
   await selectOption(page, 'City', 'Karachi');
   await page.getByRole('radio', { name: 'Up to Rs 1,500' }).click();
   await getButton(page, 'Show doctors').click();
-  await getButton(page, 'Sort by, Top rated').click();
-  await page.getByRole('radio', { name: 'Lowest fee' }).click();
+  return page;
+}
+
+test('the city and fee filters narrow the search', async ({ api, openApp }) => {
+  const page = await openFilteredSearch({ api, openApp });
 
   await expect(getText(page, '2 doctors in Karachi')).toBeVisible();
+});
+
+test('sorts the search by the lowest fee', async ({ api, openApp }) => {
+  const page = await openFilteredSearch({ api, openApp });
+
+  await getButton(page, 'Sort by, Top rated').click();
+  await page.getByRole('radio', { name: 'Lowest fee' }).click();
+  await getText(page, '2 doctors in Karachi').waitFor();
+
   const lowerFeeBox = await getText(page, 'Dr. Lubna Hashmi').boundingBox();
   const higherFeeBox = await getText(page, 'Dr. Nadia Baloch').boundingBox();
   expect(lowerFeeBox.y).toBeLessThan(higherFeeBox.y);

@@ -8,8 +8,10 @@ import {
 } from '@/i18n/format';
 import { addDaysToDate, getWeekday } from '@/utils/dates';
 
+export const PAISA_PER_RUPEE = 100;
+
 export function formatPaisa(paisa) {
-  return formatMoney(paisa / 100);
+  return formatMoney(paisa / PAISA_PER_RUPEE);
 }
 
 /** `4 Jan to 10 Jan 2027`, `January 2027` or `2027`. */

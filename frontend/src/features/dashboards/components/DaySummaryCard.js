@@ -5,12 +5,12 @@ import { StyleSheet } from 'react-native';
 import { Card, ProgressSteps, Row, Text, Touchable } from '@/components';
 import { useAppointmentsQuery } from '@/features/appointments/api/appointmentQueries';
 import { useEarningsQuery } from '@/features/earnings/api/earningsQueries';
+import { PAISA_PER_RUPEE } from '@/features/earnings/formatEarnings';
 import { formatMoney } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
 import { MIN_TOUCH_SIZE } from '@/theme';
 
 const UNKNOWN_VALUE = '–';
-const PAISA_PER_RUPEE = 100;
 
 function Statistic({ value, label, routeName, params }) {
   const navigation = useNavigation();

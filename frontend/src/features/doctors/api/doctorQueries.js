@@ -9,11 +9,7 @@ export function useDoctorSearchQuery(filters) {
 }
 
 export function useDoctorQuery(doctorId) {
-  return useApiQuery({
-    path: `/doctors/${doctorId}`,
-    recordTypes: ['doctor'],
-    enabled: Boolean(doctorId),
-  });
+  return useApiQuery({ path: `/doctors/${doctorId}`, recordTypes: ['doctor'] });
 }
 
 export function useOwnDoctorProfileQuery() {

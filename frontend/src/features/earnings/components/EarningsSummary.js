@@ -5,7 +5,7 @@ import { formatCompactNumber } from '@/i18n/compactNumbers';
 import { joinList } from '@/i18n/format';
 import { getToday } from '@/utils/dates';
 
-import { formatBucket, formatPaisa } from '../formatEarnings';
+import { formatBucket, formatPaisa, PAISA_PER_RUPEE } from '../formatEarnings';
 import { getPeriodStart } from '../periods';
 
 /** @param {{ period: string, earnings: import('@/services/apiTypes').Earnings }} props */
@@ -14,7 +14,7 @@ export function EarningsSummary({ period, earnings }) {
   const currentBucketDate = period === 'year' ? getPeriodStart('month', getToday()) : getToday();
   const bars = earnings.buckets.map(({ fromDate, netPaisa }) => ({
     label: formatBucket(period, fromDate),
-    value: netPaisa / 100,
+    value: netPaisa / PAISA_PER_RUPEE,
     isHighlighted: fromDate === currentBucketDate,
   }));
   const amounts = earnings.buckets

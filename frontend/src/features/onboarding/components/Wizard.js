@@ -14,7 +14,7 @@ import { AlreadySavedSheet } from './AlreadySavedSheet';
 import { RestoredDraftNotice } from './RestoredDraftNotice';
 import { WizardProgress } from './WizardProgress';
 
-// The pinned button rides on the keyboard, and a focused field stays above both.
+// Keeps a focused field above the footer, which is pinned above the keyboard.
 const KEYBOARD_CLEARANCE = 112;
 
 export function Wizard() {

@@ -19,7 +19,7 @@ import { formatUnit, VITAL_TYPES } from '../vitalTypes';
 import { FeetAndInchesFields } from './FeetAndInchesFields';
 import { UrgentCareNotice } from './UrgentCareNotice';
 
-// A partly typed value, such as the 14 of 142, must not raise an alarm.
+// A partly typed value, such as the 14 of 142, must not show urgent-care advice.
 const ADVICE_DELAY_MS = 1000;
 // The widths at which a date and a time fit on one line.
 const DATE_FIELD_WIDTH = 172;

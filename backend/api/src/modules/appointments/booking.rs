@@ -51,16 +51,19 @@ pub struct LockedSlot {
     pub fee_pkr: u32,
 }
 
-/// Locks the doctor and finds the slot in their schedule. The slot may be occupied.
+/// Locks the payer and the doctor, and finds the slot in the schedule. The slot may be occupied.
 pub async fn lock_slot(
     transaction: &mut Transaction<'_>,
+    payer_id: Uuid,
     doctor_id: Uuid,
     start: DateTime<Utc>,
     mode: VisitMode,
 ) -> ApiResult<LockedSlot> {
-    let Some((slot, fee_pkr)) = lock_scheduled_slot(transaction, doctor_id, start, mode).await?
+    let Some((slot, fee_pkr)) =
+        lock_scheduled_slot(transaction, payer_id, doctor_id, start, mode).await?
     else {
-        // A doctor who is not bookable at all gets that error instead.
+        // An inactive payer or doctor has an error of its own.
+        payments::lock_active_payer(transaction, payer_id).await?;
         lock_bookable_doctor(transaction, doctor_id).await?;
         let detail = format!("the doctor offers no {mode:?} slot at start {start}");
         return Err(ApiError::conflict("slot_not_offered", detail));
@@ -80,8 +83,14 @@ pub async fn create_appointment(
     request: &CreateAppointmentRequest,
 ) -> ApiResult<()> {
     let user_id = access.user_id();
-    payments::lock_active_payer(transaction, user_id).await?;
-    let slot = lock_slot(transaction, request.doctor_id, request.start, request.mode).await?;
+    let slot = lock_slot(
+        transaction,
+        user_id,
+        request.doctor_id,
+        request.start,
+        request.mode,
+    )
+    .await?;
     let reservation = Reservation {
         appointment_id: id,
         user_id,

@@ -44,7 +44,14 @@ pub async fn reschedule_appointment(
         let detail = format!("the appointment already has start {start}");
         return Err(ApiError::conflict("slot_taken", detail));
     }
-    let slot = lock_slot(transaction, appointment.doctor_id, start, appointment.mode).await?;
+    let slot = lock_slot(
+        transaction,
+        user.id,
+        appointment.doctor_id,
+        start,
+        appointment.mode,
+    )
+    .await?;
     ensure_interval_is_free(transaction, &appointment.to_reservation(slot.interval)).await?;
 
     let is_refund_forfeited = !appointment.is_refundable_at(now);

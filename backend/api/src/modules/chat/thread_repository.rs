@@ -59,22 +59,22 @@ async fn select_threads(
 ) -> ApiResult<Vec<Thread>> {
     let cursor = page.decode_time_cursor()?.unwrap_or(TimeCursor::MAX);
     let rows = sqlx::query!(
-        "SELECT threads.id AS `id!`, threads.last_sequence AS `last_sequence!`,
+        "SELECT STRAIGHT_JOIN threads.id AS `id!`, threads.last_sequence AS `last_sequence!`,
                 own.unread_count, own.last_message_at,
                 peer.user_id AS peer_id, peer.unread_count AS peer_unread_count,
                 users.role AS `role: Role`, users.status AS `status: UserStatus`, users.name,
                 pharmacy_profiles.pharmacy_name AS `pharmacy_name?`,
                 messages.id AS `message_id?`, messages.sender_id AS `sender_id?`,
                 messages.ciphertext AS `ciphertext?`,
-                EXISTS (SELECT 1 FROM appointments
+                EXISTS (SELECT 1 FROM appointments FORCE INDEX (appointments_user)
                         WHERE appointments.user_id = threads.patient_user_id
                           AND appointments.doctor_id = threads.professional_id
                           AND appointments.status = 'confirmed')
-                OR EXISTS (SELECT 1 FROM orders
+                OR EXISTS (SELECT 1 FROM orders FORCE INDEX (orders_user)
                            WHERE orders.user_id = threads.patient_user_id
                              AND orders.pharmacy_id = threads.professional_id
                              AND orders.closed_at IS NULL) AS `has_active_record!: bool`,
-                (SELECT MAX(completed_at) FROM appointments
+                (SELECT MAX(completed_at) FROM appointments FORCE INDEX (appointments_user)
                  WHERE appointments.user_id = threads.patient_user_id
                    AND appointments.doctor_id = threads.professional_id
                    AND appointments.status = 'completed') AS `last_completed_at?`
@@ -86,12 +86,12 @@ async fn select_threads(
          LEFT JOIN messages
              ON messages.thread_id = threads.id AND messages.sequence = threads.last_sequence
          WHERE own.user_id = ?
-           AND own.thread_id BETWEEN ? AND ? AND (? OR threads.last_sequence > 0)
+           AND (? IS NULL OR own.thread_id = ?) AND (? OR threads.last_sequence > 0)
            AND (own.last_message_at < ? OR (own.last_message_at = ? AND own.thread_id < ?))
          ORDER BY own.last_message_at DESC, own.thread_id DESC LIMIT ?",
         user_id,
-        thread_id.unwrap_or(Uuid::nil()),
-        thread_id.unwrap_or(Uuid::max()),
+        thread_id,
+        thread_id,
         thread_id.is_some(),
         cursor.at,
         cursor.at,

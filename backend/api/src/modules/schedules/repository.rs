@@ -25,11 +25,12 @@ pub async fn list_hours(context: &mut Context, doctor_id: Uuid) -> ApiResult<Vec
     Ok(query.fetch_all(context.connection()).await?)
 }
 
-/// Locks the doctor's profile row. Returns, each with the fee, the bookable hours of `mode` in which
-/// a slot at `start` would overlap no blocked date. It is a join because `FOR UPDATE` does not reach
-/// into a subquery, which could then miss a date that was blocked during the wait for the lock.
+/// Locks the payer's account and then the doctor's profile. When both are active, it returns, each
+/// with the fee, the hours of `mode` in which a slot at `start` would overlap no blocked date.
+/// `FOR UPDATE` does not reach into a subquery, so one could miss a date blocked during the wait.
 pub async fn lock_hours_unblocked_at(
     transaction: &mut Transaction<'_>,
+    payer_id: Uuid,
     doctor_id: Uuid,
     start: DateTime<Utc>,
     mode: VisitMode,
@@ -38,16 +39,19 @@ pub async fn lock_hours_unblocked_at(
     let weekday = to_pakistan_date(start).weekday();
     let query = sqlx::query!(
         "SELECT STRAIGHT_JOIN fee AS `fee!`, weekday, start_minute, end_minute, duration_min
-         FROM doctor_profiles FORCE INDEX (PRIMARY)
+         FROM users payer FORCE INDEX (PRIMARY)
+         JOIN doctor_profiles FORCE INDEX (PRIMARY)
          JOIN weekly_hours ON weekly_hours.doctor_id = user_id
          LEFT JOIN blocked_dates ON blocked_dates.doctor_id = user_id
             AND end_at > ? AND start_at - INTERVAL duration_min MINUTE < ?
-         WHERE user_id = ? AND account_status = 'active' AND weekday IN (?, ?) AND mode = ?
+         WHERE payer.id = ? AND payer.status = 'active'
+            AND user_id = ? AND account_status = 'active' AND weekday IN (?, ?) AND mode = ?
             AND IF(mode = 'virtual', offers_virtual, offers_clinic)
             AND blocked_dates.doctor_id IS NULL
          FOR UPDATE",
         start,
         start,
+        payer_id,
         doctor_id,
         weekday.pred().num_days_from_sunday(),
         weekday.num_days_from_sunday(),

@@ -19,9 +19,10 @@ const MAX_DOCTOR_IDS: usize = 20;
 const LAST_MINUTE_OF_DAY: TimeDelta = TimeDelta::minutes(24 * 60 - 1);
 
 /// The slot at `start` and its fee, if the weekly hours have it, no blocked date covers it and the
-/// booking window includes it. The doctor is then locked. An appointment may occupy the slot.
+/// booking window includes it. The payer and the doctor are then locked. It may be occupied.
 pub async fn lock_scheduled_slot(
     transaction: &mut Transaction<'_>,
+    payer_id: Uuid,
     doctor_id: Uuid,
     start: DateTime<Utc>,
     mode: VisitMode,
@@ -29,7 +30,8 @@ pub async fn lock_scheduled_slot(
     if !get_booking_window(transaction.now()).contains(&start) {
         return Ok(None);
     }
-    let rows = repository::lock_hours_unblocked_at(transaction, doctor_id, start, mode).await?;
+    let rows =
+        repository::lock_hours_unblocked_at(transaction, payer_id, doctor_id, start, mode).await?;
     Ok(rows.into_iter().find_map(|(hours, fee_pkr)| {
         let slot = iterate_open_slots(&[hours], &[], &(start..=start), Some(mode)).next()?;
         Some((slot, fee_pkr))

@@ -1,6 +1,6 @@
+import { Screen } from './Screen';
 import { getVisibleData, QueryView } from '../states/QueryView';
 import { SkeletonList } from '../states/Skeleton';
-import { Screen } from './Screen';
 
 /**
  * For a screen whose header, footer or form needs the query's data: `children(data)` renders its

@@ -52,7 +52,8 @@ function createTestApi(url) {
   }
 
   async function signUp(role, name) {
-    const email = `${randomUUID().slice(0, 8)}@example.com`;
+    const nameParts = name.toLowerCase().match(/[a-z]+/g) ?? [];
+    const email = `${[...nameParts, randomUUID().slice(0, 8)].join('.')}@example.com`;
     return toAccount(
       await anonymous.post('/auth/signup', {
         role,

@@ -11,7 +11,7 @@ export function TabBar({ tabs, state, navigation, insets }) {
 
   function selectTab(route) {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    if (!event.defaultPrevented) navigation.navigate(route.name);
+    if (!event.defaultPrevented) navigation.navigate(route.name, route.params);
   }
 
   return (

@@ -48,3 +48,4 @@ export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
 export { Touchable } from './Touchable';
 export { useIosAnnouncement } from './useIosAnnouncement';
+export { useRevealSelectedItem } from './useRevealSelectedItem';

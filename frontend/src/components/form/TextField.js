@@ -18,13 +18,24 @@ import { Input } from './Input';
 
 /**
  * The field `name` of `form`, with any `TextInput` props. `nextField` makes the return key move
- * to that field, and `unit` shows after the text.
+ * to that field, `dependentField` is validated again when this one changes, and `unit` shows
+ * after the text.
  */
-export function TextField({ form, name, label, hint, fill, nextField, unit, ...inputProps }) {
+export function TextField({
+  form,
+  name,
+  label,
+  hint,
+  fill,
+  nextField,
+  dependentField,
+  unit,
+  ...inputProps
+}) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
-  } = useController({ control: form.control, name });
+  } = useController({ control: form.control, name, rules: { deps: dependentField } });
   const returnKeyProps = nextField && {
     returnKeyType: 'next',
     submitBehavior: 'submit',

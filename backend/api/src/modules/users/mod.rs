@@ -8,12 +8,12 @@ mod routes;
 mod service;
 
 pub use contact::{normalize_email, normalize_mobile_number, normalize_name};
-pub use models::{Credentials, Language, NewUser, User};
+pub use models::{Credentials, Language, NewUser, UpdateUserRequest, User};
 pub use password::{hash_password, validate_password, verify_password};
 pub use repository::{
     find_credentials, get_user, lock_password_hash, lock_user_status, set_password_hash,
 };
-pub use service::{create_user, set_user_status};
+pub use service::{create_user, set_user_status, update_user};
 
 pub fn create_module() -> crate::Module {
     crate::Module::new(routes::create_router())

@@ -51,7 +51,7 @@ pub struct Credentials {
     pub password_hash: String,
 }
 
-#[derive(Deserialize, ToSchema, Validate)]
+#[derive(Default, Deserialize, ToSchema, Validate)]
 pub struct UpdateUserRequest {
     #[garde(length(chars, min = 2, max = 100))]
     pub name: Option<String>,

@@ -73,6 +73,9 @@ pub struct PendingVerification {
 #[derive(Deserialize, ToSchema, Validate)]
 #[serde(rename_all = "camelCase")]
 pub struct SubmitVerificationRequest {
+    /// Renames the account to the name on the licence.
+    #[garde(length(chars, min = 2, max = 100))]
+    pub name: Option<String>,
     #[garde(length(chars, min = 3, max = 32))]
     pub licence_no: String,
     #[garde(skip)]

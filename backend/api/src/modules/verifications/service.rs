@@ -20,7 +20,7 @@ use crate::{
         files::{self, File, FileParent},
         notifications::{NotificationKind, create_notification, notify_admins},
         pharmacies::{self, VerifiedPharmacy},
-        users,
+        users::{self, UpdateUserRequest},
     },
     sessions::build_unauthenticated_error,
     validation::normalize_digits,
@@ -74,6 +74,12 @@ pub async fn submit_verification(
     let licence_no = normalize_digits(&request.licence_no).to_ascii_uppercase();
     repository::upsert_submission(transaction, user.id, &licence_no, request).await?;
     set_account_status(transaction, user.id, UserStatus::Pending).await?;
+    // After the status change, because an active professional cannot be renamed.
+    let changes = UpdateUserRequest {
+        name: request.name.clone(),
+        ..Default::default()
+    };
+    users::update_user(transaction, user, &changes).await?;
 
     // A correction to a submission that is already in the queue needs no second notice.
     if previous.is_none_or(|previous| previous.status != VerificationStatus::Pending) {

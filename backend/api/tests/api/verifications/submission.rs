@@ -79,6 +79,19 @@ async fn verified_name_cannot_be_changed() {
 }
 
 #[tokio::test]
+async fn submission_with_a_name_renames_a_verified_doctor() {
+    let app = TestApp::start().await;
+    let doctor = app.create_doctor().await;
+    let mut licence = build_licence("777-S");
+    licence["name"] = json!("Dr. Ayesha Malik");
+
+    submit_licence(&doctor, licence).await.expect_status(200);
+
+    let account = doctor.get("/me").await.expect_status(200);
+    assert_eq!(account["name"], "Ayesha Malik");
+}
+
+#[tokio::test]
 async fn doctor_must_name_a_specialty() {
     let app = TestApp::start().await;
     let doctor = app.create_account(Role::Doctor, UserStatus::Pending).await;

@@ -3,6 +3,7 @@ use std::time::Duration;
 use anyhow::anyhow;
 use chrono::TimeDelta;
 use futures_util::{FutureExt, future::join_all};
+use tokio::time::sleep;
 use uuid::Uuid;
 
 use super::JobHandler;
@@ -11,7 +12,9 @@ use crate::{
     database::{Context, Transaction},
 };
 
-const BATCH_SIZE: u32 = 8;
+const BATCH_SIZE: usize = 16;
+/// A batch costs two commits whatever its size, so a busy worker lets jobs accumulate.
+const MIN_BATCH_INTERVAL: Duration = Duration::from_millis(50);
 const POLL_INTERVAL: Duration = Duration::from_secs(2);
 /// A claimed job becomes due again after this long, in case its instance died.
 const LEASE_DURATION: TimeDelta = TimeDelta::minutes(2);
@@ -27,31 +30,41 @@ struct ClaimedJob {
 
 pub async fn run_outbox_worker(state: AppState, handlers: Vec<JobHandler>) {
     while !state.shutdown.is_cancelled() {
-        if let Err(error) = run_due_jobs(&state, &handlers).await {
-            tracing::error!("outbox poll failed: {error:#}");
+        match run_batch(&state, &handlers).await {
+            Ok(BATCH_SIZE) => continue,
+            Ok(_) => {}
+            Err(error) => tracing::error!("outbox poll failed: {error:#}"),
         }
+        sleep(MIN_BATCH_INTERVAL).await;
         tokio::select! {
             () = state.outbox_signal.notified() => {}
             () = state.shutdown.cancelled() => {}
-            () = tokio::time::sleep(POLL_INTERVAL) => {}
+            () = sleep(POLL_INTERVAL) => {}
         }
     }
 }
 
 /// Runs jobs until none is due.
 pub async fn run_due_jobs(state: &AppState, handlers: &[JobHandler]) -> ApiResult<()> {
-    while !state.shutdown.is_cancelled() {
-        let jobs = Context::acquire(state)
-            .await?
-            .run_transaction(|transaction| claim_due_jobs(transaction).boxed())
-            .await?;
-        if jobs.is_empty() {
-            break;
-        }
-        let results = join_all(jobs.into_iter().map(|job| run_job(state, handlers, job))).await;
-        results.into_iter().collect::<ApiResult<()>>()?;
-    }
+    while run_batch(state, handlers).await? > 0 {}
     Ok(())
+}
+
+/// Returns the number of jobs that it attempted.
+async fn run_batch(state: &AppState, handlers: &[JobHandler]) -> ApiResult<usize> {
+    let jobs = Context::acquire(state)
+        .await?
+        .run_transaction(|transaction| claim_due_jobs(transaction).boxed())
+        .await?;
+    if jobs.is_empty() {
+        return Ok(0);
+    }
+    let results = join_all(jobs.iter().map(|job| run_job(state, handlers, job))).await;
+    Context::acquire(state)
+        .await?
+        .run_transaction(|transaction| record_results(transaction, &jobs, &results).boxed())
+        .await?;
+    Ok(jobs.len())
 }
 
 async fn claim_due_jobs(transaction: &mut Transaction<'_>) -> ApiResult<Vec<ClaimedJob>> {
@@ -61,7 +74,7 @@ async fn claim_due_jobs(transaction: &mut Transaction<'_>) -> ApiResult<Vec<Clai
         "SELECT id, kind, ciphertext, attempt_count FROM outbox_jobs
          WHERE run_at <= ? ORDER BY run_at LIMIT ? FOR UPDATE SKIP LOCKED",
         now,
-        BATCH_SIZE,
+        BATCH_SIZE as u64,
     )
     .fetch_all(transaction.connection())
     .await?;
@@ -79,31 +92,51 @@ async fn claim_due_jobs(transaction: &mut Transaction<'_>) -> ApiResult<Vec<Clai
     Ok(jobs)
 }
 
-async fn run_job(state: &AppState, handlers: &[JobHandler], job: ClaimedJob) -> ApiResult<()> {
-    let result = match handlers.iter().find(|handler| handler.kind == job.kind) {
-        // In its own task, a job's panic is a failed attempt and does not stop the worker.
-        Some(handler) => tokio::spawn((handler.run)(state.clone(), job.id, job.ciphertext))
-            .await
-            .unwrap_or_else(|panic| Err(ApiError::Internal(panic.into()))),
-        None => Err(anyhow!("job kind {} has no handler", job.kind).into()),
-    };
-    let Err(error) = result else {
-        sqlx::query!("DELETE FROM outbox_jobs WHERE id = ?", job.id)
-            .execute(&state.pool)
-            .await?;
-        return Ok(());
-    };
+async fn run_job(state: &AppState, handlers: &[JobHandler], job: &ClaimedJob) -> ApiResult<()> {
+    let handler = handlers.iter().find(|handler| handler.kind == job.kind);
+    let handler = handler.ok_or_else(|| anyhow!("job kind {} has no handler", job.kind))?;
+    // In its own task, a job's panic is a failed attempt and does not stop the worker.
+    tokio::spawn((handler.run)(state.clone(), job.id, job.ciphertext.clone()))
+        .await
+        .map_err(|panic| ApiError::Internal(panic.into()))?
+}
 
+async fn record_results(
+    transaction: &mut Transaction<'_>,
+    jobs: &[ClaimedJob],
+    results: &[ApiResult<()>],
+) -> ApiResult<()> {
+    for (job, result) in jobs.iter().zip(results) {
+        match result {
+            Ok(()) => delete_job(transaction, job).await?,
+            Err(error) => schedule_retry(transaction, job, error).await?,
+        }
+    }
+    Ok(())
+}
+
+async fn delete_job(context: &mut Context, job: &ClaimedJob) -> ApiResult<()> {
+    sqlx::query!("DELETE FROM outbox_jobs WHERE id = ?", job.id)
+        .execute(context.connection())
+        .await?;
+    Ok(())
+}
+
+async fn schedule_retry(
+    context: &mut Context,
+    job: &ClaimedJob,
+    error: &ApiError,
+) -> ApiResult<()> {
     tracing::warn!(job_id = %job.id, kind = job.kind, "job failed: {error:#}");
     let retry_delay =
         (FIRST_RETRY_DELAY * 2_i32.saturating_pow(job.attempt_count)).min(MAX_RETRY_DELAY);
     sqlx::query!(
         "UPDATE outbox_jobs SET run_at = ?, last_error = LEFT(?, 500) WHERE id = ?",
-        state.now() + retry_delay,
+        context.now() + retry_delay,
         format!("{error:#}"),
         job.id,
     )
-    .execute(&state.pool)
+    .execute(context.connection())
     .await?;
     Ok(())
 }

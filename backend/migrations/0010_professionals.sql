@@ -77,6 +77,8 @@ CREATE TABLE pharmacy_profiles (
     city VARCHAR(32),
     offers_delivery BOOLEAN NOT NULL DEFAULT TRUE,
     opening_hours VARCHAR(100) NOT NULL DEFAULT '',
+    -- The normalized words of the name and the address. Lower-casing can lengthen a word.
+    search_text VARCHAR(1000) NOT NULL DEFAULT '',
     KEY pharmacy_profiles_name (pharmacy_name),
     FOREIGN KEY (user_id) REFERENCES users (id)
 ) CHARACTER SET utf8mb4 COLLATE utf8mb4_unicode_ci;

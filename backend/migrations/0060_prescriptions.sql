@@ -11,7 +11,6 @@ CREATE TABLE prescriptions (
     fill_count INT UNSIGNED NOT NULL DEFAULT 0,
     open_order_id BINARY(16),
     created_at DATETIME(6) NOT NULL,
-    updated_at DATETIME(6) NOT NULL,
     deleted_at DATETIME(6),
     KEY prescriptions_patient (patient_id, created_at DESC, id DESC),
     FOREIGN KEY (patient_id) REFERENCES patients (id),

@@ -19,6 +19,7 @@ mod record_type;
 pub mod server;
 pub mod sessions;
 mod state;
+mod text;
 pub mod time;
 mod validation;
 

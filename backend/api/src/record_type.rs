@@ -30,7 +30,6 @@ pub enum RecordType {
     Pharmacy,
     Plan,
     Prescription,
-    Reminder,
     SafetyCheck,
     Schedule,
     Session,

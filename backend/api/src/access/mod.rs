@@ -2,18 +2,19 @@
 //! module constructs, so no handler can skip the check or its audit entry.
 
 mod authorship;
+mod publication;
 mod record_table;
 
 use uuid::Uuid;
 
 pub use authorship::{AuthoredTable, authorize_record_change, deny_patient_access};
+pub use publication::publish_patient_change;
 pub use record_table::{RecordIds, RecordTable};
 
 use crate::{
     ApiError, ApiResult, RecordType,
     audit::{AuditAction, NewAuditEntry, write_audit_entry},
-    database::{Context, Transaction},
-    events::Audience,
+    database::Context,
     identity::{CurrentUser, Role},
 };
 
@@ -151,29 +152,6 @@ pub fn build_access_denied_error(record_type: RecordType) -> ApiError {
     )
 }
 
-/// Publishes a change to the patient's account and treating doctors.
-pub async fn publish_patient_change(
-    transaction: &mut Transaction<'_>,
-    patient_id: Uuid,
-    record_type: RecordType,
-    record_id: Uuid,
-) -> ApiResult<()> {
-    let user_ids = sqlx::query_scalar!(
-        "SELECT owner_user_id AS `user_id?: Uuid` FROM patients WHERE id = ?
-         UNION SELECT created_by_doctor_id FROM patients WHERE id = ?
-         UNION SELECT doctor_id FROM appointments WHERE patient_id = ? AND status = 'confirmed'",
-        patient_id,
-        patient_id,
-        patient_id,
-    )
-    .fetch_all(transaction.connection())
-    .await?;
-    for user_id in user_ids.into_iter().flatten() {
-        transaction.publish_change(Audience::User(user_id), record_type, record_id);
-    }
-    Ok(())
-}
-
 async fn find_doctor_relationship(
     context: &mut Context,
     doctor_id: Uuid,
@@ -226,7 +204,7 @@ async fn has_treated(context: &mut Context, doctor_id: Uuid, patient_id: Uuid) -
         "SELECT doctor_id FROM appointments
          WHERE patient_id = ? AND doctor_id = ? AND status = 'completed'
          UNION ALL SELECT doctor_id FROM visit_notes WHERE patient_id = ? AND doctor_id = ?
-         UNION ALL SELECT doctor_id FROM lab_orders WHERE patient_id = ? AND doctor_id = ?
+         UNION ALL SELECT author_id FROM lab_orders WHERE patient_id = ? AND author_id = ?
          UNION ALL SELECT doctor_id FROM claim_codes WHERE patient_id = ? AND doctor_id = ?
          LIMIT 1",
         patient_id,

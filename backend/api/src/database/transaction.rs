@@ -51,6 +51,22 @@ impl Context {
             }
         }
     }
+
+    /// Runs one transaction for each id. A failure does not stop the rest, and the first is returned.
+    pub async fn run_transaction_for_each(
+        &mut self,
+        ids: Vec<Uuid>,
+        body: for<'t> fn(&'t mut Transaction<'_>, Uuid) -> BoxFuture<'t, ApiResult<()>>,
+    ) -> ApiResult<()> {
+        let mut results = Vec::new();
+        for id in ids {
+            results.push(
+                self.run_transaction(|transaction| body(transaction, id))
+                    .await,
+            );
+        }
+        results.into_iter().collect()
+    }
 }
 
 impl Transaction<'_> {

@@ -6,6 +6,7 @@ mod outbox;
 mod scheduler;
 mod worker;
 
+pub use mail::{SendMail, enqueue_mail};
 pub use outbox::{Job, JobHandler, enqueue_delayed_job, enqueue_job};
 pub use scheduler::{EVERY_HOUR, EVERY_MINUTE, ScheduledTask, start_scheduler};
 pub use worker::{run_due_jobs, run_outbox_worker};

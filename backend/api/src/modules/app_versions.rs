@@ -16,7 +16,7 @@ use crate::{
     database::{Context, Transaction},
     events::Audience,
     http::{ADMIN, Json, Session},
-    validation::normalize_digits,
+    text::normalize_digits,
 };
 
 /// Reported until an admin publishes a version: no installed version is below it.

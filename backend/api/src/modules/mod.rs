@@ -28,6 +28,7 @@ pub mod medications;
 pub mod metrics;
 pub mod notifications;
 mod onboarding;
+mod open_activity;
 pub mod orders;
 mod patient_records;
 mod patients;

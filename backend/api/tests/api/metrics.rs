@@ -113,6 +113,17 @@ async fn request_counts_add_up_across_instances_and_outlive_them() {
     let totals = &get_metrics(&app.create_admin().await).await["totals"];
     assert_eq!(totals["requestCount"], 100);
     assert_eq!(totals["errorCount"], 6);
+}
+
+#[tokio::test]
+async fn latency_percentiles_are_bucket_bounds() {
+    let app = TestApp::start().await;
+    record_responses(&app.state, 94, StatusCode::OK, 4);
+    record_responses(&app.state, 6, StatusCode::OK, 200);
+
+    app.run_scheduled_task("flush_request_metrics").await;
+
+    let totals = &get_metrics(&app.create_admin().await).await["totals"];
     assert_eq!(totals["p50LatencyMs"], 5);
     assert_eq!(totals["p95LatencyMs"], 250);
 }

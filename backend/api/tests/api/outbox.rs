@@ -4,23 +4,23 @@ use futures_util::FutureExt;
 use nabz_api::{
     ApiResult,
     database::{Context, Transaction},
-    jobs::enqueue_job,
+    jobs::enqueue_mail,
     ports::Mail,
 };
 
 use crate::support::TestApp;
 
-async fn enqueue_mail(transaction: &mut Transaction<'_>) -> ApiResult<()> {
+async fn enqueue_test_mail(transaction: &mut Transaction<'_>) -> ApiResult<()> {
     let mail = Mail {
         to: "sana@example.com".to_owned(),
         subject: "Subject".to_owned(),
         body: "Body".to_owned(),
     };
-    enqueue_job(transaction, &mail).await
+    enqueue_mail(transaction, mail).await
 }
 
 async fn enqueue_mail_and_fail(transaction: &mut Transaction<'_>) -> ApiResult<()> {
-    enqueue_mail(transaction).await?;
+    enqueue_test_mail(transaction).await?;
     Err(anyhow!("failure after the insert").into())
 }
 
@@ -28,7 +28,7 @@ async fn start_app_with_enqueued_mail() -> TestApp {
     let app = TestApp::start().await;
     let mut context = Context::acquire(&app.state).await.unwrap();
     context
-        .run_transaction(|transaction| enqueue_mail(transaction).boxed())
+        .run_transaction(|transaction| enqueue_test_mail(transaction).boxed())
         .await
         .unwrap();
     app
@@ -82,4 +82,20 @@ async fn failed_job_runs_again_after_its_retry_delay() {
     app.run_due_jobs().await;
 
     assert_eq!(app.fakes.mailer.list_sent_mail().len(), 1);
+}
+
+#[tokio::test]
+async fn jobs_beyond_one_batch_all_run() {
+    let app = TestApp::start().await;
+    let mut context = Context::acquire(&app.state).await.unwrap();
+    for _ in 0..40 {
+        context
+            .run_transaction(|transaction| enqueue_test_mail(transaction).boxed())
+            .await
+            .unwrap();
+    }
+
+    app.run_due_jobs().await;
+
+    assert_eq!(app.fakes.mailer.list_sent_mail().len(), 40);
 }

@@ -92,3 +92,25 @@ async fn pharmacist_turns_delivery_off() {
 
     assert_eq!(response.expect_status(200)["offersDelivery"], false);
 }
+
+#[tokio::test]
+async fn name_typed_on_an_arabic_keyboard_is_found_in_urdu_letters() {
+    let app = TestApp::start().await;
+    let pharmacist = app
+        .create_account(Role::Pharmacist, UserStatus::Pending)
+        .await;
+    let licence = json!({
+        "licenceNo": "DSL-100",
+        "pharmacyName": "كريم",
+        "address": "Shop 4, Block 8",
+        "city": "karachi",
+    });
+    submit_licence(&pharmacist, licence)
+        .await
+        .expect_status(200);
+    app.approve_first_submission(&pharmacist).await;
+
+    let names = list_names(&app.create_patient().await.account, "query=کریم").await;
+
+    assert_eq!(names, json!(["كريم"]));
+}

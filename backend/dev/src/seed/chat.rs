@@ -4,14 +4,14 @@ use nabz_api::identity::Role;
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use self::Line::{Patient, PatientPhoto, Professional};
+use self::SampleMessage::{Patient, PatientPhoto, Professional};
 use super::Seeder;
 use crate::{accounts::Account, socket_client::SocketClient};
 
 const PHOTO: &[u8] = include_bytes!("../../sample-files/ecg.png");
 const MESSAGE_INTERVAL: TimeDelta = TimeDelta::minutes(4);
 
-enum Line {
+enum SampleMessage {
     Patient(&'static str),
     PatientPhoto,
     Professional(&'static str),
@@ -21,7 +21,7 @@ struct Conversation {
     patient_name: &'static str,
     professional_name: &'static str,
     age: TimeDelta,
-    lines: &'static [Line],
+    messages: &'static [SampleMessage],
 }
 
 const CONVERSATIONS: &[Conversation] = &[
@@ -29,7 +29,7 @@ const CONVERSATIONS: &[Conversation] = &[
         patient_name: "Sana Tariq",
         professional_name: "Samina Yousaf",
         age: TimeDelta::days(24),
-        lines: &[
+        messages: &[
             Patient("Zoya's fever is gone, but she still coughs at night."),
             Professional("A cough can last a week or two. Bring her in if she breathes fast."),
             Patient("Thank you, doctor."),
@@ -39,7 +39,7 @@ const CONVERSATIONS: &[Conversation] = &[
         patient_name: "Saima Gul",
         professional_name: "Mehwish Anwar",
         age: TimeDelta::days(3),
-        lines: &[
+        messages: &[
             Patient("کیا ملاقات سے پہلے کوئی ٹیسٹ کروانا ہے؟"),
             Professional("نہیں، بس اپنی پرانی رپورٹس پاس رکھیے گا۔"),
         ],
@@ -48,7 +48,7 @@ const CONVERSATIONS: &[Conversation] = &[
         patient_name: "Sana Tariq",
         professional_name: "Mehwish Anwar",
         age: TimeDelta::hours(25),
-        lines: &[
+        messages: &[
             Professional("Please send me your ECG before our visit."),
             PatientPhoto,
         ],
@@ -57,7 +57,7 @@ const CONVERSATIONS: &[Conversation] = &[
         patient_name: "Sana Tariq",
         professional_name: "Imran Sheikh",
         age: TimeDelta::minutes(15),
-        lines: &[
+        messages: &[
             Professional("We have your order. Is a generic brand all right?"),
             Patient("Yes, that's fine. Thank you."),
         ],
@@ -66,7 +66,7 @@ const CONVERSATIONS: &[Conversation] = &[
         patient_name: "Tahir Abbas",
         professional_name: "Mehwish Anwar",
         age: TimeDelta::hours(3),
-        lines: &[
+        messages: &[
             Patient("Assalam o alaikum, doctor."),
             Patient("Do I need to fast before the blood test?"),
         ],
@@ -75,7 +75,7 @@ const CONVERSATIONS: &[Conversation] = &[
         patient_name: "Sana Tariq",
         professional_name: "Mehwish Anwar",
         age: TimeDelta::hours(1),
-        lines: &[
+        messages: &[
             Professional("How have your readings been since we changed the dose?"),
             Patient("Much better. It was 128/82 this morning."),
             Professional("Good. Keep the same dose until we meet."),
@@ -90,7 +90,7 @@ pub async fn seed_chat(seeder: &mut Seeder) -> Result<()> {
     Ok(())
 }
 
-/// Each sender first reads the thread, so only the last sender's lines stay unread.
+/// Each sender first reads the thread, so only the last sender's messages stay unread.
 async fn seed_conversation(seeder: &Seeder, conversation: &Conversation) -> Result<()> {
     let clock = &seeder.fakes.clock;
     clock.freeze_at(Utc::now() - conversation.age);
@@ -100,8 +100,8 @@ async fn seed_conversation(seeder: &Seeder, conversation: &Conversation) -> Resu
     let mut patient_socket = SocketClient::connect(&patient).await;
     let mut professional_socket = SocketClient::connect(&professional).await;
 
-    for line in conversation.lines {
-        let (socket, text, file_id) = match line {
+    for message in conversation.messages {
+        let (socket, text, file_id) = match message {
             Patient(text) => (&mut patient_socket, Some(text), None),
             Professional(text) => (&mut professional_socket, Some(text), None),
             PatientPhoto => {

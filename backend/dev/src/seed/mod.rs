@@ -18,10 +18,10 @@ mod subscriptions;
 
 use std::path::PathBuf;
 
-use anyhow::Result;
+use anyhow::{Result, ensure};
 use chrono::{TimeDelta, Utc};
 use nabz_api::server::serve_requests;
-use sqlx::MySqlPool;
+use sqlx::{Executor, MySqlPool};
 use tokio::net::TcpListener;
 
 use crate::{DevServer, DevServerOptions, accounts::read_dev_accounts};
@@ -32,14 +32,16 @@ pub async fn seed_empty_database(
     file_directory: PathBuf,
     accounts_per_ip: u32,
 ) -> Result<()> {
-    if sqlx::query("SELECT 1 FROM users LIMIT 1")
-        .fetch_optional(&pool)
-        .await?
-        .is_some()
-    {
+    ensure!(
+        !has_row(&pool, "SHOW TABLES LIKE 'unfinished_seed'").await?,
+        "the previous seed was interrupted: run npm run dev -- --reset"
+    );
+    if has_row(&pool, "SELECT 1 FROM users LIMIT 1").await? {
         return Ok(());
     }
     println!("Seeding the database");
+    pool.execute("CREATE TABLE unfinished_seed (id INT)")
+        .await?;
 
     // A private server, because the seed moves the clock.
     let listener = TcpListener::bind("127.0.0.1:0").await?;
@@ -73,8 +75,13 @@ pub async fn seed_empty_database(
         .bind(Utc::now() - TimeDelta::days(1))
         .execute(&state.pool)
         .await?;
+    state.pool.execute("DROP TABLE unfinished_seed").await?;
     state.shutdown.cancel();
     server.await?
+}
+
+async fn has_row(pool: &MySqlPool, sql: &'static str) -> Result<bool> {
+    Ok(pool.fetch_optional(sql).await?.is_some())
 }
 
 async fn seed_features(seeder: &mut Seeder) -> Result<()> {

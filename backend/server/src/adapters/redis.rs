@@ -36,6 +36,7 @@ impl RedisEventBus {
             keyring,
             local_bus: local_bus.clone(),
             outgoing_events: receiver,
+            unpublished_event: None,
         };
         tokio::spawn(relay.run());
         Ok(Self {
@@ -64,6 +65,8 @@ struct Relay {
     keyring: Keyring,
     local_bus: Arc<InProcessEventBus>,
     outgoing_events: mpsc::Receiver<Event>,
+    /// Survives a failed publish, and is sent again after the reconnect.
+    unpublished_event: Option<Event>,
 }
 
 impl Relay {
@@ -89,10 +92,15 @@ impl Relay {
 
         let mut ping_interval = tokio::time::interval(PING_INTERVAL);
         loop {
+            if let Some(event) = &self.unpublished_event {
+                let payload = self.encrypt_event(event)?;
+                publisher.publish::<_, _, ()>(CHANNEL, payload).await?;
+                self.unpublished_event = None;
+            }
             tokio::select! {
                 event = self.outgoing_events.recv() => {
                     let Some(event) = event else { return Ok(()) };
-                    publisher.publish::<_, _, ()>(CHANNEL, self.encrypt_event(&event)?).await?;
+                    self.unpublished_event = Some(event);
                 }
                 message = messages.next() => {
                     let message = message.context("the subscription closed")?;

@@ -46,10 +46,15 @@ impl SmtpMailer {
 #[async_trait]
 impl Mailer for SmtpMailer {
     async fn send_mail(&self, mail: Mail) -> Result<()> {
+        // Sign-up does not verify an address. No retry can deliver to an invalid or unknown one.
+        let Ok(recipient) = mail.to.parse() else {
+            tracing::warn!("mail dropped: the recipient is not a valid SMTP address");
+            return Ok(());
+        };
         let message = Message::builder()
             .message_id(None)
             .from(self.sender.clone())
-            .to(Mailbox::new(None, mail.to.parse()?))
+            .to(Mailbox::new(None, recipient))
             .subject(mail.subject)
             .header(ContentType::TEXT_PLAIN)
             .body(mail.body)?;
@@ -58,7 +63,6 @@ impl Mailer for SmtpMailer {
         };
         // The server's reply can quote the recipient, so only its status code is reported.
         match error.status() {
-            // Sign-up does not verify an address, and no retry can deliver to this one.
             Some(code)
                 if error.is_permanent() && error.to_string().contains(UNKNOWN_MAILBOX_CODE) =>
             {

@@ -26,8 +26,8 @@ pub struct Settings {
 
 #[derive(Default)]
 struct FileCounts {
-    rotated: u64,
-    skipped: u64,
+    rotated_count: u64,
+    skipped_count: u64,
 }
 
 pub async fn run_command(settings: Settings) -> Result<()> {
@@ -39,9 +39,11 @@ pub async fn run_command(settings: Settings) -> Result<()> {
         let row_count = rotate_column(&pool, &keyring, &table, &column).await?;
         println!("{table}.{column}: {row_count} re-encrypted");
     }
-    let FileCounts { rotated, skipped } =
-        rotate_files(&pool, &keyring, file_store.as_ref()).await?;
-    println!("file contents: {rotated} re-encrypted, {skipped} skipped");
+    let FileCounts {
+        rotated_count,
+        skipped_count,
+    } = rotate_files(&pool, &keyring, file_store.as_ref()).await?;
+    println!("file contents: {rotated_count} re-encrypted, {skipped_count} skipped");
     Ok(())
 }
 
@@ -124,12 +126,12 @@ async fn rotate_files(
         for (id, parent_id) in files {
             last_id = id;
             match rotate_file(pool, keyring, file_store, id).await {
-                Ok(was_rotated) => counts.rotated += u64::from(was_rotated),
+                Ok(was_rotated) => counts.rotated_count += u64::from(was_rotated),
                 Err(_) if is_file_deleted(pool, id).await? => {}
                 // An upload that failed leaves an unattached row without content.
                 Err(error) if parent_id.is_none() => {
                     eprintln!("skipped unattached file {id}: {error:#}");
-                    counts.skipped += 1;
+                    counts.skipped_count += 1;
                 }
                 Err(error) => {
                     return Err(error).with_context(|| format!("cannot re-encrypt file {id}"));
@@ -150,7 +152,7 @@ async fn rotate_file(
         return Ok(false);
     };
     call_with_timeout(file_store.put_object(id, rotated)).await?;
-    // The write must not bring back a file that its owner deleted after the read.
+    // The write must not recreate a file that its owner deleted after the read.
     if is_file_deleted(pool, id).await? {
         call_with_timeout(file_store.delete_object(id)).await?;
     }

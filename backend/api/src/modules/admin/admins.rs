@@ -89,7 +89,8 @@ pub async fn ensure_not_last_admin(
     transaction: &mut Transaction<'_>,
     user_id: Uuid,
 ) -> ApiResult<()> {
-    if lock_active_admin_ids(transaction).await? == [user_id] {
+    let is_admin = users::get_user(transaction, user_id).await?.role == Role::Admin;
+    if is_admin && lock_active_admin_ids(transaction).await? == [user_id] {
         let detail = format!("user {user_id} is the last active admin");
         return Err(ApiError::conflict("last_admin", detail));
     }

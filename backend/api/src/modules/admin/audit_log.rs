@@ -40,7 +40,8 @@ struct AuditEntry {
     actor_status: Option<UserStatus>,
     action: AuditAction,
     target_type: RecordType,
-    target_id: Uuid,
+    /// Null for a patient's record.
+    target_id: Option<Uuid>,
     /// Present when the target is another account that still exists.
     target_name: Option<String>,
     is_denied: bool,
@@ -75,8 +76,8 @@ async fn list_audit_entries(
         "SELECT entry.id, actor_id, actor.name AS `actor_name?`,
                 actor.role AS `actor_role?: Role`, actor.status AS `actor_status?: UserStatus`,
                 action AS `action: AuditAction`, target_type AS `target_type: RecordType`,
-                target_id, target.name AS `target_name?`, is_denied, reason,
-                entry.created_at AS at
+                IF(patient_id IS NULL, target_id, NULL) AS `target_id?: Uuid`,
+                target.name AS `target_name?`, is_denied, reason, entry.created_at AS at
          FROM audit_entries entry
          LEFT JOIN users actor ON actor.id = actor_id
          LEFT JOIN users target ON target.id = target_id AND target.status <> 'deleted'

@@ -10,7 +10,7 @@ use crate::{
     http::{ADMIN, Json, Page, PageQuery, Path, Query, Session},
     identity::{Role, UserStatus},
     modules::users,
-    validation::build_prefix_pattern,
+    text::build_prefix_pattern,
 };
 
 #[derive(Deserialize, ToSchema, Validate)]

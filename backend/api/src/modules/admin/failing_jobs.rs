@@ -15,7 +15,7 @@ use crate::{
     identity::Role,
 };
 
-/// Fewer attempts are a passing fault, which the outbox's own retries resolve.
+/// Fewer attempts are a transient failure, which the outbox's own retries resolve.
 pub const MIN_FAILING_ATTEMPT_COUNT: u32 = 3;
 
 #[derive(Serialize, ToSchema)]

@@ -9,7 +9,6 @@ mod failing_jobs;
 mod suspensions;
 
 pub use admins::{NewAdminRequest, create_first_admin, ensure_not_last_admin};
-pub use suspensions::cancel_open_activity;
 
 pub fn create_module() -> crate::Module {
     let router = admins::create_router()

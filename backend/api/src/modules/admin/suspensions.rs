@@ -13,7 +13,10 @@ use crate::{
     database::Transaction,
     http::{ADMIN, Json, Path, Session},
     identity::UserStatus,
-    modules::{appointments, orders, users},
+    modules::{
+        open_activity::cancel_open_activity,
+        users::{self, lock_undeleted_user},
+    },
     sessions::end_user_sessions,
 };
 
@@ -58,15 +61,6 @@ async fn restore_user(
         })
         .await?;
     Ok(NoContent)
-}
-
-/// Cancels and refunds the user's future appointments, and rejects their open orders.
-pub async fn cancel_open_activity(
-    transaction: &mut Transaction<'_>,
-    user_id: Uuid,
-) -> ApiResult<()> {
-    appointments::cancel_future_appointments_of_user(transaction, user_id).await?;
-    orders::reject_open_orders_of_user(transaction, user_id).await
 }
 
 async fn create_suspension(
@@ -119,16 +113,6 @@ async fn delete_suspension(
         .await?;
     users::set_user_status(transaction, user_id, suspension.previous_status).await?;
     audit_status_change(transaction, admin_id, AuditAction::Restore, user_id, reason).await
-}
-
-async fn lock_undeleted_user(
-    transaction: &mut Transaction<'_>,
-    user_id: Uuid,
-) -> ApiResult<UserStatus> {
-    match users::lock_user_status(transaction, user_id).await? {
-        UserStatus::Deleted => Err(ApiError::not_found(RecordType::User, user_id)),
-        status => Ok(status),
-    }
 }
 
 async fn audit_status_change(

@@ -17,9 +17,10 @@ use crate::{
     events::Audience,
     identity::CurrentUser,
     modules::{
-        doctors::{VisitMode, lock_bookable_doctor},
+        doctors::{AppointmentMode, lock_bookable_doctor},
         payments::{self, NewPayment, PAYMENT_TIMEOUT},
         schedules::lock_scheduled_slot,
+        users::lock_active_user,
     },
     ports::PaymentPurpose,
     validation::validate_year,
@@ -34,14 +35,14 @@ pub struct CreateAppointmentRequest {
     #[garde(custom(validate_year))]
     pub start: DateTime<Utc>,
     #[garde(custom(validate_slot_mode))]
-    pub mode: VisitMode,
+    pub mode: AppointmentMode,
     #[garde(length(chars, max = 500))]
     pub reason: Option<String>,
 }
 
-fn validate_slot_mode(mode: &VisitMode, _: &()) -> garde::Result {
+fn validate_slot_mode(mode: &AppointmentMode, _: &()) -> garde::Result {
     match mode {
-        VisitMode::Home => Err(garde::Error::new("mode home needs POST /home-visits")),
+        AppointmentMode::Home => Err(garde::Error::new("mode home needs POST /home-visits")),
         _ => Ok(()),
     }
 }
@@ -57,13 +58,13 @@ pub async fn lock_slot(
     payer_id: Uuid,
     doctor_id: Uuid,
     start: DateTime<Utc>,
-    mode: VisitMode,
+    mode: AppointmentMode,
 ) -> ApiResult<LockedSlot> {
     let Some((slot, fee_pkr)) =
         lock_scheduled_slot(transaction, payer_id, doctor_id, start, mode).await?
     else {
         // An inactive payer or doctor has an error of its own.
-        payments::lock_active_payer(transaction, payer_id).await?;
+        lock_active_user(transaction, payer_id).await?;
         lock_bookable_doctor(transaction, doctor_id).await?;
         let detail = format!("the doctor offers no {mode:?} slot at start {start}");
         return Err(ApiError::conflict("slot_not_offered", detail));

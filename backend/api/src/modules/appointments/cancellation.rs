@@ -90,12 +90,12 @@ pub async fn cancel_future_appointments_of_user(
 /// Stores the expiry of holds and home requests, which reads already report, and sends its notices.
 pub async fn cancel_expired_appointments(state: AppState) -> ApiResult<()> {
     let mut context = Context::acquire(&state).await?;
-    for id in repository::list_expired_ids(&mut context).await? {
-        context
-            .run_transaction(|transaction| cancel_if_expired(transaction, id).boxed())
-            .await?;
-    }
-    Ok(())
+    let ids = repository::list_expired_ids(&mut context).await?;
+    context
+        .run_transaction_for_each(ids, |transaction, id| {
+            cancel_if_expired(transaction, id).boxed()
+        })
+        .await
 }
 
 async fn cancel_if_expired(transaction: &mut Transaction<'_>, id: Uuid) -> ApiResult<()> {

@@ -61,12 +61,12 @@ pub async fn close_own_appointment(
 pub async fn close_overdue_appointments(state: AppState) -> ApiResult<()> {
     let mut context = Context::acquire(&state).await?;
     let latest_end = context.now() - CLOSING_TIMEOUT;
-    for id in repository::list_confirmed_ids_ended_by(&mut context, latest_end).await? {
-        context
-            .run_transaction(|transaction| close_overdue_appointment(transaction, id).boxed())
-            .await?;
-    }
-    Ok(())
+    let ids = repository::list_confirmed_ids_ended_by(&mut context, latest_end).await?;
+    context
+        .run_transaction_for_each(ids, |transaction, id| {
+            close_overdue_appointment(transaction, id).boxed()
+        })
+        .await
 }
 
 async fn close_overdue_appointment(transaction: &mut Transaction<'_>, id: Uuid) -> ApiResult<()> {

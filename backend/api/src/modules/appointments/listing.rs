@@ -68,7 +68,7 @@ fn build_criteria(
     filter: &AppointmentFilter,
 ) -> ListCriteria {
     let all = ListCriteria {
-        starts: Interval {
+        start_range: Interval {
             start: TimeCursor::MIN.at.and_utc(),
             end: TimeCursor::MAX.at.and_utc(),
         },
@@ -80,9 +80,9 @@ fn build_criteria(
     };
     let upcoming = ListCriteria {
         // No visit or preferred window lasts a day.
-        starts: Interval {
+        start_range: Interval {
             start: context.now() - TimeDelta::days(1),
-            ..all.starts
+            ..all.start_range
         },
         is_upcoming: Some(true),
         is_ascending: true,
@@ -101,7 +101,7 @@ fn build_criteria(
             ..upcoming
         },
         Some(AppointmentScope::Today) => ListCriteria {
-            starts: Interval::from_duration(get_start_of_day(context.today()), 24 * 60),
+            start_range: Interval::from_duration(get_start_of_day(context.today()), 24 * 60),
             statuses: "confirmed,completed,no_show",
             is_ascending: true,
             ..all

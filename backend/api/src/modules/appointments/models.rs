@@ -4,7 +4,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::modules::{
-    doctors::{Specialty, VisitMode},
+    doctors::{AppointmentMode, Specialty},
     patients::Sex,
 };
 
@@ -113,7 +113,7 @@ pub struct Appointment {
     pub start: DateTime<Utc>,
     pub end: DateTime<Utc>,
     pub duration_min: i64,
-    pub mode: VisitMode,
+    pub mode: AppointmentMode,
     pub status: AppointmentStatus,
     pub fee_pkr: u32,
     pub payment_id: Option<Uuid>,
@@ -160,7 +160,7 @@ pub struct NewAppointment {
     pub patient_id: Uuid,
     pub doctor_id: Uuid,
     pub interval: Interval,
-    pub mode: VisitMode,
+    pub mode: AppointmentMode,
     pub fee_pkr: u32,
     pub hold_expires_at: Option<DateTime<Utc>>,
     pub request_expires_at: Option<DateTime<Utc>>,

@@ -16,7 +16,7 @@ use crate::{
     http::{Page, PageQuery, TimeCursor},
     identity::{CurrentUser, Role},
     modules::{
-        doctors::{Specialty, VisitMode},
+        doctors::{AppointmentMode, Specialty},
         patients::decrypt_demographics,
     },
 };
@@ -26,7 +26,7 @@ const OVERRUN_ALLOWANCE: TimeDelta = TimeDelta::hours(1);
 
 pub struct ListCriteria {
     /// The range of `start_at`.
-    pub starts: Interval,
+    pub start_range: Interval,
     /// Comma-separated stored statuses.
     pub statuses: &'static str,
     pub is_upcoming: Option<bool>,
@@ -42,7 +42,7 @@ struct AppointmentRow {
     doctor_id: Uuid,
     start_at: DateTime<Utc>,
     end_at: DateTime<Utc>,
-    mode: VisitMode,
+    mode: AppointmentMode,
     status: AppointmentStatus,
     fee_pkr: u32,
     hold_expires_at: Option<DateTime<Utc>>,
@@ -67,7 +67,7 @@ macro_rules! select_appointments {
         sqlx::query_as!(
             AppointmentRow,
             "SELECT STRAIGHT_JOIN appointments.id, appointments.user_id, patient_id, doctor_id,
-                    start_at, end_at, mode AS `mode: VisitMode`,
+                    start_at, end_at, mode AS `mode: AppointmentMode`,
                     appointments.status AS `status: AppointmentStatus`, fee_pkr, hold_expires_at,
                     request_expires_at, is_unpaid_hold, is_rescheduled, is_refund_forfeited,
                     cancellation_reason AS `cancellation_reason: CancellationReason`, completed_at,
@@ -121,7 +121,7 @@ macro_rules! fetch_page_rows {
                  WHEN 'requested' THEN COALESCE(hold_expires_at, request_expires_at) > ?
                  ELSE FALSE END)"
             $order;
-            $key, $criteria.starts.start.naive_utc(), $criteria.starts.end.naive_utc(),
+            $key, $criteria.start_range.start.naive_utc(), $criteria.start_range.end.naive_utc(),
             $criteria.statuses,
             $criteria.includes_unpaid_holds, $user.id, $user.id,
             $criteria.is_upcoming, $criteria.is_upcoming, now - OVERRUN_ALLOWANCE, now,
@@ -188,7 +188,8 @@ impl AppointmentRow {
         let expiry_reason = self.find_expiry_reason(context.now());
         let is_confirmed = self.status == AppointmentStatus::Confirmed;
         let is_refundable = is_confirmed && !self.is_refund_forfeited;
-        let is_reschedulable = is_confirmed && !self.is_rescheduled && self.mode != VisitMode::Home;
+        let is_reschedulable =
+            is_confirmed && !self.is_rescheduled && self.mode != AppointmentMode::Home;
         Ok(Appointment {
             id: self.id,
             user_id: self.user_id,

@@ -2,7 +2,9 @@ use chrono::{DateTime, Utc};
 use uuid::Uuid;
 
 use super::models::{AppointmentStatus, CancellationReason, Interval, NewAppointment};
-use crate::{ApiError, ApiResult, RecordType, database::Context, modules::doctors::VisitMode};
+use crate::{
+    ApiError, ApiResult, RecordType, database::Context, modules::doctors::AppointmentMode,
+};
 
 pub const TABLE: &str = "appointments";
 
@@ -94,7 +96,7 @@ pub async fn insert_appointment(
         appointment.fee_pkr,
         appointment.hold_expires_at,
         appointment.request_expires_at,
-        appointment.mode != VisitMode::Home,
+        appointment.mode != AppointmentMode::Home,
         appointment.payment_id,
         ciphertext,
         context.now(),
@@ -182,14 +184,16 @@ pub async fn set_rescheduled(
     Ok(())
 }
 
-/// Returns false when the appointment was already stored as cancelled.
+/// Returns false when the appointment was already stored as cancelled. A reported appointment has
+/// started, so its cancellation always refunds, and that closes the report.
 pub async fn set_cancelled(
     context: &mut Context,
     id: Uuid,
     reason: CancellationReason,
 ) -> ApiResult<bool> {
     let query = sqlx::query!(
-        "UPDATE appointments SET status = 'cancelled', cancellation_reason = ?, completed_at = NULL
+        "UPDATE appointments SET status = 'cancelled', cancellation_reason = ?, completed_at = NULL,
+            report_status = IF(report_status = 'open', 'refunded', report_status)
          WHERE id = ? AND status <> 'cancelled'",
         reason,
         id,

@@ -5,10 +5,10 @@ mod password_reset;
 mod routes;
 mod service;
 
-use crate::{Module, ports::Mail};
+use crate::{Module, jobs::SendMail};
 
 pub fn create_module() -> Module {
     Module::new(routes::create_router())
-        .with_job::<Mail>()
+        .with_job::<SendMail>()
         .with_job::<password_reset::SendResetCode>()
 }

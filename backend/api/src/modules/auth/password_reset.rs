@@ -8,12 +8,12 @@ use super::{models::ResetPasswordRequest, service::SIGN_IN_LIMIT};
 use crate::{
     ApiError, ApiResult, AppState,
     database::{Context, Transaction},
-    jobs::{Job, enqueue_job},
+    jobs::{Job, enqueue_job, enqueue_mail},
     modules::users::{self, Language, User},
     ports::Mail,
     rate_limits::AttemptLimit,
     sessions::end_user_sessions,
-    validation::normalize_digits,
+    text::normalize_digits,
 };
 
 const TABLE: &str = "password_resets";
@@ -96,7 +96,7 @@ async fn issue_reset_code(transaction: &mut Transaction<'_>, email: &str) -> Api
     )
     .execute(transaction.connection())
     .await?;
-    enqueue_job(transaction, &compose_reset_mail(user, &code)).await
+    enqueue_mail(transaction, compose_reset_mail(user, &code)).await
 }
 
 async fn redeem_reset_code(

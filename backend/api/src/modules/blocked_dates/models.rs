@@ -4,7 +4,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
-use crate::{modules::doctors::VisitMode, validation::validate_year};
+use crate::{modules::doctors::AppointmentMode, validation::validate_year};
 
 #[derive(Serialize, ToSchema)]
 pub struct BlockedDate {
@@ -16,13 +16,13 @@ pub struct BlockedDate {
 pub struct BlockedDateConflict {
     pub id: Uuid,
     pub start: DateTime<Utc>,
-    pub mode: VisitMode,
+    pub mode: AppointmentMode,
 }
 
 pub struct OccupyingAppointment {
     pub id: Uuid,
     pub start_at: DateTime<Utc>,
-    pub mode: VisitMode,
+    pub mode: AppointmentMode,
     /// Otherwise it is a hold that waits for payment.
     pub is_confirmed: bool,
 }

@@ -7,7 +7,7 @@ use crate::{
     ApiResult,
     database::Context,
     http::{Page, PageQuery, TimeCursor},
-    modules::{doctors::VisitMode, schedules::MAX_APPOINTMENT_DURATION},
+    modules::{doctors::AppointmentMode, schedules::MAX_APPOINTMENT_DURATION},
     time::{get_start_of_day, to_pakistan_date},
 };
 
@@ -45,7 +45,7 @@ pub async fn list_occupying_appointments(
     let range_start = get_start_of_day(from_date);
     let query = sqlx::query_as!(
         OccupyingAppointment,
-        "SELECT id, start_at, mode AS `mode: VisitMode`,
+        "SELECT id, start_at, mode AS `mode: AppointmentMode`,
                 status = 'confirmed' AS `is_confirmed!: bool`
          FROM appointments
          WHERE doctor_id = ? AND start_at > ? AND start_at < ? AND end_at > ?

@@ -29,16 +29,16 @@ pub async fn list_messages(
     Ok(Page::from_rows(messages, page, |message| message.sequence))
 }
 
-pub async fn find_message_by_client_id(
+/// The thread's stored message with the same sender and `client_id`.
+pub async fn find_duplicate_message(
     context: &mut Context,
     thread: &Thread,
-    sender_id: Uuid,
-    client_id: &str,
+    message: &Message,
 ) -> ApiResult<Option<Message>> {
     let query = sqlx::query!(
         "SELECT thread_id, sequence FROM messages WHERE sender_id = ? AND client_id = ?",
-        sender_id,
-        client_id,
+        message.sender_id,
+        message.client_id,
     );
     match query.fetch_optional(context.connection()).await? {
         Some(row) if row.thread_id == thread.id => {
@@ -86,7 +86,8 @@ async fn select_messages(
         .collect()
 }
 
-pub async fn insert_message(context: &mut Context, message: &Message) -> ApiResult<()> {
+/// Returns false when the sender has already used the `client_id`.
+pub async fn insert_message(context: &mut Context, message: &Message) -> ApiResult<bool> {
     let result = sqlx::query!(
         "INSERT INTO messages
             (id, thread_id, sequence, sender_id, client_id, file_id, ciphertext, sent_at)
@@ -105,12 +106,8 @@ pub async fn insert_message(context: &mut Context, message: &Message) -> ApiResu
     .execute(context.connection())
     .await;
     match result.map_err(ApiError::from) {
-        Err(error) if error.is_unique_violation() => Err(ApiError::invalid_field(
-            "clientId",
-            "invalid",
-            "clientId names a message in another thread",
-        )),
-        result => result.map(drop),
+        Err(error) if error.is_unique_violation() => Ok(false),
+        result => result.map(|_| true),
     }
 }
 
@@ -125,15 +122,6 @@ pub async fn count_messages_after_receipt(
         receipt.user_id,
     );
     Ok(query.fetch_one(context.connection()).await?)
-}
-
-pub async fn list_sent_file_ids(context: &mut Context, sender_id: Uuid) -> ApiResult<Vec<Uuid>> {
-    let query = sqlx::query_scalar!(
-        "SELECT DISTINCT file_id AS `file_id!` FROM messages
-         WHERE sender_id = ? AND file_id IS NOT NULL",
-        sender_id,
-    );
-    Ok(query.fetch_all(context.connection()).await?)
 }
 
 pub async fn delete_sent_messages(context: &mut Context, sender_id: Uuid) -> ApiResult<()> {

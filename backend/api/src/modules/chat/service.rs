@@ -43,23 +43,6 @@ pub async fn send_message(
     }
     let thread =
         thread_repository::lock_member_thread(transaction, sender_id, request.thread_id).await?;
-    let duplicate = message_repository::find_message_by_client_id(
-        transaction,
-        &thread,
-        sender_id,
-        &request.client_id,
-    )
-    .await?;
-    if let Some(message) = duplicate {
-        return Ok(message);
-    }
-    if !thread.is_open {
-        return Err(build_closed_error());
-    }
-    if let Some(file_id) = request.file_id {
-        attach_image(transaction, file_id, sender_id, thread.id).await?;
-    }
-
     let message = Message {
         id: Uuid::now_v7(),
         thread_id: thread.id,
@@ -71,7 +54,20 @@ pub async fn send_message(
         sent_at: transaction.now(),
         read_by: Vec::new(),
     };
-    message_repository::insert_message(transaction, &message).await?;
+    if !thread.is_open {
+        return message_repository::find_duplicate_message(transaction, &thread, &message)
+            .await?
+            .ok_or_else(build_closed_error);
+    }
+    if !message_repository::insert_message(transaction, &message).await? {
+        let detail = "clientId names a message in another thread";
+        return message_repository::find_duplicate_message(transaction, &thread, &message)
+            .await?
+            .ok_or_else(|| ApiError::invalid_field("clientId", "invalid", detail));
+    }
+    if let Some(file_id) = request.file_id {
+        attach_image(transaction, file_id, sender_id, thread.id).await?;
+    }
     thread_repository::record_message(transaction, &message).await?;
     publish_to_members(transaction, &thread, &message);
     // One notification stands for all of a thread's unread messages.
@@ -106,14 +102,11 @@ pub async fn mark_messages_read(
     Ok(())
 }
 
-/// Deletes the messages that the user sent, with their images. The other members keep their own.
+/// Deletes the messages that the user sent. The caller deletes the user's uploads.
 pub async fn delete_sent_messages(
     transaction: &mut Transaction<'_>,
     user_id: Uuid,
 ) -> ApiResult<()> {
-    for file_id in message_repository::list_sent_file_ids(transaction, user_id).await? {
-        files::delete_file(transaction, file_id).await?;
-    }
     message_repository::delete_sent_messages(transaction, user_id).await?;
     for peer in membership::list_peer_memberships(transaction, user_id).await? {
         membership::clear_unread_count(transaction, &peer).await?;

@@ -49,9 +49,10 @@ impl Job for InquireCharge {
         let charge =
             StoredCharge::from(payments::get_payment(&mut context, self.payment_id).await?);
         drop(context);
+        // A callback can report a gateway fault as a failure although the money was taken.
         if !matches!(
             charge.status,
-            PaymentStatus::Pending | PaymentStatus::Expired
+            PaymentStatus::Pending | PaymentStatus::Expired | PaymentStatus::Failed
         ) {
             return Ok(());
         }

@@ -2,7 +2,7 @@
 
 use sha2::{Digest, Sha256};
 
-use crate::validation::normalize_digits;
+use crate::text::normalize_digits;
 
 const ALPHABET: &[u8] = b"0123456789ABCDEFGHJKMNPQRSTVWXYZ";
 const GROUP_LENGTH: usize = 5;

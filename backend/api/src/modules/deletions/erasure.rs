@@ -4,12 +4,13 @@
 use sqlx::{MySql, mysql::MySqlArguments, query, query::Query};
 use uuid::Uuid;
 
-use super::prescriber::erase_prescriber_address;
 use crate::{
     ApiResult,
     database::Transaction,
     identity::{DELETED_ACCOUNT_NAME, Role, UserStatus},
-    modules::{chat, files, labs, notifications, orders, patients, subscriptions, users},
+    modules::{
+        chat, files, labs, notifications, orders, patients, prescriptions, subscriptions, users,
+    },
     sessions::end_user_sessions,
 };
 
@@ -26,7 +27,7 @@ pub async fn erase_account(
         Role::Patient => erase_patient_account(transaction, user_id).await?,
         Role::Doctor | Role::Pharmacist => {
             execute_statements(transaction, build_professional_statements(user_id)).await?;
-            erase_prescriber_address(transaction, user_id).await?;
+            prescriptions::erase_prescriber_address(transaction, user_id).await?;
         }
         Role::Admin => {}
     }
@@ -120,7 +121,8 @@ fn build_professional_statements(user_id: Uuid) -> Vec<Statement> {
         ),
         query!(
             "UPDATE pharmacy_profiles
-             SET pharmacy_name = ?, licence_no = '', address = '', city = NULL, opening_hours = ''
+             SET pharmacy_name = ?, licence_no = '', address = '', city = NULL, opening_hours = '',
+                search_text = ''
              WHERE user_id = ?",
             DELETED_ACCOUNT_NAME,
             user_id,

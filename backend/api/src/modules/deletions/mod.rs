@@ -3,11 +3,10 @@
 mod erasure;
 mod mail;
 mod models;
-mod prescriber;
 mod repository;
 mod routes;
 mod service;
 
 pub fn create_module() -> crate::Module {
-    crate::Module::new(routes::create_router()).with_job::<mail::SendDeletionMail>()
+    crate::Module::new(routes::create_router())
 }

@@ -1,7 +1,7 @@
 use chrono::TimeDelta;
 use uuid::Uuid;
 
-use super::{erasure::erase_account, mail::SendDeletionMail, repository};
+use super::{erasure::erase_account, mail::compose_confirmation_mail, repository};
 use crate::{
     ApiError, ApiResult, RecordType,
     audit::{AuditAction, NewAuditEntry, write_audit_entry},
@@ -9,12 +9,13 @@ use crate::{
     events::Audience,
     http::PageQuery,
     identity::Role,
-    jobs::enqueue_job,
+    jobs::enqueue_mail,
     modules::{
         admin,
         notifications::{
             NotificationKind::DeletionRequested, delete_all_target_notifications, notify_admins,
         },
+        open_activity::cancel_open_activity,
         users,
     },
 };
@@ -58,7 +59,7 @@ pub async fn settle_request(
     request_id: Uuid,
 ) -> ApiResult<()> {
     let user_id = repository::lock_open_request(transaction, request_id).await?;
-    admin::cancel_open_activity(transaction, user_id).await?;
+    cancel_open_activity(transaction, user_id).await?;
     audit_and_publish(transaction, admin_id, AuditAction::Update, request_id).await
 }
 
@@ -72,8 +73,7 @@ pub async fn complete_request(
     ensure_request_is_settled(transaction, request_id).await?;
 
     let user = users::get_user(transaction, user_id).await?;
-    let mail_job = SendDeletionMail::new(&user, transaction.now());
-    enqueue_job(transaction, &mail_job).await?;
+    enqueue_mail(transaction, compose_confirmation_mail(&user)).await?;
     erase_account(transaction, user_id, user.role).await?;
 
     repository::mark_request_done(transaction, request_id).await?;

@@ -4,7 +4,7 @@ use utoipa::ToSchema;
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
 #[sqlx(rename_all = "snake_case")]
-pub enum VisitMode {
+pub enum AppointmentMode {
     Virtual,
     Clinic,
     Home,

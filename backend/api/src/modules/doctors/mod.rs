@@ -11,7 +11,7 @@ mod search_text;
 mod service;
 mod sort_order;
 
-pub use enums::{City, Specialty, VisitMode};
+pub use enums::{AppointmentMode, City, Specialty};
 pub use repository::{add_rating, lock_bookable_doctor, lock_doctor};
 pub use search_terms::list_search_terms;
 pub use service::save_verified_doctor;

@@ -5,7 +5,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
-use super::enums::{City, DoctorGender, Specialty, SpokenLanguage, VisitMode};
+use super::enums::{AppointmentMode, City, DoctorGender, Specialty, SpokenLanguage};
 
 const MIN_FEE_PKR: u32 = 100;
 const MAX_FEE_PKR: u32 = 100_000;
@@ -20,7 +20,7 @@ pub struct DoctorSummary {
     /// Whole rupees. Null only in a doctor's own profile, until they complete it.
     pub fee: Option<u32>,
     pub home_visit_fee: Option<u32>,
-    pub modes: Vec<VisitMode>,
+    pub modes: Vec<AppointmentMode>,
     pub city: Option<City>,
     pub experience_years: u32,
     /// The average to one decimal. Null until the first rating.
@@ -43,7 +43,7 @@ pub struct DoctorProfile {
 pub struct BookableDoctor {
     pub fee: u32,
     pub home_visit_fee: Option<u32>,
-    pub modes: Vec<VisitMode>,
+    pub modes: Vec<AppointmentMode>,
 }
 
 #[derive(Deserialize, ToSchema, Validate)]
@@ -55,7 +55,7 @@ pub struct UpdateDoctorProfileRequest {
     #[garde(range(min = MIN_FEE_PKR, max = MAX_FEE_PKR))]
     pub home_visit_fee: Option<u32>,
     #[garde(length(min = 1, max = 3))]
-    pub modes: Vec<VisitMode>,
+    pub modes: Vec<AppointmentMode>,
     #[garde(skip)]
     pub gender: DoctorGender,
     #[garde(skip)]
@@ -91,7 +91,7 @@ pub struct DoctorSearchQuery {
     pub query: Option<String>,
     pub specialty: Option<Specialty>,
     /// With `home`, `maxFee` and the `fee` sort apply to the home visit fee.
-    pub mode: Option<VisitMode>,
+    pub mode: Option<AppointmentMode>,
     pub city: Option<City>,
     pub gender: Option<DoctorGender>,
     pub max_fee: Option<u32>,
@@ -106,11 +106,11 @@ pub fn list_offered_modes(
     offers_virtual: bool,
     offers_clinic: bool,
     offers_home: bool,
-) -> Vec<VisitMode> {
+) -> Vec<AppointmentMode> {
     [
-        offers_virtual.then_some(VisitMode::Virtual),
-        offers_clinic.then_some(VisitMode::Clinic),
-        offers_home.then_some(VisitMode::Home),
+        offers_virtual.then_some(AppointmentMode::Virtual),
+        offers_clinic.then_some(AppointmentMode::Clinic),
+        offers_home.then_some(AppointmentMode::Home),
     ]
     .into_iter()
     .flatten()

@@ -3,7 +3,7 @@ use sqlx::QueryBuilder;
 use uuid::Uuid;
 
 use super::{
-    enums::{City, DoctorGender, Specialty, VisitMode},
+    enums::{AppointmentMode, City, DoctorGender, Specialty},
     models::{
         BookableDoctor, DoctorProfile, DoctorSummary, UpdateDoctorProfileRequest,
         calculate_average_rating, list_offered_modes,
@@ -131,7 +131,7 @@ pub async fn update_profile(
     doctor_id: Uuid,
     profile: &UpdateDoctorProfileRequest,
 ) -> ApiResult<()> {
-    let offers_home = profile.modes.contains(&VisitMode::Home);
+    let offers_home = profile.modes.contains(&AppointmentMode::Home);
     // The clinic address outlives the clinic mode, because booked visits still show it.
     sqlx::query!(
         "UPDATE doctor_profiles
@@ -141,8 +141,8 @@ pub async fn update_profile(
          WHERE user_id = ?",
         profile.fee,
         profile.home_visit_fee.filter(|_| offers_home),
-        profile.modes.contains(&VisitMode::Virtual),
-        profile.modes.contains(&VisitMode::Clinic),
+        profile.modes.contains(&AppointmentMode::Virtual),
+        profile.modes.contains(&AppointmentMode::Clinic),
         offers_home,
         profile.gender,
         profile.city,

@@ -5,7 +5,7 @@ use sqlx::{MySql, QueryBuilder, Row, mysql::MySqlRow};
 use uuid::Uuid;
 
 use super::{
-    enums::VisitMode,
+    enums::AppointmentMode,
     models::{DoctorSearchQuery, DoctorSummary, calculate_average_rating, list_offered_modes},
     name_filter::NameFilter,
     search_text::{SearchText, parse_search_text},
@@ -114,9 +114,9 @@ fn push_source(sql: &mut QueryBuilder<MySql>, search: &Search) {
     sql.push(" WHERE account_status = 'active'");
     // A profile offers a mode only once it is complete.
     sql.push(match query.mode {
-        Some(VisitMode::Virtual) => " AND offers_virtual",
-        Some(VisitMode::Clinic) => " AND offers_clinic",
-        Some(VisitMode::Home) => " AND offers_home",
+        Some(AppointmentMode::Virtual) => " AND offers_virtual",
+        Some(AppointmentMode::Clinic) => " AND offers_clinic",
+        Some(AppointmentMode::Home) => " AND offers_home",
         None => " AND (offers_virtual OR offers_clinic OR offers_home)",
     });
     if let Some(specialty) = query.specialty {

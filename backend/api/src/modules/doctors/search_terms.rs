@@ -4,7 +4,7 @@
 
 use std::collections::BTreeSet;
 
-use crate::validation::split_words;
+use crate::text::split_words;
 
 /// `doctor_search_terms.term` holds two words and a space.
 const MAX_WORD_LENGTH: usize = 32;

@@ -1,7 +1,7 @@
 use uuid::Uuid;
 
 use super::{
-    enums::{Specialty, VisitMode},
+    enums::{AppointmentMode, Specialty},
     models::UpdateDoctorProfileRequest,
     repository,
     search_terms::list_search_terms,
@@ -27,11 +27,11 @@ pub async fn update_profile(
     doctor_id: Uuid,
     profile: &UpdateDoctorProfileRequest,
 ) -> ApiResult<()> {
-    if profile.modes.contains(&VisitMode::Home) && profile.home_visit_fee.is_none() {
+    if profile.modes.contains(&AppointmentMode::Home) && profile.home_visit_fee.is_none() {
         let detail = "homeVisitFee is required when modes has home";
         return Err(ApiError::invalid_field("homeVisitFee", "required", detail));
     }
-    if profile.modes.contains(&VisitMode::Clinic) && profile.clinic_address.is_none() {
+    if profile.modes.contains(&AppointmentMode::Clinic) && profile.clinic_address.is_none() {
         let detail = "clinicAddress is required when modes has clinic";
         return Err(ApiError::invalid_field("clinicAddress", "required", detail));
     }

@@ -1,7 +1,7 @@
 //! The columns and indexes behind each sort order of the search.
 
 use super::{
-    enums::VisitMode,
+    enums::AppointmentMode,
     models::{DoctorSearchQuery, DoctorSort},
 };
 
@@ -30,7 +30,7 @@ pub fn get_sort_order(query: &DoctorSearchQuery) -> SortOrder {
         DoctorSort::Fee => SortOrder {
             column: get_fee_column(query),
             index: match query.mode {
-                Some(VisitMode::Home) => "doctor_profiles_home_visit_fee",
+                Some(AppointmentMode::Home) => "doctor_profiles_home_visit_fee",
                 _ => "doctor_profiles_fee",
             },
             specialty_index: "doctor_profiles_specialty_fee",
@@ -41,7 +41,7 @@ pub fn get_sort_order(query: &DoctorSearchQuery) -> SortOrder {
 
 pub fn get_fee_column(query: &DoctorSearchQuery) -> &'static str {
     match query.mode {
-        Some(VisitMode::Home) => "home_visit_fee",
+        Some(AppointmentMode::Home) => "home_visit_fee",
         _ => "fee",
     }
 }

@@ -1,6 +1,7 @@
 use super::{
     models::{InteractionSeverity, ResolvedDrug},
-    names::{NameIndex, build_name_key},
+    name_words::build_name_key,
+    names::NameIndex,
     shipped::{AllergyGroup, VOCABULARY},
 };
 

@@ -4,7 +4,8 @@ use uuid::Uuid;
 
 use super::{
     models::{DrugBrandDetails, InteractionRuleDetails},
-    names::{NameIndex, build_name_key},
+    name_words::build_name_key,
+    names::NameIndex,
     repository,
     shipped::VOCABULARY,
 };

@@ -6,6 +6,7 @@ mod allergens;
 mod checker;
 mod editing;
 mod models;
+mod name_words;
 mod names;
 mod repository;
 mod routes;

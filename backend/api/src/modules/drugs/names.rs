@@ -1,40 +1,19 @@
 //! From a typed name, such as `Tab. Lowplat Plus 75mg`, to ingredients.
 
-use std::{
-    collections::{BTreeMap, BTreeSet},
-    sync::LazyLock,
-};
+use std::collections::{BTreeMap, BTreeSet};
 
 use super::{
     models::{DrugName, DrugSuggestions, ResolvedDrug},
+    name_words::{build_name_key, is_qualifier, split_name_words},
     repository,
     shipped::{VOCABULARY, split_ingredients},
 };
-use crate::{ApiResult, database::Context, validation::split_words};
+use crate::{ApiResult, database::Context};
 
 const MAX_COMPLETION_COUNT: usize = 6;
 const MAX_SIMILAR_NAME_COUNT: usize = 3;
 const MIN_SIMILARITY: f64 = 0.7;
 const MAX_NAME_WORD_COUNT: usize = 6;
-/// With fewer letters before a digit, the digit is part of the word, as in `B12`.
-const MIN_STEM_LENGTH: usize = 3;
-
-/// Units, dosage forms and release forms, none of which changes the ingredients.
-static FORM_WORDS: LazyLock<BTreeSet<&str>> = LazyLock::new(|| {
-    "mg mcg gm ml iu unit units tab tabs tablet tablets cap caps capsule \
-     capsules syp syrup susp suspension inj injection drop drops sachet inhaler cream gel ointment \
-     solution chewable dispersible forte ds sr xr er mr cr xl ec retard and with"
-        .split(' ')
-        .collect()
-});
-/// Ignored beside a known name, but kept for matching: `sodium bicarbonate` is an ingredient.
-static QUALIFIER_WORDS: LazyLock<BTreeSet<&str>> = LazyLock::new(|| {
-    "g oral low dose sodium potassium calcium magnesium hcl \
-     hydrochloride sulfate sulphate phosphate carbonate citrate maleate besylate besilate \
-     succinate tartrate fumarate acetate bisulfate trihydrate axetil"
-        .split(' ')
-        .collect()
-});
 
 /// Every known name, by its key.
 pub struct NameIndex(BTreeMap<String, DrugName>);
@@ -77,10 +56,10 @@ impl NameIndex {
         let words = split_name_words(name);
         let mut remaining_words = words.as_slice();
         let mut ingredients = Vec::new();
-        let mut has_unknown_word = false;
+        let mut unmatched_words = Vec::new();
         while let Some(word) = remaining_words.first() {
             let Some((word_count, known)) = self.match_longest_name(remaining_words) else {
-                has_unknown_word |= !QUALIFIER_WORDS.contains(word.as_str());
+                unmatched_words.push(word);
                 remaining_words = &remaining_words[1..];
                 continue;
             };
@@ -91,9 +70,10 @@ impl NameIndex {
             }
             remaining_words = &remaining_words[word_count..];
         }
+        let is_fully_matched = unmatched_words.iter().all(|word| is_qualifier(word, name));
         ResolvedDrug {
             name: name.to_owned(),
-            is_known: !ingredients.is_empty() && !has_unknown_word,
+            is_known: !ingredients.is_empty() && is_fully_matched,
             ingredients,
         }
     }
@@ -180,26 +160,5 @@ impl NameIndex {
             name: name.to_owned(),
             ingredients,
         });
-    }
-}
-
-/// The same for every spelling of a name that differs in case, punctuation, strength or form.
-pub fn build_name_key(name: &str) -> String {
-    split_name_words(name).join(" ")
-}
-
-fn split_name_words(name: &str) -> Vec<String> {
-    split_words(name)
-        .iter()
-        .map(|word| remove_strength(word))
-        .filter(|word| !word.is_empty() && !FORM_WORDS.contains(*word))
-        .map(str::to_owned)
-        .collect()
-}
-
-fn remove_strength(word: &str) -> &str {
-    match word.find(|character: char| character.is_ascii_digit()) {
-        Some(index) if index == 0 || index >= MIN_STEM_LENGTH => &word[..index],
-        _ => word,
     }
 }

@@ -7,7 +7,7 @@ use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
 use crate::{
-    modules::{appointments::AppointmentStatus, doctors::VisitMode},
+    modules::{appointments::AppointmentStatus, doctors::AppointmentMode},
     validation::validate_year,
 };
 
@@ -98,7 +98,7 @@ pub struct PaidConsultation {
     pub id: Uuid,
     pub patient_name: String,
     pub start: DateTime<Utc>,
-    pub mode: VisitMode,
+    pub mode: AppointmentMode,
     pub status: AppointmentStatus,
     pub gross_paisa: i64,
     pub net_paisa: i64,

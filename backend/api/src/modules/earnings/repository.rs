@@ -9,7 +9,7 @@ use crate::{
     database::Context,
     http::{Page, PageQuery, TimeCursor},
     modules::{
-        appointments::AppointmentStatus, doctors::VisitMode, patients::decrypt_demographics,
+        appointments::AppointmentStatus, doctors::AppointmentMode, patients::decrypt_demographics,
     },
     time::{PAKISTAN_OFFSET, get_start_of_day},
 };
@@ -49,7 +49,7 @@ pub async fn list_paid_consultations(
         .unwrap_or(TimeCursor::new(get_start_of_day(dates.end), Uuid::nil()));
     let rows = sqlx::query!(
         "SELECT appointments.id, patient_id, patients.ciphertext, start_at,
-                mode AS `mode: VisitMode`,
+                mode AS `mode: AppointmentMode`,
                 appointments.status AS `status: AppointmentStatus`, amount_pkr, platform_fee_paisa
          FROM appointments FORCE INDEX (appointments_doctor)
          STRAIGHT_JOIN payments ON payments.id = appointments.payment_id

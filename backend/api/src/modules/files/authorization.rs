@@ -29,12 +29,12 @@ pub async fn authorize_download(
             true
         }
         (Some(RecordType::LabOrder), Some(lab_order_id), Some(patient_id)) => {
-            let doctor_id = get_ordering_doctor_id(context, lab_order_id).await?;
+            let author_id = find_lab_order_author_id(context, lab_order_id).await?;
             authorize_authored_record_access(
                 context,
                 user,
                 patient_id,
-                doctor_id,
+                author_id,
                 Read,
                 RecordType::LabOrder,
             )
@@ -53,15 +53,15 @@ pub async fn authorize_download(
     }
 }
 
-async fn get_ordering_doctor_id(
+async fn find_lab_order_author_id(
     context: &mut Context,
     lab_order_id: Uuid,
 ) -> ApiResult<Option<Uuid>> {
     let query = sqlx::query_scalar!(
-        "SELECT doctor_id FROM lab_orders WHERE id = ?",
+        "SELECT author_id FROM lab_orders WHERE id = ?",
         lab_order_id
     );
-    Ok(query.fetch_optional(context.connection()).await?.flatten())
+    Ok(query.fetch_optional(context.connection()).await?)
 }
 
 async fn is_thread_member(

@@ -10,6 +10,7 @@ use crate::{
     access::PatientAccess,
     database::{Context, Transaction},
     modules::patients,
+    validation::validate_not_after_today,
 };
 
 const MAX_ROWS_PER_PATIENT: usize = 300;
@@ -100,12 +101,14 @@ async fn validate_entry(
 }
 
 async fn validate_milestone(
-    context: &mut Context,
+    transaction: &mut Transaction<'_>,
     access: &PatientAccess,
     milestone_id: Uuid,
     details: &MilestoneDetails,
 ) -> ApiResult<()> {
-    let milestones = MILESTONES.list_all_records(context, access).await?;
+    // The name is encrypted, so no unique key stops a concurrent duplicate.
+    patients::lock_patient(transaction, access.patient_id()).await?;
+    let milestones = MILESTONES.list_all_records(transaction, access).await?;
     // Two merged patients can each have the milestone, and either row can still be edited.
     let ids_with_name: Vec<Uuid> = milestones
         .iter()
@@ -117,7 +120,7 @@ async fn validate_milestone(
         return Err(ApiError::conflict("milestone_exists", detail));
     }
     match details.achieved_at {
-        Some(date) => validate_date(context, access, "achievedAt", date).await,
+        Some(date) => validate_date(transaction, access, "achievedAt", date).await,
         None => Ok(()),
     }
 }
@@ -128,10 +131,7 @@ async fn validate_date(
     field: &str,
     date: NaiveDate,
 ) -> ApiResult<()> {
-    if date > context.today() {
-        let detail = format!("{field} is after today");
-        return Err(ApiError::invalid_field(field, "date_in_future", detail));
-    }
+    validate_not_after_today(field, date, context.today())?;
     let patient = patients::get_patient(context, access).await?;
     if date < patient.demographics.dob {
         let detail = format!("{field} is before the patient's dob");

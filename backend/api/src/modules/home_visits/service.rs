@@ -12,14 +12,14 @@ use crate::{
             self, Appointment, AppointmentDetails, AppointmentStatus, CancellationReason, Interval,
             NewAppointment,
         },
-        doctors::{VisitMode, lock_bookable_doctor},
+        doctors::{AppointmentMode, lock_bookable_doctor},
         notifications::{
             NotificationKind::{HomeVisitAccepted, HomeVisitRequested},
             create_notification,
         },
-        payments::lock_active_payer,
         schedules::{BOOKING_HORIZON, MIN_BOOKING_NOTICE},
         subscriptions::has_home_visit_subscription,
+        users::lock_active_user,
     },
 };
 
@@ -38,7 +38,7 @@ pub async fn request_home_visit(
     let now = transaction.now();
     let window = parse_window(request, now)?;
     let doctor = lock_bookable_doctor(transaction, request.doctor_id).await?;
-    let offers_home = doctor.modes.contains(&VisitMode::Home);
+    let offers_home = doctor.modes.contains(&AppointmentMode::Home);
     let fee_pkr = doctor
         .home_visit_fee
         .filter(|_| offers_home)
@@ -52,7 +52,7 @@ pub async fn request_home_visit(
         patient_id: access.patient_id(),
         doctor_id: request.doctor_id,
         interval: window,
-        mode: VisitMode::Home,
+        mode: AppointmentMode::Home,
         fee_pkr,
         hold_expires_at: None,
         request_expires_at: Some(window.end.min(now + ANSWER_TIMEOUT)),
@@ -73,7 +73,7 @@ async fn ensure_account_is_eligible(
     transaction: &mut Transaction<'_>,
     user_id: Uuid,
 ) -> ApiResult<()> {
-    lock_active_payer(transaction, user_id).await?;
+    lock_active_user(transaction, user_id).await?;
     if !has_home_visit_subscription(transaction, user_id).await? {
         let detail = "the account has no active subscription that includes home visits";
         return Err(ApiError::forbidden("subscription_required", detail));

@@ -21,7 +21,7 @@ pub async fn authorize_lab_order_access(
         context,
         user,
         row.patient_id,
-        row.doctor_id,
+        Some(row.author_id),
         action,
         LabOrder,
     )

@@ -15,9 +15,9 @@ const TABLE: &str = "lab_orders";
 pub struct LabOrderRow {
     id: Uuid,
     pub patient_id: Uuid,
-    pub doctor_id: Option<Uuid>,
+    doctor_id: Option<Uuid>,
     doctor_name: Option<String>,
-    author_id: Uuid,
+    pub author_id: Uuid,
     result_author_id: Option<Uuid>,
     status: LabOrderStatus,
     ciphertext: Vec<u8>,
@@ -92,7 +92,7 @@ pub async fn list_lab_orders(
                 ordered_at
          FROM lab_orders LEFT JOIN users ON users.id = doctor_id
          WHERE patient_id = ? AND (? IS NULL OR lab_orders.status = ?)
-           AND (? IS NULL OR doctor_id = ?)
+           AND (? IS NULL OR author_id = ?)
            AND (ordered_at < ? OR (ordered_at = ? AND lab_orders.id < ?))
          ORDER BY ordered_at DESC, lab_orders.id DESC LIMIT ?",
         access.patient_id(),

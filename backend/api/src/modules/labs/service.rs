@@ -18,6 +18,7 @@ use crate::{
         },
         patients,
     },
+    validation::validate_not_after_today,
 };
 
 pub async fn get_lab_order(
@@ -144,13 +145,7 @@ async fn apply_result(
 ) -> ApiResult<()> {
     let today = transaction.today();
     let tested_on = result.tested_on.unwrap_or(today);
-    if tested_on > today {
-        return Err(ApiError::invalid_field(
-            "testedOn",
-            "date_in_future",
-            "testedOn is after today",
-        ));
-    }
+    validate_not_after_today("testedOn", tested_on, today)?;
     if result.result_values.is_empty() && result.file_ids.is_empty() {
         let detail = "resultValues and fileIds are both empty";
         return Err(ApiError::invalid_field(
@@ -214,10 +209,12 @@ async fn publish_record_change(
     transaction: &mut Transaction<'_>,
     record: &LabRecord,
 ) -> ApiResult<()> {
-    // The ordering doctor follows the order after their appointment has ended.
-    if let Some(doctor_id) = record.doctor_id {
-        transaction.publish_change(Audience::User(doctor_id), RecordType::LabOrder, record.id);
-    }
+    // A doctor follows their own record after the appointment has ended.
+    transaction.publish_change(
+        Audience::User(record.author_id),
+        RecordType::LabOrder,
+        record.id,
+    );
     publish_patient_change(
         transaction,
         record.patient_id,

@@ -4,7 +4,7 @@ use garde::Validate;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
-use crate::validation::normalize_digits;
+use crate::text::normalize_digits;
 
 #[derive(Clone, Serialize, Deserialize, ToSchema, Validate)]
 pub struct LabValue {

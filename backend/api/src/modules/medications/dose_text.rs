@@ -2,7 +2,7 @@
 
 use serde::{Deserialize, Deserializer};
 
-use crate::validation::normalize_digits;
+use crate::text::normalize_digits;
 
 /// The Arabic decimal separator, and the full stop of an Urdu keyboard.
 const DECIMAL_SEPARATORS: [char; 2] = ['\u{066B}', '\u{06D4}'];

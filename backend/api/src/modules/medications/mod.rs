@@ -10,7 +10,7 @@ mod service;
 mod timetable;
 
 pub use models::{Medication, MedicationDetails, MedicationStatus};
-pub use prescribed::{discontinue_medication, replace_prescribed_medications};
+pub use prescribed::{copy_reminder_times, discontinue_medication, replace_prescribed_medications};
 pub use repository::{
     decrypt_medication_details, get_medication, list_account_medications, list_medications_since,
     lock_medication,

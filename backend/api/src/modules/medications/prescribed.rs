@@ -5,7 +5,7 @@ use uuid::Uuid;
 use super::{
     models::{Medication, MedicationDetails},
     repository,
-    service::{publish_medication_change, save_and_publish},
+    service::{publish_medication_change, save_and_publish_medication, set_reminder_times},
 };
 use crate::{ApiResult, access::PatientAccess, database::Transaction};
 
@@ -62,5 +62,15 @@ pub async fn discontinue_medication(
 ) -> ApiResult<()> {
     let mut medication = repository::lock_medication(transaction, access, medication_id).await?;
     medication.discontinued_at.get_or_insert(transaction.now());
-    save_and_publish(transaction, access, medication).await
+    save_and_publish_medication(transaction, access, medication).await
+}
+
+pub async fn copy_reminder_times(
+    transaction: &mut Transaction<'_>,
+    access: &PatientAccess,
+    source_id: Uuid,
+    target_id: Uuid,
+) -> ApiResult<()> {
+    let source = repository::get_medication(transaction, access, source_id).await?;
+    set_reminder_times(transaction, access, target_id, source.reminder_times).await
 }

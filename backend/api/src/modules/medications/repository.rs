@@ -66,6 +66,18 @@ impl MedicationRow {
     }
 }
 
+/// SQLx checks only literal SQL, so the queries share their columns through a macro.
+macro_rules! select_medications {
+    ($clauses:literal, $($argument:expr),+ $(,)?) => {
+        sqlx::query_as!(
+            MedicationRow,
+            "SELECT id, patient_id, author_id, prescription_id, discontinued_at, patient_stopped_at,
+                    schedule_changed_at, ciphertext " + $clauses,
+            $($argument),+
+        )
+    };
+}
+
 fn decrypt_rows(context: &Context, rows: Vec<MedicationRow>) -> ApiResult<Vec<Medication>> {
     rows.into_iter().map(|row| row.decrypt(context)).collect()
 }
@@ -90,11 +102,8 @@ pub async fn list_medications(
     let (cursor_status, cursor_id) = page
         .decode_cursor()?
         .unwrap_or((MedicationStatus::Ongoing, Uuid::max()));
-    let rows = sqlx::query_as!(
-        MedicationRow,
-        "SELECT id, patient_id, author_id, prescription_id, discontinued_at, patient_stopped_at,
-                schedule_changed_at, ciphertext
-         FROM (
+    let rows = select_medications!(
+        "FROM (
             SELECT medications.*,
                    CASE WHEN discontinued_at IS NOT NULL OR patient_stopped_at IS NOT NULL
                              OR stop_date < ? THEN 'stopped'
@@ -128,11 +137,8 @@ pub async fn list_medications_since(
     access: &PatientAccess,
     from_date: NaiveDate,
 ) -> ApiResult<Vec<Medication>> {
-    let rows = sqlx::query_as!(
-        MedicationRow,
-        "SELECT id, patient_id, author_id, prescription_id, discontinued_at, patient_stopped_at,
-                schedule_changed_at, ciphertext
-         FROM medications
+    let rows = select_medications!(
+        "FROM medications
          WHERE patient_id = ? AND (stop_date IS NULL OR stop_date >= ?)
            AND (discontinued_at IS NULL OR discontinued_at >= ?)
            AND (patient_stopped_at IS NULL OR patient_stopped_at >= ?)
@@ -154,11 +160,8 @@ pub async fn list_account_medications(
     user: &CurrentUser,
     from_date: NaiveDate,
 ) -> ApiResult<Vec<Medication>> {
-    let rows = sqlx::query_as!(
-        MedicationRow,
-        "SELECT id, patient_id, author_id, prescription_id, discontinued_at, patient_stopped_at,
-                schedule_changed_at, ciphertext
-         FROM medications
+    let rows = select_medications!(
+        "FROM medications
          WHERE patient_id IN (SELECT id FROM patients WHERE owner_user_id = ?)
            AND (stop_date IS NULL OR stop_date >= ?)
            AND discontinued_at IS NULL AND patient_stopped_at IS NULL",
@@ -175,11 +178,8 @@ pub async fn get_medication(
     access: &PatientAccess,
     medication_id: Uuid,
 ) -> ApiResult<Medication> {
-    sqlx::query_as!(
-        MedicationRow,
-        "SELECT id, patient_id, author_id, prescription_id, discontinued_at, patient_stopped_at,
-                schedule_changed_at, ciphertext
-         FROM medications WHERE id = ? AND patient_id = ?",
+    select_medications!(
+        "FROM medications WHERE id = ? AND patient_id = ?",
         medication_id,
         access.patient_id(),
     )
@@ -207,11 +207,8 @@ pub async fn lock_prescribed_medications(
     transaction: &mut Transaction<'_>,
     prescription_id: Uuid,
 ) -> ApiResult<Vec<Medication>> {
-    let rows = sqlx::query_as!(
-        MedicationRow,
-        "SELECT id, patient_id, author_id, prescription_id, discontinued_at, patient_stopped_at,
-                schedule_changed_at, ciphertext
-         FROM medications WHERE prescription_id = ? FOR UPDATE",
+    let rows = select_medications!(
+        "FROM medications WHERE prescription_id = ? FOR UPDATE",
         prescription_id,
     )
     .fetch_all(transaction.connection())

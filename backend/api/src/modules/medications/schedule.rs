@@ -1,7 +1,9 @@
-use chrono::NaiveTime;
+use chrono::{DateTime, Days, NaiveDate, NaiveTime, Utc};
 use garde::Validate;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
+
+use crate::time::to_instant;
 
 const AMOUNT_RANGE: std::ops::RangeInclusive<f64> = 0.01..=500.0;
 const TIME_FORMAT: &str = "%H:%M";
@@ -130,6 +132,15 @@ impl ReminderTimes {
             DayPeriod::Noon => self.noon.0,
             DayPeriod::Evening => self.evening.0,
             DayPeriod::Night => self.night.0,
+        }
+    }
+
+    /// A night time before the morning time is after midnight, so it falls on the next day.
+    pub fn get_instant(&self, period: DayPeriod, date: NaiveDate) -> DateTime<Utc> {
+        let time = self.get_time(period);
+        match period {
+            DayPeriod::Night if time < self.morning.0 => to_instant(date + Days::new(1), time),
+            _ => to_instant(date, time),
         }
     }
 }

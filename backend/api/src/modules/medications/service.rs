@@ -53,7 +53,7 @@ pub async fn update_medication(
     let mut medication = lock_unprescribed_medication(transaction, access, medication_id).await?;
     let merged = request.clone().merge_into(medication.details.clone());
     medication.set_details(parse_json_value(json!(merged))?, transaction.now());
-    save_and_publish(transaction, access, medication).await
+    save_and_publish_medication(transaction, access, medication).await
 }
 
 pub async fn delete_medication(
@@ -74,7 +74,7 @@ pub async fn set_reminder_times(
 ) -> ApiResult<()> {
     let mut medication = repository::lock_medication(transaction, access, medication_id).await?;
     medication.reminder_times = reminder_times;
-    save_and_publish(transaction, access, medication).await
+    save_and_publish_medication(transaction, access, medication).await
 }
 
 pub async fn stop_medication(
@@ -87,7 +87,7 @@ pub async fn stop_medication(
         return Ok(());
     }
     medication.patient_stopped_at = Some(transaction.now());
-    save_and_publish(transaction, access, medication).await
+    save_and_publish_medication(transaction, access, medication).await
 }
 
 /// Reverts the patient's own stop. A discontinued or finished course stays stopped.
@@ -101,7 +101,7 @@ pub async fn resume_medication(
         return Ok(());
     }
     medication.schedule_changed_at = transaction.now();
-    save_and_publish(transaction, access, medication).await
+    save_and_publish_medication(transaction, access, medication).await
 }
 
 async fn lock_unprescribed_medication(
@@ -117,7 +117,7 @@ async fn lock_unprescribed_medication(
     Ok(medication)
 }
 
-pub async fn save_and_publish(
+pub async fn save_and_publish_medication(
     transaction: &mut Transaction<'_>,
     access: &PatientAccess,
     medication: Medication,

@@ -75,7 +75,7 @@ fn list_period_doses(
         .map(|(period, amount)| ScheduledDose {
             date,
             slot: period as u8,
-            scheduled_at: to_instant(date, times.get_time(period)),
+            scheduled_at: times.get_instant(period, date),
             amount,
         })
         .collect()

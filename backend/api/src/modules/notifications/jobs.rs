@@ -67,6 +67,7 @@ impl Job for SendFallbackMail {
             subject: text.title.clone(),
             body: format!("{}\n\n{}", text.body, get_mail_footer(unread.language)),
         };
-        mail.run(context.release()).await
+        context.release();
+        Ok(call_with_timeout(state.ports.mailer.send_mail(mail)).await?)
     }
 }

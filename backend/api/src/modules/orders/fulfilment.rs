@@ -41,7 +41,7 @@ pub async fn advance_order(
         check_version_is_current(&order, version)?;
     }
     apply_quote(&mut order, &request.quote, transaction.now())?;
-    save_and_publish(transaction, &order).await?;
+    save_and_publish_order(transaction, &order).await?;
     create_notification(transaction, order.user_id, kind, order_id).await
 }
 
@@ -59,7 +59,7 @@ pub async fn update_quote(
         let detail = format!("an order with status {:?} cannot change", order.status);
         return Err(ApiError::conflict("order_status_conflict", detail));
     }
-    save_and_publish(transaction, &order).await?;
+    save_and_publish_order(transaction, &order).await?;
     create_notification(
         transaction,
         order.user_id,
@@ -80,7 +80,7 @@ pub async fn reject_order(
     }
     set_status(&mut order, OrderStatus::Rejected, transaction.now())?;
     order.content.rejection_reason = Some(reason.to_owned());
-    save_and_publish(transaction, &order).await?;
+    save_and_publish_order(transaction, &order).await?;
     create_notification(
         transaction,
         order.user_id,
@@ -96,7 +96,7 @@ pub async fn cancel_order(transaction: &mut Transaction<'_>, order_id: Uuid) -> 
         return Ok(());
     }
     set_status(&mut order, OrderStatus::Cancelled, transaction.now())?;
-    save_and_publish(transaction, &order).await?;
+    save_and_publish_order(transaction, &order).await?;
     create_notification(
         transaction,
         order.pharmacy_id,
@@ -114,7 +114,7 @@ pub async fn acknowledge_change(
     let mut order = repository::lock_order(transaction, order_id).await?;
     check_version_is_current(&order, version)?;
     order.acknowledged_version = version;
-    save_and_publish(transaction, &order).await
+    save_and_publish_order(transaction, &order).await
 }
 
 fn check_version_is_current(order: &Order, version: u32) -> ApiResult<()> {
@@ -166,7 +166,10 @@ fn apply_quote(order: &mut Order, quote: &OrderQuote, now: DateTime<Utc>) -> Api
     Ok(has_changed)
 }
 
-pub async fn save_and_publish(transaction: &mut Transaction<'_>, order: &Order) -> ApiResult<()> {
+pub async fn save_and_publish_order(
+    transaction: &mut Transaction<'_>,
+    order: &Order,
+) -> ApiResult<()> {
     publish_order_change(transaction, order.id, [order.user_id, order.pharmacy_id]);
     repository::save_order(transaction, order).await
 }

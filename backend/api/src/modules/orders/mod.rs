@@ -1,5 +1,6 @@
 //! A prescription shared with a pharmacy, from its receipt to the handover.
 
+mod authorization;
 mod detail;
 mod fulfilment;
 mod listing;

@@ -3,7 +3,7 @@
 use uuid::Uuid;
 
 use super::{
-    fulfilment::{save_and_publish, set_status},
+    fulfilment::{save_and_publish_order, set_status},
     models::{OrderContent, OrderRejectionCode},
     repository,
     status::OrderStatus,
@@ -29,7 +29,7 @@ pub async fn apply_prescription_change(
     if order.status == OrderStatus::Received {
         order.acknowledged_version = version;
     }
-    save_and_publish(transaction, &order).await?;
+    save_and_publish_order(transaction, &order).await?;
     let kind = NotificationKind::OrderPrescriptionChanged;
     create_notification(transaction, order.pharmacy_id, kind, order.id).await
 }
@@ -87,7 +87,7 @@ pub async fn erase_order_contact_details(
             rejection_code: order.content.rejection_code,
             ..OrderContent::default()
         };
-        save_and_publish(transaction, &order).await?;
+        save_and_publish_order(transaction, &order).await?;
     }
     Ok(())
 }
@@ -103,7 +103,7 @@ async fn reject_with_code(
     }
     set_status(&mut order, OrderStatus::Rejected, transaction.now())?;
     order.content.rejection_code = Some(code);
-    save_and_publish(transaction, &order).await?;
+    save_and_publish_order(transaction, &order).await?;
     create_notification(
         transaction,
         order.user_id,

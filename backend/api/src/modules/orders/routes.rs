@@ -3,14 +3,14 @@ use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
 use super::{
+    authorization::authorize_order_access,
     detail::{OrderDetail, get_order_detail},
     fulfilment, listing,
     models::{
         AcknowledgeOrderRequest, AdvanceOrderRequest, CreateOrderRequest, Order, OrderCounts,
         OrderFilter, OrderQuote, OrderSummary, RejectOrderRequest,
     },
-    repository,
-    sharing::{self, authorize_order_access},
+    repository, sharing,
 };
 use crate::{
     ApiResult, AppState, RecordType,

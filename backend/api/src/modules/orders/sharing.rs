@@ -1,42 +1,25 @@
-//! Creating an order, and who may open it afterwards.
+//! Sharing a prescription with a pharmacy, which creates an order.
 
 use chrono::{DateTime, Utc};
 use uuid::Uuid;
 
 use super::{
     fulfilment::publish_order_change,
-    models::{CreateOrderRequest, Order, OrderContent, OrderStatusChange},
+    models::{CreateOrderRequest, OrderContent, OrderStatusChange},
     repository,
     status::{OrderStatus, OrderType},
 };
 use crate::{
     ApiError, ApiResult, RecordType,
-    access::{PatientAccess, authorize_patient_access, deny_patient_access},
+    access::PatientAccess,
     audit::{AuditAction, NewAuditEntry, write_audit_entry},
-    database::{Context, Transaction},
-    identity::{CurrentUser, Role},
+    database::Transaction,
     modules::{
         notifications::{NotificationKind, create_notification},
-        prescriptions::lock_prescription,
-        users::normalize_mobile_number,
+        prescriptions::{count_remaining_fills, lock_prescription},
+        users::{lock_active_user, normalize_mobile_number},
     },
 };
-
-pub async fn authorize_order_access(
-    context: &mut Context,
-    user: &CurrentUser,
-    order_id: Uuid,
-    action: AuditAction,
-) -> ApiResult<(Order, PatientAccess)> {
-    let order = repository::get_order(context, order_id).await?;
-    // One order for a patient grants nothing on the patient's orders at other pharmacies.
-    let access = if user.role == Role::Pharmacist && order.pharmacy_id != user.id {
-        deny_patient_access(context, user, order.patient_id, action, RecordType::Order).await?
-    } else {
-        authorize_patient_access(context, user, order.patient_id, action, RecordType::Order).await?
-    };
-    Ok((order, access))
-}
 
 pub async fn create_order(
     transaction: &mut Transaction<'_>,
@@ -52,6 +35,7 @@ pub async fn create_order(
         ));
     }
     let content = build_initial_content(request, transaction.now())?;
+    lock_active_user(transaction, access.user_id()).await?;
     lock_available_pharmacy(transaction, request).await?;
     let version = lock_fillable_version(transaction, request.prescription_id).await?;
     repository::insert_order(transaction, access, order_id, request, version, &content).await?;
@@ -129,16 +113,11 @@ async fn lock_fillable_version(
     prescription_id: Uuid,
 ) -> ApiResult<u32> {
     let prescription = lock_prescription(transaction, prescription_id).await?;
-    let orders = repository::list_prescription_orders(transaction, prescription_id).await?;
-    if let Some(order) = orders.iter().find(|order| order.status.is_open()) {
-        let detail = format!("the prescription has the open order {}", order.id);
+    if let Some(order_id) = prescription.open_order_id {
+        let detail = format!("the prescription has the open order {order_id}");
         return Err(ApiError::conflict("order_already_open", detail));
     }
-    let used_fill_count = orders
-        .iter()
-        .filter(|order| order.status == OrderStatus::Completed)
-        .count();
-    if used_fill_count > prescription.refill_count as usize {
+    if count_remaining_fills(prescription.refill_count, prescription.fill_count) == 0 {
         let detail = format!(
             "the first fill and {} refills are used",
             prescription.refill_count

@@ -13,6 +13,7 @@ use crate::{
     database::Context,
     http::{DOCTOR, Json, Page, PageQuery, Query, Session, TimeCursor},
     modules::patients::{MAX_NAME_LENGTH, Sex, decrypt_demographics},
+    text::split_words,
     validation::validate_year,
 };
 
@@ -37,13 +38,11 @@ struct PatientSearch {
 
 impl PatientSearch {
     fn matches_patient(&self, patient: &DoctorPatient) -> bool {
-        let name = patient.name.to_lowercase();
+        let name = split_words(&patient.name).join(" ");
         self.dob.is_none_or(|dob| dob == patient.dob)
             && self.sex.is_none_or(|sex| sex == patient.sex)
-            && self
-                .name
-                .to_lowercase()
-                .split_whitespace()
+            && split_words(&self.name)
+                .iter()
                 .all(|word| name.contains(word))
     }
 }

@@ -4,8 +4,8 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::modules::{
-    doctors::VisitMode, labs::LabOrder, medications::MedicationDetails, visit_notes::VisitNote,
-    vitals::Vital,
+    doctors::AppointmentMode, labs::LabOrder, medications::MedicationDetails,
+    visit_notes::VisitNote, vitals::Vital,
 };
 
 #[derive(Serialize, ToSchema)]
@@ -33,7 +33,7 @@ pub enum TimelineRecord {
 pub struct TimelineAppointment {
     pub doctor_id: Uuid,
     pub doctor_name: String,
-    pub mode: VisitMode,
+    pub mode: AppointmentMode,
     pub is_completed: bool,
     pub note: Option<VisitNote>,
 }

@@ -9,8 +9,8 @@ use crate::{
     database::Context,
     http::{PageQuery, TimeCursor},
     modules::{
-        doctors::VisitMode, labs, medications::decrypt_medication_details,
-        prescriptions::decrypt_drug_names, visit_notes::decrypt_visit_note, vitals::decrypt_vital,
+        doctors::AppointmentMode, labs, medications::decrypt_medication_details, prescriptions,
+        visit_notes::decrypt_visit_note, vitals::decrypt_vital,
     },
 };
 
@@ -22,7 +22,7 @@ pub async fn list_appointments(
     let cursor = page.decode_time_cursor()?.unwrap_or(TimeCursor::MAX);
     let rows = sqlx::query!(
         "SELECT appointment.id, start_at, appointment.doctor_id, doctor.name AS doctor_name,
-                mode AS `mode: VisitMode`, appointment.status,
+                mode AS `mode: AppointmentMode`, appointment.status,
                 note.id AS `note_id?`, note.ciphertext AS `note_ciphertext?`
          FROM appointments appointment
          JOIN users doctor ON doctor.id = appointment.doctor_id
@@ -127,10 +127,8 @@ pub async fn list_prescriptions(
 ) -> ApiResult<Vec<TimelineEntry>> {
     let cursor = page.decode_time_cursor()?.unwrap_or(TimeCursor::MAX);
     let rows = sqlx::query!(
-        "SELECT prescription.id, prescription.created_at, doctor.name AS doctor_name,
-                version.id AS version_id, version.ciphertext
+        "SELECT prescription.id, prescription.created_at, version.id AS version_id, version.ciphertext
          FROM prescriptions prescription
-         JOIN users doctor ON doctor.id = prescription.doctor_id
          JOIN prescription_versions version ON version.id = prescription.current_version_id
          WHERE prescription.patient_id = ? AND prescription.deleted_at IS NULL
            AND (? IS NULL OR prescription.doctor_id = ?)
@@ -148,12 +146,15 @@ pub async fn list_prescriptions(
     .fetch_all(context.connection())
     .await?;
     let entries = rows.into_iter().map(|row| {
+        let content =
+            prescriptions::decrypt_content(context.keyring(), row.version_id, &row.ciphertext)?;
+        let drugs = content.items.into_iter().map(|item| item.details.drug);
         Ok(TimelineEntry {
             id: row.id,
             at: row.created_at,
             record: TimelineRecord::Prescription(TimelinePrescription {
-                doctor_name: row.doctor_name,
-                drugs: decrypt_drug_names(context.keyring(), row.version_id, &row.ciphertext)?,
+                doctor_name: content.prescriber.name,
+                drugs: drugs.collect(),
             }),
         })
     });

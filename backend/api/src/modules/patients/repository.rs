@@ -104,22 +104,12 @@ pub async fn list_owned_patients(
         .try_map(|row| row.decrypt(context.keyring()))
 }
 
-/// Locks the user's row, so that concurrent requests cannot both create the account holder.
-pub async fn count_owned_patients_locked(
-    transaction: &mut Transaction<'_>,
-    owner_user_id: Uuid,
-) -> ApiResult<i64> {
-    sqlx::query!(
-        "SELECT id FROM users WHERE id = ? FOR UPDATE",
-        owner_user_id
-    )
-    .fetch_one(transaction.connection())
-    .await?;
+pub async fn count_owned_patients(context: &mut Context, owner_user_id: Uuid) -> ApiResult<i64> {
     let query = sqlx::query_scalar!(
         "SELECT COUNT(*) FROM patients WHERE owner_user_id = ?",
         owner_user_id
     );
-    Ok(query.fetch_one(transaction.connection()).await?)
+    Ok(query.fetch_one(context.connection()).await?)
 }
 
 pub async fn insert_patient(context: &mut Context, patient: &Patient) -> ApiResult<()> {

@@ -14,7 +14,11 @@ use crate::{
     audit::AuditAction,
     database::{Context, Transaction},
     identity::{CurrentUser, DELETED_ACCOUNT_NAME, Role},
-    modules::notifications::{NotificationKind, create_notification},
+    modules::{
+        notifications::{NotificationKind, create_notification},
+        users::lock_active_user,
+    },
+    validation::validate_not_after_today,
 };
 
 const MAX_PATIENTS_PER_ACCOUNT: i64 = 20;
@@ -26,7 +30,7 @@ pub async fn create_patient(
     patient_id: Uuid,
     demographics: &Demographics,
 ) -> ApiResult<PatientAccess> {
-    validate_birth_date(transaction, demographics)?;
+    validate_not_after_today("dob", demographics.dob, transaction.today())?;
     let mut patient = Patient {
         id: patient_id,
         owner_user_id: None,
@@ -58,7 +62,9 @@ pub async fn assign_to_account(
     patient: &mut Patient,
     user_id: Uuid,
 ) -> ApiResult<()> {
-    let patient_count = repository::count_owned_patients_locked(transaction, user_id).await?;
+    // Without the lock, concurrent requests could both create the account holder.
+    lock_active_user(transaction, user_id).await?;
+    let patient_count = repository::count_owned_patients(transaction, user_id).await?;
     if patient_count >= MAX_PATIENTS_PER_ACCOUNT {
         let detail = format!("an account manages at most {MAX_PATIENTS_PER_ACCOUNT} patients");
         return Err(ApiError::conflict("too_many_patients", detail));
@@ -91,7 +97,7 @@ pub async fn update_demographics(
         return Err(build_access_denied_error(RecordType::Patient));
     }
     patient.demographics = changes.apply_to(patient.demographics);
-    validate_birth_date(transaction, &patient.demographics)?;
+    validate_not_after_today("dob", patient.demographics.dob, transaction.today())?;
     repository::update_patient(transaction, &patient).await?;
     publish_patient_change(transaction, patient.id, RecordType::Patient, patient.id).await?;
     Ok(patient)
@@ -135,15 +141,4 @@ pub async fn notify_owner(
         }
         _ => Ok(()),
     }
-}
-
-fn validate_birth_date(context: &Context, demographics: &Demographics) -> ApiResult<()> {
-    if demographics.dob > context.today() {
-        return Err(ApiError::invalid_field(
-            "dob",
-            "date_in_future",
-            "dob is after today",
-        ));
-    }
-    Ok(())
 }

@@ -15,8 +15,7 @@ pub use models::{NewPayment, Payment, PaymentStatus, StoredCharge};
 pub use refunds::start_refund;
 pub use repository::{find_charge, get_payment, lock_payer, mark_checkout_opened};
 pub use service::{
-    PAYMENT_TIMEOUT, create_payment, expire_payment, lock_active_payer, mark_payment_failed,
-    mark_payment_paid,
+    PAYMENT_TIMEOUT, create_payment, expire_payment, mark_payment_failed, mark_payment_paid,
 };
 
 use crate::{Module, jobs::EVERY_MINUTE};

@@ -13,21 +13,11 @@ use crate::{
     ApiError, ApiResult, AppState, RecordType,
     database::{Context, Transaction},
     events::Audience,
-    identity::UserStatus,
     ports::PaymentPurpose,
-    sessions::build_unauthenticated_error,
 };
 
 pub const PAYMENT_TIMEOUT: TimeDelta = TimeDelta::minutes(10);
 const CONSULTATION_FEE_PERCENT: u64 = 10;
-
-/// The session check ran before the lock, so a suspension may have committed since.
-pub async fn lock_active_payer(transaction: &mut Transaction<'_>, user_id: Uuid) -> ApiResult<()> {
-    match repository::lock_payer(transaction, user_id).await? {
-        UserStatus::Active => Ok(()),
-        _ => Err(build_unauthenticated_error("the session has ended")),
-    }
-}
 
 pub async fn create_payment(
     transaction: &mut Transaction<'_>,

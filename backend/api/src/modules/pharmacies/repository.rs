@@ -7,7 +7,7 @@ use crate::{
     events::Audience,
     http::{Page, PageQuery},
     modules::doctors::City,
-    validation::split_words,
+    text::split_words,
 };
 
 /// Verified pharmacies, by name.
@@ -16,7 +16,7 @@ pub async fn list_pharmacies(
     search: &PharmacySearchQuery,
     page: &PageQuery,
 ) -> ApiResult<Page<Pharmacy>> {
-    // A word is alphanumeric, so it holds no LIKE wildcard and no apostrophe.
+    // A word is alphanumeric, so it holds no LIKE wildcard.
     let words = split_words(search.query.as_deref().unwrap_or_default());
     let pattern = format!("%{}%", words.join("%"));
     let (cursor_name, cursor_id): (String, Uuid) = page.decode_cursor()?.unwrap_or_default();
@@ -26,9 +26,7 @@ pub async fn list_pharmacies(
                 offers_delivery, opening_hours
          FROM pharmacy_profiles FORCE INDEX (pharmacy_profiles_name)
          STRAIGHT_JOIN users ON users.id = user_id
-         WHERE status = 'active'
-           AND REPLACE(REPLACE(CONCAT_WS(' ', pharmacy_name, address, city), '''', ''), '’', '')
-               LIKE ?
+         WHERE status = 'active' AND CONCAT_WS(' ', search_text, city) LIKE ?
            AND (? IS NULL OR city = ?)
            AND (pharmacy_name > ? OR (pharmacy_name = ? AND user_id > ?))
          ORDER BY pharmacy_name, user_id LIMIT ?",
@@ -67,16 +65,20 @@ pub async fn save_verified_pharmacy(
     pharmacy_id: Uuid,
     pharmacy: VerifiedPharmacy<'_>,
 ) -> ApiResult<()> {
+    let name_and_address = format!("{} {}", pharmacy.pharmacy_name, pharmacy.address);
     sqlx::query!(
-        "INSERT INTO pharmacy_profiles (user_id, pharmacy_name, licence_no, address, city)
-         VALUES (?, ?, ?, ?, ?)
+        "INSERT INTO pharmacy_profiles
+            (user_id, pharmacy_name, licence_no, address, city, search_text)
+         VALUES (?, ?, ?, ?, ?, ?)
          ON DUPLICATE KEY UPDATE pharmacy_name = VALUES(pharmacy_name),
-             licence_no = VALUES(licence_no), address = VALUES(address), city = VALUES(city)",
+             licence_no = VALUES(licence_no), address = VALUES(address), city = VALUES(city),
+             search_text = VALUES(search_text)",
         pharmacy_id,
         pharmacy.pharmacy_name,
         pharmacy.licence_no,
         pharmacy.address,
         pharmacy.city,
+        split_words(&name_and_address).join(" "),
     )
     .execute(transaction.connection())
     .await?;

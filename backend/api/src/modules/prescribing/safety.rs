@@ -8,10 +8,11 @@ use super::models::{
 use crate::{
     ApiError, ApiResult,
     access::PatientAccess,
-    database::Context,
+    database::{Context, Transaction},
     modules::{
         drugs::{Allergen, Interaction, InteractionSeverity, NameIndex, ResolvedDrug, RuleSet},
         medications::list_current_medications,
+        patients::lock_patient,
         prescriptions::{SafetyOverride, get_allergy_overview},
     },
 };
@@ -97,14 +98,16 @@ pub async fn check_safety(
 
 /// Refuses items that have a major alert unless `reason` is given.
 pub async fn require_override_reason(
-    context: &mut Context,
+    transaction: &mut Transaction<'_>,
     access: &PatientAccess,
     prescription_id: Uuid,
     items: &[PrescriptionItemRequest],
     reason: &str,
 ) -> ApiResult<Option<SafetyOverride>> {
+    // Two concurrent prescriptions would otherwise not be checked against each other.
+    lock_patient(transaction, access.patient_id()).await?;
     let courses = items.iter().map(|item| (&item.details).into()).collect();
-    let check = check_safety(context, access, Some(prescription_id), courses).await?;
+    let check = check_safety(transaction, access, Some(prescription_id), courses).await?;
     let mut conflicts = Vec::new();
     for item in check.items {
         for alert in item.alerts {

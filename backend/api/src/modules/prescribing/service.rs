@@ -18,7 +18,7 @@ use crate::{
     database::Transaction,
     modules::{
         drugs::NameIndex,
-        medications::discontinue_medication,
+        medications::{copy_reminder_times, discontinue_medication},
         prescriptions::{
             IssuedItem, PrescriptionContent, get_allergy_overview, get_current_content,
             insert_prescription, lock_prescription,
@@ -38,9 +38,10 @@ pub async fn create_prescription(
         let detail = "appointmentId is not an appointment of this doctor with this patient";
         return Err(ApiError::invalid_field("appointmentId", "invalid", detail));
     }
+    let items = merge_items(&[], &request.items)?;
     let reason = &request.override_reason;
     let content = PrescriptionContent {
-        items: merge_items(&[], &request.items)?,
+        items: items.clone(),
         safety_override: require_override_reason(transaction, access, id, &request.items, reason)
             .await?,
         prescriber: repository::get_prescriber(transaction, access.user_id()).await?,
@@ -48,9 +49,14 @@ pub async fn create_prescription(
         notes: request.notes.clone(),
         refill_count: request.refill_count,
     };
-    end_renewed_items(transaction, access, &request.items).await?;
     insert_prescription(transaction, access, id, request.appointment_id).await?;
-    publish_version(transaction, access, id, FIRST_VERSION, content).await
+    publish_version(transaction, access, id, FIRST_VERSION, content).await?;
+    for (requested, issued) in request.items.iter().zip(items) {
+        if let Some(renewed_id) = requested.renewed_item_id {
+            copy_reminder_times(transaction, access, renewed_id, issued.id).await?;
+        }
+    }
+    end_renewed_items(transaction, access, &request.items).await
 }
 
 pub async fn update_prescription(

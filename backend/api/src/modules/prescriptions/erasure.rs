@@ -1,8 +1,7 @@
 use uuid::Uuid;
 
-use crate::{ApiResult, database::Transaction, modules::prescriptions::PrescriptionContent};
-
-const TABLE: &str = "prescription_versions";
+use super::versions::{TABLE, decrypt_content};
+use crate::{ApiResult, database::Transaction};
 
 /// An issued prescription keeps the prescriber's name and licence number, but no contact detail.
 pub async fn erase_prescriber_address(
@@ -19,8 +18,7 @@ pub async fn erase_prescriber_address(
     .await?;
     for version in versions {
         let keyring = transaction.keyring();
-        let mut content: PrescriptionContent =
-            keyring.decrypt_json(TABLE, version.id, &version.ciphertext)?;
+        let mut content = decrypt_content(keyring, version.id, &version.ciphertext)?;
         if content.prescriber.clinic_address.take().is_none() {
             continue;
         }

@@ -12,12 +12,18 @@ use crate::modules::{
 /// The plain columns of a prescription, which authorization and locking need.
 #[derive(Clone, Copy)]
 pub struct PrescriptionHead {
-    pub id: Uuid,
     pub patient_id: Uuid,
     pub doctor_id: Uuid,
     pub version: u32,
     pub refill_count: u32,
+    pub fill_count: u32,
+    pub open_order_id: Option<Uuid>,
     pub deleted_at: Option<DateTime<Utc>>,
+}
+
+/// The first fill is not a refill.
+pub fn count_remaining_fills(refill_count: u32, fill_count: u32) -> u32 {
+    (refill_count + 1).saturating_sub(fill_count)
 }
 
 /// A copy made at issue, so that it outlives the doctor's account.

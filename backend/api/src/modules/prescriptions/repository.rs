@@ -2,7 +2,10 @@ use chrono::{DateTime, Utc};
 use uuid::Uuid;
 
 use super::{
-    models::{AllergyOverview, Prescription, PrescriptionFilter, PrescriptionItem, SafetyOverride},
+    models::{
+        AllergyOverview, Prescription, PrescriptionFilter, PrescriptionItem, SafetyOverride,
+        count_remaining_fills,
+    },
     versions::decrypt_content,
 };
 use crate::{
@@ -52,7 +55,7 @@ impl VersionRow {
                 .collect(),
             notes: content.notes,
             refill_count: content.refill_count,
-            remaining_fill_count: (content.refill_count + 1).saturating_sub(self.fill_count),
+            remaining_fill_count: count_remaining_fills(content.refill_count, self.fill_count),
             open_order_id: self.open_order_id,
             created_at: self.created_at,
             updated_at: self.updated_at,

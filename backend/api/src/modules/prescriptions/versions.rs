@@ -10,8 +10,9 @@ use crate::{
     encryption::Keyring,
 };
 
-const TABLE: &str = "prescription_versions";
+pub const TABLE: &str = "prescription_versions";
 
+/// Also for a module that joins `prescription_versions` into a list that it has authorized.
 pub fn decrypt_content(
     keyring: &Keyring,
     version_id: Uuid,
@@ -20,20 +21,10 @@ pub fn decrypt_content(
     Ok(keyring.decrypt_json(TABLE, version_id, ciphertext)?)
 }
 
-/// For a module that joins `prescription_versions` into a list that it has authorized.
-pub fn decrypt_drug_names(
-    keyring: &Keyring,
-    version_id: Uuid,
-    ciphertext: &[u8],
-) -> ApiResult<Vec<String>> {
-    let items = decrypt_content(keyring, version_id, ciphertext)?.items;
-    Ok(items.into_iter().map(|item| item.details.drug).collect())
-}
-
 pub async fn get_prescription_head(context: &mut Context, id: Uuid) -> ApiResult<PrescriptionHead> {
     sqlx::query_as!(
         PrescriptionHead,
-        "SELECT id, patient_id, doctor_id, version, refill_count, deleted_at
+        "SELECT patient_id, doctor_id, version, refill_count, fill_count, open_order_id, deleted_at
          FROM prescriptions WHERE id = ?",
         id,
     )
@@ -49,7 +40,7 @@ pub async fn lock_prescription(
 ) -> ApiResult<PrescriptionHead> {
     sqlx::query_as!(
         PrescriptionHead,
-        "SELECT id, patient_id, doctor_id, version, refill_count, deleted_at
+        "SELECT patient_id, doctor_id, version, refill_count, fill_count, open_order_id, deleted_at
          FROM prescriptions WHERE id = ? AND deleted_at IS NULL FOR UPDATE",
         id,
     )
@@ -82,18 +73,15 @@ pub async fn insert_prescription(
     id: Uuid,
     appointment_id: Option<Uuid>,
 ) -> ApiResult<()> {
-    let now = transaction.now();
     sqlx::query!(
         "INSERT INTO prescriptions
-            (id, patient_id, doctor_id, appointment_id, version, refill_count, created_at,
-             updated_at)
-         VALUES (?, ?, ?, ?, 0, 0, ?, ?)",
+            (id, patient_id, doctor_id, appointment_id, version, refill_count, created_at)
+         VALUES (?, ?, ?, ?, 0, 0, ?)",
         id,
         access.patient_id(),
         access.user_id(),
         appointment_id,
-        now,
-        now,
+        transaction.now(),
     )
     .execute(transaction.connection())
     .await?;
@@ -107,7 +95,6 @@ pub async fn append_version(
     content: &PrescriptionContent,
 ) -> ApiResult<()> {
     let version_id = Uuid::now_v7();
-    let now = transaction.now();
     sqlx::query!(
         "INSERT INTO prescription_versions (id, prescription_id, version, ciphertext, created_at)
          VALUES (?, ?, ?, ?, ?)",
@@ -117,17 +104,15 @@ pub async fn append_version(
         transaction
             .keyring()
             .encrypt_json(TABLE, version_id, content)?,
-        now,
+        transaction.now(),
     )
     .execute(transaction.connection())
     .await?;
     sqlx::query!(
-        "UPDATE prescriptions
-         SET version = ?, current_version_id = ?, refill_count = ?, updated_at = ? WHERE id = ?",
+        "UPDATE prescriptions SET version = ?, current_version_id = ?, refill_count = ? WHERE id = ?",
         version,
         version_id,
         content.refill_count,
-        now,
         id,
     )
     .execute(transaction.connection())

@@ -12,6 +12,7 @@ use crate::{
     database::{Context, Transaction},
     modules::medications::{self, Medication, MedicationStatus, ScheduledDose},
     time::to_pakistan_date,
+    validation::validate_not_after_today,
 };
 
 pub async fn get_dose_log(
@@ -79,22 +80,17 @@ pub async fn record_dose(
         status,
     } = request;
     let medication = medications::lock_medication(transaction, access, medication_id).await?;
-    repository::delete_dose_record(transaction, (medication_id, date, slot)).await?;
-
+    let key = (medication_id, date, slot);
     if let Some(status) = status {
-        if date > transaction.today() {
-            return Err(ApiError::invalid_field(
-                "date",
-                "date_in_future",
-                "date is after today",
-            ));
+        // A recorded dose can be corrected even after the schedule has changed.
+        if !repository::update_dose_status(transaction, key, status).await? {
+            validate_not_after_today("date", date, transaction.today())?;
+            let dose = get_expected_dose(&medication, date, slot)?;
+            repository::insert_dose_record(transaction, access, medication_id, &dose, status)
+                .await?;
         }
-        let doses = list_expected_doses(&medication, date);
-        let dose = doses.iter().find(|dose| dose.slot == slot).ok_or_else(|| {
-            let detail = format!("the medication has no dose in slot {slot} on {date}");
-            ApiError::conflict("dose_not_scheduled", detail)
-        })?;
-        repository::insert_dose_record(transaction, access, medication_id, dose, status).await?;
+    } else {
+        repository::delete_dose_record(transaction, key).await?;
     }
     publish_patient_change(
         transaction,
@@ -103,6 +99,18 @@ pub async fn record_dose(
         medication_id,
     )
     .await
+}
+
+fn get_expected_dose(
+    medication: &Medication,
+    date: NaiveDate,
+    slot: u8,
+) -> ApiResult<ScheduledDose> {
+    let mut doses = list_expected_doses(medication, date).into_iter();
+    doses.find(|dose| dose.slot == slot).ok_or_else(|| {
+        let detail = format!("the medication has no dose in slot {slot} on {date}");
+        ApiError::conflict("dose_not_scheduled", detail)
+    })
 }
 
 /// Excludes the days before the schedule was entered, which would otherwise count as missed, and

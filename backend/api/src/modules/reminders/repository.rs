@@ -113,6 +113,22 @@ pub async fn insert_dose_record(
     Ok(())
 }
 
+/// Returns false when the dose has no record.
+pub async fn update_dose_status(
+    context: &mut Context,
+    (medication_id, date, slot): DoseKey,
+    status: DoseStatus,
+) -> ApiResult<bool> {
+    let query = sqlx::query!(
+        "UPDATE dose_records SET status = ? WHERE medication_id = ? AND dose_date = ? AND slot = ?",
+        status,
+        medication_id,
+        date,
+        slot,
+    );
+    Ok(query.execute(context.connection()).await?.rows_affected() == 1)
+}
+
 pub async fn delete_dose_record(
     context: &mut Context,
     (medication_id, date, slot): DoseKey,

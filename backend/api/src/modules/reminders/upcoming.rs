@@ -2,7 +2,7 @@
 
 use std::collections::BTreeSet;
 
-use chrono::{DateTime, TimeDelta, Utc};
+use chrono::{DateTime, Days, TimeDelta, Utc};
 use uuid::Uuid;
 
 use super::{
@@ -15,12 +15,12 @@ use crate::{
     http::{Page, PageQuery, TimeCursor},
     identity::CurrentUser,
     modules::medications::{list_account_medications, list_scheduled_doses},
-    time::to_pakistan_date,
+    time::{get_start_of_day, to_pakistan_date},
 };
 
 const APPOINTMENT_LEAD_TIMES: [TimeDelta; 2] = [TimeDelta::hours(24), TimeDelta::hours(1)];
-/// Reaches the next dose of the sparsest schedule, which is every 365 days.
-const LOOKAHEAD_DAY_COUNT: usize = 366;
+/// From yesterday, reaches the next dose of the sparsest schedule, which is every 365 days.
+const LOOKAHEAD_DAY_COUNT: usize = 367;
 
 pub async fn list_reminders(
     context: &mut Context,
@@ -70,7 +70,8 @@ async fn list_medication_reminders(
     cursor: TimeCursor,
     min_count: usize,
 ) -> ApiResult<Vec<Reminder>> {
-    let from_date = to_pakistan_date(cursor.at.and_utc());
+    // The previous day's night dose can be due after midnight.
+    let from_date = to_pakistan_date(cursor.at.and_utc()) - Days::new(1);
     let medications = list_account_medications(context, user, from_date).await?;
     let recorded_keys = repository::list_recorded_dose_keys(context, user.id, from_date).await?;
 
@@ -84,7 +85,8 @@ async fn list_medication_reminders(
                 .filter(|key| *key > (cursor.at.and_utc(), cursor.id));
             sort_keys.extend(keys);
         }
-        if sort_keys.len() >= min_count {
+        let end_of_day = (get_start_of_day(date + Days::new(1)), Uuid::nil());
+        if sort_keys.range(..end_of_day).count() >= min_count {
             break;
         }
     }

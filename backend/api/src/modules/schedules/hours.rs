@@ -4,7 +4,7 @@ use chrono::{NaiveTime, Timelike};
 use uuid::Uuid;
 
 use super::models::WeeklyHours;
-use crate::{ApiError, ApiResult, modules::doctors::VisitMode, validation::normalize_digits};
+use crate::{ApiError, ApiResult, modules::doctors::AppointmentMode, text::normalize_digits};
 
 const MINUTES_PER_DAY: u16 = 24 * 60;
 const MINUTES_PER_WEEK: u16 = 7 * MINUTES_PER_DAY;
@@ -16,7 +16,7 @@ pub struct HoursRow {
     /// Exceeds [`MINUTES_PER_DAY`] for overnight hours.
     pub end_minute: u16,
     pub duration_min: u16,
-    pub mode: VisitMode,
+    pub mode: AppointmentMode,
 }
 
 impl HoursRow {
@@ -55,7 +55,7 @@ pub fn parse_weekly_hours(doctor_id: Uuid, items: &[WeeklyHours]) -> ApiResult<V
         let build_error = |field: &str, code, detail: &str| {
             ApiError::invalid_field(format!("items[{index}].{field}"), code, detail)
         };
-        if item.mode == VisitMode::Home {
+        if item.mode == AppointmentMode::Home {
             return Err(build_error("mode", "invalid", "mode home has no slots"));
         }
         let start_minute = parse_minute(&item.start_time)

@@ -4,7 +4,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
-use crate::{modules::doctors::VisitMode, validation::validate_year};
+use crate::{modules::doctors::AppointmentMode, validation::validate_year};
 
 /// A period of one weekday, in Pakistan time, that is divided into slots.
 #[derive(Serialize, Deserialize, ToSchema, Validate)]
@@ -23,7 +23,7 @@ pub struct WeeklyHours {
     pub duration_min: u16,
     /// `virtual` or `clinic`: a home visit is agreed by request.
     #[garde(skip)]
-    pub mode: VisitMode,
+    pub mode: AppointmentMode,
 }
 
 #[derive(Deserialize, ToSchema, Validate)]
@@ -37,7 +37,7 @@ pub struct ReplaceWeeklyHoursRequest {
 pub struct OpenSlot {
     pub start: DateTime<Utc>,
     pub duration_min: u16,
-    pub mode: VisitMode,
+    pub mode: AppointmentMode,
 }
 
 impl OpenSlot {
@@ -72,7 +72,7 @@ pub struct OpenSlotsQuery {
     #[garde(custom(validate_year))]
     pub to_date: NaiveDate,
     #[garde(skip)]
-    pub mode: Option<VisitMode>,
+    pub mode: Option<AppointmentMode>,
 }
 
 #[derive(Deserialize, IntoParams, Validate)]
@@ -82,5 +82,5 @@ pub struct OpenSlotsQuery {
 pub struct NextOpenSlotsQuery {
     /// At most 20 ids, separated by commas.
     pub doctor_ids: String,
-    pub mode: Option<VisitMode>,
+    pub mode: Option<AppointmentMode>,
 }

@@ -10,7 +10,7 @@ use super::{
 use crate::{
     ApiResult,
     database::{Context, Transaction},
-    modules::doctors::VisitMode,
+    modules::doctors::AppointmentMode,
     time::to_pakistan_date,
 };
 
@@ -18,7 +18,7 @@ pub async fn list_hours(context: &mut Context, doctor_id: Uuid) -> ApiResult<Vec
     let query = sqlx::query_as!(
         HoursRow,
         "SELECT doctor_id, weekday, start_minute, end_minute, duration_min,
-                mode AS `mode: VisitMode`
+                mode AS `mode: AppointmentMode`
          FROM weekly_hours WHERE doctor_id = ? ORDER BY weekday, start_minute, mode",
         doctor_id,
     );
@@ -33,7 +33,7 @@ pub async fn lock_hours_unblocked_at(
     payer_id: Uuid,
     doctor_id: Uuid,
     start: DateTime<Utc>,
-    mode: VisitMode,
+    mode: AppointmentMode,
 ) -> ApiResult<Vec<(HoursRow, u32)>> {
     // The previous day's hours can run past midnight.
     let weekday = to_pakistan_date(start).weekday();

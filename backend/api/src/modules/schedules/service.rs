@@ -11,7 +11,7 @@ use crate::{
     ApiError, ApiResult, RecordType,
     database::{Context, Transaction},
     events::Audience,
-    modules::doctors::{self, VisitMode},
+    modules::doctors::{self, AppointmentMode},
     time::get_start_of_day,
 };
 
@@ -25,7 +25,7 @@ pub async fn lock_scheduled_slot(
     payer_id: Uuid,
     doctor_id: Uuid,
     start: DateTime<Utc>,
-    mode: VisitMode,
+    mode: AppointmentMode,
 ) -> ApiResult<Option<(OpenSlot, u32)>> {
     if !get_booking_window(transaction.now()).contains(&start) {
         return Ok(None);
@@ -56,8 +56,8 @@ pub async fn list_open_slots(
     let range = window_start.max(get_start_of_day(from_date))
         ..=window_end.min(get_start_of_day(to_date) + LAST_MINUTE_OF_DAY);
     let hours = repository::list_bookable_hours(context, &[doctor_id]).await?;
-    let busy = repository::list_busy_intervals(context, &[doctor_id], &range).await?;
-    Ok(iterate_open_slots(&hours, &busy, &range, mode).collect())
+    let busy_intervals = repository::list_busy_intervals(context, &[doctor_id], &range).await?;
+    Ok(iterate_open_slots(&hours, &busy_intervals, &range, mode).collect())
 }
 
 pub async fn list_next_open_slots(
@@ -67,15 +67,16 @@ pub async fn list_next_open_slots(
     let doctor_ids = parse_doctor_ids(&query.doctor_ids)?;
     let window = get_booking_window(context.now());
     let mut all_hours = repository::list_bookable_hours(context, &doctor_ids).await?;
-    let mut all_busy = repository::list_busy_intervals(context, &doctor_ids, &window).await?;
+    let mut all_busy_intervals =
+        repository::list_busy_intervals(context, &doctor_ids, &window).await?;
     let next_slots = doctor_ids.into_iter().map(|doctor_id| {
         let hours: Vec<_> = all_hours
             .extract_if(.., |row| row.doctor_id == doctor_id)
             .collect();
-        let busy: Vec<_> = all_busy
+        let busy_intervals: Vec<_> = all_busy_intervals
             .extract_if(.., |row| row.doctor_id == doctor_id)
             .collect();
-        let slot = iterate_open_slots(&hours, &busy, &window, query.mode).next();
+        let slot = iterate_open_slots(&hours, &busy_intervals, &window, query.mode).next();
         NextOpenSlot { doctor_id, slot }
     });
     Ok(next_slots.collect())

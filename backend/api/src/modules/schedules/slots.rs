@@ -9,7 +9,7 @@ use super::{
     models::{BusyInterval, OpenSlot},
 };
 use crate::{
-    modules::doctors::VisitMode,
+    modules::doctors::AppointmentMode,
     time::{get_start_of_day, to_pakistan_date},
 };
 
@@ -31,7 +31,7 @@ pub fn iterate_open_slots<'a>(
     hours: &'a [HoursRow],
     busy: &'a [BusyInterval],
     range: &'a StartRange,
-    mode: Option<VisitMode>,
+    mode: Option<AppointmentMode>,
 ) -> impl Iterator<Item = OpenSlot> + 'a {
     to_pakistan_date(*range.start())
         .iter_days()

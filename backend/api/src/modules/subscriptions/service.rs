@@ -19,6 +19,7 @@ use crate::{
             create_notification,
         },
         payments::{self, NewPayment, PAYMENT_TIMEOUT},
+        users,
     },
     ports::PaymentPurpose,
 };
@@ -29,7 +30,7 @@ pub async fn purchase_plan(
     plan_id: Uuid,
     payment_id: Uuid,
 ) -> ApiResult<()> {
-    payments::lock_active_payer(transaction, user_id).await?;
+    users::lock_active_user(transaction, user_id).await?;
     let plan = get_plan(transaction, plan_id).await?.details;
     if plan.is_retired {
         return Err(ApiError::conflict(
@@ -67,8 +68,9 @@ pub async fn extend_subscription(
     id: Uuid,
     request: &ExtendSubscriptionRequest,
 ) -> ApiResult<()> {
-    let subscription = lock_subscription(transaction, id).await?;
-    add_days(transaction, subscription.user_id, id, request.day_count).await?;
+    let user_id = repository::get_subscription(transaction, id).await?.user_id;
+    users::lock_undeleted_user(transaction, user_id).await?;
+    add_days(transaction, user_id, id, request.day_count).await?;
     audit_admin_change(transaction, admin, id, &request.reason).await
 }
 
@@ -111,12 +113,12 @@ pub async fn cancel_subscriptions_of_user(
 /// Stores the expiry, which reads already report, and sends its notice.
 pub async fn expire_subscriptions(state: AppState) -> ApiResult<()> {
     let mut context = Context::acquire(&state).await?;
-    for id in repository::list_overdue_ids(&mut context).await? {
-        context
-            .run_transaction(|transaction| expire_subscription(transaction, id).boxed())
-            .await?;
-    }
-    Ok(())
+    let ids = repository::list_overdue_ids(&mut context).await?;
+    context
+        .run_transaction_for_each(ids, |transaction, id| {
+            expire_subscription(transaction, id).boxed()
+        })
+        .await
 }
 
 async fn expire_subscription(transaction: &mut Transaction<'_>, id: Uuid) -> ApiResult<()> {

@@ -1,4 +1,4 @@
-use crate::{ApiError, ApiResult, identity::Role, validation::normalize_digits};
+use crate::{ApiError, ApiResult, identity::Role, text::normalize_digits};
 
 const DOCTOR_TITLES: [&str; 4] = ["dr.", "dr ", "doctor ", "ڈاکٹر "];
 

@@ -10,6 +10,7 @@ use crate::{
     database::Transaction,
     events::Audience,
     identity::{CurrentUser, Role, UserStatus},
+    sessions::build_unauthenticated_error,
 };
 
 /// A professional starts as pending, and everyone else as active.
@@ -97,4 +98,22 @@ pub async fn set_user_status(
     transaction.publish_change(Audience::User(user_id), RecordType::User, user_id);
     transaction.publish_change(Audience::Role(Role::Admin), RecordType::User, user_id);
     Ok(())
+}
+
+/// The session check ran before the lock, so a suspension or deletion may have committed since.
+pub async fn lock_active_user(transaction: &mut Transaction<'_>, user_id: Uuid) -> ApiResult<()> {
+    match repository::lock_user_status(transaction, user_id).await? {
+        UserStatus::Active => Ok(()),
+        _ => Err(build_unauthenticated_error("the session has ended")),
+    }
+}
+
+pub async fn lock_undeleted_user(
+    transaction: &mut Transaction<'_>,
+    user_id: Uuid,
+) -> ApiResult<UserStatus> {
+    match repository::lock_user_status(transaction, user_id).await? {
+        UserStatus::Deleted => Err(ApiError::not_found(RecordType::User, user_id)),
+        status => Ok(status),
+    }
 }

@@ -15,15 +15,15 @@ use crate::{
     http::PageQuery,
     identity::{CurrentUser, Role, UserStatus},
     modules::{
-        admin::cancel_open_activity,
         doctors,
         files::{self, File, FileParent},
         notifications::{NotificationKind, create_notification, notify_admins},
+        open_activity::cancel_open_activity,
         pharmacies::{self, VerifiedPharmacy},
         users::{self, UpdateUserRequest},
     },
     sessions::build_unauthenticated_error,
-    validation::normalize_digits,
+    text::normalize_digits,
 };
 
 pub async fn get_own_verification(

@@ -84,5 +84,6 @@ async fn entry_of_a_record_read_names_the_actor_and_not_the_patient() {
 
     assert_eq!(entry["actorName"], "Test Doctor");
     assert_eq!(entry["isDenied"], true);
+    assert!(entry["targetId"].is_null());
     assert!(entry["targetName"].is_null());
 }

@@ -92,8 +92,8 @@ async fn patient_cannot_cancel_from_the_start_time() {
 }
 
 #[tokio::test]
-async fn other_accounts_cannot_read_or_cancel() {
-    let (app, patient, _, booking) = start_app_with_appointment().await;
+async fn other_accounts_cannot_read_an_appointment() {
+    let (app, _, _, booking) = start_app_with_appointment().await;
 
     for account in [
         app.create_patient().await.account,
@@ -103,6 +103,17 @@ async fn other_accounts_cannot_read_or_cancel() {
             .get(&format!("/appointments/{}", booking.id))
             .await
             .expect_status(403);
+    }
+}
+
+#[tokio::test]
+async fn other_accounts_cannot_cancel_an_appointment() {
+    let (app, patient, _, booking) = start_app_with_appointment().await;
+
+    for account in [
+        app.create_patient().await.account,
+        app.create_doctor().await,
+    ] {
         booking
             .post_transition(&account, "cancel")
             .await

@@ -108,3 +108,18 @@ async fn dismissed_report_is_final() {
         "paid"
     );
 }
+
+#[tokio::test]
+async fn automatic_refund_closes_an_open_report() {
+    let (app, patient, _, booking) = start_app_with_appointment().await;
+    app.set_time("2027-03-03 10:15:00");
+    post_report(&patient, booking).await.expect_status(200);
+    app.set_time("2027-03-07 10:00:00");
+
+    app.run_scheduled_task("close_overdue_appointments").await;
+
+    assert_eq!(
+        patient.get_appointment(booking.id).await["reportStatus"],
+        "refunded"
+    );
+}

@@ -130,3 +130,19 @@ async fn two_callbacks_and_an_inquiry_at_once_add_a_plan_period_once() {
         1
     );
 }
+
+#[tokio::test]
+async fn inquiry_finds_a_payment_that_a_callback_reported_as_failed() {
+    let (app, patient, _, booking) = start_app_with_hold().await;
+    let gateway_ref = open_checkout_page(&app, booking.payment_id).await;
+    app.send_callback(booking.payment_id, Failed).await;
+    app.fakes.payment_gateway.settle_charge(&gateway_ref, Paid);
+
+    app.advance_time(TimeDelta::minutes(10));
+    app.run_due_jobs().await;
+
+    assert_eq!(
+        patient.get_appointment(booking.id).await["status"],
+        "confirmed"
+    );
+}

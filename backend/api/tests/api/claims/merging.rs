@@ -79,7 +79,7 @@ async fn after_a_merge_the_doctor_keeps_only_what_they_authored() {
         .expect_status(200);
     assert_eq!(
         collect_field(&timeline["items"], "type"),
-        json!(["prescription"])
+        json!(["prescription", "lab_order"])
     );
 }
 

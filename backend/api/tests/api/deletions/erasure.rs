@@ -242,3 +242,14 @@ async fn email_of_a_deleted_user_signs_up_as_a_new_account() {
         .expect_status(201);
     assert!(session["user"]["patientId"].is_null());
 }
+
+#[tokio::test]
+async fn timeline_keeps_a_deleted_prescribers_name() {
+    let scenario = Scenario::start().await;
+
+    scenario.delete_account(&scenario.doctor).await;
+
+    let path = scenario.patient.build_path("timeline");
+    let timeline = scenario.patient.get(&path).await.expect_status(200);
+    assert!(timeline.to_string().contains("Test Doctor"));
+}

@@ -159,3 +159,12 @@ async fn name_search_completes_an_ingredient_and_lists_its_brands() {
         ])
     );
 }
+
+#[tokio::test]
+async fn mineral_listed_beside_a_drug_is_reported_as_unknown() {
+    let names = ["spironolactone + potassium", "levothyroxine with calcium"];
+
+    let check = check_as_patient(&names).await;
+
+    assert_eq!(check["unknownDrugs"].as_array().unwrap().len(), 2);
+}

@@ -81,7 +81,7 @@ async fn request_expires_after_24_hours_without_a_job() {
 }
 
 #[tokio::test]
-async fn request_expires_with_its_window_and_notifies_each_participant_once() {
+async fn repeated_expiry_task_sends_only_two_notifications() {
     let request = HomeRequest::create(MONDAY_WINDOW).await;
     request.app.set_time("2027-03-01 12:00:00");
 

@@ -80,3 +80,18 @@ async fn another_doctors_attempt_to_replace_a_result_is_audited_as_denied() {
 
     assert_eq!(app.count_rows("audit_entries WHERE is_denied").await, 1);
 }
+
+#[tokio::test]
+async fn doctor_corrects_their_unordered_result_after_the_appointment() {
+    let (app, patient, doctor, _) = start_app_with_order().await;
+    let result_id = doctor
+        .post(&patient.build_path("lab-results"), build_result("CBC"))
+        .await
+        .expect_created_id();
+    app.mark_appointments_completed(&doctor).await;
+
+    let path = format!("/lab-orders/{result_id}");
+    let response = put_result(&doctor, &path, build_result("Lipids")).await;
+
+    assert_eq!(response.expect_status(200)["testName"], "Lipids");
+}

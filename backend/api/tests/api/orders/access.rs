@@ -92,28 +92,33 @@ async fn other_patient_cannot_list_read_or_cancel_an_order() {
 }
 
 #[tokio::test]
-async fn lists_show_a_patient_every_order_and_a_pharmacist_the_requested_status() {
+async fn patients_list_includes_closed_orders() {
     let app = TestApp::start().await;
     let order = app.create_order().await;
     order.request_status("rejected").await;
     order.repeat_share().await;
 
-    for (account, path, expected) in [
-        (
-            &order.prescribed.patient.account,
-            "/orders",
-            json!(["received", "rejected"]),
-        ),
-        (&order.pharmacist, "/orders", json!(["received"])),
-        (
-            &order.pharmacist,
-            "/orders?status=rejected",
-            json!(["rejected"]),
-        ),
+    let page = order.prescribed.patient.get("/orders").await.body;
+
+    assert_eq!(
+        collect_field(&page["items"], "status"),
+        json!(["received", "rejected"])
+    );
+}
+
+#[tokio::test]
+async fn pharmacists_list_has_only_the_requested_status() {
+    let app = TestApp::start().await;
+    let order = app.create_order().await;
+    order.request_status("rejected").await;
+    order.repeat_share().await;
+
+    for (path, expected) in [
+        ("/orders", "received"),
+        ("/orders?status=rejected", "rejected"),
     ] {
-        assert_eq!(
-            collect_field(&account.get(path).await.body["items"], "status"),
-            expected
-        );
+        let page = order.pharmacist.get(path).await.body;
+
+        assert_eq!(collect_field(&page["items"], "status"), json!([expected]));
     }
 }

@@ -116,3 +116,14 @@ async fn same_name_with_another_birth_date_is_not_a_duplicate() {
 
     assert_eq!(search_names(&doctor, search).await, json!([]));
 }
+
+#[tokio::test]
+async fn search_matches_arabic_and_urdu_forms_of_a_letter() {
+    let app = TestApp::start().await;
+    let doctor = app.create_doctor().await;
+    create_clinic_patient(&doctor, "كريم").await;
+
+    let names = search_names(&doctor, json!({ "name": "کریم" })).await;
+
+    assert_eq!(names, json!(["كريم"]));
+}

@@ -83,3 +83,21 @@ async fn renewal_of_another_doctors_item_is_refused() {
 
     response.expect_field_error("items[0].renewedItemId", "invalid");
 }
+
+#[tokio::test]
+async fn renewal_keeps_the_patients_reminder_times() {
+    let app = TestApp::start().await;
+    let fixture = create_open_ended_prescription(&app).await;
+    let patient = &fixture.patient;
+    let earlier = patient.get_prescribed_medication(&fixture.prescription);
+    patient.move_reminder(&earlier, "morning", "06:00").await;
+
+    let renewal = fixture
+        .post_prescription(build_renewal(&fixture, "2027-03-02"))
+        .await
+        .expect_status(201);
+
+    let path = patient.get_prescribed_medication(&renewal).path;
+    let medication = patient.get(&path).await.expect_status(200);
+    assert_eq!(medication["reminderTimes"]["morning"], "06:00");
+}

@@ -146,13 +146,26 @@ async fn record_dose_refuses_a_slot_without_a_dose() {
 }
 
 #[tokio::test]
-async fn log_has_no_dose_before_the_medication_was_entered_or_after_it_was_stopped() {
+async fn log_has_no_dose_before_the_medication_was_entered() {
     let app = TestApp::start().await;
     let patient = app.create_patient().await;
-    let medication = patient
+    patient
         .add_medication(json!({ "startDate": "2026-01-01" }))
         .await;
-    app.set_time("2027-03-02 12:00:00");
+
+    let doses = &get_dose_log(&patient, 7).await["doses"];
+
+    assert_eq!(
+        collect_field(doses, "date"),
+        json!(["2027-03-01", "2027-03-01"])
+    );
+}
+
+#[tokio::test]
+async fn log_has_no_dose_after_the_medication_was_stopped() {
+    let app = TestApp::start().await;
+    let patient = app.create_patient().await;
+    let medication = patient.add_medication(json!({})).await;
     patient
         .post(&format!("{}/stop", medication.path), json!({}))
         .await;
@@ -160,10 +173,28 @@ async fn log_has_no_dose_before_the_medication_was_entered_or_after_it_was_stopp
 
     let doses = &get_dose_log(&patient, 7).await["doses"];
 
-    assert_eq!(
-        collect_field(doses, "date"),
-        json!(["2027-03-01", "2027-03-01", "2027-03-02"])
-    );
+    assert_eq!(collect_field(doses, "date"), json!(["2027-03-01"]));
+}
+
+#[tokio::test]
+async fn recorded_dose_can_be_corrected_after_the_schedule_changes() {
+    let app = TestApp::start().await;
+    let patient = app.create_patient().await;
+    let medication = patient.add_medication(json!({})).await;
+    let dose = ("2027-03-01", MORNING_SLOT);
+    record_dose(&patient, &medication, dose, Some("taken")).await;
+    let edit = json!({ "schedule": { "type": "daily", "amounts": { "night": 1 } } });
+    patient
+        .patch(&medication.path, edit)
+        .await
+        .expect_status(200);
+
+    record_dose(&patient, &medication, dose, Some("skipped"))
+        .await
+        .expect_status(204);
+
+    let doses = &get_dose_log(&patient, 1).await["doses"];
+    assert_eq!(collect_field(doses, "status"), json!(["skipped", null]));
 }
 
 #[tokio::test]

@@ -153,3 +153,17 @@ async fn lookback_lists_a_due_reminder_until_its_dose_is_recorded() {
             .is_empty()
     );
 }
+
+#[tokio::test]
+async fn last_night_dose_after_midnight_is_due_on_the_day_after_the_stop_date() {
+    let app = TestApp::start().await;
+    let patient = app.create_patient().await;
+    let medication = patient
+        .add_medication(json!({ "stopDate": "2027-03-07" }))
+        .await;
+    patient.move_reminder(&medication, "night", "00:30").await;
+
+    app.set_time("2027-03-08 00:10:00");
+
+    assert_eq!(list_reminder_times(&patient, "").await, ["03-08 00:30"]);
+}

@@ -39,7 +39,7 @@ impl Course {
         amounts[rng.random_range(0..4)] = 2;
         Self {
             first_day,
-            last_day: rng.random_range(first_day..MODEL_DAY_COUNT),
+            last_day: rng.random_range(first_day..MODEL_DAY_COUNT - 1),
             repetition: match rng.random_range(0..4) {
                 0 => Repetition::Daily,
                 1 => Repetition::Weekdays([(); 2].map(|_| rng.random_range(0..7))),
@@ -53,18 +53,25 @@ impl Course {
 
     fn has_dose_at(&self, tick: i64) -> bool {
         let day = tick / TICKS_PER_DAY;
-        let weekday = to_pakistan_date(convert_tick(tick))
-            .weekday()
-            .num_days_from_sunday();
-        let is_dose_time = (0..4).any(|index| {
-            self.amounts[index] > 0 && self.period_ticks[index] == tick % TICKS_PER_DAY
-        });
-        let hourly_origin = self.first_day * TICKS_PER_DAY + self.period_ticks[0];
+        let [morning_tick, .., night_tick] = self.period_ticks;
+        if let Repetition::EveryNHours(hours) = self.repetition {
+            let origin = self.first_day * TICKS_PER_DAY + morning_tick;
+            return (tick - origin) % (2 * hours) == 0 && self.is_dose_day(day);
+        }
+        (0..4).any(|index| {
+            let is_after_midnight = PERIODS[index] == "night" && night_tick < morning_tick;
+            self.amounts[index] > 0
+                && self.period_ticks[index] == tick % TICKS_PER_DAY
+                && self.is_dose_day(day - i64::from(is_after_midnight))
+        })
+    }
+
+    fn is_dose_day(&self, day: i64) -> bool {
+        let weekday = to_pakistan_date(convert_tick(day * TICKS_PER_DAY)).weekday();
         let is_match = match self.repetition {
-            Repetition::Daily => is_dose_time,
-            Repetition::Weekdays(weekdays) => is_dose_time && weekdays.contains(&weekday),
-            Repetition::EveryNDays(days) => is_dose_time && (day - self.first_day) % days == 0,
-            Repetition::EveryNHours(hours) => (tick - hourly_origin) % (2 * hours) == 0,
+            Repetition::Daily | Repetition::EveryNHours(_) => true,
+            Repetition::Weekdays(weekdays) => weekdays.contains(&weekday.num_days_from_sunday()),
+            Repetition::EveryNDays(days) => (day - self.first_day) % days == 0,
         };
         is_match && (self.first_day..=self.last_day).contains(&day)
     }

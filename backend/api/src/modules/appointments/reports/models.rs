@@ -4,7 +4,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use crate::modules::{appointments::AppointmentStatus, doctors::VisitMode};
+use crate::modules::{appointments::AppointmentStatus, doctors::AppointmentMode};
 
 /// A report has no free text, because an admin must not read clinical content.
 #[derive(Clone, Copy, Debug, Serialize, Deserialize, ToSchema, sqlx::Type)]
@@ -37,7 +37,7 @@ pub struct AppointmentReport {
     pub account_name: String,
     pub doctor_name: String,
     pub start: DateTime<Utc>,
-    pub mode: VisitMode,
+    pub mode: AppointmentMode,
     pub status: AppointmentStatus,
     pub fee_pkr: u32,
     pub reason: ReportReason,

@@ -7,7 +7,7 @@ use crate::{
     http::{Page, PageQuery, TimeCursor},
     modules::{
         appointments::models::{AppointmentStatus, ReportStatus},
-        doctors::VisitMode,
+        doctors::AppointmentMode,
     },
 };
 
@@ -19,7 +19,7 @@ pub async fn list_open_reports(
     let reports = sqlx::query_as!(
         AppointmentReport,
         "SELECT appointments.id, accounts.name AS account_name, doctors.name AS doctor_name,
-                start_at AS start, mode AS `mode: VisitMode`,
+                start_at AS start, mode AS `mode: AppointmentMode`,
                 appointments.status AS `status: AppointmentStatus`, fee_pkr,
                 report_reason AS `reason!: ReportReason`, reported_at AS `reported_at!`
          FROM appointments

@@ -78,6 +78,15 @@ test('answering a home request', async ({ api, openApp }) => {
   await captureScreen(page, 'home-visit-payment-due');
 });
 
+test('a declined home request', async ({ api, openApp }) => {
+  const { patient, doctor } = await createLongNamedParticipants(api);
+  const { id } = await requestHomeVisit(api, patient, doctor);
+  await doctor.post(`/home-visits/${id}/decline`);
+  const page = await openApp(patient);
+  await openScreen(page, 'AppointmentDetail', { appointmentId: id });
+  await captureScreen(page, 'home-visit-declined');
+});
+
 test("an admin's plans and subscriptions", async ({ api, openApp }) => {
   const patient = await api.createPatient({ name: 'Sahibzada Noor-ul-Hassan Gillani' });
   await buyPlan(api, patient);

@@ -1,11 +1,13 @@
 import { ROUTES } from '@/navigation/routes';
 
 /**
- * The `[name, params]` of a subscriber's next screen: the request form with `homeVisit` as its
- * params, or the choice of a doctor when `homeVisit` is undefined.
+ * The `[name, params]` of a subscriber's next screen: the request form, or first the doctor search
+ * when `homeVisit` has no `doctorId`.
+ * @param {{ doctorId?: string, patientId?: string, address?: string, reason?: string }} [homeVisit]
+ *   The initial values of the form.
  */
 export function getHomeVisitRoute(homeVisit) {
-  return homeVisit
+  return homeVisit?.doctorId
     ? [ROUTES.HOME_VISIT_REQUEST, homeVisit]
-    : [ROUTES.DOCTOR_SEARCH, { mode: 'home' }];
+    : [ROUTES.DOCTOR_SEARCH, { mode: 'home', homeVisit }];
 }

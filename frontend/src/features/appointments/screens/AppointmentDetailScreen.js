@@ -16,13 +16,13 @@ import { getAvailableActions } from '../appointmentRules';
 import { AppointmentNotice } from '../components/AppointmentNotice';
 import { AppointmentStatusBadge } from '../components/AppointmentStatusBadge';
 import { AppointmentSummary } from '../components/AppointmentSummary';
-import { BookAgainButton } from '../components/BookAgainButton';
 import { ContactButtons } from '../components/ContactButtons';
 import { ManageActionsCard } from '../components/ManageActionsCard';
 import { OngoingActions } from '../components/OngoingActions';
 import { PayButton } from '../components/PayButton';
 import { PaymentSection } from '../components/PaymentSection';
 import { PaymentTerms } from '../components/PaymentTerms';
+import { RebookingButtons } from '../components/RebookingButtons';
 import { TransitionSheets } from '../components/TransitionSheets';
 
 const RENDER_INTERVAL_MS = 5000;
@@ -39,7 +39,7 @@ function AppointmentDetail({ appointment, onRefresh }) {
   function renderFooter() {
     if (actions.canAnswer)
       return <AnswerButtons appointment={appointment} size="large" variant="primary" />;
-    if (actions.canBookAgain) return <BookAgainButton appointment={appointment} />;
+    if (actions.canBookAgain) return <RebookingButtons appointment={appointment} />;
     if (actions.canPay) {
       return (
         <>

@@ -15,8 +15,11 @@ import { spacing } from '@/theme';
 import { formatCity, formatSpecialist, MODE_ICONS } from '../labels';
 import { isHomeVisitOffer, listSlotModes } from '../visitModes';
 
-/** `mode` is the visit mode that the patient searched for, if any. */
-export function DoctorCard({ doctor, mode, nextSlot }) {
+/**
+ * `mode` is the visit mode that the patient searched for, and `homeVisit` holds the initial values
+ * of a home request. Both are optional.
+ */
+export function DoctorCard({ doctor, mode, nextSlot, homeVisit }) {
   const { t } = useTranslation('doctors');
   const navigation = useNavigation();
   const isHomeVisit = isHomeVisitOffer(doctor, mode);
@@ -27,7 +30,9 @@ export function DoctorCard({ doctor, mode, nextSlot }) {
   return (
     <Card>
       <Touchable
-        onPress={() => navigation.navigate(ROUTES.DOCTOR_PROFILE, { doctorId: doctor.id, mode })}
+        onPress={() =>
+          navigation.navigate(ROUTES.DOCTOR_PROFILE, { doctorId: doctor.id, mode, homeVisit })
+        }
       >
         <Row>
           <Avatar name={doctor.name} size={56} />
@@ -56,7 +61,7 @@ export function DoctorCard({ doctor, mode, nextSlot }) {
           </Text>
         </Stack>
         {isHomeVisit ? (
-          <HomeVisitButton doctor={doctor} />
+          <HomeVisitButton doctor={doctor} homeVisit={homeVisit} />
         ) : (
           <NextSlotButton doctor={doctor} slot={nextSlot} />
         )}
@@ -65,7 +70,7 @@ export function DoctorCard({ doctor, mode, nextSlot }) {
   );
 }
 
-function HomeVisitButton({ doctor }) {
+function HomeVisitButton({ doctor, homeVisit }) {
   const { t } = useTranslation('doctors');
   const openDoctorAtHome = useOpenDoctorAtHome();
   return (
@@ -76,7 +81,7 @@ function HomeVisitButton({ doctor }) {
       icon={MODE_ICONS.home}
       label={t('card.requestVisit')}
       aria-label={t('card.requestVisitFrom', { doctor: formatDoctorName(doctor.name) })}
-      onPress={() => openDoctorAtHome({ doctorId: doctor.id })}
+      onPress={() => openDoctorAtHome({ ...homeVisit, doctorId: doctor.id })}
     />
   );
 }

@@ -2,19 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard, ListItem, SectionHeader } from '@/components';
-import { useOpenDoctorAtHome } from '@/features/homeVisits/useOpenDoctorAtHome';
 import { formatMoney, joinDetails } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
 
 import { formatAddress, MODE_ICONS, MODE_TONES } from '../labels';
 
-export function VisitModesSection({ doctor }) {
+export function VisitModesSection({ doctor, onRequestHomeVisit }) {
   const { t } = useTranslation('doctors');
   const navigation = useNavigation();
-  const openDoctorAtHome = useOpenDoctorAtHome();
 
   function openMode(mode) {
-    if (mode === 'home') openDoctorAtHome({ doctorId: doctor.id });
+    if (mode === 'home') onRequestHomeVisit();
     else navigation.navigate(ROUTES.BOOKING, { doctorId: doctor.id, mode });
   }
 

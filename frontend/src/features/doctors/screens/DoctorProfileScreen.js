@@ -13,7 +13,6 @@ import {
 } from '@/components';
 import { useOpenDoctorAtHome } from '@/features/homeVisits/useOpenDoctorAtHome';
 import { RatingDistributionSection } from '@/features/ratings/components/RatingDistributionSection';
-import { isolateText } from '@/i18n';
 import { joinList } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
 import { invalidateRecordTypes } from '@/services/queryClient';
@@ -26,25 +25,28 @@ import { isHomeVisitOffer } from '../visitModes';
 
 export function DoctorProfileScreen({ navigation, route }) {
   const { t } = useTranslation('doctors');
-  const { doctorId, mode } = route.params;
+  const { doctorId, mode, homeVisit } = route.params;
   return (
     <QueryScreen
       query={useDoctorQuery(doctorId)}
       title={t('profile.title')}
       skeleton={<SkeletonList count={3} bodyHeight={88} />}
     >
-      {(doctor) => <DoctorProfile doctor={doctor} mode={mode} navigation={navigation} />}
+      {(doctor) => (
+        <DoctorProfile doctor={doctor} mode={mode} homeVisit={homeVisit} navigation={navigation} />
+      )}
     </QueryScreen>
   );
 }
 
-function DoctorProfile({ doctor, mode, navigation }) {
+function DoctorProfile({ doctor, mode, homeVisit, navigation }) {
   const { t } = useTranslation('doctors');
   const openDoctorAtHome = useOpenDoctorAtHome();
   const doctorId = doctor.id;
   const isHomeVisit = isHomeVisitOffer(doctor, mode);
+  const requestHomeVisit = () => openDoctorAtHome({ ...homeVisit, doctorId });
   const primaryAction = isHomeVisit
-    ? { label: t('profile.requestHomeVisit'), onPress: () => openDoctorAtHome({ doctorId }) }
+    ? { label: t('profile.requestHomeVisit'), onPress: requestHomeVisit }
     : {
         label: t('appointments:booking.title'),
         onPress: () => navigation.navigate(ROUTES.BOOKING, { doctorId, mode }),
@@ -58,10 +60,10 @@ function DoctorProfile({ doctor, mode, navigation }) {
     >
       <DoctorSummaryCard doctor={doctor} />
       {!isHomeVisit && <NextSlotsSection doctorId={doctorId} mode={mode} />}
-      <VisitModesSection doctor={doctor} />
+      <VisitModesSection doctor={doctor} onRequestHomeVisit={requestHomeVisit} />
       <SectionHeader title={t('profile.about')} />
       <Card>
-        {doctor.biography !== '' && <Text variant="small">{isolateText(doctor.biography)}</Text>}
+        {doctor.biography !== '' && <Text variant="small">{doctor.biography}</Text>}
         <ListItem
           isFlush
           icon={Languages}

@@ -14,7 +14,7 @@ import { DoctorFilterSheet, NO_FILTERS } from '../components/DoctorFilterSheet';
 import { SearchResultBar } from '../components/SearchResultBar';
 import { listSpecialtyOptions } from '../labels';
 
-function DoctorSearch({ initialSpecialty, initialMode }) {
+function DoctorSearch({ initialSpecialty, initialMode, homeVisit }) {
   const { t } = useTranslation('doctors');
   const initialFilters = { ...NO_FILTERS, mode: initialMode };
   const filterSheet = useDisclosure();
@@ -82,7 +82,12 @@ function DoctorSearch({ initialSpecialty, initialMode }) {
         skeleton={<SkeletonList bodyHeight={56} />}
         extraData={nextSlots}
         renderItem={(doctor) => (
-          <DoctorCard doctor={doctor} mode={filters.mode} nextSlot={nextSlots[doctor.id]} />
+          <DoctorCard
+            doctor={doctor}
+            mode={filters.mode}
+            nextSlot={nextSlots[doctor.id]}
+            homeVisit={homeVisit}
+          />
         )}
         emptyState={{
           icon: SearchX,
@@ -103,6 +108,13 @@ function DoctorSearch({ initialSpecialty, initialMode }) {
 
 /** Returning to it with another `specialty` starts a new search. */
 export function DoctorSearchScreen({ route }) {
-  const { specialty = null, mode = null } = route.params ?? {};
-  return <DoctorSearch key={specialty} initialSpecialty={specialty} initialMode={mode} />;
+  const { specialty = null, mode = null, homeVisit } = route.params ?? {};
+  return (
+    <DoctorSearch
+      key={specialty}
+      initialSpecialty={specialty}
+      initialMode={mode}
+      homeVisit={homeVisit}
+    />
+  );
 }

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, QueryScreen, Screen, SkeletonForm } from '@/components';
 import { useDoctorQuery } from '@/features/doctors/api/doctorQueries';
-import { ROUTES } from '@/navigation/routes';
 
 import { HomeVisitRequestForm } from '../components/HomeVisitRequestForm';
+import { getHomeVisitRoute } from '../homeVisitRoute';
 
 export function HomeVisitRequestScreen({ navigation, route }) {
   const { t } = useTranslation('homeVisits');
@@ -13,7 +13,7 @@ export function HomeVisitRequestScreen({ navigation, route }) {
   const doctorQuery = useDoctorQuery(doctorId);
   const searchAction = {
     label: t('appointments:slots.findAnotherDoctor'),
-    onPress: () => navigation.replace(ROUTES.DOCTOR_SEARCH, { mode: 'home' }),
+    onPress: () => navigation.replace(...getHomeVisitRoute(initialValues)),
   };
   return (
     <QueryScreen query={doctorQuery} title={t('title')} skeleton={<SkeletonForm />}>

@@ -14,13 +14,13 @@ const DISPLAY_STATUS_BY_CANCELLATION_REASON = {
 };
 
 /** Negative before `instant`. */
-function getTimeSince(instant, now) {
+function calculateElapsedMs(instant, now) {
   return now.getTime() - new Date(instant).getTime();
 }
 
 /** A null deadline allows nothing. */
 export function isWithinDeadline(deadline, now) {
-  return Boolean(deadline) && getTimeSince(deadline, now) <= 0;
+  return Boolean(deadline) && calculateElapsedMs(deadline, now) <= 0;
 }
 
 /** The refund deadline of a visit that is not booked yet. */
@@ -32,20 +32,32 @@ export function getRefundDeadline(start) {
 export function getDisplayStatus(appointment, now) {
   const { status, end, holdExpiresAt, requestExpiresAt, cancellationReason } = appointment;
   if (status === 'requested') {
-    if (getTimeSince(holdExpiresAt ?? requestExpiresAt, now) >= 0) return 'expired';
+    if (calculateElapsedMs(holdExpiresAt ?? requestExpiresAt, now) >= 0) return 'expired';
     return holdExpiresAt ? 'awaitingPayment' : 'awaitingAnswer';
   }
-  if (status === 'confirmed' && getTimeSince(end, now) >= OVERRUN_ALLOWANCE_MS) return 'overdue';
+  if (status === 'confirmed' && calculateElapsedMs(end, now) >= OVERRUN_ALLOWANCE_MS)
+    return 'overdue';
   return DISPLAY_STATUS_BY_CANCELLATION_REASON[cancellationReason] ?? status;
+}
+
+/** An accepted home visit also awaits a payment, but it holds no slot. */
+export function findSlotHold(appointments, doctorId, now) {
+  return appointments.find(
+    (appointment) =>
+      appointment.doctorId === doctorId &&
+      appointment.mode !== 'home' &&
+      getDisplayStatus(appointment, now) === 'awaitingPayment',
+  );
 }
 
 export function getAvailableActions(appointment, role, now) {
   const { status, completedAt, reportStatus, reschedulableUntil } = appointment;
   const displayStatus = getDisplayStatus(appointment, now);
-  const elapsedMs = getTimeSince(appointment.start, now);
+  const elapsedMs = calculateElapsedMs(appointment.start, now);
   const isConfirmed = status === 'confirmed';
   const canChat =
-    isConfirmed || (status === 'completed' && getTimeSince(completedAt, now) < FOLLOW_UP_PERIOD_MS);
+    isConfirmed ||
+    (status === 'completed' && calculateElapsedMs(completedAt, now) < FOLLOW_UP_PERIOD_MS);
 
   if (role === 'doctor') {
     return {

@@ -1,4 +1,5 @@
 import {
+  findSlotHold,
   getAvailableActions,
   getDisplayStatus,
   getRefundDeadline,
@@ -13,6 +14,8 @@ const CONFIRMED = {
 };
 const HOLD = {
   ...CONFIRMED,
+  doctorId: 'doctor-1',
+  mode: 'virtual',
   status: 'requested',
   reschedulableUntil: null,
   holdExpiresAt: '2027-03-01T04:10:00Z',
@@ -32,6 +35,20 @@ test.each([
   ['overdue', '2027-03-03T06:30:00Z', CONFIRMED],
 ])('the display status is %s at %s', (expected, now, appointment) => {
   expect(getDisplayStatus(appointment, new Date(now))).toBe(expected);
+});
+
+test('finds the unpaid hold with a doctor', () => {
+  expect(findSlotHold([CONFIRMED, HOLD], 'doctor-1', new Date('2027-03-01T04:05:00Z'))).toBe(HOLD);
+});
+
+test.each([
+  ["another doctor's booking", { doctorId: 'doctor-2' }],
+  ['an accepted home visit', { mode: 'home' }],
+  ['an expired booking', { holdExpiresAt: '2027-03-01T04:05:00Z' }],
+])('%s is not a slot hold', (_, fields) => {
+  const appointments = [{ ...HOLD, ...fields }];
+
+  expect(findSlotHold(appointments, 'doctor-1', new Date('2027-03-01T04:05:00Z'))).toBeUndefined();
 });
 
 test.each([

@@ -1,9 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
 
 import { formatDateWithWeekday } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
-import { pressButton } from '@test/actions';
+import { chooseRadio, fillField, pressButton } from '@test/actions';
 import { api, openScreen, renderApp } from '@test/renderApp';
 
 import {
@@ -14,6 +14,7 @@ import {
   MONDAY_HOURS,
   MONDAY_SLOT,
 } from '../../../dev/testData/appointments';
+import { createDoctor } from '../../../dev/testData/professionals';
 
 let patient;
 let doctor;
@@ -24,8 +25,8 @@ beforeEach(async () => {
 
 async function selectMondaySlot(time) {
   const day = new RegExp(`^${formatDateWithWeekday(MONDAY, 'long')}`);
-  await userEvent.press(await screen.findByRole('radio', { name: day }));
-  await userEvent.press(await screen.findByRole('radio', { name: time }));
+  await chooseRadio(day);
+  await chooseRadio(time);
 }
 
 async function approveInWallet(checkoutUrl) {
@@ -46,6 +47,49 @@ test('acceptance check 3: a paid booking is confirmed and its slot disappears', 
     { start: MONDAY_SLOT, status: 'confirmed' },
   ]);
   expect(await listOpenStarts(await api.createPatient(), doctor)).not.toContain(MONDAY_SLOT);
+});
+
+describe('with an unpaid hold', () => {
+  beforeEach(async () => {
+    const hold = { start: MONDAY_SLOT, reason: 'Heartburn', isPaid: false };
+    await bookAppointment(api, patient, doctor, hold);
+    await renderApp(patient);
+    await openScreen(ROUTES.BOOKING, { doctorId: doctor.user.id });
+  });
+
+  test('the booking screen names the held time', async () => {
+    expect(
+      await screen.findByText(/^We're still holding Mon \d+ \w+, 10:00 am for you/),
+    ).toBeOnTheScreen();
+  });
+
+  test('finishing it opens the visit when the typed reason is the saved one', async () => {
+    await fillField('Reason for the visit', 'Heartburn ');
+
+    await pressButton('Finish that booking');
+
+    expect(await screen.findByRole('button', { name: 'Cancel visit' })).toBeOnTheScreen();
+  });
+
+  test('finishing it asks first when another reason is typed', async () => {
+    await fillField('Reason for the visit', 'Headache');
+
+    await pressButton('Finish that booking');
+
+    expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
+  });
+});
+
+test('offers doctors of the same specialty after the doctor cancels', async () => {
+  const urologist = await createDoctor(api, { specialty: 'urology' });
+  const { id } = await bookAppointment(api, patient, urologist);
+  await urologist.post(`/appointments/${id}/cancel`);
+  await renderApp(patient);
+  await openScreen(ROUTES.APPOINTMENT_DETAIL, { appointmentId: id });
+
+  await pressButton('Find another doctor');
+
+  expect(await screen.findByRole('radio', { name: 'Urology' })).toBeChecked();
 });
 
 test('moves a visit to the chosen slot', async () => {
@@ -74,7 +118,7 @@ test('tells a doctor that cancelling refunds the patient', async () => {
   await bookAppointment(api, patient, doctor, { start: MONDAY_SLOT });
   await renderApp(doctor);
   await openScreen(ROUTES.DOCTOR_APPOINTMENTS);
-  await userEvent.press(await screen.findByRole('radio', { name: 'Upcoming' }));
+  await chooseRadio('Upcoming');
   await pressButton(/Amna Riaz/);
 
   await pressButton('Cancel visit');

@@ -2,6 +2,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -32,6 +33,7 @@ import { PaymentTerms } from '../components/PaymentTerms';
 import { PriceBar } from '../components/PriceBar';
 import { SlotPicker } from '../components/SlotPicker';
 import { SlotsSkeleton } from '../components/SlotsSkeleton';
+import { useSlotHold } from '../useSlotHold';
 import { useSlotSelection } from '../useSlotSelection';
 
 const schema = yup.object({ reason: createTextSchema(500) });
@@ -48,6 +50,17 @@ function TermsCard() {
   );
 }
 
+/** A booking whose reply was lost has already saved the typed reason, in `hold`. */
+function UnsavedReasonGuard({ form, hold }) {
+  const reason = useWatch({ control: form.control, name: 'reason' });
+  return (
+    <UnsavedChangesGuard
+      hasUnsavedChanges={form.hasUnsavedChanges && reason.trim() !== hold?.reason}
+      isSubmitting={form.isSubmitting}
+    />
+  );
+}
+
 function BookingForm({ doctor, slotsQuery, navigation, params }) {
   const { t } = useTranslation('appointments');
   const modes = listSlotModes(doctor);
@@ -56,6 +69,7 @@ function BookingForm({ doctor, slotsQuery, navigation, params }) {
   const [patientId, setPatientId] = useState(params.patientId ?? activePatientId);
   const selection = useSlotSelection(slotsQuery, mode, params.start);
   const { slot } = selection;
+  const hold = useSlotHold(doctor.id);
   const createAppointment = useCreateAppointmentMutation();
   const form = useValidatedForm({
     schema,
@@ -87,7 +101,7 @@ function BookingForm({ doctor, slotsQuery, navigation, params }) {
   return (
     <Screen title={t('booking.title')} offlineMessage={t('booking.offline')} footer={footer}>
       <ParticipantsCard doctor={doctor} patientId={patientId} onPatientChange={setPatientId} />
-      <HeldSlotNotice doctorId={doctor.id} />
+      {hold && <HeldSlotNotice hold={hold} />}
       <SegmentedControl
         label={t('booking.mode')}
         options={listModeOptions(modes)}
@@ -110,10 +124,7 @@ function BookingForm({ doctor, slotsQuery, navigation, params }) {
       />
       <EmergencyNotice />
       <TermsCard />
-      <UnsavedChangesGuard
-        hasUnsavedChanges={form.hasUnsavedChanges}
-        isSubmitting={form.isSubmitting}
-      />
+      <UnsavedReasonGuard form={form} hold={hold} />
     </Screen>
   );
 }

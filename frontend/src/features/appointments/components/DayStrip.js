@@ -1,18 +1,15 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Text } from '@/components';
+import { useRevealSelectedItem } from '@/components/useRevealSelectedItem';
 import { formatDateWithWeekday, formatWeekday, joinList } from '@/i18n/format';
-import { spacing, useTheme } from '@/theme';
+import { createStyles, spacing } from '@/theme';
 import { getToday, getWeekday } from '@/utils/dates';
 
 import { OptionTile } from './OptionTile';
 
-const TILE_WIDTH = 70;
-const LARGE_TEXT_TILE_WIDTH = 120;
-
-function DayTile({ day, isSelected, width, onPress }) {
+function DayTile({ day, isSelected, ...tileProps }) {
   const { t } = useTranslation('appointments');
   const color = isSelected ? 'onPrimary' : 'text';
   const count = day.slots.length;
@@ -22,8 +19,7 @@ function DayTile({ day, isSelected, width, onPress }) {
       aria-label={joinList([formatDateWithWeekday(day.date, 'long'), availability])}
       isSelected={isSelected}
       isDisabled={count === 0}
-      onPress={onPress}
-      style={[styles.tile, { width }]}
+      {...tileProps}
     >
       <Text variant="captionMedium" color={color}>
         {day.date === getToday()
@@ -43,38 +39,40 @@ function DayTile({ day, isSelected, width, onPress }) {
 /** A scrolling choice among the result of `groupSlotsByDay`. */
 export function DayStrip({ days, value, onChange }) {
   const { t } = useTranslation('appointments');
-  const tileWidth = useTheme().isLargeText ? LARGE_TEXT_TILE_WIDTH : TILE_WIDTH;
-  const itemLength = tileWidth + spacing.sm;
-  const [initialIndex] = useState(() =>
-    Math.max(0, days.findIndex(({ date }) => date === value) - 1),
-  );
+  const styles = useStyles();
+  const { scrollViewRef, recordLayout, recordPress } = useRevealSelectedItem(value);
+
+  function selectDate(date) {
+    recordPress(date);
+    onChange(date);
+  }
+
   return (
     <View role="radiogroup" aria-label={t('slots.day')} style={styles.strip}>
-      <FlatList
+      <ScrollView
+        ref={scrollViewRef}
         horizontal
-        data={days}
-        extraData={value}
-        keyExtractor={(day) => day.date}
-        initialScrollIndex={initialIndex}
-        getItemLayout={(_, index) => ({ index, length: itemLength, offset: index * itemLength })}
-        renderItem={({ item }) => (
-          <DayTile
-            day={item}
-            width={tileWidth}
-            isSelected={item.date === value}
-            onPress={() => onChange(item.date)}
-          />
-        )}
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.content}
-      />
+      >
+        {days.map((day) => (
+          <DayTile
+            key={day.date}
+            day={day}
+            isSelected={day.date === value}
+            onPress={() => selectDate(day.date)}
+            onLayout={(event) => recordLayout(day.date, event.nativeEvent.layout)}
+            style={styles.tile}
+          />
+        ))}
+      </ScrollView>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ isLargeText }) => ({
   strip: { marginHorizontal: -spacing.lg },
-  content: { paddingHorizontal: spacing.md },
-  tile: { marginHorizontal: spacing.xs },
-});
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  tile: { minWidth: isLargeText ? 120 : 70, paddingHorizontal: spacing.xs },
+}));

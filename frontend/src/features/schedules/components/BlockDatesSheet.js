@@ -26,7 +26,9 @@ function getDefaultRange() {
 
 export function BlockDatesSheet({ isOpen, onClose }) {
   const { t } = useTranslation('schedules');
-  const [range, setRange] = useState(getDefaultRange);
+  const [chosenRange, setChosenRange] = useState(null);
+  // The tab stays mounted overnight, so the default is not kept in state.
+  const range = chosenRange ?? getDefaultRange();
   const conflictsQuery = useBlockConflictsQuery(range, isOpen);
   const blockDates = useBlockDatesMutation();
   const cancelledAppointmentIds = conflictsQuery.data?.items.map(({ id }) => id) ?? [];
@@ -35,7 +37,7 @@ export function BlockDatesSheet({ isOpen, onClose }) {
 
   function changeFromDate(fromDate) {
     const keepsToDate = range.toDate !== range.fromDate && range.toDate >= fromDate;
-    setRange({ fromDate, toDate: keepsToDate ? range.toDate : fromDate });
+    setChosenRange({ fromDate, toDate: keepsToDate ? range.toDate : fromDate });
   }
 
   function finishBlocking() {
@@ -48,7 +50,7 @@ export function BlockDatesSheet({ isOpen, onClose }) {
       title={t('block.title')}
       isOpen={isOpen}
       onClose={onClose}
-      onClosed={() => setRange(getDefaultRange())}
+      onClosed={() => setChosenRange(null)}
       footer={
         <Button
           variant={count > 0 ? 'danger' : 'primary'}
@@ -73,7 +75,7 @@ export function BlockDatesSheet({ isOpen, onClose }) {
         value={range.toDate}
         minimumDate={range.fromDate}
         maximumDate={maximumDate}
-        onChange={(toDate) => setRange({ ...range, toDate })}
+        onChange={(toDate) => setChosenRange({ ...range, toDate })}
       />
       <QueryView
         query={conflictsQuery}

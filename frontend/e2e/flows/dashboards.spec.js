@@ -1,4 +1,5 @@
 const { bookAppointment, createParticipants } = require('../../dev/testData/appointments');
+const { createOrder } = require('../../dev/testData/orders');
 const { getText } = require('../support/actions');
 const { expect, test } = require('../support/fixtures');
 
@@ -21,9 +22,10 @@ function waitForQueries(page) {
   return page.waitForFunction(() => globalThis.nabzPreview.queryClient.isFetching() === 0);
 }
 
-function waitForStoredNextAppointment(page) {
-  return page.waitForFunction(() =>
-    Object.keys(localStorage).some((key) => key.includes('"/appointments",{"limit":1,')),
+function waitForStoredQuery(page, keyFragment) {
+  return page.waitForFunction(
+    (fragment) => Object.keys(localStorage).some((key) => key.includes(fragment)),
+    keyFragment,
   );
 }
 
@@ -61,10 +63,35 @@ for (const [role, expectedName] of [
     const participants = await createParticipants(api);
     await bookAppointment(api, participants.patient, participants.doctor);
     const page = await openApp(participants[role]);
-    await waitForStoredNextAppointment(page);
+    await waitForStoredQuery(page, '"/appointments",{"limit":1,');
 
     await restartWithHeldReplies(page, api);
 
     await expect(getText(page, expectedName).first()).toBeVisible();
   });
 }
+
+test("the pharmacist's dashboard shows the stored orders before any reply", async ({
+  api,
+  openApp,
+}) => {
+  const { pharmacist, patient } = await createOrder(api);
+  const page = await openApp(pharmacist);
+  await waitForStoredQuery(page, '"/orders"');
+
+  await restartWithHeldReplies(page, api);
+
+  await expect(getText(page, patient.user.name)).toBeVisible();
+});
+
+test("the admin's dashboard shows the stored metrics before any reply", async ({
+  api,
+  openApp,
+}) => {
+  const page = await openApp(await api.signInAs('admin'));
+  await waitForStoredQuery(page, '"/platform-metrics"');
+
+  await restartWithHeldReplies(page, api);
+
+  await expect(getText(page, 'Payments').first()).toBeVisible();
+});

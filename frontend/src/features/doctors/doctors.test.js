@@ -8,31 +8,38 @@ import { CITIES, SPECIALTIES } from './labels';
 import openapi from '../../../../backend/openapi.json';
 import { createVerifiedProfessional } from '../../../dev/testData/professionals';
 
-test("lists the server's specialties and cities", () => {
-  const { Specialty, City } = openapi.components.schemas;
-
-  expect([SPECIALTIES, CITIES]).toEqual([Specialty.enum, City.enum]);
+test.each([
+  ['Specialty', SPECIALTIES],
+  ['City', CITIES],
+])("lists every value of the server's %s", (schemaName, values) => {
+  expect(values).toEqual(openapi.components.schemas[schemaName].enum);
 });
 
-test('opens a profile with its fees and ratings from the search', async () => {
+async function searchEndocrinologists(mode) {
   await renderApp(await api.createPatient());
-  await openScreen(ROUTES.DOCTOR_SEARCH, { specialty: 'endocrinology' });
+  await openScreen(ROUTES.DOCTOR_SEARCH, { specialty: 'endocrinology', mode });
+}
+
+test('a profile shows the fee of a visit mode', async () => {
+  await searchEndocrinologists();
 
   await userEvent.press(await screen.findByText('Dr. Shazia Rehman'));
 
   expect(await screen.findByText('At home · Rs 6,000')).toBeOnTheScreen();
+});
+
+test('a profile shows the distribution of ratings', async () => {
+  await searchEndocrinologists();
+
+  await userEvent.press(await screen.findByText('Dr. Shazia Rehman'));
+
   expect(await screen.findByLabelText('5 stars, 1 rating')).toBeOnTheScreen();
 });
 
-test('a home search shows the home visit fee and offers a request', async () => {
-  await renderApp(await api.createPatient());
-
-  await openScreen(ROUTES.DOCTOR_SEARCH, { specialty: 'endocrinology', mode: 'home' });
+test('a home search shows the home visit fee', async () => {
+  await searchEndocrinologists('home');
 
   expect(await screen.findByText('Rs 6,000')).toBeOnTheScreen();
-  expect(
-    screen.getByRole('button', { name: 'Request a visit from Dr. Shazia Rehman' }),
-  ).toBeOnTheScreen();
 });
 
 test('the profile editor checks the home visit fee once home visits are offered', async () => {

@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { ROUTES } from '@/navigation/routes';
+import { chooseRadio } from '@test/actions';
 import { api, openScreen, renderApp } from '@test/renderApp';
 
 import { createDoctor } from '../../../dev/testData/professionals';
@@ -9,7 +10,7 @@ test('shows the platform fee of a year with paid visits', async () => {
   await renderApp(await api.signInAs('doctor'));
   await openScreen(ROUTES.EARNINGS);
 
-  await userEvent.press(await screen.findByRole('radio', { name: 'Year' }));
+  await chooseRadio('Year');
 
   expect(await screen.findByText('Platform fee (10%)')).toBeOnTheScreen();
 });

@@ -25,6 +25,10 @@ export function getCheckoutState(payment, pollStartedAt, now) {
   }
 }
 
+export function isPendingState(state) {
+  return state === 'waiting' || state === 'stillPending';
+}
+
 /** `9:05`, or `1:59:05` from one hour. */
 export function formatCountdown(remainingMs) {
   const secondCount = Math.max(0, Math.floor(remainingMs / 1000));

@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { pressButton } from '@test/actions';
+import { chooseRadio, pressButton } from '@test/actions';
 import { api, renderApp } from '@test/renderApp';
 
 import { createDoctor } from '../../../dev/testData/professionals';
@@ -28,7 +28,7 @@ test('warns about hours of a mode that the profile does not offer', async () => 
 test('lists a date after it is blocked', async () => {
   await openSchedule();
 
-  await userEvent.press(await screen.findByRole('radio', { name: 'Blocked dates' }));
+  await chooseRadio('Blocked dates');
   await pressButton('Block dates');
   await screen.findByText('No visits are booked on these dates.');
   await pressButton('Block');

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Divider, ListItem } from '@/components';
 import { MODE_ICONS } from '@/features/doctors/labels';
-import { isolateText } from '@/i18n';
 import { joinDetails } from '@/i18n/format';
 
 import { CounterpartItem } from './CounterpartItem';
@@ -15,7 +14,6 @@ export function AppointmentSummary({ appointment, children }) {
   const { t } = useTranslation('appointments');
   const { mode, reason, durationMin, requestExpiresAt } = appointment;
   const addressByMode = { clinic: appointment.doctor.clinicAddress, home: appointment.address };
-  const address = addressByMode[mode];
   const duration = requestExpiresAt
     ? t('detail.preferredWindow')
     : t('common:format.minutes', { count: durationMin });
@@ -34,7 +32,7 @@ export function AppointmentSummary({ appointment, children }) {
         icon={MODE_ICONS[mode]}
         tone="info"
         title={t(`detail.modes.${mode}`)}
-        subtitle={address && isolateText(address)}
+        subtitle={addressByMode[mode]}
       />
       {Boolean(reason) && (
         <ListItem
@@ -42,7 +40,7 @@ export function AppointmentSummary({ appointment, children }) {
           icon={FileText}
           tone="accent"
           title={t('common:fields.reason')}
-          subtitle={isolateText(reason)}
+          subtitle={reason}
         />
       )}
       {children}

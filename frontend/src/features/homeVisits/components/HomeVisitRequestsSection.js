@@ -8,7 +8,6 @@ import { useAppointmentsQuery } from '@/features/appointments/api/appointmentQue
 import { AppointmentCard } from '@/features/appointments/components/AppointmentCard';
 import { CounterpartItem } from '@/features/appointments/components/CounterpartItem';
 import { formatAppointmentTime } from '@/features/appointments/formatAppointment';
-import { isolateText } from '@/i18n';
 import { ROUTES } from '@/navigation/routes';
 
 import { AnswerButtons } from './AnswerButtons';
@@ -28,8 +27,8 @@ function RequestCard({ appointment }) {
           {formatAppointmentTime(appointment)}
         </Text>
       </CounterpartItem>
-      <Text variant="small">{isolateText(reason)}</Text>
-      <IconText icon={MapPin} text={isolateText(address)} />
+      <Text variant="small">{reason}</Text>
+      <IconText icon={MapPin} text={address} />
       <AnswerButtons appointment={appointment} />
     </Card>
   );

@@ -14,7 +14,7 @@ import { EmptyState, Icon, Row, Text } from '@/components';
 import { formatMoney } from '@/i18n/format';
 import { radius, spacing, useTheme } from '@/theme';
 
-import { formatCountdown } from '../checkoutState';
+import { formatCountdown, isPendingState } from '../checkoutState';
 
 const ILLUSTRATIONS = {
   waiting: { icon: Wallet, tone: 'primary' },
@@ -65,9 +65,7 @@ export function CheckoutStatus({ payment, checkout: { state, now } }) {
         message={t(`checkout.${state}.message`, options)}
         {...ILLUSTRATIONS[state]}
       >
-        {(state === 'waiting' || state === 'stillPending') && (
-          <Countdown payment={payment} now={now} />
-        )}
+        {isPendingState(state) && <Countdown payment={payment} now={now} />}
       </EmptyState>
     </Animated.View>
   );

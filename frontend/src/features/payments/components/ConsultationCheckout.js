@@ -10,6 +10,7 @@ import { PayButton } from '@/features/appointments/components/PayButton';
 import { ROUTES } from '@/navigation/routes';
 
 import { CheckoutLayout } from './CheckoutLayout';
+import { isPendingState } from '../checkoutState';
 
 function NextStepButton({ appointment, isRefetching, payment, checkout }) {
   const { t } = useTranslation('payments');
@@ -23,7 +24,7 @@ function NextStepButton({ appointment, isRefetching, payment, checkout }) {
     navigation.navigate(ROUTES.APPOINTMENT_DETAIL, { appointmentId });
   }
 
-  if (checkout.state === 'waiting' || checkout.state === 'stillPending') {
+  if (isPendingState(checkout.state)) {
     return (
       <PayButton
         appointment={appointment}

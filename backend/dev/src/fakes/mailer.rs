@@ -5,9 +5,20 @@ use std::sync::{
 
 use anyhow::ensure;
 use async_trait::async_trait;
-use axum::{Json, Router, routing::get};
+use axum::{
+    Json, Router,
+    response::NoContent,
+    routing::{get, put},
+};
 use nabz_api::ports::{Mail, Mailer};
+use serde::Deserialize;
 use serde_json::json;
+
+#[derive(Deserialize)]
+#[serde(rename_all = "camelCase")]
+struct SetFailingRequest {
+    is_failing: bool,
+}
 
 #[derive(Default)]
 pub struct FakeMailer {
@@ -25,10 +36,17 @@ impl FakeMailer {
     }
 
     pub fn create_router(self: Arc<Self>) -> Router {
+        let mailer = self.clone();
+        let set_failing = move |Json(request): Json<SetFailingRequest>| async move {
+            mailer.set_failing(request.is_failing);
+            NoContent
+        };
         let list_mail = move || async move {
             Json(json!({ "items": self.list_sent_mail(), "nextCursor": null }))
         };
-        Router::new().route("/dev/mail", get(list_mail))
+        Router::new()
+            .route("/dev/mail", get(list_mail))
+            .route("/dev/mailer", put(set_failing))
     }
 }
 

@@ -101,11 +101,11 @@ export function formatTimeOrDate(instant) {
 }
 
 /** `46 years`, or `18 months` under the age of two. */
-export function formatAge(dob) {
-  const { years, months } = calculateAge(dob);
-  return years >= 2
-    ? i18n.t('format.years', { count: years })
-    : i18n.t('format.monthCount', { count: months });
+/** A patient's record has `dob`. An appointment or a prescription reveals only `ageMonths`. */
+export function formatAge({ dob, ageMonths = calculateAge(dob).months }, language = i18n.language) {
+  return ageMonths >= 24
+    ? i18n.t('format.years', { count: Math.floor(ageMonths / 12), lng: language })
+    : i18n.t('format.monthCount', { count: ageMonths, lng: language });
 }
 
 /** `Dr. Mehwish Anwar`. */

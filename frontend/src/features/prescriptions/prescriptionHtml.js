@@ -2,7 +2,8 @@
 import { formatDoseAmount, formatDoseSchedule } from '@/features/medications/medicationText';
 import { html, renderHtmlDocument } from '@/features/printing/html';
 import { i18n } from '@/i18n';
-import { calculateAge, toPakistanDate } from '@/utils/dates';
+import { formatAge } from '@/i18n/format';
+import { toPakistanDate } from '@/utils/dates';
 
 import { isInEffect } from './prescriptionStatus';
 
@@ -32,13 +33,6 @@ const STYLES = `
 function formatEnglishDate(date) {
   const [year, month, day] = date.split('-').map(Number);
   return `${day} ${t(`common:format.months.short.${month - 1}`)} ${year}`;
-}
-
-function formatEnglishAge(dob, date) {
-  const { years, months } = calculateAge(dob, date);
-  return years >= 2
-    ? t('common:format.years', { count: years })
-    : t('common:format.monthCount', { count: months });
 }
 
 function renderTypedText(text) {
@@ -72,10 +66,7 @@ function renderAllergies({ substances, hasNoKnownAllergies }) {
 
 function renderPatient(prescription) {
   const { id, version, patient, allergies, updatedAt } = prescription;
-  const details = [
-    formatEnglishAge(patient.dob, toPakistanDate(updatedAt)),
-    t(`common:sexes.${patient.sex}`),
-  ];
+  const details = [formatAge(patient, 'en'), t(`common:sexes.${patient.sex}`)];
   return html`<div class="patient">
     <p><bdi class="name">${patient.name}</bdi> · ${details.join(' · ')}</p>
     <p>${t('printing.allergies')}: ${renderAllergies(allergies)}</p>

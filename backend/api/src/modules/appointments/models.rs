@@ -1,11 +1,11 @@
-use chrono::{DateTime, NaiveDate, TimeDelta, Utc};
+use chrono::{DateTime, TimeDelta, Utc};
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::modules::{
     doctors::{AppointmentMode, Specialty},
-    patients::Sex,
+    patients::PatientSummary,
 };
 
 pub const REFUND_NOTICE: TimeDelta = TimeDelta::hours(24);
@@ -95,13 +95,6 @@ pub struct AppointmentDoctor {
 }
 
 #[derive(Serialize, ToSchema)]
-pub struct AppointmentPatient {
-    pub name: String,
-    pub dob: NaiveDate,
-    pub sex: Sex,
-}
-
-#[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct Appointment {
     pub id: Uuid,
@@ -131,7 +124,7 @@ pub struct Appointment {
     #[serde(flatten)]
     pub details: AppointmentDetails,
     pub doctor: AppointmentDoctor,
-    pub patient: AppointmentPatient,
+    pub patient: PatientSummary,
     /// A slot booking that has never been paid. The doctor does not see it.
     #[serde(skip)]
     pub is_unpaid_hold: bool,

@@ -5,8 +5,8 @@ use uuid::Uuid;
 
 use super::{
     models::{
-        Appointment, AppointmentDoctor, AppointmentPatient, AppointmentStatus, CancellationReason,
-        Interval, REFUND_NOTICE, RESCHEDULE_NOTICE, ReportStatus,
+        Appointment, AppointmentDoctor, AppointmentStatus, CancellationReason, Interval,
+        REFUND_NOTICE, RESCHEDULE_NOTICE, ReportStatus,
     },
     repository::TABLE,
 };
@@ -215,11 +215,7 @@ impl AppointmentRow {
                 specialty: self.specialty,
                 clinic_address: self.clinic_address,
             },
-            patient: AppointmentPatient {
-                name: patient.name,
-                dob: patient.dob,
-                sex: patient.sex,
-            },
+            patient: patient.into_summary(context.today()),
             is_unpaid_hold: self.is_unpaid_hold,
         })
     }

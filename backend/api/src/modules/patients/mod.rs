@@ -6,7 +6,7 @@ mod repository;
 mod routes;
 mod service;
 
-pub use models::{BloodGroup, Demographics, MAX_NAME_LENGTH, Patient, Sex};
+pub use models::{BloodGroup, Demographics, MAX_NAME_LENGTH, Patient, PatientSummary, Sex};
 pub use repository::{
     decrypt_demographics, delete_patient_row, get_patient, list_record_tables, lock_patient,
     update_patient,

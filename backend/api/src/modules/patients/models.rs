@@ -1,4 +1,4 @@
-use chrono::NaiveDate;
+use chrono::{Datelike, NaiveDate};
 use garde::Validate;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
@@ -48,6 +48,31 @@ pub struct Demographics {
     pub sex: Sex,
     #[garde(skip)]
     pub blood_group: Option<BloodGroup>,
+}
+
+impl Demographics {
+    /// With the age on `date`.
+    pub fn into_summary(self, date: NaiveDate) -> PatientSummary {
+        let Self { name, dob, sex, .. } = self;
+        let get_month_index = |date: NaiveDate| date.year() * 12 + date.month0() as i32;
+        let month_count = get_month_index(date) - get_month_index(dob);
+        let age_months = (month_count - i32::from(date.day() < dob.day())).max(0);
+        PatientSummary {
+            name,
+            age_months,
+            sex,
+        }
+    }
+}
+
+/// What an appointment or a prescription shows to someone who may not open the patient's record.
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct PatientSummary {
+    pub name: String,
+    /// Completed months.
+    pub age_months: i32,
+    pub sex: Sex,
 }
 
 #[derive(Serialize, ToSchema)]

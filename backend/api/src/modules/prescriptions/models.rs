@@ -6,7 +6,7 @@ use uuid::Uuid;
 
 use crate::modules::{
     medications::{MedicationDetails, MedicationStatus},
-    patients::Sex,
+    patients::PatientSummary,
 };
 
 /// The plain columns of a prescription, which authorization and locking need.
@@ -123,20 +123,14 @@ pub struct Prescription {
     pub deleted: bool,
 }
 
-#[derive(Serialize, ToSchema)]
-pub struct PrescriptionPatient {
-    pub name: String,
-    pub dob: NaiveDate,
-    pub sex: Sex,
-}
-
 /// A prescription as it prints.
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct PrescriptionDocument {
     #[serde(flatten)]
     pub prescription: Prescription,
-    pub patient: PrescriptionPatient,
+    /// With the age on the version's date.
+    pub patient: PatientSummary,
     pub allergies: AllergyOverview,
     /// Withheld from a pharmacy, because it can name a medication that was not shared.
     pub safety_override: Option<SafetyOverride>,

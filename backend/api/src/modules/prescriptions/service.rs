@@ -1,7 +1,7 @@
 use uuid::Uuid;
 
 use super::{
-    models::{AllergyOverview, PrescriptionDocument, PrescriptionHead, PrescriptionPatient},
+    models::{AllergyOverview, PrescriptionDocument, PrescriptionHead},
     repository::{self, StoredVersion},
 };
 use crate::{
@@ -12,10 +12,8 @@ use crate::{
     audit::AuditAction,
     database::Context,
     identity::CurrentUser,
-    modules::{
-        allergies::get_allergy_summary,
-        patients::{Demographics, get_patient},
-    },
+    modules::{allergies::get_allergy_summary, patients::get_patient},
+    time::to_pakistan_date,
 };
 
 pub async fn authorize_prescription_access(
@@ -93,10 +91,11 @@ async fn build_document(
     access: &PatientAccess,
     stored: StoredVersion,
 ) -> ApiResult<PrescriptionDocument> {
-    let Demographics { name, dob, sex, .. } = get_patient(context, access).await?.demographics;
+    let demographics = get_patient(context, access).await?.demographics;
+    let version_date = to_pakistan_date(stored.prescription.updated_at);
     Ok(PrescriptionDocument {
         prescription: stored.prescription,
-        patient: PrescriptionPatient { name, dob, sex },
+        patient: demographics.into_summary(version_date),
         allergies: stored.allergies,
         safety_override: stored
             .safety_override

@@ -111,3 +111,14 @@ async fn doctor_who_declines_no_longer_sees_the_address() {
     assert_eq!(appointment["cancellationReason"], "request_declined");
     assert_eq!(appointment["address"], Value::Null);
 }
+
+#[tokio::test]
+async fn request_shows_the_doctor_an_age_and_no_birth_date() {
+    let request = HomeRequest::create(MONDAY_WINDOW).await;
+
+    let path = format!("/appointments/{}", request.id);
+    let appointment = request.doctor.get(&path).await.expect_status(200);
+
+    let expected = json!({ "name": "Sana Tariq", "ageMonths": 560, "sex": "female" });
+    assert_eq!(appointment["patient"], expected);
+}

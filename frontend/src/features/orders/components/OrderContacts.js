@@ -54,7 +54,7 @@ export function OrderPatientCard({ order }) {
     <Card>
       <ListItem
         leading={<Avatar name={patient.name} />}
-        title={joinList([patient.name, formatAge(patient.dob)])}
+        title={joinList([patient.name, formatAge(patient)])}
         subtitle={joinDetails(t(`types.${order.type}`), formatDoctorName(prescriber.name))}
         trailing={<ChatButton order={order} label={t('contact.chatWithPatient')} />}
         isFlush

@@ -12,7 +12,7 @@ export function PatientSummary({ patient, allergies }) {
   return (
     <Stack gap="sm">
       <Text variant="smallStrong">
-        {joinList([patient.name, formatAge(patient.dob), t(`sexes.${patient.sex}`)])}
+        {joinList([patient.name, formatAge(patient), t(`sexes.${patient.sex}`)])}
       </Text>
       {allergies ? (
         <PrescriptionAllergyBadges allergies={allergies} />

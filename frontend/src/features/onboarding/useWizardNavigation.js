@@ -53,19 +53,23 @@ export function useWizardNavigation() {
     draft.setState({ stepIndex: index });
   }
 
-  async function commitStep(index) {
+  async function commitStep(index, resubmit) {
     for (const sectionName of STEPS[index].sectionNames) {
       const commitSection = commitHandlers.get(sectionName);
-      if (commitSection && !(await commitSection())) return false;
+      if (commitSection && !(await commitSection(resubmit))) return false;
     }
     return true;
   }
 
-  function showRequestError(error) {
-    if (error.code !== 'idempotency_key_reused') showToast(getErrorMessage(error), 'danger');
+  function showAlreadySaved() {
     // The conflict refetches the user, whose new patient then ends onboarding.
-    else if (mode === 'self') showToast(t('alreadySaved.message'), 'danger');
+    if (mode === 'self') showToast(t('alreadySaved.message'), 'danger');
     else setIsAlreadySaved(true);
+  }
+
+  function showRequestError(error) {
+    if (error.code === 'idempotency_key_reused') showAlreadySaved();
+    else showToast(getErrorMessage(error), 'danger');
     if (error.fieldErrors?.length > 0) openStep(findStepIndex(error.fieldErrors[0].field));
   }
 
@@ -73,13 +77,13 @@ export function useWizardNavigation() {
     Keyboard.dismiss();
     // A skipped step can still hold input.
     for (const index of STEPS.keys()) {
-      if (!(await commitStep(index))) return openStep(index);
+      if (!(await commitStep(index, submitDraft))) return openStep(index);
     }
     return createPatient.mutateAsync(draft.getState()).catch(showRequestError);
   }
 
   async function advanceStep() {
-    if (await commitStep(stepIndex)) openStep(stepIndex + 1);
+    if (await commitStep(stepIndex, submitStep)) openStep(stepIndex + 1);
   }
 
   async function runExclusively(action) {
@@ -94,14 +98,22 @@ export function useWizardNavigation() {
     }
   }
 
+  function submitStep() {
+    return runExclusively(isLastStep ? saveProfile : advanceStep);
+  }
+
+  function submitDraft() {
+    return runExclusively(saveProfile);
+  }
+
   return {
     stepIndex,
     isLastStep,
     isBusy,
     isAlreadySaved,
     openStep,
-    submitStep: () => runExclusively(isLastStep ? saveProfile : advanceStep),
-    submitDraft: () => runExclusively(saveProfile),
+    submitStep,
+    submitDraft,
     dismissAlreadySaved: () => setIsAlreadySaved(false),
   };
 }

@@ -13,8 +13,9 @@ export function useDraft(selectValue) {
 }
 
 /**
- * Registers what Continue runs for a section. `commitSection` stores the section's pending input,
- * and resolves to false when the user has to stay on its step.
+ * Registers what Continue and Save run for a section. `commitSection(resubmit)` stores the
+ * section's pending input, and resolves to false when the user has to stay on its step. It can call
+ * `resubmit` later, to repeat the action that it stopped.
  */
 export function useCommitHandler(sectionName, commitSection) {
   const { commitHandlers } = useWizard();

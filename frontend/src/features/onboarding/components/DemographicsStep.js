@@ -33,17 +33,17 @@ export function DemographicsStep() {
     applyValues: (state, demographics) => ({ ...state, demographics }),
   });
 
-  async function checkDuplicates(demographics) {
+  async function checkDuplicates(demographics, resubmit) {
     // A second check would find the draft's own patient after a lost reply.
     const identity = formatIdentity(draft.getState());
     if (identity === draft.getState().checkedIdentity) return true;
     const [match] = (await findDuplicates.mutateAsync(demographics)).items;
-    if (match) setDuplicate(match);
+    if (match) setDuplicate({ patient: match, resubmit });
     else draft.setState({ checkedIdentity: identity });
     return !match;
   }
 
-  useCommitHandler('demographics', async () => {
+  useCommitHandler('demographics', async (resubmit) => {
     const demographics = await form.parseValues();
     if (!demographics) {
       // On a small screen, the field with the error can be scrolled out of view.
@@ -53,7 +53,7 @@ export function DemographicsStep() {
     // Offline, the check waits: saving the profile runs this handler again.
     if (mode !== 'doctor' || !isOnline) return true;
     // The mutation shows its own failure.
-    return checkDuplicates(demographics).catch(() => false);
+    return checkDuplicates(demographics, resubmit).catch(() => false);
   });
 
   return (
@@ -80,7 +80,11 @@ export function DemographicsStep() {
         </Stack>
       )}
       {duplicate && (
-        <DuplicatePatientSheet patient={duplicate} onClosed={() => setDuplicate(null)} />
+        <DuplicatePatientSheet
+          patient={duplicate.patient}
+          onResubmit={duplicate.resubmit}
+          onClosed={() => setDuplicate(null)}
+        />
       )}
     </>
   );

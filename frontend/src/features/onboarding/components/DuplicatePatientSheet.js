@@ -11,7 +11,7 @@ import { hasRecordInput } from '../sections';
 import { useWizard } from '../wizardContext';
 
 /** Warns a doctor that `patient`, one of their own, matches the demographics. It opens on mount. */
-export function DuplicatePatientSheet({ patient, onClosed }) {
+export function DuplicatePatientSheet({ patient, onResubmit, onClosed }) {
   const { t } = useTranslation('onboarding');
   const navigation = useNavigation();
   const { draft, deleteDraft } = useWizard();
@@ -20,7 +20,8 @@ export function DuplicatePatientSheet({ patient, onClosed }) {
   function applyChoice() {
     onClosed();
     if (choice === 'continue') {
-      draft.setState((state) => ({ checkedIdentity: formatIdentity(state), stepIndex: 1 }));
+      draft.setState((state) => ({ checkedIdentity: formatIdentity(state) }));
+      onResubmit();
     }
     if (choice === 'open') {
       // The next new patient must not start with this one's demographics.

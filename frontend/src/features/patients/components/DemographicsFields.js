@@ -37,7 +37,9 @@ export function DemographicsFields({ form }) {
         name="name"
         label={t('common:fields.name')}
         icon={User}
-        autoComplete="name"
+        // Autofill would offer the name of the phone's owner for every patient.
+        autoComplete="off"
+        autoCorrect={false}
         autoCapitalize="words"
         returnKeyType="done"
       />

@@ -6,7 +6,7 @@ import { Card, FormScreen, IconButton, QueryScreen, SkeletonForm } from '@/compo
 import { DeleteRecordSheet } from '@/features/medicalHistory/components/DeleteRecordSheet';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
-import { selectActivePatient } from '@/services/activePatient';
+import { selectActivePatient, useActivePatientId } from '@/services/activePatient';
 import { useCurrentUser } from '@/services/currentUser';
 import { showToast } from '@/services/toasts';
 
@@ -54,7 +54,10 @@ export function PatientEditorScreen({ navigation, route }) {
   const { t } = useTranslation('patients');
   const { patientId } = route.params;
   const query = usePatientQuery(patientId);
-  const deletePatient = useDeletePatientMutation(patientId, () => selectActivePatient(null));
+  const isActivePatient = useActivePatientId() === patientId;
+  const deletePatient = useDeletePatientMutation(patientId, () => {
+    if (isActivePatient) selectActivePatient(null);
+  });
   const deleteSheet = useDisclosure();
 
   // The sheet is outside QueryScreen, because the query fails before the sheet has closed.

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { ROUTES } from '@/navigation/routes';
 import { chooseRadio, fillField, pressButton } from '@test/actions';
@@ -26,6 +26,17 @@ test('a corrected value is no longer marked out of range', async () => {
   await pressButton('Save result');
 
   expect(await screen.findByText('In range')).toBeOnTheScreen();
+});
+
+test('typing a value clears the error that asks for a report or a value', async () => {
+  await renderLabList();
+  await pressButton('Add result');
+  await pressButton('Save result');
+  const error = await screen.findByText('Attach the report or add at least one value');
+
+  await fillField('Result', '13.1');
+
+  await waitFor(() => expect(error).not.toBeOnTheScreen());
 });
 
 test('filters the list by status', async () => {

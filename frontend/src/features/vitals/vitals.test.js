@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { ROUTES } from '@/navigation/routes';
 import { chooseRadio, fillField, pressButton } from '@test/actions';
@@ -31,6 +31,20 @@ test('a typed reading stays when its type is changed', async () => {
   await chooseRadio('Heart rate');
 
   expect(screen.getByLabelText('Reading')).toHaveDisplayValue('72');
+});
+
+test('correcting the systolic value clears the error of the diastolic one', async () => {
+  await openWeightDetail();
+  await pressButton('Add a reading');
+  await chooseRadio('Blood pressure');
+  await fillField('Upper (systolic)', '60');
+  await fillField('Lower (diastolic)', '90');
+  await pressButton('Save');
+  const error = await screen.findByText('This must be less than the upper number');
+
+  await fillField('Upper (systolic)', '160');
+
+  await waitFor(() => expect(error).not.toBeOnTheScreen());
 });
 
 test('the server accepts the lowest and highest value that the form accepts', async () => {

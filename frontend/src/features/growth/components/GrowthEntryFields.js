@@ -36,6 +36,7 @@ export function GrowthEntryFields({ form, dob }) {
           label={t('indicators.height')}
           unit="cm"
           nextField="headCm"
+          dependentField="weightKg"
           fill
         />
       </Row>
@@ -53,6 +54,7 @@ export function GrowthEntryFields({ form, dob }) {
         label={t('fields.head')}
         hint={t('fields.headHint')}
         unit="cm"
+        dependentField="weightKg"
         returnKeyType="done"
       />
     </>

@@ -49,6 +49,7 @@ function LabValueFields({ form, index, onRemove }) {
           label={t('fields.value')}
           autoCorrect={false}
           nextField={`${path}.unit`}
+          dependentField="files"
           fill
         />
         <TextField
@@ -68,6 +69,7 @@ function LabValueFields({ form, index, onRemove }) {
           label={t('fields.low')}
           placeholder={t('common:fields.optional')}
           nextField={`${path}.high`}
+          dependentField={`${path}.high`}
           fill
         />
         <NumberField

@@ -130,6 +130,7 @@ function ValueFields({ form, type, unit }) {
         label={t('fields.systolic')}
         unit={pressureUnit}
         nextField="diastolic"
+        dependentField="diastolic"
         fill
       />
       <NumberField

@@ -9,8 +9,9 @@ import { countDaysBetween } from '@/utils/dates';
 
 import { formatChildAge } from '../formatChildAge';
 import { INDICATOR_UNITS, listGrowthPoints } from '../growthPoints';
+import { GrowthAssessment } from './GrowthAssessment';
 import { GrowthChart } from './GrowthChart';
-import { GrowthAssessment, LatestMeasurement } from './GrowthReading';
+import { LatestMeasurement } from './LatestMeasurement';
 
 function GrowthEntryRow({ entry, dob, onEdit }) {
   const { t } = useTranslation('growth');
@@ -35,9 +36,10 @@ export function GrowthMeasurements({ child, entries, onEdit }) {
   const [indicator, setIndicator] = useState('weight');
   const points = listGrowthPoints(entries, child, indicator);
   const latestPoint = points.at(-1);
-  const sortedEntries = [...entries].sort((first, second) =>
-    countDaysBetween(first.date, second.date),
-  );
+  // The sort is stable, so reversing first puts the latest of one day's entries on top.
+  const sortedEntries = [...entries]
+    .reverse()
+    .sort((first, second) => countDaysBetween(first.date, second.date));
 
   return (
     <>

@@ -1,19 +1,8 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import {
-  Card,
-  Icon,
-  QueryView,
-  Row,
-  SegmentedControl,
-  Skeleton,
-  SkeletonBlock,
-  Text,
-  Touchable,
-} from '@/components';
+import { Card, Icon, QueryView, SegmentedControl, Skeleton, SkeletonBlock } from '@/components';
 import { formatDateTime } from '@/i18n/format';
 import { countDaysBetween, getToday, toPakistanDate } from '@/utils/dates';
 
@@ -21,7 +10,7 @@ import { useVitalTrendQuery } from '../api/vitalQueries';
 import { assessVital } from '../assessVital';
 import { formatUnit, formatVitalValue, getVitalNameKey } from '../vitalTypes';
 import { AssessmentBadge } from './AssessmentBadge';
-import { MeasurementText } from './MeasurementText';
+import { MeasurementHeading } from './MeasurementHeading';
 import { TREND_CHART_HEIGHT, VitalTrendChart } from './VitalTrendChart';
 
 const PERIODS = ['week', 'month', 'year'];
@@ -39,25 +28,19 @@ export function VitalTrendCard({ vital, dob, onPress }) {
   const [period, setPeriod] = useState(() => selectInitialPeriod(vital));
   const query = useVitalTrendQuery(vital.patientId, vital.type, period);
   const assessment = assessVital(vital, dob);
-  const Heading = onPress ? Touchable : View;
 
   return (
     <Card gap="sm">
-      <Heading onPress={onPress}>
-        <Row gap="none" justify="space-between" wrap>
-          <Text variant="smallStrong" color="secondary">
-            {t(getVitalNameKey(vital))}
-          </Text>
-          <Text variant="caption" color="secondary">
-            {formatDateTime(vital.takenAt)}
-          </Text>
-        </Row>
-        <Row gap="xs">
-          <MeasurementText value={formatVitalValue(vital)} unit={formatUnit(vital.unit)} />
-          {assessment && <AssessmentBadge assessment={assessment} />}
-          {onPress && <Icon icon={ChevronRight} color="secondary" isDirectional />}
-        </Row>
-      </Heading>
+      <MeasurementHeading
+        label={t(getVitalNameKey(vital))}
+        dateLabel={formatDateTime(vital.takenAt)}
+        value={formatVitalValue(vital)}
+        unit={formatUnit(vital.unit)}
+        onPress={onPress}
+      >
+        {assessment && <AssessmentBadge assessment={assessment} />}
+        {onPress && <Icon icon={ChevronRight} color="secondary" isDirectional />}
+      </MeasurementHeading>
       <QueryView
         query={query}
         skeleton={

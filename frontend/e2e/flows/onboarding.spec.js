@@ -199,12 +199,12 @@ test('"Save now" on the first step creates the patient', async ({ api, openApp }
   await expect(page.getByRole('heading', { name: 'Hania Riaz' })).toBeVisible();
 });
 
-async function openDuplicateWarning({ api, openApp }) {
+async function openDuplicateWarning({ api, openApp }, buttonName = 'Continue') {
   const page = await openApp((await createUnclaimedPatient(api)).doctor);
   await openTab(page, 'Patients');
   await getButton(page, 'New patient').click();
   await fillDemographics(page, { name: 'akbar  ALI', dob: '1958-02-03', sex: 'Male' });
-  await getButton(page, 'Continue').click();
+  await getButton(page, buttonName).click();
   return page;
 }
 
@@ -217,6 +217,14 @@ test('a doctor can create a patient despite the duplicate warning', async ({ api
   await getButton(page, 'Save profile').click();
 
   await expect(getButton(page, 'Claim code')).toBeVisible();
+});
+
+test('"Save now" saves once the doctor rejects the duplicate warning', async ({ api, openApp }) => {
+  const page = await openDuplicateWarning({ api, openApp }, 'Save now');
+
+  await getButton(page, 'No, this is someone else').click();
+
+  await expect(getText(page, 'Profile saved')).toBeVisible();
 });
 
 test("opening a duplicate's record discards the draft", async ({ api, openApp }) => {

@@ -52,17 +52,43 @@ test('a family member added from the profile switcher becomes the active profile
   await expect(getButton(page, 'Hania Riaz, switch profile')).toBeVisible();
 });
 
+async function deleteProfile(page, name) {
+  await openScreen(page, 'Family');
+  await getButton(page, new RegExp(`^${name} `)).click();
+  await getButton(page, 'Delete profile').click();
+  await getButton(page, 'Delete').click();
+  await getText(page, 'Profile deleted').waitFor();
+  await getButton(page, 'Add a family member').waitFor();
+}
+
 test('deletes a family member that was added by mistake', async ({ api, openApp }) => {
   const account = await api.createPatient();
   await account.post('/patients', { name: 'Hania Riaz', dob: '2020-03-01', sex: 'female' });
   const page = await openApp(account);
-  await openScreen(page, 'Family');
-  await getButton(page, /Hania Riaz/).click();
 
-  await getButton(page, 'Delete profile').click();
-  await getButton(page, 'Delete').click();
+  await deleteProfile(page, 'Hania Riaz');
 
-  await getText(page, 'Profile deleted').waitFor();
-  await getButton(page, /Amna Riaz/).waitFor();
   await expect(getText(page, 'Hania Riaz')).toBeHidden();
 });
+
+for (const [deletedName, expectedName] of [
+  ['Hania Riaz', 'Amna Riaz'],
+  ['Bilal Riaz', 'Hania Riaz'],
+]) {
+  test(`with Hania Riaz active, deleting ${deletedName} leaves ${expectedName} active`, async ({
+    api,
+    openApp,
+  }) => {
+    const account = await api.createPatient();
+    await account.post('/patients', { name: 'Hania Riaz', dob: '2020-03-01', sex: 'female' });
+    await account.post('/patients', { name: 'Bilal Riaz', dob: '2018-06-01', sex: 'male' });
+    const page = await openApp(account);
+    await getButton(page, 'Amna Riaz, switch profile').click();
+    await chooseRadio(page, /^Hania Riaz/);
+
+    await deleteProfile(page, deletedName);
+    await getButton(page, 'Back').click();
+
+    await expect(getButton(page, `${expectedName}, switch profile`)).toBeVisible();
+  });
+}

@@ -1,7 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { ROUTES } from '@/navigation/routes';
+import { queryClient } from '@/services/queryClient';
 import { chooseRadio, fillField, pressButton } from '@test/actions';
+import { waitForSynchronization } from '@test/connection';
 import { api, openScreen, renderApp } from '@test/renderApp';
 
 import { createUnclaimedPatient } from '../../../dev/testData/patients';
@@ -37,6 +39,18 @@ test('typing a value clears the error that asks for a report or a value', async 
   await fillField('Result', '13.1');
 
   await waitFor(() => expect(error).not.toBeOnTheScreen());
+});
+
+test('a deleted lab test does not show as "Not found" while its screen closes', async () => {
+  await renderLabList();
+  await pressButton(/^CBC/);
+  await pressButton('Delete lab test');
+
+  await pressButton('Delete');
+  await waitFor(() => expect(queryClient.isMutating()).toBe(0));
+  await waitForSynchronization();
+
+  expect(screen.queryByText('Not found')).not.toBeOnTheScreen();
 });
 
 test('filters the list by status', async () => {

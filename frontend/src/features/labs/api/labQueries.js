@@ -8,8 +8,8 @@ export function useLabOrdersQuery(patientId, status) {
   return useApiListQuery({ path: `/patients/${patientId}/lab-orders`, params, recordTypes, meta });
 }
 
-export function useLabOrderQuery(labOrderId) {
-  return useApiQuery({ path: `/lab-orders/${labOrderId}`, recordTypes, meta });
+export function useLabOrderQuery(labOrderId, options) {
+  return useApiQuery({ path: `/lab-orders/${labOrderId}`, recordTypes, meta, ...options });
 }
 
 export function useCreateLabOrderMutation(patientId) {

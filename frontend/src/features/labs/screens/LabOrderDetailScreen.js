@@ -54,11 +54,13 @@ function LabOrderDetail({ labOrder, onRefresh, onDelete }) {
 export function LabOrderDetailScreen({ navigation, route }) {
   const { t } = useTranslation('labs');
   const { labOrderId } = route.params;
-  const query = useLabOrderQuery(labOrderId);
   const deleteLabOrder = useDeleteLabOrderMutation(labOrderId);
+  // A refetch would show "Not found" while the sheet and the screen close.
+  const query = useLabOrderQuery(labOrderId, {
+    enabled: !deleteLabOrder.isPending && !deleteLabOrder.isSuccess,
+  });
   const deleteSheet = useDisclosure();
 
-  // The sheet is outside QueryScreen, because the query fails with 404 before the sheet has closed.
   return (
     <>
       <QueryScreen query={query} title={t('detail.title')}>

@@ -8,8 +8,8 @@ export function usePatientsQuery() {
   return useApiListQuery({ path: '/patients', ...QUERY_OPTIONS });
 }
 
-export function usePatientQuery(patientId) {
-  return useApiQuery({ path: `/patients/${patientId}`, ...QUERY_OPTIONS });
+export function usePatientQuery(patientId, options) {
+  return useApiQuery({ path: `/patients/${patientId}`, ...QUERY_OPTIONS, ...options });
 }
 
 export function useUpdatePatientMutation(patientId) {

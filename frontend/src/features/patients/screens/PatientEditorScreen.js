@@ -53,14 +53,17 @@ function PatientEditor({ patient, isDeleted, onDelete }) {
 export function PatientEditorScreen({ navigation, route }) {
   const { t } = useTranslation('patients');
   const { patientId } = route.params;
-  const query = usePatientQuery(patientId);
   const isActivePatient = useActivePatientId() === patientId;
   const deletePatient = useDeletePatientMutation(patientId, () => {
     if (isActivePatient) selectActivePatient(null);
   });
+  // A refetch would show "Not found" while the sheet and the screen close.
+  const query = usePatientQuery(patientId, {
+    enabled: !deletePatient.isPending && !deletePatient.isSuccess,
+  });
   const deleteSheet = useDisclosure();
 
-  // The sheet is outside QueryScreen, because the query fails before the sheet has closed.
+  // The sheet is outside QueryScreen, because the Health tab can still refetch the same query.
   return (
     <>
       <QueryScreen query={query} title={t('editor.title')} skeleton={<SkeletonForm />}>

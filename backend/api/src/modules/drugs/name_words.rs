@@ -11,7 +11,8 @@ const MIN_STEM_LENGTH: usize = 3;
 static FORM_WORDS: LazyLock<BTreeSet<&str>> = LazyLock::new(|| {
     "mg mcg gm ml iu unit units tab tabs tablet tablets cap caps capsule \
      capsules syp syrup susp suspension inj injection drop drops sachet inhaler cream gel ointment \
-     solution chewable dispersible forte ds sr xr er mr cr xl ec retard and with"
+     solution chewable dispersible forte ds sr xr er mr cr xl ec retard extended sustained \
+     modified prolonged delayed controlled release and with"
         .split(' ')
         .collect()
 });

@@ -56,6 +56,7 @@ async fn typed_names_resolve_to_their_ingredients() {
             "Calcium with Vitamin D3",
             json!(["calcium carbonate", "colecalciferol"]),
         ),
+        ("Metformin extended-release", json!(["metformin"])),
         ("iron tablets", json!(["iron"])),
         ("وارفرين", json!(["warfarin"])),
         ("Vitamin B12", json!(["cyanocobalamin"])),

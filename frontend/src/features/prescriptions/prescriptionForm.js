@@ -65,6 +65,25 @@ export function createPrescriptionValues({
   };
 }
 
+/**
+ * `values` as an edit of `savedPrescription`, which an earlier state of the same form produced.
+ * Each item takes the id of its saved counterpart, which keeps the patient's dose records.
+ */
+export function rebaseValues(values, savedPrescription) {
+  let unmatchedItems = listActiveItems(savedPrescription.items);
+  const items = values.items.map((item) => {
+    const savedItem =
+      unmatchedItems.find(({ id }) => id === item.itemId) ??
+      unmatchedItems.find(
+        ({ drug, startDate }) => drug === item.drug.trim() && startDate === item.startDate,
+      );
+    unmatchedItems = unmatchedItems.filter((other) => other !== savedItem);
+    // Only issuing ends a renewed item, so an edit must be checked against it.
+    return { ...item, itemId: savedItem?.id ?? null, renewedItem: null };
+  });
+  return { ...values, version: (values.version ?? 0) + 1, items };
+}
+
 function toItemRequest(values) {
   return {
     ...toMedicationRequest(values),

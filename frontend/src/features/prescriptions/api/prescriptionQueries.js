@@ -38,6 +38,7 @@ export function usePrescriptionQuery(prescriptionId, version) {
     params: { version },
     recordTypes: ['prescription', 'order', 'allergy', 'patient'],
     meta,
+    enabled: Boolean(prescriptionId),
   });
 }
 
@@ -60,10 +61,12 @@ export function useSafetyCheckQuery(patientId, body, { isFrozen }) {
 /** Issues a prescription when `prescriptionId` is undefined. */
 export function useSavePrescriptionMutation(patientId, prescriptionId) {
   return useApiMutation({
-    buildRequest: (data) =>
-      prescriptionId
-        ? { method: 'patch', url: getPath(prescriptionId), data }
-        : { method: 'post', url: getListPath(patientId), data },
+    buildRequest: ({ body, idempotencyKey }) => ({
+      method: prescriptionId ? 'patch' : 'post',
+      url: prescriptionId ? getPath(prescriptionId) : getListPath(patientId),
+      data: body,
+      headers: { 'Idempotency-Key': idempotencyKey },
+    }),
     recordTypes: CHANGED_RECORD_TYPES,
     hasInlineError: true,
     onSuccess: (prescription) => storeRecord(getPath(prescription.id), prescription),

@@ -26,7 +26,6 @@ function NewPrescription({ patientId, appointmentId, shouldRepeatLast }) {
   const isRepeat = shouldRepeatLast && repeatable !== null;
   return (
     <PrescriptionEditor
-      title={title}
       patient={patientQuery.data}
       appointmentId={appointmentId}
       defaultValues={
@@ -42,14 +41,12 @@ function ExistingPrescription({ prescriptionId }) {
   const { t } = useTranslation('prescriptions');
   const navigation = useNavigation();
   const query = usePrescriptionQuery(prescriptionId);
-  const title = t('editor.editTitle');
   return (
-    <QueryScreen query={query} title={title} skeleton={skeleton}>
+    <QueryScreen query={query} title={t('editor.editTitle')} skeleton={skeleton}>
       {(prescription) => (
         <PrescriptionEditor
-          title={title}
           patient={{ id: prescription.patientId, ...prescription.patient }}
-          prescription={prescription}
+          prescriptionId={prescriptionId}
           defaultValues={createPrescriptionValues(prescription)}
           onSaved={() => navigation.goBack()}
         />

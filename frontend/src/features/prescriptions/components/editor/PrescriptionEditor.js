@@ -6,7 +6,6 @@ import { Keyboard } from 'react-native';
 
 import { Button, Screen, UnsavedChangesGuard } from '@/components';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { dismissToast, showToast } from '@/services/toasts';
 import { spacing } from '@/theme';
 import { getToday } from '@/utils/dates';
@@ -16,42 +15,39 @@ import { NotesAndRefillsCard } from './NotesAndRefillsCard';
 import { RepeatButton } from './RepeatButton';
 import { ReviewSheet } from './ReviewSheet';
 import { SafetyCheckProvider } from './SafetyCheckProvider';
-import { useSavePrescriptionMutation } from '../../api/prescriptionQueries';
 import {
   createItemValues,
+  createPrescriptionValues,
   isBlankItem,
   MAX_ITEM_COUNT,
-  prescriptionSchema,
-  toPrescriptionRequest,
 } from '../../prescriptionForm';
 import { createRepeatValues } from '../../repeatedPrescription';
+import { usePrescriptionForm } from '../../usePrescriptionForm';
 import { PatientSummary } from '../PatientSummary';
 
 /**
- * Edits `prescription`, or issues one. It subscribes to no field's value and shows the fields of
+ * Edits `prescriptionId`, or issues one. It subscribes to no field's value and shows the fields of
  * one item at a time, so a keystroke renders only the components that display that field.
  */
 export function PrescriptionEditor({
-  title,
   patient,
   appointmentId,
-  prescription,
+  prescriptionId,
   repeatable,
   defaultValues,
   onSaved,
 }) {
   const { t } = useTranslation('prescriptions');
-  const mode = prescription ? 'edit' : 'issue';
   const scrollRef = useRef(null);
   const reviewSheet = useDisclosure();
   const [expandedIndex, setExpandedIndex] = useState(defaultValues.items.length === 1 ? 0 : null);
   const [hasRepeated, setHasRepeated] = useState(false);
-  const mutation = useSavePrescriptionMutation(patient.id, prescription?.id);
-  const form = useValidatedForm({
-    schema: prescriptionSchema,
+  const { form, mutation, prescription, isSaved } = usePrescriptionForm({
+    patientId: patient.id,
+    appointmentId,
+    initialPrescriptionId: prescriptionId,
     defaultValues,
-    async onSubmit(values) {
-      await mutation.mutateAsync(toPrescriptionRequest(values, appointmentId));
+    onSaved() {
       reviewSheet.close();
       showToast(t(`editor.${mode}.done`));
     },
@@ -60,9 +56,10 @@ export function PrescriptionEditor({
     control: form.control,
     name: 'items',
   });
-  // A check that runs after the save would report the saved items as duplicates of themselves.
-  const mayBeSaved =
-    mutation.isPending || mutation.isSuccess || mutation.error?.isConnectionFailure;
+  const mode = prescription ? 'edit' : 'issue';
+  // Once saved, the items would be checked against themselves, and offered for repeating.
+  const mayBeSaved = mutation.isPending || mutation.hasUnconfirmedAttempt || isSaved;
+  const canRepeat = mode === 'issue' && repeatable && !hasRepeated && !mayBeSaved;
 
   function addItem() {
     const items = form.getValues('items');
@@ -89,12 +86,10 @@ export function PrescriptionEditor({
     setHasRepeated(true);
   }
 
-  function openReview(values) {
-    const request = toPrescriptionRequest(values, appointmentId);
+  function openReview() {
     Keyboard.dismiss();
     dismissToast();
-    // An unchanged request is a retry under the same idempotency key, so `mayBeSaved` still holds.
-    if (JSON.stringify(request) !== JSON.stringify(mutation.variables)) mutation.reset();
+    mutation.reset();
     reviewSheet.open();
   }
 
@@ -111,7 +106,7 @@ export function PrescriptionEditor({
   }
 
   function loadLatestVersion() {
-    form.reset(defaultValues);
+    form.reset(createPrescriptionValues(prescription));
     setExpandedIndex(null);
     reviewSheet.close();
   }
@@ -124,16 +119,16 @@ export function PrescriptionEditor({
       isFrozen={mayBeSaved}
     >
       <Screen
-        title={title}
+        title={t(prescription ? 'editor.editTitle' : 'editor.newTitle')}
         scrollRef={scrollRef}
-        action={repeatable && !hasRepeated && <RepeatButton onPress={repeatLast} />}
+        action={canRepeat && <RepeatButton onPress={repeatLast} />}
         footer={
           <Button
             size="large"
             label={t(`editor.${mode}.review`)}
-            isLoading={mutation.isPending || mutation.isSuccess}
+            isLoading={mutation.isPending || isSaved}
             // An unchanged save would notify the patient and hold up the pharmacy's order.
-            isDisabled={mode === 'edit' && !form.formState.isDirty}
+            isDisabled={mode === 'edit' && !form.formState.isDirty && !mayBeSaved}
             onPress={reviewPrescription}
           />
         }
@@ -170,13 +165,14 @@ export function PrescriptionEditor({
           mode={mode}
           patientName={patient.name}
           error={mutation.error}
+          isEarlierAttemptSaved={mutation.data?.isEarlierAttempt}
           isOpen={reviewSheet.isOpen}
           // It stays open during the request, because its closing is what leaves the editor.
           onClose={() => !mutation.isPending && reviewSheet.close()}
-          onClosed={() => mutation.isSuccess && onSaved(mutation.data)}
+          onClosed={() => isSaved && onSaved(mutation.data.prescription)}
           onLoadLatestVersion={loadLatestVersion}
         />
-        <UnsavedChangesGuard hasUnsavedChanges={form.formState.isDirty && !mutation.isSuccess} />
+        <UnsavedChangesGuard hasUnsavedChanges={form.formState.isDirty && !isSaved} />
       </Screen>
     </SafetyCheckProvider>
   );

@@ -54,6 +54,7 @@ export function ReviewSheet({
   mode,
   patientName,
   error,
+  isEarlierAttemptSaved,
   onLoadLatestVersion,
   ...sheetProps
 }) {
@@ -79,6 +80,7 @@ export function ReviewSheet({
 
   const footer = (
     <>
+      {isEarlierAttemptSaved && <Notice tone="danger" message={t('review.earlierAttemptSaved')} />}
       {error && (
         <Notice
           tone="danger"

@@ -6,6 +6,26 @@ import { api, openScreen, renderApp } from '@test/renderApp';
 
 import { createPrescribedPatient } from '../../../dev/testData/prescriptions';
 
+async function openPrescribedMedication() {
+  const { patient, prescription } = await createPrescribedPatient(api);
+  await renderApp(patient);
+  await openScreen(ROUTES.MEDICATION_DETAIL, {
+    patientId: patient.user.patientId,
+    medicationId: prescription.items[0].id,
+  });
+  await screen.findByText('View prescription');
+}
+
+test('shows the amounts that typed shorthand stands for', async () => {
+  const patient = await api.createPatient();
+  await renderApp(patient);
+  await openScreen(ROUTES.MEDICATION_EDITOR, { patientId: patient.user.patientId });
+
+  await fillField('Or type how often', '1+0+2');
+
+  expect(screen.getByLabelText('Night')).toHaveDisplayValue('2');
+});
+
 test('saves the schedule that typed shorthand fills', async () => {
   const patient = await api.createPatient();
   const { patientId } = patient.user;
@@ -14,7 +34,6 @@ test('saves the schedule that typed shorthand fills', async () => {
 
   await fillField('Medicine', 'Metformin');
   await fillField('Or type how often', '1+0+2');
-  expect(screen.getByLabelText('Night')).toHaveDisplayValue('2');
   await pressButton('Save medicine');
 
   await screen.findByText('Medicine saved');
@@ -25,15 +44,14 @@ test('saves the schedule that typed shorthand fills', async () => {
   });
 });
 
-test('offers reminder times and no editor for a prescribed medication', async () => {
-  const { patient, prescription } = await createPrescribedPatient(api);
-  await renderApp(patient);
+test('offers reminder times for a prescribed medication', async () => {
+  await openPrescribedMedication();
 
-  await openScreen(ROUTES.MEDICATION_DETAIL, {
-    patientId: patient.user.patientId,
-    medicationId: prescription.items[0].id,
-  });
+  expect(screen.getByRole('button', { name: 'Night, 10:00 pm' })).toBeOnTheScreen();
+});
 
-  expect(await screen.findByRole('button', { name: 'Night, 10:00 pm' })).toBeOnTheScreen();
+test('offers no editor for a prescribed medication', async () => {
+  await openPrescribedMedication();
+
   expect(screen.queryByRole('button', { name: 'Edit medicine' })).not.toBeOnTheScreen();
 });

@@ -24,6 +24,17 @@ test.each([
   expect(doses.map(({ date }) => date)).toEqual(expectedDates);
 });
 
+test("a course's last night dose is due after midnight, when the course has stopped", () => {
+  const log = {
+    doses: [{ medicationId: 'nightly', date: '2027-03-01', scheduledAt: '2027-03-02T00:30+05:00' }],
+    medications: [{ id: 'nightly', status: 'stopped', stopDate: '2027-03-01' }],
+  };
+
+  const { doses } = selectTodaysDoses(log, new Date('2027-03-02T00:30+05:00'));
+
+  expect(doses).toMatchObject([{ timing: 'due' }]);
+});
+
 test('lists an ongoing medication that has no dose today', () => {
   const { otherMedications } = selectTodaysDoses(
     buildLog([null]),

@@ -4,6 +4,7 @@ import { getAdapters } from '@/services/adapters';
 import { runBackgroundJobs } from '@/services/backgroundJobs';
 import { endSession, startSession } from '@/services/session';
 import { addDaysToDate, getToday, toInstant } from '@/utils/dates';
+import { setPermissionStatus } from '@test/__mocks__/expo-notifications';
 import { api } from '@test/renderApp';
 
 import { fetchReminders } from './api/reminderQueries';
@@ -17,6 +18,8 @@ async function runBackgroundTask(account) {
   await runBackgroundJobs(getAdapters());
   return getAllScheduledNotificationsAsync();
 }
+
+beforeEach(() => setPermissionStatus('granted'));
 
 test('keeps a distant appointment among 60 pending notifications', async () => {
   const [patient, doctor] = await Promise.all([api.createPatient(), createDoctor(api)]);
@@ -64,6 +67,14 @@ test('a pending notification names no drug or dose', async () => {
   const [request] = await runBackgroundTask(patient);
 
   expect(JSON.stringify(request)).not.toMatch(/Metformin|500\smg|tablet/);
+});
+
+test('schedules nothing without permission', async () => {
+  setPermissionStatus('denied');
+  const patient = await api.createPatient();
+  await addMedication(patient);
+
+  expect(await runBackgroundTask(patient)).toEqual([]);
 });
 
 test('sign-out cancels every reminder', async () => {

@@ -40,10 +40,20 @@ function assertForRandomPages(assertPlan) {
   fastCheck.assert(property, PROPERTY_OPTIONS);
 }
 
-test('plans at most 60 distinct notifications, all in the future', () => {
+test('plans at most 60 notifications', () => {
   assertForRandomPages(({ planned }) => {
     expect(planned.length).toBeLessThanOrEqual(60);
+  });
+});
+
+test('plans no notification twice', () => {
+  assertForRandomPages(({ planned }) => {
     expect(new Set(planned.map(({ id }) => id)).size).toBe(planned.length);
+  });
+});
+
+test('plans no notification in the past', () => {
+  assertForRandomPages(({ planned }) => {
     expect(planned.filter(({ fireAt }) => Date.parse(fireAt) <= NOW_MS)).toEqual([]);
   });
 });

@@ -58,7 +58,7 @@ test("an admin's new brand is used by the next check", async ({ api, openApp }) 
   await fillField(page, 'Brand name', 'Dardnil');
   await fillField(page, 'Ingredients', 'Naproxen + caffeine');
   await getButton(page, 'Save').click();
-  await fillField(page, 'Search by name or ingredient', 'dard');
+  await fillField(page, 'Name or ingredient', 'dard');
 
   await expect(getText(page, 'naproxen + caffeine')).toBeVisible();
   const check = await admin.post('/interaction-checks', { drugs: ['Dardnil', 'warfarin'] });
@@ -68,7 +68,7 @@ test("an admin's new brand is used by the next check", async ({ api, openApp }) 
 test('restoring an edited rule brings back its shipped severity', async ({ api, openApp }) => {
   const page = await openApp(await api.signInAs('admin'));
   await openScreen(page, 'AdminDrugData');
-  await fillField(page, 'Search by drug or class', 'ramelteon');
+  await fillField(page, 'Drug or class', 'ramelteon');
 
   await page.getByRole('button', { name: /^Major Ramelteon/ }).click();
   await page.getByRole('radio', { name: 'Minor' }).click();

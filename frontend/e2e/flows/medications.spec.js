@@ -1,5 +1,6 @@
 const { getDateAhead } = require('../../dev/testData/appointments');
 const { addDueMedication, addMedication } = require('../../dev/testData/medications');
+const { createOrder } = require('../../dev/testData/orders');
 const {
   buildItem,
   createBookedPatient,
@@ -46,6 +47,15 @@ function listPendingDoseInstants(page) {
       .filter(({ data }) => data.routeName === 'TodaysDoses')
       .map(({ fireAt }) => fireAt),
   );
+}
+
+/** Runs in the page. */
+function countLinesOfWord(element, word) {
+  const textNode = element.firstChild;
+  const range = document.createRange();
+  range.setStart(textNode, textNode.data.indexOf(word));
+  range.setEnd(textNode, range.startOffset + word.length);
+  return range.getClientRects().length;
 }
 
 test('acceptance check 5: a medication that stopped yesterday has a stopped badge', async ({
@@ -135,3 +145,34 @@ test('the doctor sees a dose that the patient skipped', async ({ api, openApp })
 
   await expect(getText(doctorPage, '0 of 1 taken · 1 skipped')).toBeVisible();
 });
+
+for (const drug of ['Hydrochlorothiazide', 'Phenoxymethylpenicillin']) {
+  test(`${drug} stays on one line at 320 wide`, async ({ api, openApp }) => {
+    const { patient, prescription, order } = await createOrder(api, {
+      items: [buildItem({ drug })],
+    });
+    await addDueMedication(patient, { drug });
+    const page = await openApp(patient, { viewport: { width: 320, height: 640 } });
+    const params = {
+      patientId: prescription.patientId,
+      prescriptionId: prescription.id,
+      orderId: order.id,
+    };
+
+    for (const routeName of [
+      'TodaysDoses',
+      'DoseHistory',
+      'Prescriptions',
+      'PrescriptionDetail',
+      'OrderDetail',
+    ]) {
+      await openScreen(page, routeName, params);
+      const names = page.getByText(drug).filter({ visible: true });
+      await names.first().waitFor();
+
+      for (const name of await names.all()) {
+        expect.soft(await name.evaluate(countLinesOfWord, drug), routeName).toBe(1);
+      }
+    }
+  });
+}

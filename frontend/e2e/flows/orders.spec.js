@@ -48,7 +48,7 @@ test('a prescription shared for delivery appears on the open pharmacy dashboard'
 
   await openScreen(patientPage, 'PrescriptionDetail', { prescriptionId: prescription.id });
   await getButton(patientPage, 'Share with pharmacy').click();
-  await fillField(patientPage, 'Pharmacy name or area', 'ravi chem');
+  await fillField(patientPage, 'Name or area', 'ravi chem');
   await patientPage.getByRole('button', { name: /Ravi Chemists/ }).click();
   await patientPage.getByRole('radio', { name: 'Delivery' }).click();
   await fillField(patientPage, 'Delivery address', 'House 7, Garden Town');

@@ -49,7 +49,7 @@ test('an added brand', async ({ api, openApp }) => {
   });
   const page = await openApp(admin);
   await openScreen(page, 'AdminDrugData');
-  await fillField(page, 'Search by drug or class', 'Joshanda');
+  await fillField(page, 'Drug or class', 'Joshanda');
   await getText(page, 'Nothing matches').waitFor();
   await captureScreen(page, 'drugs-admin-empty');
   await openScreen(page, 'AdminDrugBrandEditor', { brandId: id });

@@ -71,6 +71,7 @@ test('no medications', async ({ api, openApp }) => {
 test('a due reminder without permission', async ({ api, openApp }) => {
   const patient = await api.createPatient();
   await addDueMedication(patient, { drug: 'Metformin hydrochloride extended release' });
+  await addDueMedication(patient, { drug: 'Hydrochlorothiazide', dose: '25 mg' });
   const page = await openApp(patient);
   await page.evaluate(() => localStorage.setItem('preview:notificationPermission', 'denied'));
   await page.reload();

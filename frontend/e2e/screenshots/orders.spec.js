@@ -76,7 +76,7 @@ test('sharing after a rejection', async ({ api, openApp }) => {
   await captureScreen(page, 'orders-tracking-rejected');
   await getButton(page, 'Choose a pharmacy').click();
   await captureScreen(page, 'orders-pharmacies');
-  await fillField(page, 'Pharmacy name or area', 'Gwadar');
+  await fillField(page, 'Name or area', 'Gwadar');
   await getText(page, 'No pharmacy found').waitFor();
   await captureScreen(page, 'orders-pharmacies-empty');
   await getButton(page, 'Clear').click();

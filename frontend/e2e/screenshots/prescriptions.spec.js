@@ -1,4 +1,5 @@
 const { createLongNamedPrescription } = require('../../dev/testData/longNamedPrescription');
+const { buildItem, createPrescribedPatient } = require('../../dev/testData/prescriptions');
 const { fillField, getButton, getText, openScreen } = require('../support/actions');
 const { test } = require('../support/fixtures');
 const { captureScreen } = require('../support/screenshots');
@@ -50,6 +51,30 @@ test('repeated prescription', async ({ api, openApp }) => {
   await page.getByRole('button', { name: /^Simvastatin/ }).click();
   await getButton(page, 'Remove this medicine').click();
   await captureScreen(page, 'prescriptions-editor-remove');
+});
+
+test('changes after a lost reply', async ({ api, openApp }) => {
+  const items = ['Hydrochlorothiazide', 'Phenoxymethylpenicillin'].map((drug) =>
+    buildItem({ drug }),
+  );
+  const { doctor, prescription } = await createPrescribedPatient(api, { items });
+  const page = await openApp(doctor);
+  await page.route('**/prescriptions', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await openScreen(page, 'PrescriptionEditor', {
+    patientId: prescription.patientId,
+    shouldRepeatLast: true,
+  });
+  await getButton(page, 'Review and issue').click();
+  await getButton(page, 'Issue prescription').click();
+  await getText(page, /^This needs a connection/).waitFor();
+  await getButton(page, 'Close').click();
+  await fillField(page, 'Notes', 'Review in a month.');
+  await getButton(page, 'Review and issue').click();
+  await getButton(page, 'Issue prescription').click();
+  await getButton(page, 'Save changes').waitFor();
+  await captureScreen(page, 'prescriptions-review-lost-reply');
 });
 
 test("doctor's detail", async ({ api, openApp }) => {

@@ -1,3 +1,5 @@
+export const MAX_DRUG_NAME_LENGTH = 100;
+
 // A comma before a digit belongs to a strength, as in `1,000 mg`.
 const NAME_SEPARATOR = /[,،;\n](?![\d\u0660-\u0669\u06F0-\u06F9])/;
 

@@ -42,7 +42,7 @@ test('names the limit of ten medicines', async () => {
 test('opens a rule from the search results', async () => {
   await openScreenAs('admin', ROUTES.ADMIN_DRUG_DATA);
 
-  await fillField('Search by drug or class', 'Lamictal');
+  await fillField('Drug or class', 'Lamictal');
   await userEvent.press(await screen.findByText('Lamotrigine'));
 
   expect(await screen.findByDisplayValue('valproate')).toBeOnTheScreen();

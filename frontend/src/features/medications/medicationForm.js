@@ -1,4 +1,5 @@
 /** The values, rules and request of the medication fields, wherever a form includes them. */
+import { MAX_DRUG_NAME_LENGTH } from '@/features/drugs/drugNames';
 import { getToday } from '@/utils/dates';
 import { createTextSchema, numberSchema, yup } from '@/utils/schemas';
 
@@ -25,7 +26,7 @@ export function hasScheduleField(scheduleType, fieldName) {
   return FIELDS_BY_SCHEDULE_TYPE[scheduleType]?.includes(fieldName) ?? false;
 }
 
-function isValidAmount(typedAmount) {
+export function isValidAmount(typedAmount) {
   const amount = parseDoseAmount(typedAmount);
   return amount >= 0 && amount <= MAX_DOSE_AMOUNT && Number(amount.toFixed(2)) === amount;
 }
@@ -84,7 +85,7 @@ const doseUnitSchema = yup
   );
 
 export const medicationSchema = yup.object({
-  drug: createTextSchema(100).required(),
+  drug: createTextSchema(MAX_DRUG_NAME_LENGTH).required(),
   dose: doseSchema,
   frequency: createTextSchema(100),
   directions: createTextSchema(2000),

@@ -1,4 +1,4 @@
-import { hasCurrentItem } from '@/features/prescriptions/prescriptionStatus';
+import { canBeFilled } from '@/features/prescriptions/prescriptionStatus';
 
 const STEPS_BY_TYPE = {
   pickup: ['received', 'preparing', 'ready', 'completed'],
@@ -11,10 +11,14 @@ export function listOrderSteps({ type }) {
   return STEPS_BY_TYPE[type];
 }
 
+export function isOrderAborted({ status }) {
+  return status === 'rejected' || status === 'cancelled';
+}
+
 /** The statuses that the order can still advance to. A closed order has none. */
 export function listNextStatuses(order) {
   const steps = listOrderSteps(order);
-  return steps.includes(order.status) ? steps.slice(steps.indexOf(order.status) + 1) : [];
+  return isOrderAborted(order) ? [] : steps.slice(steps.indexOf(order.status) + 1);
 }
 
 export function isOrderOpen(order) {
@@ -26,8 +30,7 @@ export function needsAcknowledgement(order) {
 }
 
 export function canOrderAgain({ prescription }) {
-  const { deleted, openOrderId, remainingFillCount } = prescription;
-  return !deleted && !openOrderId && remainingFillCount > 0 && hasCurrentItem(prescription);
+  return !prescription.deleted && !prescription.openOrderId && canBeFilled(prescription);
 }
 
 /** The items that differ. An added one has no `before`, and a withdrawn one has no `after`. */

@@ -11,6 +11,10 @@ export function hasCurrentItem({ items }) {
   return items.some((item) => item.status !== 'stopped');
 }
 
+export function canBeFilled(prescription) {
+  return prescription.remainingFillCount > 0 && hasCurrentItem(prescription);
+}
+
 /** False for a deleted prescription and for a version that a later one replaced. */
 export function isInEffect({ deleted, version, latestVersion }) {
   return !deleted && version === latestVersion;

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { interpolate } from 'react-native-reanimated';
 
 import { Row, Stack, Text } from '@/components';
-import { isolateText } from '@/i18n';
 import { createStyles, radius, useTheme } from '@/theme';
 
 import { BMI_CATEGORIES } from '../bmi';
@@ -70,7 +69,7 @@ export function BmiScale({ result }) {
               maxFontSizeMultiplier={MAX_LABEL_SCALE}
               isCentered
             >
-              {isolateText(t(`categories.${name}.range`))}
+              {t(`categories.${name}.range`)}
             </Text>
           </Stack>
         );

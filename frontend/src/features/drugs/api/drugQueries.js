@@ -47,14 +47,14 @@ export function useSaveDrugDataMutation(kind, id) {
   const url = COLLECTION_PATHS[kind];
   return useApiMutation({
     buildRequest: (data) =>
-      id ? { method: 'PUT', url: `${url}/${id}`, data } : { method: 'POST', url, data },
+      id ? { method: 'put', url: `${url}/${id}`, data } : { method: 'post', url, data },
     recordTypes: RECORD_TYPES,
   });
 }
 
 export function useDeleteDrugDataEditMutation(kind, id) {
   return useApiMutation({
-    buildRequest: () => ({ method: 'DELETE', url: `${COLLECTION_PATHS[kind]}/${id}` }),
+    buildRequest: () => ({ method: 'delete', url: `${COLLECTION_PATHS[kind]}/${id}` }),
     recordTypes: RECORD_TYPES,
   });
 }

@@ -6,6 +6,7 @@ import {
   Button,
   Card,
   Chip,
+  Divider,
   ListItem,
   QueryView,
   Row,
@@ -66,6 +67,7 @@ function PairsWithoutDataCard({ pairs }) {
         subtitle={t('checker.noDataMeaning')}
         isFlush
       />
+      <Divider />
       {visiblePairs.map(formatDrugPair).map((label) => (
         <Text key={label} variant="smallMedium">
           {label}

@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card, Divider, ListItem, Stack, Text } from '@/components';
-import { isolateText } from '@/i18n';
 import { useCurrentUser } from '@/services/currentUser';
 
 import { capitalizeName, describeIngredients } from '../drugNames';
 import { SEVERITIES } from '../severities';
 
 export function formatDrugPair({ drugA, drugB }) {
-  return isolateText(`${capitalizeName(drugA)} + ${capitalizeName(drugB)}`);
+  return `${capitalizeName(drugA)} + ${capitalizeName(drugB)}`;
 }
 
 /** A patient reads the plain note. A professional reads the clinical note first. */
@@ -29,7 +28,7 @@ export function InteractionCard({ interaction }) {
           {t(`interactions.${severity}`)}
         </Text>
       </ListItem>
-      <Text>{isPatient ? patientNote[i18n.language] : isolateText(note)}</Text>
+      <Text>{isPatient ? patientNote[i18n.language] : note}</Text>
       <Divider />
       <Stack gap="xs">
         <Text variant="smallStrong">

@@ -20,7 +20,6 @@ import {
   Text,
 } from '@/components';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import { isolateText } from '@/i18n';
 import { ROUTES } from '@/navigation/routes';
 
 import { useDrugDataSearchQuery } from '../api/drugQueries';
@@ -59,7 +58,7 @@ function RuleSummary({ entry }) {
         </Text>
       </Stack>
       <Text variant="small" color="secondary">
-        {isolateText(entry.note)}
+        {entry.note}
       </Text>
     </>
   );

@@ -10,7 +10,7 @@ import { useCurrentUser } from '@/services/currentUser';
 
 import { CheckResults } from '../components/CheckResults';
 import { CurrentMedicationsButton } from '../components/CurrentMedicationsButton';
-import { DrugNameInput } from '../components/DrugNameField';
+import { DrugNameInput } from '../components/DrugNameInput';
 import { addDrugNames, capitalizeName } from '../drugNames';
 
 const MIN_NAME_COUNT = 2;

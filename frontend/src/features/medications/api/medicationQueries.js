@@ -13,12 +13,13 @@ export function useMedicationsQuery(patientId, params) {
   return useApiListQuery({ path: getListPath(patientId), params, recordTypes, meta });
 }
 
-export function useMedicationQuery(patientId, medicationId) {
+export function useMedicationQuery(patientId, medicationId, options) {
   return useApiQuery({
     path: getPath({ patientId, id: medicationId }),
     placeholderData: () => findListedRecord(getListPath(patientId), medicationId),
     recordTypes,
     meta,
+    ...options,
   });
 }
 
@@ -34,11 +35,10 @@ export function useSaveMedicationMutation(patientId, medicationId) {
   });
 }
 
-export function useDeleteMedicationMutation(medication, options) {
+export function useDeleteMedicationMutation(patientId, medicationId) {
   return useApiMutation({
-    buildRequest: () => ({ method: 'delete', url: getPath(medication) }),
+    buildRequest: () => ({ method: 'delete', url: getPath({ patientId, id: medicationId }) }),
     recordTypes,
-    ...options,
   });
 }
 

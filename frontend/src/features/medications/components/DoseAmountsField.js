@@ -6,12 +6,15 @@ import { Field, Input, Row } from '@/components';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 import { DAY_PERIODS, parseDoseAmount } from '../doseSchedule';
+import { isValidAmount } from '../medicationForm';
 import { PeriodTile } from './DosePictograms';
 
 /** The four pictograms with an amount box in each. `onEdit` receives the typed amounts. */
 export function DoseAmountsField({ form, name, label, onEdit }) {
   const { t } = useTranslation('medications');
   const { field, fieldState } = useController({ control: form.control, name });
+  const invalidPeriods = DAY_PERIODS.filter((period) => !isValidAmount(field.value[period]));
+  const errorPeriods = invalidPeriods.length > 0 ? invalidPeriods : DAY_PERIODS;
 
   function changeAmount(period, text) {
     const amounts = { ...field.value, [period]: text };
@@ -32,7 +35,7 @@ export function DoseAmountsField({ form, name, label, onEdit }) {
               label={t(`periods.${period}`)}
               value={field.value[period]}
               onChangeText={(text) => changeAmount(period, text)}
-              hasError={fieldState.invalid}
+              hasError={fieldState.invalid && errorPeriods.includes(period)}
               inputMode="decimal"
               placeholder="–"
               maxLength={6}

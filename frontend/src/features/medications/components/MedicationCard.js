@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Badge, Card, Row, Stack, Text } from '@/components';
-import { isolateText, isRtlLanguage } from '@/i18n';
+import { isRtlLanguage } from '@/i18n';
 import { formatDate } from '@/i18n/format';
-import { useTheme } from '@/theme';
 import { toPakistanDate } from '@/utils/dates';
 
 import { formatCourseDates, formatDoseSchedule, formatMedicationName } from '../medicationText';
+import { useDrugNameLayout } from '../useDrugNameLayout';
 import { DosePictograms } from './DosePictograms';
 
 const TONE_BY_STATUS = { ongoing: 'success', scheduled: 'info', stopped: 'neutral' };
@@ -17,7 +17,7 @@ function ScheduleSentences({ medication }) {
   const { i18n } = useTranslation();
   const sentence = formatDoseSchedule(medication, i18n.language);
   if (!sentence) return null;
-  if (!medication.schedule) return <Text variant="small">{isolateText(sentence)}</Text>;
+  if (!medication.schedule) return <Text variant="small">{sentence}</Text>;
 
   const otherLanguage = i18n.language === 'ur' ? 'en' : 'ur';
   const otherDirection = { writingDirection: isRtlLanguage(otherLanguage) ? 'rtl' : 'ltr' };
@@ -50,14 +50,14 @@ function EndOfCourseNote({ medication }) {
  */
 export function MedicationCard({ medication, isExpanded, onPress, children }) {
   const { t } = useTranslation('medications');
-  const { isLargeText } = useTheme();
+  const { needsFullWidth } = useDrugNameLayout(medication.drug);
   const { status, directions } = medication;
   return (
     <Card onPress={onPress}>
       <Stack gap="none">
-        <Row gap="xs" align="flex-start" justify="space-between" wrap={isLargeText}>
-          <Text variant="bodyStrong" fill={!isLargeText}>
-            {isolateText(formatMedicationName(medication))}
+        <Row gap="xs" align="flex-start" justify="space-between" wrap={needsFullWidth}>
+          <Text variant="bodyStrong" fill={!needsFullWidth}>
+            {formatMedicationName(medication)}
           </Text>
           {Boolean(status) && (
             <Badge label={t(`statuses.${status}`)} tone={TONE_BY_STATUS[status]} />
@@ -74,7 +74,7 @@ export function MedicationCard({ medication, isExpanded, onPress, children }) {
           <ScheduleSentences medication={medication} />
           {Boolean(directions) && (
             <Text variant="small" color="secondary">
-              {isolateText(directions)}
+              {directions}
             </Text>
           )}
         </>

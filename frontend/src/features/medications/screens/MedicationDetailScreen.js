@@ -1,22 +1,25 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import FileText from 'lucide-react-native/icons/file-text';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
 import {
   Button,
   getVisibleData,
+  IconButton,
   ListCard,
   ListItem,
   QueryView,
   Screen,
   SkeletonList,
 } from '@/components';
+import { useDisclosure } from '@/hooks/useDisclosure';
 import { ROUTES } from '@/navigation/routes';
 import { useCurrentUser } from '@/services/currentUser';
 
-import { useMedicationQuery } from '../api/medicationQueries';
-import { DeleteMedicationButton } from '../components/DeleteMedicationButton';
+import { useDeleteMedicationMutation, useMedicationQuery } from '../api/medicationQueries';
+import { DeleteMedicationSheet } from '../components/DeleteMedicationSheet';
 import { MedicationCard } from '../components/MedicationCard';
 import { ReminderTimesSection } from '../components/ReminderTimesSection';
 import { StopMedicationButton } from '../components/StopMedicationButton';
@@ -30,7 +33,12 @@ export function MedicationDetailScreen({ navigation, route }) {
   const { t } = useTranslation('medications');
   const { patientId, medicationId } = route.params;
   const user = useCurrentUser();
-  const query = useMedicationQuery(patientId, medicationId);
+  const deletionSheet = useDisclosure();
+  const deletion = useDeleteMedicationMutation(patientId, medicationId);
+  // A refetch would show "Not found" while the sheet and the screen close.
+  const query = useMedicationQuery(patientId, medicationId, {
+    enabled: !deletion.isPending && !deletion.isSuccess,
+  });
   const isEditable = canEditMedication(getVisibleData(query), user);
   const isPatient = user.role === 'patient';
 
@@ -45,7 +53,11 @@ export function MedicationDetailScreen({ navigation, route }) {
   return (
     <Screen
       title={t('detail.title')}
-      action={isEditable && <DeleteMedicationButton medication={query.data} />}
+      action={
+        isEditable && (
+          <IconButton icon={Trash} label={t('delete.action')} onPress={deletionSheet.open} />
+        )
+      }
       footer={isEditable && editButton}
       onRefresh={query.refetch}
     >
@@ -82,6 +94,14 @@ export function MedicationDetailScreen({ navigation, route }) {
           </>
         )}
       </QueryView>
+      {query.data && (
+        <DeleteMedicationSheet
+          medication={query.data}
+          mutation={deletion}
+          isOpen={deletionSheet.isOpen}
+          onClose={deletionSheet.close}
+        />
+      )}
     </Screen>
   );
 }

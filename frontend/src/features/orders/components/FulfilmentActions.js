@@ -73,7 +73,7 @@ function AdvanceButton({ order, form, isDisabled }) {
 export function FulfilmentActions({ order, form, onReject }) {
   const { t } = useTranslation('orders');
   const { isLargeText } = useTheme();
-  // A new step's button takes the place of the old one, so it ignores a tap meant for that one.
+  // A new step's button replaces the previous one, so it ignores a tap meant for that one.
   const step = [order.status, order.prescriptionVersion, order.acknowledgedVersion].join();
   const isNewStep = useDebouncedValue(step, DOUBLE_TAP_INTERVAL_MS) !== step;
   return (

@@ -3,7 +3,6 @@ import FilePen from 'lucide-react-native/icons/file-pen';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, Badge, Card, Divider, Icon, IconCircle, ListItem, Row, Text } from '@/components';
-import { isolateText } from '@/i18n';
 import { formatDateTime, formatMoney, formatTimeOrDate, joinDetails } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
 import { useCurrentUser } from '@/services/currentUser';
@@ -21,6 +20,7 @@ export function OrderCard({ order }) {
   const familyMemberName = !isPharmacist && order.patientId !== user.patientId && order.patientName;
   const scheduledTime =
     isOrderOpen(order) && order.scheduledAt && formatDateTime(order.scheduledAt);
+  const total = order.totalPkr !== null && formatMoney(order.totalPkr);
   const title = isPharmacist ? order.patientName : order.pharmacyName;
   return (
     <Card onPress={() => navigation.navigate(ROUTES.ORDER_DETAIL, { orderId: order.id })}>
@@ -32,13 +32,12 @@ export function OrderCard({ order }) {
             <IconCircle {...ORDER_STATUS_STYLES[order.status]} />
           )
         }
-        title={isolateText(title || t('common:deletedUser'))}
+        title={title || t('common:deletedUser')}
         subtitle={joinDetails(
           t('title', { number: order.number }),
           formatTimeOrDate(order.createdAt),
           familyMemberName,
         )}
-        trailing={<OrderStatusBadge order={order} />}
         isFlush
       />
       {isPharmacist && order.needsAcknowledgement && (
@@ -50,11 +49,9 @@ export function OrderCard({ order }) {
       <Row gap="sm">
         <Icon icon={ORDER_TYPE_ICONS[order.type]} size={18} color="secondary" />
         <Text variant="smallMedium" fill>
-          {joinDetails(t(`types.${order.type}`), scheduledTime)}
+          {joinDetails(t(`types.${order.type}`), scheduledTime, total)}
         </Text>
-        {order.totalPkr !== null && (
-          <Text variant="smallStrong">{formatMoney(order.totalPkr)}</Text>
-        )}
+        <OrderStatusBadge order={order} />
       </Row>
     </Card>
   );

@@ -6,9 +6,8 @@ import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
 
-import { Avatar, Button, Card, Icon, IconButton, ListItem, Row, Text } from '@/components';
+import { Avatar, Button, Card, Divider, Icon, IconButton, ListItem, Row, Text } from '@/components';
 import { PrescriptionAllergyBadges } from '@/features/prescriptions/components/PrescriptionAllergyBadges';
-import { isolateText } from '@/i18n';
 import { formatAge, formatDoctorName, formatPhone, joinDetails, joinList } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
 import { showToast } from '@/services/toasts';
@@ -69,7 +68,7 @@ export function OrderPatientCard({ order }) {
         <Row gap="sm" align="flex-start">
           <Icon icon={MapPin} size={18} color="secondary" />
           <Text variant="small" selectable fill>
-            {isolateText(order.address)}
+            {order.address}
           </Text>
         </Row>
       )}
@@ -81,22 +80,24 @@ export function OrderPharmacyCard({ order }) {
   const { t } = useTranslation('orders');
   const { pharmacyName, address, openingHours, phone } = order.pharmacy;
   return (
-    <Card gap="xs">
-      <ListItem
-        icon={Store}
-        title={isolateText(pharmacyName)}
-        subtitle={isolateText(address)}
-        trailing={<ChatButton order={order} label={t('contact.chatWithPharmacy')} />}
-        isFlush
-      />
-      <Row gap="none" justify="space-between" wrap>
+    <Card gap="sm">
+      <ListItem icon={Store} title={pharmacyName} subtitle={address} isFlush>
+        {Boolean(openingHours) && (
+          <Text variant="small" color="secondary">
+            {openingHours}
+          </Text>
+        )}
+      </ListItem>
+      <Divider />
+      <Row justify="space-between" style={styles.contactRow}>
         <CallButton phone={phone} />
-        <Text variant="small" color="secondary">
-          {isolateText(openingHours)}
-        </Text>
+        <ChatButton order={order} label={t('contact.chatWithPharmacy')} />
       </Row>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ phoneRow: { marginVertical: -spacing.sm } });
+const styles = StyleSheet.create({
+  phoneRow: { marginVertical: -spacing.sm },
+  contactRow: { marginBottom: -spacing.sm },
+});

@@ -8,7 +8,7 @@ import { showToast } from '@/services/toasts';
 
 import { useOrderTransitionMutation, useUpdateOrderMutation } from '../api/orderQueries';
 import { createFulfilmentValues, fulfilmentSchema, toOrderQuote } from '../orderForms';
-import { isOrderOpen, listOrderSteps, needsAcknowledgement } from '../orderRules';
+import { isOrderAborted, isOrderOpen, needsAcknowledgement } from '../orderRules';
 import { FulfilmentActions } from './FulfilmentActions';
 import { FulfilmentFields } from './FulfilmentFields';
 import { OrderPatientCard } from './OrderContacts';
@@ -50,7 +50,7 @@ export function OrderFulfilment({ order, ...screenProps }) {
   return (
     <Screen scrollRef={scrollRef} footer={isOpen && actions} {...screenProps}>
       {isUnacknowledged && <PrescriptionChangesCard order={order} />}
-      {listOrderSteps(order).includes(order.status) && (
+      {!isOrderAborted(order) && (
         <Card>
           <OrderProgress order={order} />
         </Card>

@@ -1,17 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
-import Pill from 'lucide-react-native/icons/pill';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, ListCard, ListItem, Notice, SectionHeader, Text } from '@/components';
+import { Badge, ListCard, Notice, SectionHeader, Text } from '@/components';
+import { MedicationListItem } from '@/features/medications/components/MedicationListItem';
 import { toFrequencyText } from '@/features/medications/doseSchedule';
 import {
   formatCourseDates,
   formatDoseAmount,
   formatDoseSchedule,
-  formatMedicationName,
 } from '@/features/medications/medicationText';
-import { isolateText } from '@/i18n';
 import { joinDetails } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
 import { useCurrentUser } from '@/services/currentUser';
@@ -21,16 +19,15 @@ import { isOrderOpen } from '../orderRules';
 function OrderItemRow({ item, isWithdrawn }) {
   const { t } = useTranslation('medications');
   const isPharmacist = useCurrentUser().role === 'pharmacist';
-  const title = isolateText(formatMedicationName(item));
   if (isWithdrawn) {
     const subtitle = isPharmacist ? t('orders:items.doNotDispense') : formatCourseDates(item);
     return (
-      <ListItem
+      <MedicationListItem
+        medication={item}
         icon={Ban}
         tone="neutral"
-        title={title}
         subtitle={subtitle}
-        trailing={<Badge label={t('statuses.stopped')} />}
+        detail={<Badge label={t('statuses.stopped')} />}
       />
     );
   }
@@ -38,15 +35,14 @@ function OrderItemRow({ item, isWithdrawn }) {
   const mealTiming = item.mealTiming && t(`sentence.mealTimings.${item.mealTiming}`);
   const hasShorthand = isPharmacist && item.schedule?.type === 'daily';
   return (
-    <ListItem
-      icon={Pill}
-      title={title}
+    <MedicationListItem
+      medication={item}
       subtitle={
         hasShorthand
           ? joinDetails(toFrequencyText(item.schedule), mealTiming)
           : formatDoseSchedule(item)
       }
-      trailing={
+      detail={
         Boolean(item.quantity) && (
           <Text variant="smallStrong">{formatDoseAmount(item.quantity, item.doseUnit)}</Text>
         )
@@ -57,10 +53,8 @@ function OrderItemRow({ item, isWithdrawn }) {
           {formatCourseDates(item)}
         </Text>
       )}
-      {isPharmacist && item.directions !== '' && (
-        <Text variant="small">{isolateText(item.directions)}</Text>
-      )}
-    </ListItem>
+      {isPharmacist && item.directions !== '' && <Text variant="small">{item.directions}</Text>}
+    </MedicationListItem>
   );
 }
 
@@ -89,7 +83,7 @@ export function OrderItemsSection({ order }) {
           />
         ))}
       </ListCard>
-      {notes !== '' && <Notice title={t('items.notes')} message={isolateText(notes)} />}
+      {notes !== '' && <Notice title={t('items.notes')} message={notes} />}
     </>
   );
 }

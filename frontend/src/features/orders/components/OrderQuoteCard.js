@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card, DetailRow, Text } from '@/components';
-import { isolateText } from '@/i18n';
 import { formatDateTime, formatMoney } from '@/i18n/format';
 
 import { isOrderOpen } from '../orderRules';
@@ -18,7 +17,7 @@ export function OrderQuoteCard({ order }) {
       ) : (
         <DetailRow label={t('quote.type')} value={t(`types.${type}`)} />
       )}
-      {Boolean(address) && <DetailRow label={t('share.address')} value={isolateText(address)} />}
+      {Boolean(address) && <DetailRow label={t('share.address')} value={address} />}
       {hasTotal && <DetailRow label={t('quote.total')} value={formatMoney(totalPkr)} isTotal />}
       {isOrderOpen(order) && (
         <Text variant="caption" color="secondary">

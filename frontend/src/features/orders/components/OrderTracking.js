@@ -17,13 +17,12 @@ import {
   useIosAnnouncement,
 } from '@/components';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { isolateText } from '@/i18n';
 import { ROUTES } from '@/navigation/routes';
 import { showToast } from '@/services/toasts';
 
 import { useOrderTransitionMutation } from '../api/orderQueries';
 import { getStatusKey, ORDER_STATUS_STYLES } from '../orderLabels';
-import { canOrderAgain, listOrderSteps, needsAcknowledgement } from '../orderRules';
+import { canOrderAgain, isOrderAborted, needsAcknowledgement } from '../orderRules';
 import { OrderPharmacyCard } from './OrderContacts';
 import { OrderHistorySection } from './OrderHistorySection';
 import { OrderItemsSection } from './OrderItemsSection';
@@ -49,7 +48,7 @@ function StatusCard({ order }) {
           </Text>
         </Stack>
       </Row>
-      {listOrderSteps(order).includes(order.status) && <OrderProgress order={order} />}
+      {!isOrderAborted(order) && <OrderProgress order={order} />}
       <RejectionNotice order={order} />
     </Card>
   );
@@ -92,11 +91,7 @@ export function OrderTracking({ order, ...screenProps }) {
       <StatusCard order={order} />
       {needsAcknowledgement(order) && <Notice tone="warning" message={t('tracking.changed')} />}
       {Boolean(order.note) && (
-        <Notice
-          icon={MessageSquareText}
-          title={t('tracking.note')}
-          message={isolateText(order.note)}
-        />
+        <Notice icon={MessageSquareText} title={t('tracking.note')} message={order.note} />
       )}
       <OrderQuoteCard order={order} />
       {order.pharmacy && <OrderPharmacyCard order={order} />}

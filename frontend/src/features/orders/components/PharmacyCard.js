@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge, Card, ListItem, Row } from '@/components';
 import { formatAddress } from '@/features/doctors/labels';
-import { isolateText } from '@/i18n';
 
 export function PharmacyCard({ pharmacy, trailing, onPress }) {
   const { t } = useTranslation('orders');
@@ -15,7 +14,7 @@ export function PharmacyCard({ pharmacy, trailing, onPress }) {
     <Card onPress={onPress}>
       <ListItem
         icon={Store}
-        title={isolateText(pharmacyName)}
+        title={pharmacyName}
         subtitle={formatAddress(address, city)}
         trailing={trailing}
         isFlush
@@ -27,7 +26,7 @@ export function PharmacyCard({ pharmacy, trailing, onPress }) {
         ) : (
           <Badge label={t('pharmacies.pickupOnly')} />
         )}
-        {Boolean(openingHours) && <Badge icon={Clock} label={isolateText(openingHours)} />}
+        {Boolean(openingHours) && <Badge icon={Clock} label={openingHours} />}
       </Row>
     </Card>
   );

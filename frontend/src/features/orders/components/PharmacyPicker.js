@@ -15,7 +15,7 @@ export function PharmacyPicker({ onSelect }) {
   const searchQuery = useDebouncedValue(searchText.trim()) || undefined;
   return (
     <QueryList
-      query={usePharmaciesQuery({ query: searchQuery })}
+      query={usePharmaciesQuery(searchQuery)}
       header={
         <SearchInput
           placeholder={t('pharmacies.search')}

@@ -20,7 +20,7 @@ function ItemVersion({ labelKey, item, ...noticeProps }) {
   const quantity = item.quantity && formatDoseAmount(item.quantity, item.doseUnit);
   const lines = [
     formatDoseSchedule(item),
-    joinDetails(formatCourseDates(item), quantity),
+    joinDetails(quantity, formatCourseDates(item)),
     item.directions,
   ];
   return (
@@ -66,7 +66,7 @@ export function PrescriptionChangesCard({ order }) {
         </Stack>
       ))}
       {previous.notes !== current.notes && (
-        <Notice tone="warning" title={t('changes.notes')} message={isolateText(current.notes)} />
+        <Notice tone="warning" title={t('changes.notes')} message={current.notes} />
       )}
       {previous.refillCount !== current.refillCount && (
         <Notice

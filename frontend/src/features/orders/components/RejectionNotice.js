@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components';
-import { isolateText } from '@/i18n';
 
 /** Why an order was rejected. */
 export function RejectionNotice({ order }) {
@@ -9,5 +8,5 @@ export function RejectionNotice({ order }) {
   const { rejectionCode, rejectionReason } = order;
   const message = rejectionCode ? t(`rejectionCodes.${rejectionCode}`) : rejectionReason;
   if (!message) return null;
-  return <Notice tone="danger" title={t('common:fields.reason')} message={isolateText(message)} />;
+  return <Notice tone="danger" title={t('common:fields.reason')} message={message} />;
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getVisibleData, QueryView, Screen, SkeletonList } from '@/components';
 import { PrescriptionView } from '@/features/prescriptions/components/PrescriptionView';
-import { PrintButton } from '@/features/prescriptions/components/PrintButton';
+import { PrintActions } from '@/features/prescriptions/components/PrintActions';
 
 import { useOrderQuery } from '../api/orderQueries';
 
@@ -15,7 +15,7 @@ export function OrderPrescriptionScreen({ route }) {
     <Screen
       title={t('sharedPrescription')}
       subtitle={order && t('title', { number: order.number })}
-      action={order && <PrintButton prescription={order.prescription} />}
+      action={order && <PrintActions prescription={order.prescription} />}
       onRefresh={query.refetch}
     >
       <QueryView query={query} skeleton={<SkeletonList count={3} bodyHeight={58} />}>

@@ -3,16 +3,16 @@ import { storeRecord } from '@/services/recordCache';
 
 const OWN_PHARMACY_PATH = '/me/pharmacy-profile';
 
-export function usePharmaciesQuery({ query, city } = {}) {
-  return useApiListQuery({
-    path: '/pharmacies',
-    params: { query, city },
-    recordTypes: ['pharmacy'],
-  });
+export function usePharmaciesQuery(query) {
+  return useApiListQuery({ path: '/pharmacies', params: { query }, recordTypes: ['pharmacy'] });
 }
 
 export function useOwnPharmacyQuery() {
-  return useApiQuery({ path: OWN_PHARMACY_PATH, recordTypes: ['pharmacy', 'user'] });
+  return useApiQuery({
+    path: OWN_PHARMACY_PATH,
+    recordTypes: ['pharmacy', 'user'],
+    meta: { offlineRoles: ['pharmacist'] },
+  });
 }
 
 export function useUpdatePharmacyMutation() {

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Bike from 'lucide-react-native/icons/bike';
 import Clock from 'lucide-react-native/icons/clock';
 import Store from 'lucide-react-native/icons/store';
-import Truck from 'lucide-react-native/icons/truck';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -45,7 +45,9 @@ function PharmacyProfileForm({ pharmacy }) {
   const updatePharmacy = useUpdatePharmacyMutation();
   const form = useValidatedForm({
     schema,
-    defaultValues: { offersDelivery: pharmacy.offersDelivery, openingHours: pharmacy.openingHours },
+    // `pharmacy` can be a stored copy that a refetch replaces.
+    values: { offersDelivery: pharmacy.offersDelivery, openingHours: pharmacy.openingHours },
+    resetOptions: { keepDirtyValues: true, keepDirty: true },
     async onSubmit(values) {
       await updatePharmacy.mutateAsync(values);
       showToast(t('saved'));
@@ -83,7 +85,7 @@ function PharmacyProfileForm({ pharmacy }) {
       <Card gap="lg">
         <SwitchRow
           isFlush
-          icon={Truck}
+          icon={Bike}
           tone="info"
           title={t('delivery')}
           subtitle={t('deliveryHint')}

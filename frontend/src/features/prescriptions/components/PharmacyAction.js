@@ -6,13 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { Button, Text } from '@/components';
 import { ROUTES } from '@/navigation/routes';
 
-import { hasCurrentItem } from '../prescriptionStatus';
+import { canBeFilled, hasCurrentItem } from '../prescriptionStatus';
 
 /** The patient's next step: follow the open order, place one, or get a new prescription. */
 export function PharmacyAction({ prescription }) {
   const { t } = useTranslation('prescriptions');
   const { navigate } = useNavigation();
-  const { id, doctorId, openOrderId, remainingFillCount } = prescription;
+  const { id, doctorId, openOrderId } = prescription;
   if (openOrderId) {
     return (
       <Button
@@ -23,7 +23,7 @@ export function PharmacyAction({ prescription }) {
       />
     );
   }
-  if (remainingFillCount > 0 && hasCurrentItem(prescription)) {
+  if (canBeFilled(prescription)) {
     return (
       <Button
         size="large"

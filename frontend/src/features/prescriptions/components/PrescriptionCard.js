@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar, Badge, Card, Divider, Icon, ListItem, Row, Stack, Text } from '@/components';
 import { formatMedicationName } from '@/features/medications/medicationText';
-import { isolateText } from '@/i18n';
+import { useDrugNameLayout } from '@/features/medications/useDrugNameLayout';
 import { formatDate, formatDoctorName } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
 import { toPakistanDate } from '@/utils/dates';
@@ -13,6 +13,26 @@ import { toPakistanDate } from '@/utils/dates';
 import { hasCurrentItem } from '../prescriptionStatus';
 
 const MAX_VISIBLE_ITEM_COUNT = 4;
+
+function ItemRow({ item }) {
+  const { t } = useTranslation('medications');
+  const { needsFullWidth } = useDrugNameLayout(item.drug);
+  const status = (
+    <Text variant="caption" color="secondary">
+      {t(`statuses.${item.status}`)}
+    </Text>
+  );
+  return (
+    <Row gap="sm">
+      <Icon icon={Pill} size={16} color={item.status === 'stopped' ? 'secondary' : 'primary'} />
+      <Stack gap="none" fill>
+        <Text variant="smallMedium">{formatMedicationName(item)}</Text>
+        {needsFullWidth && status}
+      </Stack>
+      {!needsFullWidth && status}
+    </Row>
+  );
+}
 
 /** @param {{ prescription: import('@/services/apiTypes').Prescription }} props */
 export function PrescriptionCard({ prescription }) {
@@ -38,19 +58,7 @@ export function PrescriptionCard({ prescription }) {
       <Divider />
       <Stack gap="sm">
         {items.slice(0, MAX_VISIBLE_ITEM_COUNT).map((item) => (
-          <Row key={item.id} gap="sm">
-            <Icon
-              icon={Pill}
-              size={16}
-              color={item.status === 'stopped' ? 'secondary' : 'primary'}
-            />
-            <Text variant="smallMedium" fill>
-              {isolateText(formatMedicationName(item))}
-            </Text>
-            <Text variant="caption" color="secondary">
-              {t(`medications:statuses.${item.status}`)}
-            </Text>
-          </Row>
+          <ItemRow key={item.id} item={item} />
         ))}
         {hiddenItemCount > 0 && (
           <Text variant="small" color="secondary">

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, Card, ListItem, Notice, Text } from '@/components';
-import { isolateText } from '@/i18n';
 import { formatDate, formatDoctorName } from '@/i18n/format';
 import { useCurrentUser } from '@/services/currentUser';
 import { toPakistanDate } from '@/utils/dates';
@@ -30,6 +29,7 @@ export function PrescriptionView({ prescription, renderItemAction }) {
   const { prescriber, patient, allergies, items, notes, safetyOverride } = prescription;
   return (
     <>
+      <VersionNotice prescription={prescription} />
       <ListItem
         leading={<Avatar name={prescriber.name} />}
         title={formatDoctorName(prescriber.name)}
@@ -37,7 +37,6 @@ export function PrescriptionView({ prescription, renderItemAction }) {
         isFlush
       />
       <PatientSummary patient={patient} allergies={allergies} />
-      <VersionNotice prescription={prescription} />
       {items.map((item) => (
         <PrescriptionItemCard
           key={item.id}
@@ -50,7 +49,7 @@ export function PrescriptionView({ prescription, renderItemAction }) {
       {notes !== '' && (
         <Card gap="xs">
           <Text variant="bodyStrong">{t('notes')}</Text>
-          <Text variant="small">{isolateText(notes)}</Text>
+          <Text variant="small">{notes}</Text>
         </Card>
       )}
       {safetyOverride && (
@@ -61,7 +60,7 @@ export function PrescriptionView({ prescription, renderItemAction }) {
               {t('detail.conflict', { drug, substance })}
             </Text>
           ))}
-          <Text variant="small">{isolateText(safetyOverride.reason)}</Text>
+          <Text variant="small">{safetyOverride.reason}</Text>
         </Card>
       )}
     </>

@@ -11,7 +11,7 @@ import { DeletePrescriptionSheet } from '../components/DeletePrescriptionSheet';
 import { DiscontinueButton } from '../components/DiscontinueButton';
 import { PharmacyAction } from '../components/PharmacyAction';
 import { PrescriptionView } from '../components/PrescriptionView';
-import { PrintButton } from '../components/PrintButton';
+import { PrintActions } from '../components/PrintActions';
 import { VersionPicker } from '../components/VersionPicker';
 import { isInEffect } from '../prescriptionStatus';
 
@@ -50,7 +50,7 @@ export function PrescriptionDetailScreen({ navigation, route }) {
   return (
     <Screen
       title={t('detail.title')}
-      action={hasActions && <PrintButton prescription={prescription} />}
+      action={hasActions && <PrintActions prescription={prescription} />}
       footer={renderFooter()}
       onRefresh={query.refetch}
     >

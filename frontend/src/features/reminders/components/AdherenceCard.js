@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Badge, Card, Row, Stack, Text } from '@/components';
+import { Card, Row, Stack, Text } from '@/components';
 import { formatMedicationName } from '@/features/medications/medicationText';
-import { isolateText } from '@/i18n';
 import { formatDateWithWeekday, joinDetails } from '@/i18n/format';
 import { radius, spacing, useTheme } from '@/theme';
 
 const DAYS_PER_WEEK = 7;
+// Each day has a seventh of the card's width.
+const MAX_CELL_FONT_SCALE = 1.4;
 
 function selectTone({ taken, skipped, total }) {
   if (skipped > 0) return 'warning';
@@ -37,10 +38,10 @@ function DayCell({ date, counts }) {
       fill
       style={[styles.cell, surface]}
     >
-      <Text variant="caption" color={tone}>
+      <Text variant="caption" color={tone} maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}>
         {Number(date.slice(8))}
       </Text>
-      <Text variant="captionStrong" color={tone}>
+      <Text variant="captionStrong" color={tone} maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}>
         {counts.total > 0 ? `${counts.taken}/${counts.total}` : '–'}
       </Text>
     </Stack>
@@ -55,15 +56,15 @@ export function AdherenceCard({ medication, counts, days }) {
   );
   return (
     <Card>
-      <Row align="flex-start">
-        <Stack gap="none" fill>
-          <Text variant="bodyStrong">{isolateText(formatMedicationName(medication))}</Text>
-          <Text variant="small" color="secondary">
-            {formatCounts(counts, t)}
-          </Text>
-        </Stack>
-        {medication.status === 'stopped' && <Badge label={t('medications:statuses.stopped')} />}
-      </Row>
+      <Stack gap="none">
+        <Text variant="bodyStrong">{formatMedicationName(medication)}</Text>
+        <Text variant="small" color="secondary">
+          {joinDetails(
+            formatCounts(counts, t),
+            medication.status === 'stopped' && t('medications:statuses.stopped'),
+          )}
+        </Text>
+      </Stack>
       <Stack gap="xs">
         {weeks.map((week) => (
           <Row key={week[0].date} gap="xs" align="stretch">

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import Pill from 'lucide-react-native/icons/pill';
 import { useTranslation } from 'react-i18next';
 
-import { ListCard, ListItem } from '@/components';
-import { formatDoseSchedule, formatMedicationName } from '@/features/medications/medicationText';
-import { isolateText } from '@/i18n';
+import { ListCard } from '@/components';
+import { MedicationListItem } from '@/features/medications/components/MedicationListItem';
+import { formatDoseSchedule } from '@/features/medications/medicationText';
 import { joinDetails } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
 
@@ -21,10 +20,9 @@ export function DoseListCard({ doses = [], otherMedications = [], now }) {
         <DoseRow key={getDoseKey(dose)} dose={dose} now={now} />
       ))}
       {otherMedications.map((medication) => (
-        <ListItem
+        <MedicationListItem
           key={medication.id}
-          icon={Pill}
-          title={isolateText(formatMedicationName(medication))}
+          medication={medication}
           subtitle={joinDetails(
             formatDoseSchedule(medication),
             !medication.schedule && t('noReminder'),

@@ -1,14 +1,16 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Badge, Button, ListItem, Notice, Row, Sheet, Stack, Text } from '@/components';
 import { PERIOD_ICONS } from '@/features/medications/components/DosePictograms';
+import { MedicationListItem } from '@/features/medications/components/MedicationListItem';
 import { formatDoseAmount, formatMedicationName } from '@/features/medications/medicationText';
+import { useDrugNameLayout } from '@/features/medications/useDrugNameLayout';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { isolateText } from '@/i18n';
 import { formatDateTime, formatTime, joinDetails } from '@/i18n/format';
-import { createStyles, spacing } from '@/theme';
+import { spacing } from '@/theme';
 import { toPakistanDate } from '@/utils/dates';
 
 import { useRecordDoseMutation } from '../api/doseQueries';
@@ -28,18 +30,19 @@ const ACTIONS = [
 /** One dose. "Take" records a due one at once, and the row opens a sheet with every action. */
 export function DoseRow({ dose, now }) {
   const { t } = useTranslation('reminders');
-  const styles = useStyles();
   const { medication, status, scheduledAt, timing } = dose;
+  const { isStacked } = useDrugNameLayout(medication.drug);
+  const styles = isStacked ? stackedStyles : inlineStyles;
   const isOverdue = !status && timing === 'overdue';
   const sheet = useDisclosure();
   const mutation = useRecordDoseMutation(medication.patientId, dose, { onSuccess: sheet.close });
 
   const period = getDosePeriod(dose);
   const iconProps = { icon: PERIOD_ICONS[period], tone: TONE_BY_PERIOD[period] };
-  const name = isolateText(formatMedicationName(medication));
+  const name = formatMedicationName(medication);
   const amount = formatDoseAmount(dose.amount, medication.doseUnit);
-  const time =
-    dose.date === toPakistanDate(now) ? formatTime(scheduledAt) : formatDateTime(scheduledAt);
+  const isToday = toPakistanDate(scheduledAt) === toPakistanDate(now);
+  const time = isToday ? formatTime(scheduledAt) : formatDateTime(scheduledAt);
   const mealTiming = medication.mealTiming && t(`medications:mealTimings.${medication.mealTiming}`);
 
   const actionButtons = ACTIONS.filter((action) => action.status !== status).map((action) => (
@@ -55,11 +58,11 @@ export function DoseRow({ dose, now }) {
   return (
     <Row gap="none" wrap>
       <Stack style={styles.summary}>
-        <ListItem
+        <MedicationListItem
           {...iconProps}
-          title={name}
+          medication={medication}
           subtitle={joinDetails(amount, time)}
-          trailing={
+          detail={
             (Boolean(status) || isOverdue) && (
               <Badge label={t(`statuses.${status ?? 'unrecorded'}`)} {...BADGE_BY_STATUS[status]} />
             )
@@ -86,15 +89,18 @@ export function DoseRow({ dose, now }) {
           isFlush
         />
         {isOverdue && <Notice tone="warning" message={t('dose.overdueAdvice')} />}
-        {Boolean(medication.directions) && (
-          <Text color="secondary">{isolateText(medication.directions)}</Text>
-        )}
+        {Boolean(medication.directions) && <Text color="secondary">{medication.directions}</Text>}
       </Sheet>
     </Row>
   );
 }
 
-const useStyles = createStyles(({ isLargeText }) => ({
-  summary: { flexGrow: 1, flexBasis: isLargeText ? '100%' : 0 },
-  takeButton: isLargeText ? { flexGrow: 1, marginBottom: spacing.md } : { marginStart: spacing.sm },
-}));
+const inlineStyles = StyleSheet.create({
+  summary: { flex: 1 },
+  takeButton: { marginStart: spacing.sm },
+});
+
+const stackedStyles = StyleSheet.create({
+  summary: { width: '100%' },
+  takeButton: { flexGrow: 1, marginBottom: spacing.md },
+});

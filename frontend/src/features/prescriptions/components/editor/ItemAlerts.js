@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components';
 import { SEVERITIES } from '@/features/drugs/severities';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { isolateText } from '@/i18n';
 
 import { OverrideReasonField } from './OverrideReasonField';
 import { useSafetyCheck } from './SafetyCheckProvider';
@@ -25,7 +24,7 @@ function describeAlert({ kind, severity, substance, isCurrentMedication, note },
     default:
       return {
         title: t(`alerts.interactions.${severity}`, { substance }),
-        message: isolateText(note),
+        message: note,
       };
   }
 }

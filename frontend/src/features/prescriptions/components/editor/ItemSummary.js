@@ -1,8 +1,8 @@
-import Pill from 'lucide-react-native/icons/pill';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ListItem, Text } from '@/components';
+import { Text } from '@/components';
+import { MedicationListItem } from '@/features/medications/components/MedicationListItem';
 import { toMedicationRequest } from '@/features/medications/medicationForm';
 import {
   formatCourseDates,
@@ -10,7 +10,6 @@ import {
   formatDoseSchedule,
   formatMedicationName,
 } from '@/features/medications/medicationText';
-import { isolateText } from '@/i18n';
 import { joinDetails } from '@/i18n/format';
 
 import { calculateItemQuantity, itemSchema } from '../../prescriptionForm';
@@ -22,15 +21,14 @@ export function ItemSummary({ form, index, ...listItemProps }) {
   // A removed item of a field array renders once more, without values.
   if (!values) return null;
 
-  const title = isolateText(
-    formatMedicationName(values).trim() || t('editor.itemTitle', { number: index + 1 }),
-  );
   if (!itemSchema.isValidSync(values)) {
+    const name =
+      formatMedicationName(values).trim() || t('editor.itemTitle', { number: index + 1 });
     return (
-      <ListItem
-        icon={Pill}
+      <MedicationListItem
+        medication={values}
+        title={name}
         tone="warning"
-        title={title}
         subtitle={t('editor.incompleteItem')}
         isFlush
         {...listItemProps}
@@ -40,17 +38,17 @@ export function ItemSummary({ form, index, ...listItemProps }) {
   const item = toMedicationRequest(values);
   const quantity = calculateItemQuantity(values) ?? itemSchema.cast(values).quantity;
   return (
-    <ListItem icon={Pill} title={title} isFlush {...listItemProps}>
-      <Text variant="small">{isolateText(formatDoseSchedule(item))}</Text>
-      {item.directions !== '' && <Text variant="small">{isolateText(item.directions)}</Text>}
+    <MedicationListItem medication={item} isFlush {...listItemProps}>
+      <Text variant="small">{formatDoseSchedule(item)}</Text>
+      {item.directions !== '' && <Text variant="small">{item.directions}</Text>}
       <Text variant="small" color="secondary">
-        {joinDetails(formatCourseDates(item), formatDoseAmount(quantity, item.doseUnit))}
+        {joinDetails(formatDoseAmount(quantity, item.doseUnit), formatCourseDates(item))}
       </Text>
       {values.renewedItem && (
         <Text variant="small" color="info">
           {t('editor.renews', { name: values.renewedItem.name })}
         </Text>
       )}
-    </ListItem>
+    </MedicationListItem>
   );
 }

@@ -9,7 +9,7 @@ import { toPakistanDate } from '@/utils/dates';
 import { renderPrescriptionHtml } from '../prescriptionHtml';
 
 /** A header's actions for printing a prescription and sharing it as a PDF. */
-export function PrintButton({ prescription }) {
+export function PrintActions({ prescription }) {
   const { t } = useTranslation('prescriptions');
   const print = usePrintMutation();
   const sharePdf = useSharePdfMutation();

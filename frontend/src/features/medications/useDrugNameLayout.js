@@ -1,0 +1,26 @@
+import { useWindowDimensions } from 'react-native';
+
+import { useTheme } from '@/theme';
+
+const AVERAGE_LETTER_WIDTH = 8.5;
+// Beside a short name, the subtitle still needs this much room.
+const MIN_LETTER_COUNT = 12;
+// The screen's gutters, a card's padding and a row's icon.
+const ROW_INSET = 122;
+const BADGE_WIDTH = 100;
+const CHEVRON_WIDTH = 32;
+
+/**
+ * How a row keeps the longest word of `drug` on one line. Yoga has no min-content width, so the
+ * word's width is estimated.
+ */
+export function useDrugNameLayout(drug) {
+  const { width, fontScale } = useWindowDimensions();
+  const { isLargeText } = useTheme();
+  const letterCount = Math.max(MIN_LETTER_COUNT, ...drug.split(/[\s-]/).map((word) => word.length));
+  const freeWidth = width - ROW_INSET - letterCount * AVERAGE_LETTER_WIDTH * fontScale;
+  return {
+    isStacked: isLargeText || freeWidth < BADGE_WIDTH,
+    needsFullWidth: isLargeText || freeWidth < CHEVRON_WIDTH,
+  };
+}

@@ -3,9 +3,14 @@ const { createDoctor } = require('./professionals');
 const DAY_MS = 86_400_000;
 const PAKISTAN_OFFSET_MS = 5 * 3_600_000;
 
-/** The date in Pakistan, `dayCount` days from today. */
+/** The `date` and `time` that clocks in Pakistan show, `dayCount` days from now. */
+function getPakistanClock(dayCount = 0) {
+  const isoString = new Date(Date.now() + PAKISTAN_OFFSET_MS + dayCount * DAY_MS).toISOString();
+  return { date: isoString.slice(0, 10), time: isoString.slice(11, 16) };
+}
+
 function getDateAhead(dayCount) {
-  return new Date(Date.now() + PAKISTAN_OFFSET_MS + dayCount * DAY_MS).toISOString().slice(0, 10);
+  return getPakistanClock(dayCount).date;
 }
 
 /** Video slots on Mondays at 10:00 and 10:30. */
@@ -104,6 +109,7 @@ module.exports = {
   createLongNamedParticipants,
   createParticipants,
   getDateAhead,
+  getPakistanClock,
   listOpenStarts,
   MONDAY,
   MONDAY_HOURS,

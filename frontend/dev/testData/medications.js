@@ -1,6 +1,5 @@
+const { getPakistanClock } = require('./appointments');
 const { buildItem } = require('./prescriptions');
-
-const PAKISTAN_OFFSET_MS = 5 * 3_600_000;
 
 function getMedicationsPath(patient) {
   return `/patients/${patient.user.patientId}/medications`;
@@ -21,13 +20,13 @@ function moveReminders(patient, medication, times) {
 
 /** Adds a medication whose only daily dose is due in the current minute. */
 async function addDueMedication(patient, overrides) {
-  const pakistanTime = new Date(Date.now() + PAKISTAN_OFFSET_MS).toISOString();
+  const { date, time } = getPakistanClock();
   const medication = await addMedication(patient, {
-    startDate: pakistanTime.slice(0, 10),
+    startDate: date,
     schedule: { type: 'daily', amounts: { noon: 1 } },
     ...overrides,
   });
-  await moveReminders(patient, medication, { noon: pakistanTime.slice(11, 16) });
+  await moveReminders(patient, medication, { noon: time });
   return medication;
 }
 

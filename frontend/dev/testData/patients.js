@@ -1,10 +1,9 @@
-const { bookAppointment } = require('./appointments');
+const { createBookedPatient } = require('./prescriptions');
 const { createDoctor } = require('./professionals');
 
-/** A new patient account and doctor with a confirmed appointment. `details` extends `POST /patients`. */
+/** `createBookedPatient`, with the ids that the record screens take. */
 async function createTreatedPatient(api, details) {
-  const [patient, doctor] = await Promise.all([api.createPatient(details), createDoctor(api)]);
-  const appointment = await bookAppointment(api, patient, doctor);
+  const { patient, doctor, appointment } = await createBookedPatient(api, details);
   return { patient, doctor, patientId: patient.user.patientId, appointmentId: appointment.id };
 }
 

@@ -1,9 +1,8 @@
 /** The OS's permission, schedule and tray, in memory. */
 import { randomUUID } from 'node:crypto';
 
-export const AndroidImportance = { DEFAULT: 5, HIGH: 6, MAX: 7 };
-export const AndroidNotificationVisibility = { PUBLIC: 1, PRIVATE: 2, SECRET: 3 };
-export const SchedulableTriggerInputTypes = { DATE: 'date', TIME_INTERVAL: 'timeInterval' };
+export const AndroidImportance = { HIGH: 6 };
+export const SchedulableTriggerInputTypes = { DATE: 'date' };
 
 const scheduledRequests = new Map();
 const presentedRequests = new Map();

@@ -1,6 +1,6 @@
 export const AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY = 1;
 
-export const storedItems = new Map();
+const storedItems = new Map();
 
 export const getItemAsync = jest.fn(async (key) => storedItems.get(key) ?? null);
 export const setItemAsync = jest.fn(async (key, value) => void storedItems.set(key, value));

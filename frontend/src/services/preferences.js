@@ -30,10 +30,8 @@ function getDefaultPreferences() {
 
 export const usePreferences = create(getDefaultPreferences);
 
-async function applyLanguage() {
-  const { language } = usePreferences.getState();
-  await i18n.changeLanguage(language);
-  await getAdapters().layoutDirection.applyDirection(isRtlLanguage(language));
+function applyLayoutDirection() {
+  return getAdapters().layoutDirection.applyDirection(isRtlLanguage(i18n.language));
 }
 
 /** Reads the stored values without touching the screen, so a background task can call it. */
@@ -46,7 +44,7 @@ export async function loadPreferences() {
 export async function restorePreferences() {
   await loadPreferences();
   getAdapters().appearance.applyTheme(usePreferences.getState().theme);
-  await applyLanguage();
+  await applyLayoutDirection();
 }
 
 export async function updatePreferences(changes) {
@@ -54,5 +52,8 @@ export async function updatePreferences(changes) {
   usePreferences.setState(changes);
   // Stored first, because a change of direction reloads the app.
   await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(usePreferences.getState()));
-  if (changes.language) await applyLanguage();
+  if (changes.language) {
+    await i18n.changeLanguage(changes.language);
+    await applyLayoutDirection();
+  }
 }

@@ -1,3 +1,9 @@
 export { createStyles, ThemeProvider, useTheme } from './ThemeProvider';
-export { CONTROL_HEIGHT, MAX_HEADER_FONT_SCALE, MIN_TOUCH_SIZE, radius, spacing } from './layout';
-export { FONT_ASSETS, getTextStyle } from './typography';
+export { CONTROL_HEIGHT, MIN_TOUCH_SIZE, radius, spacing } from './layout';
+export {
+  FONT_ASSETS,
+  getTextStyle,
+  LEFT_TO_RIGHT_STYLE,
+  MAX_FONT_SCALE,
+  MAX_HEADER_FONT_SCALE,
+} from './typography';

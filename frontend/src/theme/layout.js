@@ -4,5 +4,3 @@ export const radius = { control: 12, card: 16, sheet: 20, hero: 32, pill: 999 };
 
 export const MIN_TOUCH_SIZE = 44;
 export const CONTROL_HEIGHT = 52;
-// A header does not scroll, so it must leave room for the content.
-export const MAX_HEADER_FONT_SCALE = 1.4;

@@ -16,6 +16,13 @@ export const FONT_ASSETS = {
   Poppins_600SemiBold,
 };
 
+export const MAX_FONT_SCALE = 2;
+// A header does not scroll, so it must leave room for the content.
+export const MAX_HEADER_FONT_SCALE = 1.4;
+
+// Android reads `direction`, and iOS reads `writingDirection`.
+export const LEFT_TO_RIGHT_STYLE = { direction: 'ltr', writingDirection: 'ltr' };
+
 function defineVariant(fontFamily, fontSize, lineHeight) {
   const urduFontSize = fontSize + 2;
   return {

@@ -1,12 +1,13 @@
 import { ticks as listTicks, nice } from 'd3-array';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { interpolate } from 'react-native-reanimated';
-import { G, Line, Svg, Text as SvgText } from 'react-native-svg';
+import { Line, Svg } from 'react-native-svg';
 
-import { isolateText } from '@/i18n';
 import { formatNumber } from '@/i18n/format';
-import { getTextStyle, useTheme } from '@/theme';
+import { LEFT_TO_RIGHT_STYLE, useTheme } from '@/theme';
+
+import { ChartLabel } from './ChartLabel';
 
 const TOP_MARGIN = 14;
 const BOTTOM_MARGIN = 26;
@@ -15,20 +16,10 @@ const LABEL_CHARACTER_WIDTH = 7.5;
 const LABEL_GAP = 10;
 const Y_TICK_COUNT = 4;
 
-export function ChartLabel({ text, color = 'secondary', ...position }) {
-  const { colors } = useTheme();
-  const { fontFamily } = getTextStyle('caption', text);
-  return (
-    <SvgText fontFamily={fontFamily} fontSize={12} fill={colors[color]} {...position}>
-      {isolateText(text)}
-    </SvgText>
-  );
-}
-
 /**
  * The value axis and grid of a chart, which runs left to right in both languages.
- * `children({ left, right, bottom, labelY, scaleY })` draws the marks, and `description` is the
- * text alternative.
+ * `buildPlot({ left, right, bottom, labelY, scaleY })` returns `marks`, which are SVG elements, and
+ * `labels`, which are `ChartLabel` props. `description` is the text alternative.
  */
 export function ChartFrame({
   description,
@@ -36,7 +27,7 @@ export function ChartFrame({
   yDomain,
   formatY = formatNumber,
   hasIntegerValues,
-  children,
+  buildPlot,
 }) {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
@@ -50,33 +41,35 @@ export function ChartFrame({
   const left =
     Math.max(1, ...ticks.map((tick) => formatY(tick).length)) * LABEL_CHARACTER_WIDTH + LABEL_GAP;
 
+  function renderPlot() {
+    const { marks, labels } = buildPlot({ left, right, bottom, labelY: height - 11, scaleY });
+    return (
+      <>
+        <Svg width={width} height={height}>
+          {ticks.map(scaleY).map((y) => (
+            <Line key={y} x1={left} x2={right} y1={y} y2={y} stroke={colors.border} />
+          ))}
+          {marks}
+        </Svg>
+        {ticks.map((tick) => (
+          <ChartLabel key={tick} text={formatY(tick)} x={0} y={scaleY(tick)} textAlign="left" />
+        ))}
+        {labels.map((label, index) => (
+          <ChartLabel key={index} {...label} />
+        ))}
+      </>
+    );
+  }
+
   return (
     <View
       accessible
       role="img"
       aria-label={description}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-      style={[styles.frame, { height }]}
+      style={[LEFT_TO_RIGHT_STYLE, { height }]}
     >
-      {width > 0 && (
-        <Svg width={width} height={height}>
-          {ticks.map((tick) => (
-            <G key={tick}>
-              <Line
-                x1={left}
-                x2={right}
-                y1={scaleY(tick)}
-                y2={scaleY(tick)}
-                stroke={colors.border}
-              />
-              <ChartLabel x={0} y={scaleY(tick) + 4} text={formatY(tick)} />
-            </G>
-          ))}
-          {children({ left, right, bottom, labelY: height - 6, scaleY })}
-        </Svg>
-      )}
+      {width > 0 && renderPlot()}
     </View>
   );
 }
-
-const styles = StyleSheet.create({ frame: { overflow: 'hidden', writingDirection: 'ltr' } });

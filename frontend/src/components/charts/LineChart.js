@@ -3,10 +3,12 @@ import { Circle, G, Polygon, Polyline } from 'react-native-svg';
 
 import { useTheme } from '@/theme';
 
-import { ChartFrame, ChartLabel } from './ChartFrame';
+import { ChartFrame } from './ChartFrame';
 
 const MAX_MARKED_POINTS = 24;
 const X_PADDING = 8;
+const LABEL_OFFSET = 14;
+const REFERENCE_LABEL_OFFSET = 9;
 
 function getExtent(values) {
   if (values.length === 0) return [0, 1];
@@ -14,9 +16,9 @@ function getExtent(values) {
   return min === max ? [min - 1, max + 1] : [min, max];
 }
 
-function getTickAnchor(tick, minX, maxX) {
-  if (tick === minX) return 'start';
-  return tick === maxX ? 'end' : 'middle';
+function getTickAlignment(tick, minX, maxX) {
+  if (tick === minX) return 'left';
+  return tick === maxX ? 'right' : 'center';
 }
 
 /**
@@ -34,56 +36,60 @@ export function LineChart({ series, bands = [], xDomain, xTicks, formatX, ...fra
   const [minX, maxX] = xDomain ?? getExtent(points.map((point) => point.x));
   const ticks = xTicks ?? [minX, (minX + maxX) / 2, maxX];
 
-  return (
-    <ChartFrame yDomain={getExtent(points.map((point) => point.y))} {...frameProps}>
-      {({ left, right, bottom, labelY, scaleY }) => {
-        const scaleX = (x) => interpolate(x, [minX, maxX], [left + X_PADDING, right - X_PADDING]);
-        const buildBandOutline = ({ lower, upper }) =>
-          [...lower, ...[...upper].reverse()].map(({ x, y }) => [scaleX(x), scaleY(y)]).join(' ');
-        return (
-          <G>
-            {bands.map((band, index) => (
-              <Polygon
-                key={index}
-                points={buildBandOutline(band)}
-                fill={colors[band.color]}
-                opacity={0.6}
-              />
-            ))}
-            {ticks.map((tick, index) => (
-              <ChartLabel
-                key={index}
-                x={scaleX(tick)}
-                y={labelY}
-                text={formatX(tick)}
-                textAnchor={getTickAnchor(tick, minX, maxX)}
-              />
-            ))}
-            {series.map((entry, index) => (
-              <Series key={index} scaleX={scaleX} scaleY={scaleY} bottom={bottom} {...entry} />
-            ))}
-          </G>
-        );
-      }}
-    </ChartFrame>
-  );
+  function buildPlot({ left, right, bottom, labelY, scaleY }) {
+    const scaleX = (x) => interpolate(x, [minX, maxX], [left + X_PADDING, right - X_PADDING]);
+    const toPosition = ({ x, y }) => [scaleX(x), scaleY(y)];
+    const lines = series
+      .filter((entry) => entry.points.length > 0)
+      .map((entry) => ({ ...entry, positions: entry.points.map(toPosition) }));
+    const marks = (
+      <G>
+        {bands.map(({ lower, upper, color }, index) => (
+          <Polygon
+            key={index}
+            points={[...lower, ...[...upper].reverse()].map(toPosition).join(' ')}
+            fill={colors[color]}
+            opacity={0.6}
+          />
+        ))}
+        {lines.map((line, index) => (
+          <SeriesLine key={index} {...line} />
+        ))}
+      </G>
+    );
+    const tickLabels = ticks.map((tick) => ({
+      text: formatX(tick),
+      x: scaleX(tick),
+      y: labelY,
+      textAlign: getTickAlignment(tick, minX, maxX),
+    }));
+    const lineLabels = lines
+      .filter((line) => line.label)
+      .map((line) => buildLineLabel(line, bottom));
+    return { marks, labels: [...tickLabels, ...lineLabels] };
+  }
+
+  const yDomain = getExtent(points.map((point) => point.y));
+  return <ChartFrame yDomain={yDomain} buildPlot={buildPlot} {...frameProps} />;
 }
 
 /** On the side that the line does not come from, unless the label would cover the x axis. */
 function calculateLabelY(positions, bottom) {
   const [, lastY] = positions.at(-1);
   const [, earlierY] = positions[Math.floor(positions.length * 0.7)];
-  const belowY = lastY + 18;
-  return earlierY < lastY && belowY <= bottom ? belowY : Math.min(earlierY, lastY) - 10;
+  const belowY = lastY + LABEL_OFFSET;
+  return earlierY < lastY && belowY < bottom ? belowY : Math.min(earlierY, lastY) - LABEL_OFFSET;
 }
 
-function Series({ points, color = 'primary', label, isReference, scaleX, scaleY, bottom }) {
+function buildLineLabel({ label, positions, isReference }, bottom) {
+  const [lastX, lastY] = positions.at(-1);
+  const y = isReference ? lastY - REFERENCE_LABEL_OFFSET : calculateLabelY(positions, bottom);
+  return { text: label, x: lastX + X_PADDING, y, textAlign: 'right' };
+}
+
+function SeriesLine({ positions, color = 'primary', isReference }) {
   const { colors } = useTheme();
-  if (points.length === 0) return null;
-  const positions = points.map((point) => [scaleX(point.x), scaleY(point.y)]);
-  const [lastX, lastY] = positions[positions.length - 1];
-  const labelY = isReference ? lastY - 3 : calculateLabelY(positions, bottom);
-  const markedPositions = isReference || points.length > MAX_MARKED_POINTS ? [] : positions;
+  const markedPositions = isReference || positions.length > MAX_MARKED_POINTS ? [] : positions;
   return (
     <G>
       <Polyline
@@ -105,9 +111,6 @@ function Series({ points, color = 'primary', label, isReference, scaleX, scaleY,
           strokeWidth={2}
         />
       ))}
-      {Boolean(label) && (
-        <ChartLabel x={lastX + X_PADDING} y={Math.max(10, labelY)} text={label} textAnchor="end" />
-      )}
     </G>
   );
 }

@@ -1,7 +1,14 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 
-import { createStyles, getTextStyle, spacing, useTheme } from '@/theme';
+import {
+  createStyles,
+  getTextStyle,
+  LEFT_TO_RIGHT_STYLE,
+  MAX_FONT_SCALE,
+  spacing,
+  useTheme,
+} from '@/theme';
 import { hasUrduLetter } from '@/utils/typedInput';
 
 import { Icon } from '../Icon';
@@ -9,8 +16,6 @@ import { useControlStyle } from './useControlStyle';
 
 // Digits have no direction, so an Urdu screen would show `0300 1234567` as `1234567 0300`.
 const LEFT_TO_RIGHT_MODES = ['decimal', 'email', 'numeric', 'tel', 'url'];
-// Android reads `direction`, and iOS reads `writingDirection`.
-const LEFT_TO_RIGHT_STYLE = { direction: 'ltr', writingDirection: 'ltr' };
 
 /** A controlled text box without a label. A form uses `TextField`. */
 export function Input({
@@ -43,7 +48,7 @@ export function Input({
         placeholderTextColor={colors.secondary}
         cursorColor={colors.primary}
         keyboardAppearance={isDark ? 'dark' : 'light'}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         onFocus={() => {
           setIsFocused(true);
           onFocus?.();

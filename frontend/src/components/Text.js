@@ -1,21 +1,26 @@
-import { Children } from 'react';
+import { Children, createContext, use } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 
 import { isolateText } from '@/i18n';
-import { getTextStyle, useTheme } from '@/theme';
+import { getTextStyle, LEFT_TO_RIGHT_STYLE, MAX_FONT_SCALE, useTheme } from '@/theme';
 import { hasUrduLetter } from '@/utils/typedInput';
 
-const MAX_FONT_SCALE = 2;
 // At twice their size, these variants break inside a word.
 const MAX_FONT_SCALE_BY_VARIANT = { display: 1.25, title: 1.5 };
 const ASCII_RUN = /([!-~]+(?: [!-~]+)*)/;
+// The explicit direction keeps React Native from mirroring `textAlign`.
+const RIGHT_ALIGNED_LATIN_STYLE = { ...LEFT_TO_RIGHT_STYLE, textAlign: 'right' };
 
-/** On an Urdu screen, English keeps its own direction and font, also inside an Urdu sentence. */
-function renderMixedScripts(text, variant) {
-  if (!hasUrduLetter(text)) return isolateText(text);
-  const latinFont = { fontFamily: getTextStyle(variant).fontFamily };
-  return text.split(ASCII_RUN).map((run, index) => (
-    <NativeText key={index} style={ASCII_RUN.test(run) && latinFont}>
+/** Lowers the largest font scale of every `Text` inside it. */
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
+
+/** English and Urdu each keep their own direction and font, whatever the screen's language. */
+function renderString(text, variant, isRtl) {
+  if (!hasUrduLetter(text)) return isRtl ? isolateText(text) : text;
+  if (!ASCII_RUN.test(text)) return text;
+  const { fontFamily, fontSize } = getTextStyle(variant);
+  return (isRtl ? text : isolateText(text)).split(ASCII_RUN).map((run, index) => (
+    <NativeText key={index} style={ASCII_RUN.test(run) && { fontFamily, fontSize }}>
       {run}
     </NativeText>
   ));
@@ -37,24 +42,31 @@ export function Text({
   ...props
 }) {
   const { colors, isRtl } = useTheme();
+  const maxFontScale = Math.min(
+    use(MaxFontScaleContext),
+    MAX_FONT_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE,
+  );
   const content = Children.toArray(children)
     .filter((child) => typeof child === 'string')
     .join('');
   const themedStyle = { color: colors[color], writingDirection: isRtl ? 'rtl' : 'ltr' };
+  // A right-to-left paragraph puts its ellipsis on the left, where English text starts.
+  const canTruncateLatin = isRtl && Boolean(props.numberOfLines) && !hasUrduLetter(content);
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         styles.text,
         getTextStyle(variant, content),
         themedStyle,
+        canTruncateLatin && RIGHT_ALIGNED_LATIN_STYLE,
         isCentered && styles.centered,
         fill && styles.fill,
         style,
       ]}
       {...props}
     >
-      {isRtl && typeof children === 'string' ? renderMixedScripts(children, variant) : children}
+      {typeof children === 'string' ? renderString(children, variant, isRtl) : children}
     </NativeText>
   );
 }

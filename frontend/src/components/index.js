@@ -6,6 +6,7 @@ export { BarChart } from './charts/BarChart';
 export { LineChart } from './charts/LineChart';
 export { Chip, ChipGroup } from './Chip';
 export { CountBadge } from './CountBadge';
+export { DetailLine } from './DetailLine';
 export { DetailRow } from './DetailRow';
 export { callEmergencyNumber, EmergencyNotice } from './EmergencyNotice';
 export { ChipGroupField, SegmentedField } from './form/ChoiceField';

@@ -18,6 +18,8 @@ import { i18n, isolateText } from './index';
 const DELETED_USER_NAME = 'Deleted account';
 const RELATIVE_DAY_KEYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 
+export const DETAIL_SEPARATOR = ' · ';
+
 /** `1,500` or `72.5`. */
 export function formatNumber(value, maximumFractionDigits = 2) {
   return value.toLocaleString('en-US', { maximumFractionDigits });
@@ -43,14 +45,18 @@ export function formatWeekday(weekday, length = 'long') {
   return i18n.t(`format.weekdays.${length}.${weekday}`);
 }
 
-/** `11 Jan` or `11 January`. */
+function getDayOfMonth(date) {
+  return Number(date.slice(8, 10));
+}
+
+/** `11 Jan` or `11 January`, with a no-break space. */
 export function formatDayAndMonth(date, length = 'short') {
-  return `${Number(date.slice(8, 10))} ${formatMonth(date, length)}`;
+  return `${getDayOfMonth(date)}\u00a0${formatMonth(date, length)}`;
 }
 
 /** `11 Jan 2027`. */
 export function formatDate(date) {
-  return `${formatDayAndMonth(date)} ${date.slice(0, 4)}`;
+  return `${getDayOfMonth(date)} ${formatMonth(date, 'short')} ${date.slice(0, 4)}`;
 }
 
 /** `Mon 11 Jan` or `Monday 11 January`. */
@@ -108,13 +114,14 @@ export function formatAge({ dob, ageMonths = calculateAge(dob).months }, languag
     : i18n.t('format.monthCount', { count: ageMonths, lng: language });
 }
 
-/** `Dr. Mehwish Anwar`. */
-export function formatDoctorName(name) {
-  return name === DELETED_USER_NAME ? i18n.t('deletedUser') : i18n.t('format.doctorName', { name });
+export function formatUserName({ name, role }) {
+  if (name === DELETED_USER_NAME) return i18n.t('deletedUser');
+  return role === 'doctor' ? i18n.t('format.doctorName', { name }) : name;
 }
 
-export function formatUserName({ name, role }) {
-  return role === 'doctor' ? formatDoctorName(name) : name;
+/** `Dr. Mehwish Anwar`. */
+export function formatDoctorName(name) {
+  return formatUserName({ name, role: 'doctor' });
 }
 
 /** `+923001234567` becomes `0300 1234567`. */
@@ -124,7 +131,7 @@ export function formatPhone(phone) {
 
 /** `Cardiologist · 12 years`. Empty parts are left out. */
 export function joinDetails(...parts) {
-  return parts.filter(Boolean).map(isolateText).join(' · ');
+  return parts.filter(Boolean).map(isolateText).join(DETAIL_SEPARATOR);
 }
 
 /** `Urdu, English`. */

@@ -1,4 +1,4 @@
-import { formatClockTime, formatDate, formatMoney, formatTime } from './format';
+import { formatClockTime, formatDate, formatDoctorName, formatMoney, formatTime } from './format';
 
 test('formats a date with its month name', () => {
   expect(formatDate('2027-01-11')).toBe('11 Jan 2027');
@@ -21,4 +21,8 @@ test.each([
   [2479.5, 'Rs\u00a02,479.50'],
 ])('formats %p rupees as %s', (rupees, expected) => {
   expect(formatMoney(rupees)).toBe(expected);
+});
+
+test('isolates an Urdu name inside an English text', () => {
+  expect(formatDoctorName('مہوش انور')).toBe('Dr. \u2068مہوش انور\u2069');
 });

@@ -9,6 +9,7 @@ import { hasUrduLetter } from '@/utils/typedInput';
 
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const RIGHT_TO_LEFT_ISOLATE = '\u2067';
+const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
 export const DATE_CHANGED_EVENT = 'dateChanged';
@@ -19,11 +20,22 @@ export function isRtlLanguage(language) {
   return language === 'ur';
 }
 
-/** Keeps a name, dose or phone number in its own direction inside right-to-left text. */
+function selectOpeningMark(line) {
+  if (!hasUrduLetter(line)) return LEFT_TO_RIGHT_ISOLATE;
+  return isRtlLanguage(i18n.language) ? RIGHT_TO_LEFT_ISOLATE : FIRST_STRONG_ISOLATE;
+}
+
+/**
+ * Keeps a name, dose or note in its own direction inside text of the other direction. `t` does this
+ * for each value, and `Text` for its whole string.
+ */
 export function isolateText(text) {
-  if (!isRtlLanguage(i18n.language)) return text;
-  const openingMark = hasUrduLetter(text) ? RIGHT_TO_LEFT_ISOLATE : LEFT_TO_RIGHT_ISOLATE;
-  return `${openingMark}${text}${POP_DIRECTIONAL_ISOLATE}`;
+  if (!isRtlLanguage(i18n.language) && !hasUrduLetter(text)) return text;
+  // A line break ends an isolate.
+  return String(text).replace(
+    /.+/g,
+    (line) => `${selectOpeningMark(line)}${line}${POP_DIRECTIONAL_ISOLATE}`,
+  );
 }
 
 /** Each namespace words its own error codes under `errors`. They form one `errors` namespace. */

@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useScrollToTop } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -63,10 +63,13 @@ function HeroContent({ hero, style, children }) {
 /** A screen that opens with `hero` on the brand gradient. Its first child, a card, overlaps it. */
 export function HeroScreen({ onRefresh, ...contentProps }) {
   const contentStyle = { paddingBottom: spacing.lg + useBottomInset() };
+  const scrollViewRef = useRef(null);
+  useScrollToTop(scrollViewRef);
   return (
     <HeroFrame onRefresh={onRefresh}>
       {(scrollProps) => (
         <KeyboardAwareScrollView
+          ref={scrollViewRef}
           bottomOffset={KEYBOARD_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           {...scrollProps}

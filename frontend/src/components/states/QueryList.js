@@ -1,5 +1,6 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { memo } from 'react';
+import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
@@ -58,6 +59,8 @@ export function QueryList({
   const { height } = useWindowDimensions();
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(query.refetch);
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
   const emptyContent = <EmptyState isCompact={isCompact} {...emptyState} />;
 
   async function loadNextPage() {
@@ -69,6 +72,7 @@ export function QueryList({
 
   return (
     <FlashList
+      ref={listRef}
       data={getVisibleData(query)?.items ?? []}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => <MemoizedRow element={renderItem(item, index)} />}

@@ -20,7 +20,7 @@ function enlargeText(fontScale) {
     };
   }
 
-  return [...document.querySelectorAll('[dir="auto"], input, textarea, select')]
+  return [...document.querySelectorAll('[dir="auto"], span, input, textarea, select')]
     .map((element) => [element, buildStyle(element)])
     .map(([element, style]) => element.animate(style, { fill: 'forwards' }));
 }

@@ -20,16 +20,12 @@ function selectTone(name) {
 
 /** Initials on a tint that is always the same for one `name`. Pass the name without a title. */
 export function Avatar({ name, size = 44 }) {
+  const tone = selectTone(name);
   const fontSize = Math.round(size * 0.33);
   const textStyle = { fontSize, lineHeight: Math.round(fontSize * 1.5) };
   return (
-    <TintedCircle tone={selectTone(name)} size={size}>
-      <Text
-        variant="bodyStrong"
-        color={selectTone(name)}
-        allowFontScaling={false}
-        style={textStyle}
-      >
+    <TintedCircle tone={tone} size={size}>
+      <Text variant="bodyStrong" color={tone} allowFontScaling={false} style={textStyle}>
         {getInitials(name)}
       </Text>
     </TintedCircle>

@@ -35,7 +35,7 @@ export function Button({
   style,
   ...props
 }) {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const styles = useStyles();
   const { background, foreground } = BUTTON_VARIANTS[variant];
   const surface = background ? { backgroundColor: colors[background] } : styles.withoutSurface;
@@ -48,7 +48,7 @@ export function Button({
       {...props}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {icon && !isLoading && (
+      {icon && !isLoading && !isLargeText && (
         <Icon icon={icon} color={foreground} size={size === 'small' ? 18 : 20} />
       )}
       <Text variant={size === 'small' ? 'smallStrong' : 'bodyStrong'} color={foreground} isCentered>

@@ -1,6 +1,6 @@
 import { ScrollView } from 'react-native';
 
-import { createStyles, radius, spacing } from '@/theme';
+import { createStyles, MIN_TOUCH_SIZE, radius, spacing } from '@/theme';
 
 import { Icon } from './Icon';
 import { Row } from './Stack';
@@ -89,9 +89,10 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
     flexShrink: 1,
     gap: 6,
-    minWidth: 44,
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: 36,
     paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
     borderRadius: radius.sheet,
     borderWidth: 1,
     borderColor: colors.border,

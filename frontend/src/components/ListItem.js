@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 
-import { createStyles, MIN_TOUCH_SIZE, spacing } from '@/theme';
+import { createStyles, MIN_TOUCH_SIZE, spacing, useTheme } from '@/theme';
 
 import { Icon } from './Icon';
 import { IconCircle } from './IconCircle';
@@ -12,7 +12,7 @@ import { Touchable } from './Touchable';
 /**
  * A row: an `icon` (or any `leading` element), a title, a subtitle and a `trailing` element, which
  * is a chevron by default when the row is pressable. `isFlush` removes its vertical padding, for
- * use inside a `Card`.
+ * use inside a `Card`. Large text takes the width of the `icon`.
  */
 export function ListItem({
   title,
@@ -26,6 +26,7 @@ export function ListItem({
   children,
   ...props
 }) {
+  const { isLargeText } = useTheme();
   const styles = useStyles();
   const Container = onPress ? Touchable : View;
   return (
@@ -34,8 +35,8 @@ export function ListItem({
       style={[styles.row, !isFlush && styles.padded]}
       {...props}
     >
-      {icon ? <IconCircle icon={icon} tone={tone} /> : leading}
-      <Stack gap="none" fill style={styles.texts}>
+      {icon ? !isLargeText && <IconCircle icon={icon} tone={tone} /> : leading}
+      <Stack gap="none" fill style={leading ? styles.textsAfterLeading : styles.texts}>
         <Text variant="bodyStrong">{title}</Text>
         {Boolean(subtitle) && (
           <Text variant="small" color="secondary">
@@ -60,6 +61,7 @@ const useStyles = createStyles(({ isLargeText }) => ({
     minHeight: MIN_TOUCH_SIZE,
   },
   // A wide trailing element then moves below the text, and a chevron or a switch stays beside it.
-  texts: { minWidth: isLargeText ? '52%' : 0 },
+  texts: { minWidth: isLargeText ? '70%' : 0 },
+  textsAfterLeading: { minWidth: isLargeText ? '52%' : 0 },
   padded: { paddingVertical: spacing.md },
 }));

@@ -9,11 +9,12 @@ import { Touchable } from './Touchable';
 export function SegmentedControl({ label, options, value, onChange }) {
   const { isLargeText } = useTheme();
   const styles = useStyles();
+  const hasSelection = options.some((option) => option.value === value);
   return (
     <Row
       role="radiogroup"
       aria-label={label}
-      gap="none"
+      gap={hasSelection ? 'none' : 'xs'}
       align="stretch"
       wrap={isLargeText}
       style={styles.track}
@@ -28,7 +29,11 @@ export function SegmentedControl({ label, options, value, onChange }) {
             aria-checked={isSelected}
             hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[
+              styles.segment,
+              !hasSelection && styles.raisedSegment,
+              isSelected && styles.selectedSegment,
+            ]}
           >
             {option.icon && <Icon icon={option.icon} size={18} color={color} />}
             <Text variant="smallStrong" color={color} isCentered>
@@ -52,8 +57,10 @@ const useStyles = createStyles(({ colors, isLargeText }) => ({
     justifyContent: 'center',
     gap: 6,
     minHeight: 38,
-    paddingHorizontal: spacing.xs,
+    padding: spacing.xs,
     borderRadius: radius.control - 3,
   },
+  // Without it, a control with no selection looks like a line of text.
+  raisedSegment: { backgroundColor: colors.card },
   selectedSegment: { backgroundColor: colors.primary },
 }));

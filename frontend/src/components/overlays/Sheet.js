@@ -101,6 +101,9 @@ function SheetPanel({ isOpen, onClose, title, footer, children }) {
   const dragDistance = useSharedValue(0);
   const scrollViewRef = useRef(null);
   useRevealFocusedInput(scrollViewRef);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const hasOverflow = contentHeight > viewportHeight + spacing.lg;
 
   useEffect(() => {
     openProgress.set(withTiming(isOpen ? 1 : 0, SLIDE_TIMING));
@@ -149,11 +152,13 @@ function SheetPanel({ isOpen, onClose, title, footer, children }) {
           ref={scrollViewRef}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
+          onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+          onContentSizeChange={(_, nextHeight) => setContentHeight(nextHeight)}
         >
           <Stack style={styles.section}>{children}</Stack>
         </ScrollView>
         {Boolean(footer) && (
-          <Stack gap="sm" style={styles.section}>
+          <Stack gap="sm" style={[styles.section, hasOverflow && styles.dividedFooter]}>
             {footer}
           </Stack>
         )}
@@ -174,4 +179,5 @@ const useStyles = createStyles(({ colors }) => ({
   },
   header: { padding: spacing.lg, paddingBottom: spacing.xs },
   section: { padding: spacing.lg, paddingTop: spacing.sm },
+  dividedFooter: { paddingTop: spacing.md, borderTopWidth: 1, borderColor: colors.border },
 }));

@@ -1,10 +1,12 @@
-import { useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
-import { createStyles, spacing } from '@/theme';
+import { createStyles, MAX_HEADER_FONT_SCALE, spacing } from '@/theme';
 
 import { Stack } from '../Stack';
+import { MaxFontScaleContext } from '../Text';
 import { ScreenBanners } from './ScreenBanners';
 import { ScreenHeader } from './ScreenHeader';
 import { useBottomInset } from './useBottomInset';
@@ -33,6 +35,9 @@ export function Screen({
   const styles = useStyles();
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
+  const defaultScrollRef = useRef(null);
+  const scrollViewRef = scrollRef ?? defaultScrollRef;
+  useScrollToTop(scrollViewRef);
   const [footerHeight, setFooterHeight] = useState(0);
   const { height: windowHeight } = useWindowDimensions();
   const isFooterSticky = footerHeight <= windowHeight * MAX_STICKY_FOOTER_HEIGHT_RATIO;
@@ -40,11 +45,13 @@ export function Screen({
 
   return (
     <View style={styles.screen}>
-      <ScreenHeader {...headerProps} />
-      <ScreenBanners style={styles.banner} offlineMessage={offlineMessage} />
+      <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
+        <ScreenHeader {...headerProps} />
+        <ScreenBanners style={styles.banner} offlineMessage={offlineMessage} />
+      </MaxFontScaleContext>
       {isScrollable ? (
         <KeyboardAwareScrollView
-          ref={scrollRef}
+          ref={scrollViewRef}
           bottomOffset={(isFooterSticky ? footerHeight : 0) + spacing.xxl}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}

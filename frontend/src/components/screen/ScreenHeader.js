@@ -6,8 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles, MAX_HEADER_FONT_SCALE, spacing, useTheme } from '@/theme';
+import { createStyles, spacing, useTheme } from '@/theme';
 
+import { DetailLine } from '../DetailLine';
 import { IconButton } from '../IconButton';
 import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
@@ -34,24 +35,10 @@ export function ScreenHeader({ title, subtitle, leading, action, onBack }) {
         )}
         {leading}
         <Stack gap="none" fill>
-          <Text
-            role="heading"
-            variant={isTabScreen ? 'title' : 'heading'}
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-          >
+          <Text role="heading" variant={isTabScreen ? 'title' : 'heading'} numberOfLines={2}>
             {title}
           </Text>
-          {Boolean(subtitle) && (
-            <Text
-              variant="small"
-              color="secondary"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-            >
-              {subtitle}
-            </Text>
-          )}
+          {Boolean(subtitle) && <DetailLine text={subtitle} variant="small" color="secondary" />}
         </Stack>
         {Boolean(action) && <Row style={styles.action}>{action}</Row>}
       </Row>

@@ -1,9 +1,27 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import { Component } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { i18n } from '@/i18n';
+import { createStyles, spacing } from '@/theme';
 
 import { EmptyState } from './EmptyState';
+
+function CrashScreen({ onRetry }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.screen}>
+      <EmptyState
+        icon={CloudAlert}
+        tone="danger"
+        title={t('states.crashed')}
+        message={t('states.crashedMessage')}
+        action={{ label: t('actions.retry'), onPress: onRetry }}
+      />
+    </View>
+  );
+}
 
 /** Replaces a screen that threw while rendering with a way to start again. */
 export class ErrorBoundary extends Component {
@@ -15,17 +33,10 @@ export class ErrorBoundary extends Component {
 
   render() {
     if (!this.state.hasError) return this.props.children;
-    return (
-      <EmptyState
-        icon={CloudAlert}
-        tone="danger"
-        title={i18n.t('states.crashed')}
-        message={i18n.t('states.crashedMessage')}
-        action={{
-          label: i18n.t('actions.retry'),
-          onPress: () => this.setState({ hasError: false }),
-        }}
-      />
-    );
+    return <CrashScreen onRetry={() => this.setState({ hasError: false })} />;
   }
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, padding: spacing.lg, backgroundColor: colors.page },
+}));

@@ -21,6 +21,10 @@
         display: flex;
         height: 100%;
       }
+      /* A phone's multiline input grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
       * {
         scrollbar-width: none;
       }

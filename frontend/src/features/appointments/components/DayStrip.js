@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { Text } from '@/components';
-import { useRevealSelectedItem } from '@/components/useRevealSelectedItem';
+import { Text, useRevealSelectedItem } from '@/components';
 import { formatDateWithWeekday, formatWeekday, joinList } from '@/i18n/format';
 import { createStyles, spacing } from '@/theme';
 import { getToday, getWeekday } from '@/utils/dates';

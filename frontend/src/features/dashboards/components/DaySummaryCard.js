@@ -1,28 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Card, ProgressSteps, Row, Text, Touchable } from '@/components';
+import { Card, ProgressSteps, Row } from '@/components';
 import { useAppointmentsQuery } from '@/features/appointments/api/appointmentQueries';
+import { Statistic } from '@/features/doctors/components/Statistic';
 import { useEarningsQuery } from '@/features/earnings/api/earningsQueries';
 import { PAISA_PER_RUPEE } from '@/features/earnings/formatEarnings';
 import { formatMoney } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
-import { MIN_TOUCH_SIZE } from '@/theme';
 
 const UNKNOWN_VALUE = '–';
 
-function Statistic({ value, label, routeName, params }) {
+function StatisticLink({ value = UNKNOWN_VALUE, label, routeName, params }) {
   const navigation = useNavigation();
   return (
-    <Touchable onPress={() => navigation.navigate(routeName, params)} style={styles.statistic}>
-      <Text variant="heading" isCentered>
-        {value ?? UNKNOWN_VALUE}
-      </Text>
-      <Text variant="caption" color="secondary" isCentered>
-        {label}
-      </Text>
-    </Touchable>
+    <Statistic
+      variant="heading"
+      value={value}
+      label={label}
+      onPress={() => navigation.navigate(routeName, params)}
+    />
   );
 }
 
@@ -37,19 +34,19 @@ export function DaySummaryCard({ todaysAppointments }) {
 
   return (
     <Card>
-      <Row gap="sm" align="flex-end" wrap>
-        <Statistic
+      <Row gap="sm" align="stretch" wrap>
+        <StatisticLink
           value={totalCount && t('doctor.progress', { done: closedCount, total: totalCount })}
           label={t(totalCount ? 'doctor.visitsDone' : 'doctor.visitsToday')}
           routeName={ROUTES.DOCTOR_APPOINTMENTS}
         />
-        <Statistic
+        <StatisticLink
           value={requestCount}
           label={t('doctor.homeRequests', { count: requestCount ?? 0 })}
           routeName={ROUTES.DOCTOR_APPOINTMENTS}
           params={{ scope: 'upcoming' }}
         />
-        <Statistic
+        <StatisticLink
           value={earnings && formatMoney(Math.floor(earnings.netPaisa / PAISA_PER_RUPEE))}
           label={t('doctor.thisMonth')}
           routeName={ROUTES.EARNINGS}
@@ -65,5 +62,3 @@ export function DaySummaryCard({ todaysAppointments }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ statistic: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE } });

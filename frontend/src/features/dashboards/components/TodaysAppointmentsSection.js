@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard, ListItem, Row, SectionHeader, Text } from '@/components';
+import { getDisplayStatus } from '@/features/appointments/appointmentRules';
 import { AppointmentStatusBadge } from '@/features/appointments/components/AppointmentStatusBadge';
 import { MODE_ICONS, MODE_TONES } from '@/features/doctors/labels';
+import { useNow } from '@/hooks/useNow';
 import { formatTime, joinDetails } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
 
@@ -11,6 +13,7 @@ function AppointmentRow({ appointment }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, patient, mode, start } = appointment;
+  const status = getDisplayStatus(appointment, useNow());
   return (
     <ListItem
       icon={MODE_ICONS[mode]}
@@ -22,7 +25,7 @@ function AppointmentRow({ appointment }) {
         <Text variant="small" color="secondary">
           {joinDetails(formatTime(start), t(`modes.${mode}`))}
         </Text>
-        <AppointmentStatusBadge appointment={appointment} />
+        {status !== 'confirmed' && <AppointmentStatusBadge appointment={appointment} />}
       </Row>
     </ListItem>
   );

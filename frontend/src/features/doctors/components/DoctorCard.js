@@ -10,7 +10,7 @@ import { RatingLabel } from '@/features/ratings/components/RatingLabel';
 import { formatSlotStart } from '@/features/schedules/formatSchedule';
 import { formatDoctorName, formatMoney, joinDetails } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
-import { spacing } from '@/theme';
+import { spacing, useTheme } from '@/theme';
 
 import { formatCity, formatSpecialist, MODE_ICONS } from '../labels';
 import { isHomeVisitOffer, listSlotModes } from '../visitModes';
@@ -22,6 +22,7 @@ import { isHomeVisitOffer, listSlotModes } from '../visitModes';
 export function DoctorCard({ doctor, mode, nextSlot, homeVisit }) {
   const { t } = useTranslation('doctors');
   const navigation = useNavigation();
+  const { isLargeText } = useTheme();
   const isHomeVisit = isHomeVisitOffer(doctor, mode);
   const isInPerson = isHomeVisit || mode === 'clinic';
   const experience =
@@ -35,7 +36,7 @@ export function DoctorCard({ doctor, mode, nextSlot, homeVisit }) {
         }
       >
         <Row>
-          <Avatar name={doctor.name} size={56} />
+          {!isLargeText && <Avatar name={doctor.name} size={56} />}
           <Stack gap="none" fill>
             <Row gap="xs">
               <Text variant="bodyStrong">{formatDoctorName(doctor.name)}</Text>

@@ -1,10 +1,10 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Avatar, Badge, Card, Divider, Row, Stack, Text } from '@/components';
 import { formatDoctorName } from '@/i18n/format';
 
+import { Statistic } from './Statistic';
 import { formatCity, formatSpecialist } from '../labels';
 
 export function DoctorSummaryCard({ doctor }) {
@@ -28,7 +28,7 @@ export function DoctorSummaryCard({ doctor }) {
         />
       </Stack>
       <Divider />
-      <Row gap="sm" align="flex-end" wrap>
+      <Row gap="sm" align="stretch" wrap>
         <Statistic
           label={t('profile.experience')}
           value={t('common:format.years', { count: doctor.experienceYears })}
@@ -42,18 +42,3 @@ export function DoctorSummaryCard({ doctor }) {
     </Card>
   );
 }
-
-function Statistic({ label, value }) {
-  return (
-    <Stack accessible gap="none" style={styles.statistic}>
-      <Text variant="bodyStrong" isCentered>
-        {value}
-      </Text>
-      <Text variant="caption" color="secondary" isCentered>
-        {label}
-      </Text>
-    </Stack>
-  );
-}
-
-const styles = StyleSheet.create({ statistic: { flexGrow: 1, minWidth: '28%' } });

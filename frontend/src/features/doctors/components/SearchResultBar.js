@@ -4,12 +4,11 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Star from 'lucide-react-native/icons/star';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Icon, ListItem, LiveText, Row, Sheet, Stack, Text, Touchable } from '@/components';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { i18n } from '@/i18n';
-import { MIN_TOUCH_SIZE, spacing } from '@/theme';
+import { createStyles, MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 import { formatCity } from '../labels';
 
@@ -29,6 +28,7 @@ function formatResultCount({ items, totalCount }, hasNextPage, city) {
 
 export function SearchResultBar({ search, city, sort, onSortChange }) {
   const { t } = useTranslation('doctors');
+  const styles = useStyles();
   const sheet = useDisclosure();
   const sortLabel = t(`sort.${sort}`);
 
@@ -38,18 +38,20 @@ export function SearchResultBar({ search, city, sort, onSortChange }) {
   }
 
   return (
-    <Row style={styles.bar}>
-      <LiveText variant="small" color="secondary" fill>
-        {search.data ? formatResultCount(search.data, search.hasNextPage, city) : ''}
-      </LiveText>
-      <Touchable aria-label={`${t('sort.title')}, ${sortLabel}`} onPress={() => sheet.open()}>
-        <Row gap="xs" style={styles.sortButton}>
-          <Text variant="smallStrong" color="primary">
-            {sortLabel}
-          </Text>
-          <Icon icon={ChevronDown} size={18} color="primary" />
-        </Row>
-      </Touchable>
+    <>
+      <Row gap="xs" justify="space-between" wrap style={styles.bar}>
+        <LiveText variant="small" color="secondary">
+          {search.data ? formatResultCount(search.data, search.hasNextPage, city) : ''}
+        </LiveText>
+        <Touchable aria-label={`${t('sort.title')}, ${sortLabel}`} onPress={() => sheet.open()}>
+          <Row gap="xs" style={styles.sortButton}>
+            <Text variant="smallStrong" color="primary">
+              {sortLabel}
+            </Text>
+            <Icon icon={ChevronDown} size={18} color="primary" />
+          </Row>
+        </Touchable>
+      </Row>
       <Sheet title={t('sort.title')} isOpen={sheet.isOpen} onClose={sheet.close}>
         <Stack gap="none" role="radiogroup" aria-label={t('sort.title')}>
           {Object.entries(SORT_ICONS).map(([value, icon]) => (
@@ -66,11 +68,11 @@ export function SearchResultBar({ search, city, sort, onSortChange }) {
           ))}
         </Stack>
       </Sheet>
-    </Row>
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  bar: { marginVertical: -spacing.md },
+const useStyles = createStyles(({ isLargeText }) => ({
+  bar: { marginVertical: isLargeText ? -spacing.xs : -spacing.md },
   sortButton: { minHeight: MIN_TOUCH_SIZE },
-});
+}));

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ChipGroup, Field, Notice, Sheet, Text } from '@/components';
+import { Avatar, Button, ChipGroup, Field, ListItem, Notice, Sheet } from '@/components';
 import { formatAppointmentTime } from '@/features/appointments/formatAppointment';
 import { useNow } from '@/hooks/useNow';
-import { formatMoney, formatTime, joinDetails } from '@/i18n/format';
+import { formatMoney, formatTime } from '@/i18n/format';
 import { getErrorMessage } from '@/services/apiError';
 import { showToast } from '@/services/toasts';
 
@@ -37,9 +37,12 @@ export function AcceptSheet({ appointment, isOpen, onClose }) {
   );
   return (
     <Sheet title={t('accept.title')} isOpen={isOpen} onClose={onClose} footer={footer}>
-      <Text variant="small" color="secondary">
-        {joinDetails(appointment.patient.name, formatAppointmentTime(appointment))}
-      </Text>
+      <ListItem
+        isFlush
+        leading={<Avatar name={appointment.patient.name} />}
+        title={appointment.patient.name}
+        subtitle={formatAppointmentTime(appointment)}
+      />
       <Field label={t('accept.arrival')} hint={arrivalTimes.length === 0 && t('accept.noTimeLeft')}>
         <ChipGroup
           label={t('accept.arrival')}

@@ -28,11 +28,11 @@ export function SubscriptionCard({ subscription, onRequestHomeVisit }) {
           title={subscription.planName}
         />
         {subscription.status === 'active' && (
-          <Stack gap="none">
+          <Stack gap="sm">
             {subscription.includesHomeVisit && (
               <Button icon={HousePlus} label={t('requestHomeVisit')} onPress={onRequestHomeVisit} />
             )}
-            <Button variant="plain" size="small" label={t('cancel.confirm')} onPress={sheet.open} />
+            <Button variant="neutral" label={t('cancel.confirm')} onPress={sheet.open} />
           </Stack>
         )}
       </Card>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Crown from 'lucide-react-native/icons/crown';
 import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
@@ -34,6 +35,7 @@ import { calculateNewEnd, calculateSavingPercent, hasHomeVisitPlan } from '../pl
 
 function PlanOptions({ plans, selectedPlan, onSelect }) {
   const { t } = useTranslation('subscriptions');
+  const navigation = useNavigation();
   if (plans.length === 0) {
     return (
       <Card>
@@ -43,6 +45,10 @@ function PlanOptions({ plans, selectedPlan, onSelect }) {
           tone="accent"
           title={t('emptyTitle')}
           message={t('emptyMessage')}
+          action={{
+            label: t('doctors:search.title'),
+            onPress: () => navigation.replace(ROUTES.DOCTOR_SEARCH),
+          }}
         />
       </Card>
     );

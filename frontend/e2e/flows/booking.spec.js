@@ -238,7 +238,7 @@ test('a phone in another zone also shows its own time', async ({ api, openApp })
 
   await openScreen(page, 'AppointmentDetail', { appointmentId: id });
 
-  await expect(page.getByText(/Your time: Mon \d+ \w+, 9:00\sam/)).toBeVisible();
+  await expect(page.getByText(/Your time: Mon \d+\s\w+, 9:00\sam/)).toBeVisible();
 });
 
 test('opens a listed visit while offline', async ({ api, openApp }) => {

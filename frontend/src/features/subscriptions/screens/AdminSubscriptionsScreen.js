@@ -1,8 +1,9 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Crown from 'lucide-react-native/icons/crown';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Card, QueryList, Screen, SegmentedControl } from '@/components';
+import { Avatar, Card, Icon, QueryList, Screen, SegmentedControl } from '@/components';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { ROUTES } from '@/navigation/routes';
 
@@ -43,13 +44,14 @@ export function AdminSubscriptionsScreen({ navigation }) {
               leading={<Avatar name={subscription.userName} />}
               title={subscription.userName}
               subtitle={subscription.planName}
+              trailing={<Icon icon={ChevronRight} color="secondary" isDirectional />}
             />
           </Card>
         )}
         emptyState={{
           icon: Crown,
           tone: 'accent',
-          title: t('manage.emptyTitle'),
+          title: t(`manage.emptyTitles.${status}`),
           message: t('manage.emptyMessage'),
           action: {
             label: t('manage.openPlans'),

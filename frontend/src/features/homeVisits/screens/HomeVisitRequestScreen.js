@@ -16,7 +16,12 @@ export function HomeVisitRequestScreen({ navigation, route }) {
     onPress: () => navigation.replace(...getHomeVisitRoute(initialValues)),
   };
   return (
-    <QueryScreen query={doctorQuery} title={t('title')} skeleton={<SkeletonForm />}>
+    <QueryScreen
+      query={doctorQuery}
+      title={t('title')}
+      offlineMessage={t('appointments:booking.offline')}
+      skeleton={<SkeletonForm />}
+    >
       {(doctor) =>
         doctor.modes.includes('home') ? (
           <HomeVisitRequestForm doctor={doctor} initialValues={initialValues} />

@@ -3,6 +3,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import Trash from 'lucide-react-native/icons/trash';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import {
   Card,
@@ -15,17 +16,19 @@ import {
 } from '@/components';
 import { listModeOptions } from '@/features/doctors/labels';
 import { SLOT_MODES } from '@/features/doctors/visitModes';
-import { useTheme } from '@/theme';
 
 import { formatPeriod } from '../formatSchedule';
 import { countSlots, isOvernight } from '../weeklyHours';
 
 const DURATION_OPTIONS = [10, 15, 20, 30, 45, 60].map((value) => ({ value, label: String(value) }));
+// Below this window width, at a font scale of 1, a time does not fit in half a row.
+const MIN_TWO_COLUMN_WIDTH = 360;
 
 export function PeriodFields({ form, index, onRemove }) {
   const { t } = useTranslation('schedules');
-  const { isLargeText } = useTheme();
-  const TimeFields = isLargeText ? Stack : Row;
+  const { width, fontScale } = useWindowDimensions();
+  const hasTwoColumns = width / fontScale >= MIN_TWO_COLUMN_WIDTH;
+  const TimeFields = hasTwoColumns ? Row : Stack;
   const period = useWatch({ control: form.control, name: `periods.${index}` });
   const bindField = (name) => ({
     form,
@@ -52,8 +55,8 @@ export function PeriodFields({ form, index, onRemove }) {
         }
       />
       <TimeFields gap="sm" align="stretch">
-        <DateTimeField {...bindField('startTime')} mode="time" fill={!isLargeText} />
-        <DateTimeField {...bindField('endTime')} mode="time" fill={!isLargeText} />
+        <DateTimeField {...bindField('startTime')} mode="time" fill={hasTwoColumns} />
+        <DateTimeField {...bindField('endTime')} mode="time" fill={hasTwoColumns} />
       </TimeFields>
       <ChipGroupField {...bindField('modes')} options={listModeOptions(SLOT_MODES)} />
       <ChipGroupField {...bindField('durationMin')} options={DURATION_OPTIONS} />

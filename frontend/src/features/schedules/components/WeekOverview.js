@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Icon, ListCard, ListItem, Notice, Row, Text } from '@/components';
 import { useOwnDoctorProfileQuery } from '@/features/doctors/api/doctorQueries';
 import { MODE_ICONS, MODE_TONES } from '@/features/doctors/labels';
 import { formatWeekday, joinDetails, joinList } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
+import { spacing } from '@/theme';
 
 import { formatPeriod } from '../formatSchedule';
 import { listPeriods, WEEKDAYS_FROM_MONDAY } from '../weeklyHours';
@@ -37,7 +39,7 @@ function WeekdayRow({ weekday, periods }) {
       onPress={() => navigation.navigate(ROUTES.WEEKLY_HOURS_EDITOR, { weekday })}
     >
       {periods.map((period, index) => (
-        <Row key={index} gap="sm">
+        <Row key={index} gap="sm" style={styles.period}>
           <Row
             role="img"
             aria-label={joinList(period.modes.map((mode) => t(`common:modes.${mode}`)))}
@@ -77,3 +79,5 @@ function UnofferedModeNotice({ weeklyHours }) {
     />
   );
 }
+
+const styles = StyleSheet.create({ period: { marginTop: spacing.xs } });

@@ -128,7 +128,11 @@ export function PlansScreen({ navigation, route }) {
   const { t } = useTranslation('subscriptions');
   const plansQuery = usePlansQuery();
   return (
-    <QueryScreen query={useSubscriptionsQuery()} title={t('title')}>
+    <QueryScreen
+      query={useSubscriptionsQuery()}
+      title={t('title')}
+      offlineMessage={t('payments:checkout.offline')}
+    >
       {({ items }) => (
         <PlanPurchase
           plansQuery={plansQuery}

@@ -24,8 +24,8 @@ beforeEach(async () => {
 });
 
 async function selectMondaySlot(time) {
-  const day = new RegExp(`^${formatDateWithWeekday(MONDAY, 'long')}`);
-  await chooseRadio(day);
+  const dayPattern = formatDateWithWeekday(MONDAY, 'long').replace(/\s/g, '\\s');
+  await chooseRadio(new RegExp(`^${dayPattern}`));
   await chooseRadio(time);
 }
 

@@ -73,5 +73,5 @@ export function DayStrip({ days, value, onChange }) {
 const useStyles = createStyles(({ isLargeText }) => ({
   strip: { marginHorizontal: -spacing.lg },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  tile: { minWidth: isLargeText ? 120 : 70, paddingHorizontal: spacing.xs },
+  tile: { minWidth: isLargeText ? 132 : 76, paddingHorizontal: spacing.xs },
 }));

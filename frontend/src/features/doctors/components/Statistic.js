@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Text, Touchable } from '@/components';
+import { MIN_TOUCH_SIZE } from '@/theme';
 
 /** A value above its label, for a `Row` with `align="stretch"`. */
 export function Statistic({ value, label, variant = 'bodyStrong', onPress }) {
@@ -18,7 +19,7 @@ export function Statistic({ value, label, variant = 'bodyStrong', onPress }) {
 }
 
 const styles = StyleSheet.create({
-  statistic: { flexGrow: 1, minWidth: '25%' },
+  statistic: { flexGrow: 1, minWidth: '25%', minHeight: MIN_TOUCH_SIZE },
   // A line of digits is less tall than the Urdu line beside it.
   value: { marginVertical: 'auto' },
 });

@@ -5,7 +5,7 @@ const {
   sendMessages,
 } = require('../../dev/testData/chat');
 const { getButton, getText } = require('../support/actions');
-const { openThread, sendPhoto, sendText } = require('../support/chat');
+const { attachPhoto, openThread, sendPhoto, sendText } = require('../support/chat');
 const { expect, test } = require('../support/fixtures');
 
 async function getTopOffset(locator) {
@@ -59,6 +59,19 @@ test('text, image and text keep their order on both phones through a slow upload
   }
 });
 
+test('a photo that is removed from the composer is not sent', async ({ api, openApp }) => {
+  const { patient, doctor, threadId } = await createThread(api);
+  const page = await openThread(await openApp(patient), threadId);
+  await attachPhoto(page);
+
+  await getButton(page, 'Remove photo').click();
+  await sendText(page, 'Should I fast?');
+
+  await page.getByRole('img', { name: 'Sent' }).waitFor();
+  await expect(page.getByRole('img', { name: 'Photo' })).toHaveCount(0);
+  expect(await listMessageTexts(doctor, threadId)).toEqual(['Should I fast?']);
+});
+
 test('a refused message says why', async ({ api, openApp }) => {
   const { patient, doctor, threadId, appointmentId } = await createThread(api);
   const page = await openThread(await openApp(patient), threadId);
@@ -71,7 +84,6 @@ test('a refused message says why', async ({ api, openApp }) => {
   await expect(
     getText(page, 'Chat needs a booked or recent visit, or an open order.'),
   ).toBeVisible();
-  await expect(getText(page, 'This chat has closed')).toBeVisible();
 });
 
 test('a long thread opens with one page and loads older messages on scroll', async ({

@@ -1,7 +1,7 @@
 const { sendMessages } = require('../../dev/testData/chat');
 const { createLongNamedPrescription } = require('../../dev/testData/longNamedPrescription');
 const { getButton, getText, openTab } = require('../support/actions');
-const { openThread, sendText } = require('../support/chat');
+const { attachPhoto, openThread, sendText } = require('../support/chat');
 const { test } = require('../support/fixtures');
 const { captureScreen } = require('../support/screenshots');
 
@@ -12,6 +12,8 @@ test('chat list and a thread with a photo', async ({ api, openApp }) => {
   await page.getByRole('button', { name: /^Sana Tariq, You/ }).click();
   await getButton(page, 'Open photo').waitFor();
   await captureScreen(page, 'chat-thread');
+  await attachPhoto(page);
+  await captureScreen(page, 'chat-thread-attachment');
 });
 
 test('empty, queued and refused messages', async ({ api, openApp }) => {

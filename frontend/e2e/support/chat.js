@@ -13,13 +13,19 @@ async function sendText(page, text) {
   await getButton(page, 'Send').click();
 }
 
-async function sendPhoto(page) {
+async function attachPhoto(page) {
   await attachFile(page, {
-    buttonName: 'Send a photo',
+    buttonName: 'Add a photo',
     source: 'Choose a photo',
     file: SAMPLE_IMAGE,
   });
+  await getButton(page, 'Remove photo').waitFor();
+}
+
+async function sendPhoto(page) {
+  await attachPhoto(page);
+  await getButton(page, 'Send').click();
   await page.getByRole('img', { name: 'Photo' }).waitFor();
 }
 
-module.exports = { openThread, sendPhoto, sendText };
+module.exports = { attachPhoto, openThread, sendPhoto, sendText };

@@ -23,11 +23,13 @@ async function loadMessages() {
   return (await encryptedStorage.getItem(STORAGE_KEY).catch(noop)) ?? [];
 }
 
+export function reportStorageFailure() {
+  showToast(i18n.t('chat:storageFailed'), 'danger');
+}
+
 function storeMessages(messages) {
   useQueueStore.setState({ messages });
-  encryptedStorage
-    .setItem(STORAGE_KEY, messages)
-    .catch(() => showToast(i18n.t('chat:storageFailed'), 'danger'));
+  encryptedStorage.setItem(STORAGE_KEY, messages).catch(reportStorageFailure);
 }
 
 function stopSendQueue() {

@@ -1,61 +1,48 @@
-import Camera from 'lucide-react-native/icons/camera';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import { memo } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { IconButton, Input, Row, Stack, Text } from '@/components';
-import { FilePicker } from '@/features/files/components/FilePicker';
-import { useDisclosure } from '@/hooks/useDisclosure';
+import { FieldError, IconButton, Input, Row, Stack } from '@/components';
 import { formatNumber } from '@/i18n/format';
-import { showToast } from '@/services/toasts';
-import { MIN_TOUCH_SIZE } from '@/theme';
+import { getTextStyle, MIN_TOUCH_SIZE } from '@/theme';
 
-import { enqueueImage, enqueueText } from '../outgoingMessages';
+import { AddPhotoButton, AttachedPhoto } from './PhotoAttachment';
+import { enqueueImage, enqueueText, reportStorageFailure } from '../outgoingMessages';
 import { useDraft } from '../useDraft';
 
 const MAX_MESSAGE_CHARACTERS = 4000;
-const LINE_HEIGHT = 22;
 const INPUT_PADDING = 10;
-
-const PhotoButton = memo(function PhotoButton({ threadId, onSend }) {
-  const { t } = useTranslation('chat');
-  const picker = useDisclosure();
-
-  function sendImage(pickedFile) {
-    enqueueImage(threadId, pickedFile).then(onSend, () => showToast(t('storageFailed'), 'danger'));
-  }
-
-  return (
-    <>
-      <IconButton icon={Camera} label={t('sendPhoto')} onPress={picker.open} />
-      <FilePicker isOpen={picker.isOpen} onClose={picker.close} onPick={sendImage} isImageOnly />
-    </>
-  );
-});
+const TOO_LONG_ERROR = {
+  message: {
+    key: 'common:validation.maxLength',
+    values: { max: formatNumber(MAX_MESSAGE_CHARACTERS) },
+  },
+};
 
 export function Composer({ threadId, onSend }) {
   const { t } = useTranslation('chat');
   const [draft, setDraft] = useDraft(threadId);
+  const [photo, setPhoto] = useState(null);
   const { fontScale } = useWindowDimensions();
-  const singleLineStyle = { height: LINE_HEIGHT * fontScale + 2 * INPUT_PADDING };
+  const { lineHeight } = getTextStyle('body', t('message'));
+  const singleLineStyle = { height: lineHeight * fontScale + 2 * INPUT_PADDING };
   const text = draft.trim();
   const isTooLong = [...text].length > MAX_MESSAGE_CHARACTERS;
 
-  function sendText() {
-    enqueueText(threadId, text).then(onSend);
+  function sendDraft() {
+    if (text) enqueueText(threadId, text).then(onSend);
+    if (photo) enqueueImage(threadId, photo).then(onSend, reportStorageFailure);
     setDraft('');
+    setPhoto(null);
   }
 
   return (
     <Stack gap="sm">
-      {isTooLong && (
-        <Text role="alert" variant="small" color="danger" isCentered>
-          {t('common:validation.maxLength', { max: formatNumber(MAX_MESSAGE_CHARACTERS) })}
-        </Text>
-      )}
+      {isTooLong && <FieldError error={TOO_LONG_ERROR} />}
+      {photo && <AttachedPhoto photo={photo} onChange={setPhoto} />}
       <Row gap="sm" align="flex-end">
-        <PhotoButton threadId={threadId} onSend={onSend} />
+        <AddPhotoButton isDisabled={Boolean(photo)} onPick={setPhoto} />
         <Input
           label={t('message')}
           placeholder={t('message')}
@@ -70,9 +57,9 @@ export function Composer({ threadId, onSend }) {
           icon={SendHorizontal}
           variant="primary"
           label={t('send')}
-          isDisabled={!text || isTooLong}
+          isDisabled={(!text && !photo) || isTooLong}
           isDirectional
-          onPress={sendText}
+          onPress={sendDraft}
         />
       </Row>
     </Stack>

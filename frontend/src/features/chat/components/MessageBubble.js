@@ -6,7 +6,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Icon, Row, Stack, Text } from '@/components';
+import { Button, Icon, LiveText, Row, Stack, Text } from '@/components';
 import { formatTime } from '@/i18n/format';
 import { getErrorMessage } from '@/services/apiError';
 import { createStyles, radius, spacing } from '@/theme';
@@ -66,9 +66,9 @@ function RefusalDetails({ message }) {
   const { t } = useTranslation();
   return (
     <Stack gap="none" align="flex-end">
-      <Text role="alert" variant="caption" color="danger">
+      <LiveText variant="caption" color="danger">
         {getErrorMessage({ code: message.errorCode })}
-      </Text>
+      </LiveText>
       <Row gap="lg">
         <Button
           variant="plain"

@@ -11,6 +11,12 @@ function setInstalledVersion(version) {
   Constants.expoConfig.version = version;
 }
 
+async function openEditor() {
+  setInstalledVersion('1.0.0');
+  await renderApp(await api.signInAs('admin'));
+  await openScreen(ROUTES.ADMIN_APP_VERSION);
+}
+
 test('a version below the minimum shows only the update screen', async () => {
   setInstalledVersion('0.9.0');
 
@@ -21,9 +27,7 @@ test('a version below the minimum shows only the update screen', async () => {
 });
 
 test('the editor names a latest version that is below the minimum', async () => {
-  setInstalledVersion('1.0.0');
-  await renderApp(await api.signInAs('admin'));
-  await openScreen(ROUTES.ADMIN_APP_VERSION);
+  await openEditor();
 
   await fillField('Latest version', '0.9');
   await pressButton('Save');
@@ -33,9 +37,7 @@ test('the editor names a latest version that is below the minimum', async () => 
 });
 
 test.each(['2. 0', 'V2'])('raising the minimum to %j asks first', async (typedVersion) => {
-  setInstalledVersion('1.0.0');
-  await renderApp(await api.signInAs('admin'));
-  await openScreen(ROUTES.ADMIN_APP_VERSION);
+  await openEditor();
 
   await fillField('Minimum version', typedVersion);
   await pressButton('Save');

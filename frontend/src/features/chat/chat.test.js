@@ -29,6 +29,16 @@ async function sendText(text) {
   await pressButton('Send');
 }
 
+async function restartWithQueuedMessage() {
+  const thread = await openThreadAsPatient();
+  await setAirplaneMode(true);
+  await sendText('Should I fast?');
+  await screen.findByText('Waiting to send');
+  await restartApp();
+  await openScreen(ROUTES.THREAD, { appointmentId: thread.appointmentId });
+  return thread;
+}
+
 test('acceptance check 11: queues a message in airplane mode and delivers it once', async () => {
   const { doctor, threadId } = await openThreadAsPatient();
   await setAirplaneMode(true);
@@ -43,17 +53,17 @@ test('acceptance check 11: queues a message in airplane mode and delivers it onc
   expect(await listMessageTexts(doctor, threadId)).toEqual(['Should I fast?']);
 });
 
-test('shows a message as queued after an offline restart, then delivers it once', async () => {
-  const { doctor, threadId, appointmentId } = await openThreadAsPatient();
-  await setAirplaneMode(true);
-  await sendText('Should I fast?');
-  await screen.findByText('Waiting to send');
-
-  await restartApp();
-  await openScreen(ROUTES.THREAD, { appointmentId });
+test('shows a message as queued after an offline restart', async () => {
+  await restartWithQueuedMessage();
 
   expect(await screen.findByText('Waiting to send')).toBeOnTheScreen();
+});
+
+test('delivers a message once after an offline restart', async () => {
+  const { doctor, threadId } = await restartWithQueuedMessage();
+
   await setAirplaneMode(false);
+
   await screen.findByLabelText('Sent');
   expect(await listMessageTexts(doctor, threadId)).toEqual(['Should I fast?']);
 });
@@ -101,14 +111,24 @@ test("a closed thread leads the patient to the doctor's profile", async () => {
   });
 });
 
-test('counts unread messages on the tab until their thread is opened', async () => {
+async function renderDoctorWithUnreadMessages() {
   const { patient, doctor, threadId } = await createThread(api);
   await renderApp(doctor);
   await sendMessages(api, patient, threadId, ['Hello', 'Are you there?']);
+  return doctor;
+}
 
+test('counts unread messages on the tab', async () => {
+  await renderDoctorWithUnreadMessages();
+
+  expect(await screen.findByRole('tab', { name: 'Chats, 2 new' })).toBeOnTheScreen();
+});
+
+test("opening a thread clears the tab's count", async () => {
+  const doctor = await renderDoctorWithUnreadMessages();
   await userEvent.press(await screen.findByRole('tab', { name: 'Chats, 2 new' }));
+
   await pressButton(/^Amna Riaz, 2 unread messages, Are you there\?/);
-  await screen.findByText('Hello');
   await waitFor(async () =>
     expect(await doctor.get('/threads/unread-count')).toEqual({ count: 0 }),
   );

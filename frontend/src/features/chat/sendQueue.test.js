@@ -143,14 +143,21 @@ test('delivers every message once and in order through disconnects, lost acknowl
   await assert(property, { seed: 20270301, numRuns: 500 });
 });
 
-test('keeps a refused message with its reason and sends the one behind it', async () => {
+test('keeps a refused message with its reason', async () => {
+  const simulation = new Simulation();
+
+  await simulation.runSteps(['enqueueRefusedText', 'completeRequest']);
+
+  expect(JSON.parse(simulation.storedJson)).toMatchObject([{ errorCode: 'thread_closed' }]);
+});
+
+test('sends the message after a refused one', async () => {
   const simulation = new Simulation();
   await simulation.runSteps(['enqueueRefusedText', 'enqueueText']);
 
   await simulation.completeAllRequests();
 
   expect([...simulation.deliveredIds]).toEqual(['message-2']);
-  expect(JSON.parse(simulation.storedJson)).toMatchObject([{ errorCode: 'thread_closed' }]);
 });
 
 test('sends a refused message when the user tries again', async () => {

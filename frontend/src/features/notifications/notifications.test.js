@@ -47,7 +47,7 @@ test('has a screen for every kind in the OpenAPI file', () => {
   );
 });
 
-test('lists an unread notification and marks it read', async () => {
+test('marks every listed notification read', async () => {
   await renderApp((await createThread(api)).doctor);
   await openScreen(ROUTES.NOTIFICATIONS);
   await screen.findByRole('button', { name: /^Unread: New booking/ });

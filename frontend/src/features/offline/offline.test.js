@@ -21,16 +21,24 @@ function openOwnAllergies() {
   });
 }
 
-test("shows a patient's records and the time of their update on a cold start in airplane mode", async () => {
+async function reopenAllergiesOffline() {
   await renderApp(await api.createPatient({ allergies: [ALLERGY] }));
   await openOwnAllergies();
   await screen.findByText('Penicillin');
   await setAirplaneMode(true);
-
   await restartApp();
   await openOwnAllergies();
+}
+
+test("shows a patient's records on a cold start in airplane mode", async () => {
+  await reopenAllergiesOffline();
 
   expect(await screen.findByText('Penicillin')).toBeOnTheScreen();
+});
+
+test('says when the stored records were updated', async () => {
+  await reopenAllergiesOffline();
+
   expect(
     await screen.findByText(/^You're offline. Last updated: \w+, \d+:\d\d [ap]m$/),
   ).toBeOnTheScreen();

@@ -17,7 +17,6 @@ import {
   Stack,
   Text,
 } from '@/components';
-import { isolateText } from '@/i18n';
 import { formatDate, formatPhone, formatUserName } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
 import { toPakistanDate } from '@/utils/dates';
@@ -40,7 +39,7 @@ export function UserDetails({ user }) {
         <Notice
           tone="warning"
           title={t('users.suspendedOn', { date: formatDate(toPakistanDate(user.suspendedAt)) })}
-          message={isolateText(user.suspensionReason)}
+          message={user.suspensionReason}
         />
       )}
       <Card>
@@ -55,14 +54,12 @@ export function UserDetails({ user }) {
           </Row>
         </Stack>
         <Divider />
-        <DetailRow label={t('common:fields.email')} value={isolateText(user.email)} />
+        <DetailRow label={t('common:fields.email')} value={user.email} />
         <DetailRow label={t('common:fields.phone')} value={formatPhone(user.phone)} />
         {Boolean(user.pharmacyName) && (
           <DetailRow label={t('users.pharmacy')} value={user.pharmacyName} />
         )}
-        {Boolean(user.licenceNo) && (
-          <DetailRow label={t('users.licence')} value={isolateText(user.licenceNo)} />
-        )}
+        {Boolean(user.licenceNo) && <DetailRow label={t('users.licence')} value={user.licenceNo} />}
         <DetailRow label={t('users.joined')} value={formatDate(toPakistanDate(user.createdAt))} />
       </Card>
       <ListCard>

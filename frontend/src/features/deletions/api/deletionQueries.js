@@ -45,10 +45,10 @@ export function useProcessDeletionMutation() {
       url: `/deletion-requests/${requestId}/${action}`,
     }),
     recordTypes: [...RECORD_TYPES, 'user'],
-    onSuccess: (_, { requestId, action }) =>
-      removeListedRecords(
-        '/deletion-requests',
-        ({ id }) => action === 'complete' && id === requestId,
-      ),
+    onSuccess(_, { requestId, action }) {
+      if (action === 'complete') {
+        removeListedRecords('/deletion-requests', ({ id }) => id === requestId);
+      }
+    },
   });
 }

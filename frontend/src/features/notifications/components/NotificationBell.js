@@ -7,14 +7,14 @@ import { ROUTES } from '@/navigation/routes';
 
 import { useUnreadNotificationCount } from '../api/notificationQueries';
 
-export function NotificationBell({ variant = 'hero' }) {
+export function NotificationBell() {
   const { t } = useTranslation('notifications');
   const navigation = useNavigation();
   const count = useUnreadNotificationCount();
   return (
     <IconButton
       icon={Bell}
-      variant={variant}
+      variant="hero"
       label={count ? t('common:tabs.withCount', { label: t('title'), count }) : t('title')}
       count={count}
       onPress={() => navigation.navigate(ROUTES.NOTIFICATIONS)}

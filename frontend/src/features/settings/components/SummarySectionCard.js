@@ -32,7 +32,7 @@ export function SummarySectionCard({ section: { name, title, emptyText, rows } }
       )}
       {rows.map((row) => (
         <Stack key={row.id} accessible gap="none">
-          <Text variant="smallStrong">{isolateText(row.title)}</Text>
+          <Text variant="smallStrong">{row.title}</Text>
           <Text variant="small" color="secondary">
             {row.lines.map(isolateText).join('\n')}
           </Text>

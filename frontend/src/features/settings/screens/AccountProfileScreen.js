@@ -28,7 +28,7 @@ export function AccountProfileScreen({ navigation }) {
   const { t } = useTranslation('settings');
   const user = useCurrentUser();
   const updateUser = useUpdateCurrentUserMutation();
-  const isNameVerified = user.status === 'active' && ['doctor', 'pharmacist'].includes(user.role);
+  const isNameVerified = ['doctor', 'pharmacist'].includes(user.role);
   const form = useValidatedForm({
     schema,
     // normalizeDigits removes the direction marks that formatPhone adds in Urdu.

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { DetailRow } from '@/components';
 import { formatAddress, formatSpecialty } from '@/features/doctors/labels';
-import { isolateText } from '@/i18n';
 import { formatDateTime } from '@/i18n/format';
 
 export function SubmissionDetails({ submission }) {
@@ -10,7 +9,7 @@ export function SubmissionDetails({ submission }) {
   const { licenceNo, specialty, pharmacyName, address, city, submittedAt } = submission;
   return (
     <>
-      <DetailRow label={t('fields.licenceNo')} value={isolateText(licenceNo)} />
+      <DetailRow label={t('fields.licenceNo')} value={licenceNo} />
       {specialty ? (
         <DetailRow label={t('fields.specialty')} value={formatSpecialty(specialty)} />
       ) : (

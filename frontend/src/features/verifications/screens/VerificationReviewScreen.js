@@ -18,7 +18,6 @@ import {
 } from '@/components';
 import { FileImage } from '@/features/files/components/FileImage';
 import { FileRow } from '@/features/files/components/FileRow';
-import { isolateText } from '@/i18n';
 import { formatPhone } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
 
@@ -53,11 +52,7 @@ function ReviewDetails({ review: { user, submission, licenceFile, isDuplicateLic
     <>
       {submission.status === 'approved' && <Notice tone="success" message={t('approve.done')} />}
       {submission.status === 'rejected' && (
-        <Notice
-          tone="danger"
-          title={t('reject.done')}
-          message={isolateText(submission.rejectionReason)}
-        />
+        <Notice tone="danger" title={t('reject.done')} message={submission.rejectionReason} />
       )}
       {isDuplicateLicence && <Notice tone="warning" message={t('review.duplicate')} />}
       <Card>

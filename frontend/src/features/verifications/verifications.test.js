@@ -1,8 +1,11 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { ROUTES } from '@/navigation/routes';
+import { useToastStore } from '@/services/toasts';
 import { fillField, pressButton } from '@test/actions';
 import { api, openScreen, renderApp } from '@test/renderApp';
+
+import { createDoctor } from '../../../dev/testData/professionals';
 
 test('onboarding asks for the licence document', async () => {
   await renderApp(await api.signUp('doctor', 'Sara Khan'));
@@ -11,6 +14,18 @@ test('onboarding asks for the licence document', async () => {
 
   const [fieldError] = await screen.findAllByText('Add a photo or PDF of your licence');
   expect(fieldError).toBeOnTheScreen();
+});
+
+test('a verified doctor who removed the document is told so in a toast', async () => {
+  await renderApp(await createDoctor(api));
+  await openScreen(ROUTES.VERIFICATION_FORM);
+  await pressButton('Remove Licence');
+
+  await pressButton('Send for verification');
+
+  await waitFor(() =>
+    expect(useToastStore.getState().toast?.message).toBe('Add a photo or PDF of your licence'),
+  );
 });
 
 test('the waiting screen opens the submitted details for editing', async () => {

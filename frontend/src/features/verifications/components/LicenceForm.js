@@ -4,7 +4,6 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet, FieldError, FormScreen, Notice, SectionHeader, Text } from '@/components';
-import { useUpdateCurrentUserMutation } from '@/features/auth/api/authQueries';
 import { FileAttachments } from '@/features/files/components/FileAttachments';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
@@ -14,7 +13,6 @@ import { showToast } from '@/services/toasts';
 import { LicenceFields } from './LicenceFields';
 import { useSubmitVerificationMutation } from '../api/verificationQueries';
 import { getLicenceFormValues, LICENCE_SCHEMA_BY_ROLE } from '../licenceForm';
-import { setUnsentName, useUnsentName } from '../unsentName';
 
 /** A whole screen. A verified professional confirms first, because sending pauses their account. */
 export function LicenceForm({ title, verification, onSent, children }) {
@@ -22,36 +20,26 @@ export function LicenceForm({ title, verification, onSent, children }) {
   const user = useCurrentUser();
   const isVerified = user.status === 'active';
   const submitVerification = useSubmitVerificationMutation();
-  const updateUser = useUpdateCurrentUserMutation();
   const confirmation = useDisclosure();
   const [isUploading, setIsUploading] = useState(false);
-  const unsentName = useUnsentName();
 
-  async function sendLicence({ name, files, ...licence }) {
-    // The submission replaces this form, so the name goes first, while a failure can be retried.
-    // A verified name can change only after the submission has made the account pending.
-    const isNameChanged = name !== user.name;
-    if (isNameChanged && !isVerified) await updateUser.mutateAsync({ name });
-    try {
-      await submitVerification.mutateAsync({ ...licence, licenceFileId: files[0].id });
-      if (isNameChanged && isVerified) await updateUser.mutateAsync({ name });
-    } catch (error) {
-      if (isNameChanged && isVerified) setUnsentName(name);
-      throw error;
-    }
-    setUnsentName(null);
-    confirmation.close();
+  async function sendLicence({ files, ...licence }) {
+    await submitVerification.mutateAsync({ ...licence, licenceFileId: files[0].id });
     showToast(t('form.sent'));
     if (!isVerified) onSent?.();
   }
 
+  // The document's own error can be scrolled out of view.
+  function reportInvalidFields() {
+    const hasDocument = form.getValues('files').length > 0;
+    showToast(t(hasDocument ? 'errors:invalid_fields' : 'form.documentRequired'), 'danger');
+  }
+
   const form = useValidatedForm({
     schema: LICENCE_SCHEMA_BY_ROLE[user.role],
-    defaultValues: getLicenceFormValues({ ...user, name: unsentName ?? user.name }, verification),
+    defaultValues: getLicenceFormValues(user, verification),
     onSubmit: sendLicence,
-    // The document's own error can be scrolled out of view.
-    onInvalid: (errors) =>
-      showToast(t(errors.files ? 'form.documentRequired' : 'errors:invalid_fields'), 'danger'),
+    onInvalid: reportInvalidFields,
   });
   const { field: files, fieldState: filesState } = useController({
     control: form.control,
@@ -60,6 +48,7 @@ export function LicenceForm({ title, verification, onSent, children }) {
 
   async function confirmIfValid() {
     if (await form.trigger(undefined, { shouldFocus: true })) confirmation.open();
+    else reportInvalidFields();
   }
 
   return (
@@ -90,7 +79,8 @@ export function LicenceForm({ title, verification, onSent, children }) {
         message={t(`form.confirmMessage.${user.role}`)}
         confirmLabel={t('form.confirm')}
         isLoading={form.isSubmitting}
-        onConfirm={form.submit}
+        // It also closes after a refusal, because it would cover the fields' errors.
+        onConfirm={() => form.submit().then(confirmation.close)}
         onClose={confirmation.close}
       />
     </FormScreen>

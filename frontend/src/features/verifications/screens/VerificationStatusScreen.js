@@ -28,7 +28,6 @@ import { invalidateRecordTypes } from '@/services/queryClient';
 import { useOwnVerificationQuery } from '../api/verificationQueries';
 import { LicenceForm } from '../components/LicenceForm';
 import { SubmissionDetails } from '../components/SubmissionDetails';
-import { useUnsentName } from '../unsentName';
 
 /** Onboarding and then the waiting screen. Approval replaces it, through the session's user. */
 export function VerificationStatusScreen() {
@@ -61,7 +60,6 @@ export function VerificationStatusScreen() {
 function StatusCard({ verification: { submission, licenceFile } }) {
   const { t } = useTranslation('verifications');
   const navigation = useNavigation();
-  const unsentName = useUnsentName();
   const isRejected = submission.status === 'rejected';
   const textKey = isRejected ? 'status.rejected' : 'status.pending';
   return (
@@ -79,9 +77,6 @@ function StatusCard({ verification: { submission, licenceFile } }) {
           title={t('common:fields.reason')}
           message={isolateText(submission.rejectionReason)}
         />
-      )}
-      {unsentName && (
-        <Notice tone="warning" message={t('status.unsentName', { name: unsentName })} />
       )}
       <Divider />
       <SubmissionDetails submission={submission} />

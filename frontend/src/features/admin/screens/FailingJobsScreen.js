@@ -18,7 +18,6 @@ const ICON_BY_JOB_KIND = {
   send_mail: Mail,
   send_reset_code: Mail,
   send_fallback_mail: Mail,
-  send_deletion_mail: Mail,
   send_push: Bell,
   send_feed_notifications: Bell,
   delete_file_content: FileX,

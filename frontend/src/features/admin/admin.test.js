@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { ROUTES } from '@/navigation/routes';
 import { fillField, pressButton } from '@test/actions';
@@ -62,6 +62,15 @@ test('the audit log shows the reason for a suspension', async () => {
   expect(
     await screen.findByText('Reason: Repeated abusive messages to a pharmacy'),
   ).toBeOnTheScreen();
+});
+
+test('the audit log keeps its filter while another tab is open', async () => {
+  await openAsAdmin(ROUTES.TABS, { screen: ROUTES.AUDIT_LOG, params: { action: 'refund' } });
+  await userEvent.press(await screen.findByRole('tab', { name: 'More' }));
+
+  await userEvent.press(screen.getByRole('tab', { name: 'Audit' }));
+
+  expect(await screen.findByRole('button', { name: 'Refunded' })).toBeOnTheScreen();
 });
 
 test('the failing tasks screen says when nothing is failing', async () => {

@@ -8,6 +8,7 @@ const { fillField, getButton, getSheet, getText, openTab } = require('../support
 const { expect, test } = require('../support/fixtures');
 
 const SEARCH_LABEL = 'Name, email or mobile';
+const CLOCK_STEP_SECONDS = 30;
 
 test('suspending an account signs its open app out', async ({ api, openApp }) => {
   const name = createUniqueName('Amna');
@@ -68,4 +69,34 @@ test('an admin refunds a reported visit from the overview', async ({ api, openAp
   await expect
     .poll(async () => (await patient.get(`/payments/${paymentId}`)).status)
     .toBe('refunded');
+});
+
+/** Fails three attempts. The clock then returns, so the next automatic attempt is not due. */
+async function createFailingMailJob(api, admin, email) {
+  let offsetSeconds = 0;
+  async function advanceClockAndListJobKinds() {
+    offsetSeconds += CLOCK_STEP_SECONDS;
+    await api.put('/dev/clock', { offsetSeconds });
+    return (await admin.get('/failing-jobs')).items.map(({ kind }) => kind);
+  }
+
+  await api.put('/dev/mailer', { isFailing: true });
+  await api.post('/auth/reset-code', { email });
+  await expect.poll(advanceClockAndListJobKinds).toContain('send_mail');
+  await api.put('/dev/clock', { offsetSeconds: 0 });
+}
+
+test('an admin retries a failing job, which then succeeds', async ({ api, openApp }) => {
+  const admin = await api.signInAs('admin');
+  const { email } = (await api.createPatient()).user;
+  await createFailingMailJob(api, admin, email);
+  const page = await openApp(admin);
+  await page.getByRole('button', { name: /keeps? failing/ }).click();
+  await getText(page, 'Email').waitFor();
+  await api.put('/dev/mailer', { isFailing: false });
+
+  await getButton(page, 'Retry now').last().click();
+
+  await expect(getText(page, 'Email')).toHaveCount(0);
+  expect((await api.get('/dev/mail')).items.map(({ to }) => to)).toContain(email);
 });

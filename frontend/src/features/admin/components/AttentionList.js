@@ -37,9 +37,8 @@ export function AttentionList({ summary }) {
 
   function describeUrgency(name) {
     if (name === 'deletions') return formatDueDate(summary.deletions.nextDueAt);
-    return t('attention.oldest', {
-      duration: formatDuration(now - new Date(summary[name].oldestAt)),
-    });
+    const { count, oldestAt } = summary[name];
+    return t('attention.waiting', { count, duration: formatDuration(now - new Date(oldestAt)) });
   }
 
   return (

@@ -6,14 +6,12 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Avatar,
-  Badge,
   Card,
   DetailRow,
   Divider,
   ListCard,
   ListItem,
   Notice,
-  Row,
   Stack,
   Text,
 } from '@/components';
@@ -21,7 +19,7 @@ import { formatDate, formatPhone, formatUserName } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
 import { toPakistanDate } from '@/utils/dates';
 
-import { UserStatusBadge } from './UserRow';
+import { UserBadges } from './UserRow';
 
 /** @param {{ user: import('@/services/apiTypes').UserDetail }} props */
 export function UserDetails({ user }) {
@@ -48,10 +46,7 @@ export function UserDetails({ user }) {
           <Text role="heading" variant="heading" isCentered>
             {formatUserName(user)}
           </Text>
-          <Row gap="sm" justify="center" wrap>
-            <Badge tone="info" label={t(`common:roles.${user.role}`)} />
-            <UserStatusBadge status={user.status} />
-          </Row>
+          <UserBadges user={user} justify="center" />
         </Stack>
         <Divider />
         <DetailRow label={t('common:fields.email')} value={user.email} />

@@ -1,35 +1,43 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Avatar, Badge, ListItem, Row, Stack, Text } from '@/components';
-import { formatUserName, joinDetails } from '@/i18n/format';
+import { formatUserName } from '@/i18n/format';
 
 const TONE_BY_USER_STATUS = {
-  active: 'success',
   pending: 'warning',
   rejected: 'neutral',
   suspended: 'danger',
 };
 
-export function UserStatusBadge({ status }) {
+/** The role, and the status unless it is `active`. */
+export function UserBadges({ user: { role, status }, justify }) {
   const { t } = useTranslation('admin');
-  return <Badge tone={TONE_BY_USER_STATUS[status]} label={t(`users.statuses.${status}`)} />;
+  return (
+    <Row gap="xs" justify={justify} wrap>
+      <Badge tone="info" label={t(`common:roles.${role}`)} />
+      {status !== 'active' && (
+        <Badge tone={TONE_BY_USER_STATUS[status]} label={t(`users.statuses.${status}`)} />
+      )}
+    </Row>
+  );
 }
 
 /** It also takes the props of `ListItem`. */
 export function UserRow({ user, ...itemProps }) {
-  const { t } = useTranslation();
   return (
     <ListItem leading={<Avatar name={user.name} />} title={formatUserName(user)} {...itemProps}>
       <Stack gap="xs">
-        <Text variant="small" color="secondary" numberOfLines={1}>
-          {joinDetails(t(`roles.${user.role}`), user.email)}
-        </Text>
-        {user.status !== 'active' && (
-          <Row>
-            <UserStatusBadge status={user.status} />
-          </Row>
-        )}
+        <Row>
+          <Text variant="small" color="secondary" numberOfLines={1} style={styles.email}>
+            {user.email}
+          </Text>
+        </Row>
+        <UserBadges user={user} />
       </Stack>
     </ListItem>
   );
 }
+
+// Right to left, truncation would remove the start of the address.
+const styles = StyleSheet.create({ email: { writingDirection: 'ltr' } });

@@ -3,7 +3,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, Badge, Button, Card, DetailRow, ListItem, Notice, Row } from '@/components';
-import { formatDate, joinDetails, joinList } from '@/i18n/format';
+import { formatDate, joinList } from '@/i18n/format';
 import { toPakistanDate } from '@/utils/dates';
 
 import { formatDueDate, getDueDateTone } from '../dueDates';
@@ -22,7 +22,7 @@ export function DeletionRequestCard({ request, onSelectAction }) {
         isFlush
         leading={<Avatar name={request.name} />}
         title={request.name}
-        subtitle={joinDetails(t(`common:roles.${request.role}`), request.email)}
+        subtitle={t(`common:roles.${request.role}`)}
       />
       <Row>
         <Badge
@@ -31,6 +31,7 @@ export function DeletionRequestCard({ request, onSelectAction }) {
           label={formatDueDate(request.dueAt)}
         />
       </Row>
+      <DetailRow label={t('common:fields.email')} value={request.email} />
       <DetailRow
         label={t('queue.requested')}
         value={formatDate(toPakistanDate(request.requestedAt))}

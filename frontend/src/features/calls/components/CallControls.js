@@ -1,7 +1,9 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
+import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
+import Video from 'lucide-react-native/icons/video';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useTranslation } from 'react-i18next';
@@ -15,17 +17,18 @@ export function CallControls() {
   const { t } = useTranslation('calls');
   const call = useCallStore();
   const { hasCamera, isCameraOn, isMuted, isAudioOnly, isSpeakerOn } = call;
+  const isSendingVideo = selectIsSendingVideo(call);
   return (
     <>
       <Row gap="xs" align="flex-start">
         <CallControl
-          icon={MicOff}
+          icon={isMuted ? MicOff : Mic}
           label={t('controls.mute')}
           isOn={isMuted}
           onPress={() => setMediaState({ isMuted: !isMuted })}
         />
         <CallControl
-          icon={VideoOff}
+          icon={isSendingVideo ? Video : VideoOff}
           label={t('controls.cameraOff')}
           isOn={!isCameraOn}
           isDisabled={!hasCamera}
@@ -34,7 +37,7 @@ export function CallControls() {
         <CallControl
           icon={SwitchCamera}
           label={t('controls.switchCamera')}
-          isDisabled={!selectIsSendingVideo(call)}
+          isDisabled={!isSendingVideo}
           onPress={switchCamera}
         />
         <CallControl

@@ -11,7 +11,7 @@ import { IconButton, LiveText, Row, Stack, Text } from '@/components';
 import { ROUTES } from '@/navigation/routes';
 import { getAdapters } from '@/services/adapters';
 import { useCurrentUser } from '@/services/currentUser';
-import { createStyles, radius, spacing, useTheme } from '@/theme';
+import { createStyles, MAX_HEADER_FONT_SCALE, radius, spacing, useTheme } from '@/theme';
 
 import { CallControls } from './CallControls';
 import { CallNotices } from './CallNotices';
@@ -42,10 +42,16 @@ export function JoinedCall({ appointment, participant }) {
           onPress={navigation.goBack}
         />
         <Stack gap="none" fill>
-          <Text role="heading" variant="bodyStrong" color="onHero" numberOfLines={2}>
+          <Text
+            role="heading"
+            variant="bodyStrong"
+            color="onHero"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {participant.displayName}
           </Text>
-          <LiveText variant="small" color="onHero">
+          <LiveText variant="small" color="onHero" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
             {t(`statuses.${call.status}`)}
           </LiveText>
         </Stack>

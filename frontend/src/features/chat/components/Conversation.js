@@ -39,7 +39,11 @@ export function Conversation({ thread }) {
 
   return (
     <>
-      {user.role === 'patient' && <EmergencyNotice />}
+      {user.role === 'patient' && (
+        <View style={styles.emergencyBar}>
+          <EmergencyNotice />
+        </View>
+      )}
       <Stack fill>
         {rows.length > 0 ? (
           <MessageList ref={listRef} rows={rows} query={query} />
@@ -75,6 +79,7 @@ export function Conversation({ thread }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  emergencyBar: { paddingHorizontal: spacing.lg, borderBottomWidth: 1, borderColor: colors.border },
   emptyContent: { flexGrow: 1 },
   footer: {
     paddingHorizontal: spacing.lg,

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Icon, IconButton, Row, Stack, Text, Touchable } from '@/components';
 import { ROUTES } from '@/navigation/routes';
-import { createStyles, MIN_TOUCH_SIZE, radius, spacing } from '@/theme';
+import { createStyles, MAX_HEADER_FONT_SCALE, MIN_TOUCH_SIZE, radius, spacing } from '@/theme';
 
 import { setMediaState } from '../activeCall';
 import { selectIsJoined, selectIsSendingVideo, useCallStore } from '../callStore';
@@ -32,10 +32,10 @@ export function CallBar({ style }) {
       >
         <Icon icon={selectIsSendingVideo(call) ? Video : VideoOff} color="onHero" />
         <Stack gap="none" fill>
-          <Text variant="smallStrong" color="onHero">
+          <Text variant="smallStrong" color="onHero" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
             {t(`statuses.${status}`)}
           </Text>
-          <Text variant="caption" color="onHero">
+          <Text variant="caption" color="onHero" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
             {t('returnToCall')}
           </Text>
         </Stack>

@@ -80,7 +80,7 @@ export function Conversation({ thread }) {
 
 const useStyles = createStyles(({ colors }) => ({
   emergencyBar: { paddingHorizontal: spacing.lg, borderBottomWidth: 1, borderColor: colors.border },
-  emptyContent: { flexGrow: 1 },
+  emptyContent: { flexGrow: 1, padding: spacing.lg },
   footer: {
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,

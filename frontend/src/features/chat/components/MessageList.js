@@ -63,15 +63,13 @@ export function MessageList({ ref, rows, query }) {
 
 export function MessageListSkeleton() {
   return (
-    <Stack style={styles.skeleton}>
-      <Skeleton>
-        {SKELETON_WIDTHS.map((width, index) => (
-          <Row key={width} justify={index % 2 ? 'flex-end' : 'flex-start'}>
-            <SkeletonBlock width={width} height={64} />
-          </Row>
-        ))}
-      </Skeleton>
-    </Stack>
+    <Skeleton>
+      {SKELETON_WIDTHS.map((width, index) => (
+        <Row key={width} justify={index % 2 ? 'flex-end' : 'flex-start'}>
+          <SkeletonBlock width={width} height={64} />
+        </Row>
+      ))}
+    </Skeleton>
   );
 }
 
@@ -83,5 +81,4 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   row: { paddingBottom: spacing.md },
-  skeleton: { padding: spacing.lg },
 });

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
-import { getVisibleData, QueryView, Screen, useBottomInset } from '@/components';
+import { QueryScreen, Screen, useBottomInset } from '@/components';
 import { useCurrentUser } from '@/services/currentUser';
 
 import { useThreadQuery } from '../api/chatQueries';
@@ -16,7 +16,6 @@ export function ThreadScreen({ route }) {
   const user = useCurrentUser();
   const bottomInset = useBottomInset();
   const query = useThreadQuery(route.params);
-  const thread = getVisibleData(query);
 
   return (
     // The keyboard covers the home bar, so the composer's own inset is subtracted.
@@ -25,17 +24,19 @@ export function ThreadScreen({ route }) {
       keyboardVerticalOffset={-bottomInset}
       style={styles.screen}
     >
-      <Screen
-        title={thread ? formatPeerName(thread.peer) : t('chat')}
-        subtitle={thread && formatAvailability(thread, user)}
-        leading={thread && <PeerAvatar peer={thread.peer} size={40} />}
-        offlineMessage={thread?.isOpen ? t('offline') : undefined}
-        isScrollable={false}
-      >
-        <QueryView query={query} skeleton={<MessageListSkeleton />}>
-          {() => <Conversation key={thread.id} thread={thread} />}
-        </QueryView>
-      </Screen>
+      <QueryScreen query={query} title={t('chat')} skeleton={<MessageListSkeleton />}>
+        {(thread) => (
+          <Screen
+            title={formatPeerName(thread.peer)}
+            subtitle={formatAvailability(thread, user)}
+            leading={<PeerAvatar peer={thread.peer} size={40} />}
+            offlineMessage={thread.isOpen ? t('offline') : undefined}
+            isScrollable={false}
+          >
+            <Conversation key={thread.id} thread={thread} />
+          </Screen>
+        )}
+      </QueryScreen>
     </KeyboardAvoidingView>
   );
 }

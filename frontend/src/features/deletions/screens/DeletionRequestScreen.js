@@ -59,7 +59,6 @@ export function DeletionRequestScreen({ navigation }) {
             ) : (
               <Text color="secondary">{t('request.introduction')}</Text>
             )}
-            <DeletionConsequences role={role} />
             {patientId && (
               <Notice
                 icon={FileDown}
@@ -70,6 +69,7 @@ export function DeletionRequestScreen({ navigation }) {
                 }}
               />
             )}
+            <DeletionConsequences role={role} />
           </>
         )}
       </QueryView>

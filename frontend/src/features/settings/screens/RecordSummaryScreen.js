@@ -35,6 +35,7 @@ export function RecordSummaryScreen() {
         {({ patient }) => (
           <>
             <Text color="secondary">{t('summary.introduction')}</Text>
+            <Notice icon={LockOpen} message={t('summary.privacy')} />
             <Card>
               <ListItem
                 isFlush
@@ -46,7 +47,6 @@ export function RecordSummaryScreen() {
             {buildSummarySections(record).map((section) => (
               <SummarySectionCard key={section.name} section={section} />
             ))}
-            <Notice icon={LockOpen} message={t('summary.privacy')} />
           </>
         )}
       </QueryView>

@@ -19,7 +19,6 @@ import {
 import { LanguageSwitch } from '@/features/auth/components/LanguageSwitch';
 import { SignOutButton } from '@/features/auth/components/SignOutButton';
 import { FileRow } from '@/features/files/components/FileRow';
-import { isolateText } from '@/i18n';
 import { formatUserName } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
 import { useCurrentUser } from '@/services/currentUser';
@@ -75,17 +74,17 @@ function StatusCard({ verification: { submission, licenceFile } }) {
         <Notice
           tone="danger"
           title={t('common:fields.reason')}
-          message={isolateText(submission.rejectionReason)}
+          message={submission.rejectionReason}
         />
       )}
-      <Divider />
-      <SubmissionDetails submission={submission} />
-      {licenceFile && <FileRow file={licenceFile} isFlush />}
       <Button
         variant={isRejected ? 'primary' : 'tonal'}
         label={t(`${textKey}.action`)}
         onPress={() => navigation.navigate(ROUTES.VERIFICATION_FORM)}
       />
+      <Divider />
+      <SubmissionDetails submission={submission} />
+      {licenceFile && <FileRow file={licenceFile} isFlush />}
     </Card>
   );
 }

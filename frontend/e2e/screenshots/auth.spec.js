@@ -31,8 +31,9 @@ test('sign-up', async ({ openApp }) => {
 });
 
 test('sign-out', async ({ api, openApp }) => {
-  const page = await openApp(await api.createPatient());
+  const page = await openApp(await api.createPatient({ name: LONG_NAME }));
   await openTab(page, 'More');
+  await captureScreen(page, 'more-long-email');
   await getButton(page, 'Sign out').click();
   await captureScreen(page, 'auth-sign-out');
 });

@@ -13,15 +13,27 @@ test("a verified doctor's name is read-only", async () => {
   expect(await screen.findByLabelText('Full name')).toHaveProp('readOnly', true);
 });
 
-test('the new password must differ from the current one', async () => {
+async function submitUnchangedPassword() {
   await renderApp(await api.createPatient());
   await openScreen(ROUTES.CHANGE_PASSWORD);
-
   await fillField('Current password', 'same password');
   await fillField('New password', 'same password');
   await pressButton('Change password');
+}
+
+test('the new password must differ from the current one', async () => {
+  await submitUnchangedPassword();
 
   expect(await screen.findByText(/different from your current one/)).toBeOnTheScreen();
+});
+
+test("correcting the current password clears the new password's error", async () => {
+  await submitUnchangedPassword();
+  await screen.findByText(/different from your current one/);
+
+  await fillField('Current password', 'earlier password');
+
+  expect(await screen.findByText('At least 8 characters')).toBeOnTheScreen();
 });
 
 test('choosing a unit stores it', async () => {

@@ -38,6 +38,7 @@ export function ChangePasswordScreen({ navigation }) {
           name="currentPassword"
           label={t('password.current')}
           nextField="newPassword"
+          dependentField="newPassword"
         />
         <PasswordField
           form={form}

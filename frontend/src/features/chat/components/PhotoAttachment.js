@@ -33,7 +33,14 @@ export const AttachedPhoto = memo(function AttachedPhoto({ photo, onChange }) {
   return (
     <ListItem
       isFlush
-      leading={<Image alt="" source={photo.uri} cachePolicy="none" style={styles.thumbnail} />}
+      leading={
+        <Image
+          accessibilityLabel={t('photo')}
+          source={photo.uri}
+          cachePolicy="none"
+          style={styles.thumbnail}
+        />
+      }
       title={t('photoReady')}
       trailing={
         <IconButton

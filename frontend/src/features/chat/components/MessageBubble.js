@@ -14,8 +14,6 @@ import { createStyles, radius, spacing } from '@/theme';
 import { QueuedImage, SentImage } from './MessageImage';
 import { removeQueuedMessage, retryQueuedMessage } from '../outgoingMessages';
 
-const MAX_BUBBLE_WIDTH = '82%';
-
 const APPEARANCE_BY_STATUS = {
   received: { surface: 'received', textColor: 'text', captionColor: 'secondary' },
   queued: { surface: 'own', textColor: 'onPrimary', captionColor: 'onPrimary', icon: Clock },
@@ -66,9 +64,8 @@ export const MessageBubble = memo(function MessageBubble({ message, status }) {
 
 function RefusalDetails({ message }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   return (
-    <Stack gap="none" align="flex-end" style={styles.refusal}>
+    <Stack gap="none" align="flex-end">
       <LiveText variant="caption" color="danger">
         {getErrorMessage({ code: message.errorCode })}
       </LiveText>
@@ -91,7 +88,7 @@ function RefusalDetails({ message }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  bubble: { maxWidth: MAX_BUBBLE_WIDTH, padding: spacing.xs, borderRadius: radius.card },
+  bubble: { maxWidth: '82%', padding: spacing.xs, borderRadius: radius.card },
   received: {
     borderBottomStartRadius: spacing.xs,
     borderWidth: 1,
@@ -100,7 +97,6 @@ const useStyles = createStyles(({ colors }) => ({
   },
   own: { borderBottomEndRadius: spacing.xs, backgroundColor: colors.primary },
   refused: { borderBottomEndRadius: spacing.xs, backgroundColor: colors.dangerTint },
-  refusal: { maxWidth: MAX_BUBBLE_WIDTH },
   content: { gap: 2, paddingHorizontal: spacing.sm + 2, paddingVertical: spacing.xs + 2 },
   // A message runs in the direction of its own script, whatever the app's language.
   text: { writingDirection: 'auto' },

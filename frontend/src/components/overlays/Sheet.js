@@ -19,11 +19,11 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles, MAX_HEADER_FONT_SCALE, radius, spacing } from '@/theme';
+import { createStyles, MAX_FONT_SCALE, MAX_HEADER_FONT_SCALE, radius, spacing } from '@/theme';
 
 import { IconButton } from '../IconButton';
 import { Row, Stack } from '../Stack';
-import { Text } from '../Text';
+import { MaxFontScaleContext, Text } from '../Text';
 import { DOUBLE_TAP_TIMEOUT_MS } from '../Touchable';
 import { ToastHost } from './ToastHost';
 import { useRevealFocusedInput } from './useRevealFocusedInput';
@@ -71,7 +71,10 @@ export function Sheet({ isOpen, onClose, onClosed, ...panelProps }) {
     >
       <GestureHandlerRootView>
         <IsParentOpenContext value={isOpen}>
-          <SheetPanel isOpen={isOpen} onClose={onClose} {...panelProps} />
+          {/* A sheet that opens from a header must not inherit the header's limit. */}
+          <MaxFontScaleContext value={MAX_FONT_SCALE}>
+            <SheetPanel isOpen={isOpen} onClose={onClose} {...panelProps} />
+          </MaxFontScaleContext>
         </IsParentOpenContext>
         {isOpen && <ToastHost />}
       </GestureHandlerRootView>

@@ -1,6 +1,15 @@
 import { createTextSchema, yup } from '@/utils/schemas';
 
 export const SEVERITIES = ['mild', 'moderate', 'severe'];
+export const SUBSTANCE_KEYS = [
+  'penicillin',
+  'sulfa',
+  'aspirin',
+  'peanuts',
+  'eggs',
+  'dust',
+  'pollen',
+].map((name) => `allergies:substances.${name}`);
 
 export const allergySchema = yup.object({
   substance: createTextSchema(100).required('allergies:validation.substance'),

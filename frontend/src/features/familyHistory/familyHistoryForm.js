@@ -16,6 +16,15 @@ export const RELATIONS = [
   'other',
 ];
 
+export const CONDITION_KEYS = [
+  'diabetes',
+  'hypertension',
+  'heartDisease',
+  'stroke',
+  'cancer',
+  'thalassaemia',
+].map((name) => `familyHistory:conditions.${name}`);
+
 export const familyHistorySchema = yup.object({
   relation: createTextSchema(50).required('familyHistory:validation.relation'),
   condition: createTextSchema(200).required('familyHistory:validation.condition'),

@@ -3,9 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SegmentedField, TextField } from '@/components';
 import { SuggestionChips } from '@/features/medicalHistory/components/SuggestionChips';
 
-import { SEVERITIES } from '../allergyForm';
-
-const COMMON_SUBSTANCES = ['penicillin', 'sulfa', 'aspirin', 'peanuts', 'eggs', 'dust', 'pollen'];
+import { SEVERITIES, SUBSTANCE_KEYS } from '../allergyForm';
 
 export function AllergyFields({ form }) {
   const { t } = useTranslation('allergies');
@@ -18,11 +16,7 @@ export function AllergyFields({ form }) {
         nextField="reaction"
         autoCorrect={false}
       />
-      <SuggestionChips
-        form={form}
-        name="substance"
-        textKeys={COMMON_SUBSTANCES.map((name) => `allergies:substances.${name}`)}
-      />
+      <SuggestionChips form={form} name="substance" textKeys={SUBSTANCE_KEYS} />
       <TextField
         form={form}
         name="reaction"

@@ -2,7 +2,10 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
 import { ListItem } from '@/components';
+import { translateSuggestion } from '@/features/medicalHistory/suggestions';
 import { joinDetails } from '@/i18n/format';
+
+import { SUBSTANCE_KEYS } from '../allergyForm';
 
 const TONE_BY_SEVERITY = { mild: 'info', moderate: 'warning', severe: 'danger' };
 
@@ -13,7 +16,7 @@ export function AllergyRow({ allergy, ...props }) {
     <ListItem
       icon={TriangleAlert}
       tone={TONE_BY_SEVERITY[allergy.severity]}
-      title={allergy.substance}
+      title={translateSuggestion(allergy.substance, SUBSTANCE_KEYS)}
       subtitle={joinDetails(t(`severities.${allergy.severity}`), allergy.reaction)}
       {...props}
     />

@@ -3,16 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ChipGroupField, TextField } from '@/components';
 import { SuggestionChips } from '@/features/medicalHistory/components/SuggestionChips';
 
-import { formatRelation, RELATIONS } from '../familyHistoryForm';
-
-const COMMON_CONDITIONS = [
-  'diabetes',
-  'hypertension',
-  'heartDisease',
-  'stroke',
-  'cancer',
-  'thalassaemia',
-];
+import { CONDITION_KEYS, formatRelation, RELATIONS } from '../familyHistoryForm';
 
 export function FamilyHistoryFields({ form }) {
   const { t } = useTranslation('familyHistory');
@@ -25,11 +16,7 @@ export function FamilyHistoryFields({ form }) {
         options={RELATIONS.map((value) => ({ value, label: formatRelation(value) }))}
       />
       <TextField form={form} name="condition" label={t('fields.condition')} returnKeyType="done" />
-      <SuggestionChips
-        form={form}
-        name="condition"
-        textKeys={COMMON_CONDITIONS.map((name) => `familyHistory:conditions.${name}`)}
-      />
+      <SuggestionChips form={form} name="condition" textKeys={CONDITION_KEYS} />
     </>
   );
 }

@@ -2,8 +2,9 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
 import { ListItem } from '@/components';
+import { translateSuggestion } from '@/features/medicalHistory/suggestions';
 
-import { formatRelation } from '../familyHistoryForm';
+import { CONDITION_KEYS, formatRelation } from '../familyHistoryForm';
 
 /** It also takes the props of `ListItem`. */
 export function FamilyHistoryRow({ entry, ...props }) {
@@ -12,7 +13,7 @@ export function FamilyHistoryRow({ entry, ...props }) {
     <ListItem
       icon={Users}
       tone="accent"
-      title={entry.condition}
+      title={translateSuggestion(entry.condition, CONDITION_KEYS)}
       subtitle={formatRelation(entry.relation)}
       {...props}
     />

@@ -27,6 +27,17 @@ test('a search without a match says so', async () => {
   expect(await screen.findByText('No patient with that name')).toBeOnTheScreen();
 });
 
+test("a former patient's timeline offers no filter for the vitals that it hides", async () => {
+  const doctor = await api.signInAs('doctor');
+  const { items } = await doctor.post('/patient-searches', { name: 'Abdul Ghani' });
+  await renderApp(doctor);
+
+  await openScreen(ROUTES.PATIENT_PROFILE, { patientId: items[0].id });
+
+  await screen.findByText('You see only what you wrote');
+  expect(screen.queryByRole('radio', { name: 'Vitals' })).not.toBeOnTheScreen();
+});
+
 test('a saved visit note shows on the timeline', async () => {
   const { doctor, patientId } = await createTreatedPatient(api);
   await renderApp(doctor);

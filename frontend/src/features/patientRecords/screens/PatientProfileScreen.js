@@ -31,9 +31,13 @@ function PatientProfile({ patient, appointmentId, timelineQuery, category, onCat
   const { t } = useTranslation('patientRecords');
   const navigation = useNavigation();
   const patientId = patient.id;
+  // Without full access the vitals are hidden, and an empty list would read as "none recorded".
+  const categories = TIMELINE_CATEGORIES.filter(
+    (value) => patient.hasFullAccess || value !== 'vitals',
+  );
   const categoryOptions = [
     { value: null, label: t('common:all') },
-    ...TIMELINE_CATEGORIES.map((value) => ({ value, label: t(`timeline.categories.${value}`) })),
+    ...categories.map((value) => ({ value, label: t(`timeline.categories.${value}`) })),
   ];
   const listHeader = (
     <>

@@ -70,7 +70,7 @@ export function CameraModal({ isOpen, onClose, onCapture }) {
             />
             <Row wrap style={styles.bar}>
               <Button
-                variant="neutral"
+                variant="hero"
                 size="large"
                 label={t('camera.retake')}
                 onPress={() => setPhotoUri(null)}

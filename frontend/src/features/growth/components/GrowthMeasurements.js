@@ -20,9 +20,9 @@ function GrowthEntryRow({ entry, dob, onEdit }) {
     <ListItem
       title={joinDetails(formatChildAge(dob, entry.date), formatDate(entry.date))}
       subtitle={joinDetails(
-        entry.weightKg && `${entry.weightKg} kg`,
-        entry.heightCm && `${entry.heightCm} cm`,
-        entry.headCm && t('headSize', { size: `${entry.headCm} cm` }),
+        entry.weightKg && t('sizes.weight', { size: `${entry.weightKg}\u00A0kg` }),
+        entry.heightCm && t('sizes.height', { size: `${entry.heightCm}\u00A0cm` }),
+        entry.headCm && t('sizes.head', { size: `${entry.headCm}\u00A0cm` }),
         entry.isVital && t('fromVitals'),
       )}
       trailing={canEdit && <Icon icon={Pencil} color="secondary" />}

@@ -22,8 +22,8 @@ export function LabOrderCard({ labOrder }) {
         tone="warning"
         title={testName}
         subtitle={joinDetails(
-          doctorName && formatDoctorName(doctorName),
           formatDate(toPakistanDate(orderedAt)),
+          doctorName && formatDoctorName(doctorName),
         )}
         trailing={<Icon icon={ChevronRight} color="secondary" isDirectional />}
         isFlush

@@ -3,7 +3,7 @@ import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChipGroup, QueryList, SkeletonList } from '@/components';
+import { QueryList, SegmentedControl, SkeletonList } from '@/components';
 import { ROUTES } from '@/navigation/routes';
 
 import { useLabOrdersQuery } from '../api/labQueries';
@@ -19,7 +19,7 @@ export function LabOrderList({ patientId }) {
   const hasNoLabOrders = status === null && query.data?.items.length === 0;
   const statusOptions = [
     { value: null, label: t('common:all') },
-    ...Object.keys(LAB_STATUSES).map((value) => ({ value, label: t(`statuses.${value}`) })),
+    ...Object.keys(LAB_STATUSES).map((value) => ({ value, label: t(`filters.${value}`) })),
   ];
   const emptyState = status
     ? {
@@ -40,12 +40,11 @@ export function LabOrderList({ patientId }) {
       query={query}
       header={
         !hasNoLabOrders && (
-          <ChipGroup
+          <SegmentedControl
             label={t('filter')}
             options={statusOptions}
             value={status}
             onChange={setStatus}
-            isScrollable
           />
         )
       }

@@ -2,7 +2,6 @@ import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { useTranslation } from 'react-i18next';
 
 import { Card, DetailRow, Divider, ListItem, Notice } from '@/components';
-import { isolateText } from '@/i18n';
 import { formatDate, formatDoctorName } from '@/i18n/format';
 import { toPakistanDate } from '@/utils/dates';
 
@@ -30,9 +29,7 @@ export function LabOrderSummary({ labOrder }) {
         </>
       )}
       {testedOn !== null && <DetailRow label={t('fields.testedOn')} value={formatDate(testedOn)} />}
-      {instructions !== '' && (
-        <Notice title={t('fields.instructions')} message={isolateText(instructions)} />
-      )}
+      {instructions !== '' && <Notice title={t('fields.instructions')} message={instructions} />}
     </Card>
   );
 }

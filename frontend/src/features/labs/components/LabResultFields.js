@@ -101,7 +101,7 @@ export function LabResultFields({ form, isNameFixed, onBusyChange }) {
       />
       <Field label={t('fields.report')} hint={t('fields.reportHint')} error={fieldState.error}>
         <FileAttachments
-          label={t('fields.attachReport')}
+          label={t(files.value.length > 0 ? 'fields.attachPage' : 'fields.attachReport')}
           value={files.value}
           onChange={files.onChange}
           onBusyChange={onBusyChange}

@@ -21,7 +21,7 @@ function LabValueRow({ labValue }) {
   const { t } = useTranslation('labs');
   const { name, range, flag } = labValue;
   return (
-    <Stack accessible gap="none" style={styles.row}>
+    <Stack accessible gap="xs" style={styles.row}>
       <Text variant="smallMedium" color="secondary">
         {name}
       </Text>

@@ -2,7 +2,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListCard, SectionHeader, SwitchRow } from '@/components';
+import { ListCard, SectionHeader, Stack, SwitchRow, Text } from '@/components';
 import { FileAttachments } from '@/features/files/components/FileAttachments';
 import { UrgentCareNotice } from '@/features/vitals/components/UrgentCareNotice';
 import { showToast } from '@/services/toasts';
@@ -60,6 +60,18 @@ export function FamilyHistoryStep() {
   return <RecordSection section={FAMILY_HISTORY_SECTION} />;
 }
 
+function SectionIntroduction({ name }) {
+  const { t } = useTranslation('onboarding');
+  return (
+    <Stack gap="none">
+      <SectionHeader title={t(`sections.${name}.title`)} />
+      <Text variant="small" color="secondary">
+        {t(`sections.${name}.hint`)}
+      </Text>
+    </Stack>
+  );
+}
+
 export function RecordsStep() {
   const { t } = useTranslation('onboarding');
   const { draft } = useWizard();
@@ -73,11 +85,11 @@ export function RecordsStep() {
 
   return (
     <>
-      <SectionHeader title={t('sections.medications.title')} />
+      <SectionIntroduction name="medications" />
       <RecordSection section={MEDICATIONS_SECTION} isCollapsible />
-      <SectionHeader title={t('sections.labResults.title')} />
+      <SectionIntroduction name="labResults" />
       <RecordSection section={LAB_RESULTS_SECTION} isCollapsible />
-      <SectionHeader title={t('sections.files.title')} />
+      <SectionIntroduction name="files" />
       <FileAttachments
         value={files}
         onChange={(value) => draft.setState({ files: value })}

@@ -99,6 +99,7 @@ const useStyles = createStyles(({ isLargeText }) => ({
     width: isLargeText ? '50%' : '33.33%',
     alignItems: 'center',
     gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
   },
 }));

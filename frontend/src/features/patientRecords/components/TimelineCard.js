@@ -4,11 +4,13 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Pill from 'lucide-react-native/icons/pill';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Card, Divider, Icon, ListItem, Text } from '@/components';
+import { Badge, Card, Divider, Icon, ListItem, Row, Text } from '@/components';
 import { MODE_ICONS } from '@/features/doctors/labels';
 import { LabOrderCard } from '@/features/labs/components/LabOrderCard';
 import { formatCourseDates, formatMedicationName } from '@/features/medications/medicationText';
 import { VisitNoteBody } from '@/features/visitNotes/components/VisitNoteBody';
+import { assessVital } from '@/features/vitals/assessVital';
+import { AssessmentBadge } from '@/features/vitals/components/AssessmentBadge';
 import { VitalRow } from '@/features/vitals/components/VitalRow';
 import { getVitalNameKey } from '@/features/vitals/vitalTypes';
 import { formatDoctorName, formatTime, joinDetails, joinList } from '@/i18n/format';
@@ -48,16 +50,22 @@ function AppointmentEntry({ id, at, record, navigate }) {
 
 function VitalEntry({ at, record, patient, navigate }) {
   const { t } = useTranslation();
+  const assessment = assessVital(record, patient.dob);
   return (
     <Card
       onPress={() => navigate(ROUTES.VITAL_DETAIL, { patientId: patient.id, type: record.type })}
     >
       <VitalRow
         vital={record}
-        dob={patient.dob}
         subtitle={joinDetails(t(getVitalNameKey(record)), formatTime(at))}
+        trailing={chevron}
         isFlush
       />
+      {assessment && (
+        <Row>
+          <AssessmentBadge assessment={assessment} />
+        </Row>
+      )}
     </Card>
   );
 }

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Share } from 'react-native';
 
 import { Button, Sheet, Stack, Text } from '@/components';
-import { isolateText } from '@/i18n';
 import { formatDate } from '@/i18n/format';
 import { showToast } from '@/services/toasts';
 import { createStyles, radius, spacing } from '@/theme';
@@ -40,7 +39,7 @@ export function ClaimCodeSheet({ patient, isOpen, onClose }) {
       {claimCode && (
         <Stack gap="xs" style={styles.codePanel}>
           <Text variant="title" color="primary" selectable isCentered style={styles.code}>
-            {isolateText(claimCode.code)}
+            {claimCode.code}
           </Text>
           <Text variant="small" color="primary" isCentered>
             {t('claimCode.expiry', { date })}

@@ -2,7 +2,6 @@ import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 
 import { ChipGroupField, DateTimeField, SegmentedField, TextField } from '@/components';
-import { isolateText } from '@/i18n';
 import { getToday } from '@/utils/dates';
 
 import { BLOOD_GROUPS } from '../demographicsForm';
@@ -27,7 +26,7 @@ export function DemographicsFields({ form }) {
   const { t } = useTranslation('patients');
   const sexOptions = SEXES.map((value) => ({ value, label: t(`common:sexes.${value}`) }));
   const bloodGroupOptions = [
-    ...BLOOD_GROUPS.map((value) => ({ value, label: isolateText(value) })),
+    ...BLOOD_GROUPS.map((value) => ({ value, label: value })),
     { value: null, label: t('fields.bloodGroupUnknown') },
   ];
   return (

@@ -6,10 +6,13 @@ import { Avatar, Icon, Text, Touchable } from '@/components';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { selectActivePatient, useActivePatientId } from '@/services/activePatient';
 import { useCurrentUser } from '@/services/currentUser';
-import { spacing } from '@/theme';
+import { MAX_HEADER_FONT_SCALE, spacing } from '@/theme';
 
 import { PatientPickerSheet } from './PatientPickerSheet';
 import { usePatientsQuery } from '../api/patientQueries';
+
+// At the title's size, a longer name breaks inside a word on a narrow phone.
+const MAX_TITLE_NAME_LENGTH = 11;
 
 /** `children(name)` draws the button for the active patient's name. */
 function SwitcherButton({ style, children }) {
@@ -46,7 +49,11 @@ export function ProfileSwitcher() {
     <SwitcherButton style={styles.heroButton}>
       {(name) => (
         <>
-          <Text variant="title" color="onHero" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          <Text
+            variant={name.length > MAX_TITLE_NAME_LENGTH ? 'heading' : 'title'}
+            color="onHero"
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {name}
           </Text>
           <Icon icon={ChevronDown} color="onHero" />

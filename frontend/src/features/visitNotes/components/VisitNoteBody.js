@@ -2,7 +2,6 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useTranslation } from 'react-i18next';
 
 import { Notice, Stack, Text } from '@/components';
-import { isolateText } from '@/i18n';
 import { formatDate, joinDetails } from '@/i18n/format';
 
 const TEXT_FIELDS = ['complaint', 'diagnosis', 'advice'];
@@ -17,7 +16,7 @@ export function VisitNoteBody({ note }) {
           <Text variant="captionStrong" color="secondary">
             {t(`fields.${field}`)}
           </Text>
-          <Text>{isolateText(note[field])}</Text>
+          <Text>{note[field]}</Text>
         </Stack>
       ))}
       {Boolean(note.followUpDate) && (

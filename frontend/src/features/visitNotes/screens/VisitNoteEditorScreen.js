@@ -82,9 +82,27 @@ function VisitNoteEditor({ appointmentId, patientName, start, note }) {
     >
       <Notice icon={Eye} message={t('writeHint')} />
       <Card gap="lg">
-        <TextField form={form} name="complaint" label={t('fields.complaint')} multiline />
-        <TextField form={form} name="diagnosis" label={t('fields.diagnosis')} multiline />
-        <TextField form={form} name="advice" label={t('fields.advice')} multiline />
+        <TextField
+          form={form}
+          name="complaint"
+          label={t('fields.complaint')}
+          placeholder={t('fields.complaintPlaceholder')}
+          multiline
+        />
+        <TextField
+          form={form}
+          name="diagnosis"
+          label={t('fields.diagnosis')}
+          placeholder={t('common:fields.optional')}
+          multiline
+        />
+        <TextField
+          form={form}
+          name="advice"
+          label={t('fields.advice')}
+          placeholder={t('common:fields.optional')}
+          multiline
+        />
       </Card>
       <FollowUpCard form={form} appointmentDate={toPakistanDate(start)} />
     </FormScreen>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Card, IconCircle, Row, Text } from '@/components';
+import { Badge, Card, DetailLine, IconCircle, Row, Text } from '@/components';
 import { formatRelativeDate, joinDetails } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
 import { countDaysBetween, getToday, toPakistanDate } from '@/utils/dates';
@@ -21,9 +21,12 @@ export function FeedPostCard({ post }) {
     <Card gap="sm" onPress={() => navigation.navigate(ROUTES.FEED_POST, { postId: post.id })}>
       <Row gap="sm">
         <IconCircle icon={Newspaper} tone="info" size={32} />
-        <Text variant="captionMedium" color="secondary" numberOfLines={1} fill>
-          {joinDetails(formatRelativeDate(date), formatSource(post.source))}
-        </Text>
+        <DetailLine
+          variant="captionMedium"
+          color="secondary"
+          fill
+          text={joinDetails(formatRelativeDate(date), formatSource(post.source))}
+        />
         {countDaysBetween(date, getToday()) < NEW_POST_DAY_COUNT && (
           <Badge tone="primary" label={t('new')} />
         )}

@@ -1,6 +1,7 @@
 //! The MySQL pool, the per-request [`Context`] and the [`Transaction`] helper.
 
 mod context;
+mod id_list;
 mod idempotency;
 mod transaction;
 
@@ -10,6 +11,7 @@ use sqlx::{Connection, Executor, MySqlPool, migrate::Migrator, mysql::MySqlPoolO
 use tokio::time::timeout;
 
 pub use context::Context;
+pub use id_list::push_id_list;
 pub use idempotency::{IdempotencyKey, delete_expired_idempotency_keys};
 pub use transaction::Transaction;
 

@@ -3,13 +3,14 @@ use std::time::Duration;
 use anyhow::anyhow;
 use chrono::TimeDelta;
 use futures_util::{FutureExt, future::join_all};
+use sqlx::{MySql, QueryBuilder};
 use tokio::time::sleep;
 use uuid::Uuid;
 
 use super::JobHandler;
 use crate::{
     ApiError, ApiResult, AppState,
-    database::{Context, Transaction},
+    database::{Context, Transaction, push_id_list},
 };
 
 const BATCH_SIZE: usize = 16;
@@ -78,17 +79,14 @@ async fn claim_due_jobs(transaction: &mut Transaction<'_>) -> ApiResult<Vec<Clai
     )
     .fetch_all(transaction.connection())
     .await?;
-    for job in &jobs {
-        // A NULL last_error marks the attempt as running, so an admin's retry leaves it alone.
-        sqlx::query!(
-            "UPDATE outbox_jobs SET run_at = ?, attempt_count = attempt_count + 1, last_error = NULL
-             WHERE id = ?",
-            now + LEASE_DURATION,
-            job.id,
-        )
-        .execute(transaction.connection())
-        .await?;
-    }
+    // A NULL last_error marks the attempt as running, so an admin's retry leaves it alone.
+    let mut update = QueryBuilder::new(
+        "UPDATE outbox_jobs FORCE INDEX (PRIMARY)
+         SET attempt_count = attempt_count + 1, last_error = NULL, run_at = ",
+    );
+    update.push_bind(now + LEASE_DURATION);
+    let job_ids: Vec<_> = jobs.iter().map(|job| job.id).collect();
+    execute_for_jobs(transaction, update, &job_ids).await?;
     Ok(jobs)
 }
 
@@ -106,19 +104,28 @@ async fn record_results(
     jobs: &[ClaimedJob],
     results: &[ApiResult<()>],
 ) -> ApiResult<()> {
+    let mut finished_ids = Vec::new();
     for (job, result) in jobs.iter().zip(results) {
         match result {
-            Ok(()) => delete_job(transaction, job).await?,
+            Ok(()) => finished_ids.push(job.id),
             Err(error) => schedule_retry(transaction, job, error).await?,
         }
     }
-    Ok(())
+    let deletion = QueryBuilder::new("DELETE outbox_jobs FROM outbox_jobs FORCE INDEX (PRIMARY)");
+    execute_for_jobs(transaction, deletion, &finished_ids).await
 }
 
-async fn delete_job(context: &mut Context, job: &ClaimedJob) -> ApiResult<()> {
-    sqlx::query!("DELETE FROM outbox_jobs WHERE id = ?", job.id)
-        .execute(context.connection())
-        .await?;
+/// `statement` forces the primary key: MySQL would scan a short table, and wait for other rows' locks.
+async fn execute_for_jobs(
+    context: &mut Context,
+    mut statement: QueryBuilder<MySql>,
+    job_ids: &[Uuid],
+) -> ApiResult<()> {
+    if job_ids.is_empty() {
+        return Ok(());
+    }
+    push_id_list(statement.push(" WHERE id IN "), job_ids);
+    statement.build().execute(context.connection()).await?;
     Ok(())
 }
 

@@ -12,7 +12,7 @@ use tokio::{
 };
 use uuid::Uuid;
 
-use crate::identity::CurrentUser;
+use crate::{database::push_id_list, identity::CurrentUser};
 
 const MAX_BATCH_SIZE: usize = 128;
 const LOAD_TIMEOUT: Duration = Duration::from_secs(5);
@@ -76,15 +76,11 @@ async fn list_sessions(pool: &MySqlPool, lookups: &[Lookup]) -> Result<Vec<Store
         "SELECT sessions.id, user_id, expires_at, role, status, patients.id AS patient_id
          FROM sessions STRAIGHT_JOIN users ON users.id = user_id
          LEFT JOIN patients ON owner_user_id = user_id AND is_account_holder = TRUE
-         WHERE sessions.id IN (",
+         WHERE sessions.id IN ",
     );
-    // Each length of the list is another prepared statement, so it is padded to a power of two.
-    let padded_length = lookups.len().next_power_of_two();
-    let mut values = sql.separated(", ");
-    for lookup in lookups.iter().cycle().take(padded_length) {
-        values.push_bind(lookup.session_id);
-    }
-    let query = sql.push(")").build().try_map(decode_row);
+    let session_ids: Vec<_> = lookups.iter().map(|lookup| lookup.session_id).collect();
+    push_id_list(&mut sql, &session_ids);
+    let query = sql.build().try_map(decode_row);
     Ok(timeout(LOAD_TIMEOUT, query.fetch_all(pool)).await??)
 }
 

@@ -25,14 +25,13 @@ pub async fn list_messages(
     page: &PageQuery,
 ) -> ApiResult<Page<Message>> {
     let before_sequence = page.decode_cursor()?.unwrap_or(u32::MAX);
-    let messages = select_messages(context, thread, before_sequence, page.fetch_limit()).await?;
+    let messages = select_messages(context, thread.id, before_sequence, page.fetch_limit()).await?;
     Ok(Page::from_rows(messages, page, |message| message.sequence))
 }
 
 /// The thread's stored message with the same sender and `client_id`.
 pub async fn find_duplicate_message(
     context: &mut Context,
-    thread: &Thread,
     message: &Message,
 ) -> ApiResult<Option<Message>> {
     let query = sqlx::query!(
@@ -41,8 +40,8 @@ pub async fn find_duplicate_message(
         message.client_id,
     );
     match query.fetch_optional(context.connection()).await? {
-        Some(row) if row.thread_id == thread.id => {
-            let mut messages = select_messages(context, thread, row.sequence + 1, 1).await?;
+        Some(row) if row.thread_id == message.thread_id => {
+            let mut messages = select_messages(context, row.thread_id, row.sequence + 1, 1).await?;
             Ok(messages.pop())
         }
         _ => Ok(None),
@@ -51,7 +50,7 @@ pub async fn find_duplicate_message(
 
 async fn select_messages(
     context: &mut Context,
-    thread: &Thread,
+    thread_id: Uuid,
     before_sequence: u32,
     limit: u32,
 ) -> ApiResult<Vec<Message>> {
@@ -62,7 +61,7 @@ async fn select_messages(
          FROM messages STRAIGHT_JOIN thread_members recipient
              ON recipient.thread_id = messages.thread_id AND recipient.user_id <> sender_id
          WHERE messages.thread_id = ? AND sequence < ? ORDER BY sequence DESC LIMIT ?",
-        thread.id,
+        thread_id,
         before_sequence,
         limit,
     )
@@ -73,7 +72,7 @@ async fn select_messages(
             let is_read = row.sequence <= row.last_read_sequence;
             Ok(Message {
                 id: row.id,
-                thread_id: thread.id,
+                thread_id,
                 sequence: row.sequence,
                 sender_id: row.sender_id,
                 client_id: row.client_id,

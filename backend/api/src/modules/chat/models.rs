@@ -34,8 +34,16 @@ pub struct ThreadPeer {
     pub role: Role,
     /// The pharmacy's name for a pharmacist. Null for a deleted account.
     pub name: Option<String>,
-    #[serde(skip)]
-    pub unread_count: u32,
+}
+
+/// What the member `user_id` needs in order to write to a thread.
+pub struct LockedThread {
+    pub id: Uuid,
+    pub user_id: Uuid,
+    pub peer_id: Uuid,
+    pub peer_unread_count: u32,
+    pub is_open: bool,
+    pub last_sequence: u32,
 }
 
 #[derive(Serialize, ToSchema)]

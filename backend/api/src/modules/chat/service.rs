@@ -3,7 +3,8 @@ use uuid::Uuid;
 use super::{
     membership, message_repository,
     models::{
-        MarkReadRequest, Message, OpenThreadRequest, ReadReceipt, SendMessageRequest, Thread,
+        LockedThread, MarkReadRequest, Message, OpenThreadRequest, ReadReceipt, SendMessageRequest,
+        Thread,
     },
     thread_repository,
 };
@@ -55,13 +56,13 @@ pub async fn send_message(
         read_by: Vec::new(),
     };
     if !thread.is_open {
-        return message_repository::find_duplicate_message(transaction, &thread, &message)
+        return message_repository::find_duplicate_message(transaction, &message)
             .await?
             .ok_or_else(build_closed_error);
     }
     if !message_repository::insert_message(transaction, &message).await? {
         let detail = "clientId names a message in another thread";
-        return message_repository::find_duplicate_message(transaction, &thread, &message)
+        return message_repository::find_duplicate_message(transaction, &message)
             .await?
             .ok_or_else(|| ApiError::invalid_field("clientId", "invalid", detail));
     }
@@ -71,9 +72,9 @@ pub async fn send_message(
     thread_repository::record_message(transaction, &message).await?;
     publish_to_members(transaction, &thread, &message);
     // One notification stands for all of a thread's unread messages.
-    if thread.peer.unread_count == 0 {
+    if thread.peer_unread_count == 0 {
         let kind = NotificationKind::MessageReceived;
-        create_notification(transaction, thread.peer.id, kind, thread.id).await?;
+        create_notification(transaction, thread.peer_id, kind, thread.id).await?;
     }
     Ok(message)
 }
@@ -137,10 +138,10 @@ async fn attach_image(
 
 fn publish_to_members(
     transaction: &mut Transaction<'_>,
-    thread: &Thread,
+    thread: &LockedThread,
     frame: &impl ServerFrame,
 ) {
-    for &member_id in &thread.member_ids {
+    for member_id in [thread.user_id, thread.peer_id] {
         transaction.publish_event(Event::from_frame(Audience::User(member_id), frame));
     }
 }

@@ -1,9 +1,9 @@
-use chrono::TimeDelta;
+use chrono::{DateTime, TimeDelta, Utc};
 use uuid::Uuid;
 
 use super::{
     message_repository::decrypt_text,
-    models::{Message, MessagePreview, ReadReceipt, Thread, ThreadPeer},
+    models::{LockedThread, Message, MessagePreview, ReadReceipt, Thread, ThreadPeer},
 };
 use crate::{
     ApiResult, RecordType,
@@ -14,6 +14,27 @@ use crate::{
 };
 
 const FOLLOW_UP_DURATION: TimeDelta = TimeDelta::days(7);
+
+/// Adds the column `active_until` to a query on `threads`. It is in the far future while the members
+/// share an open order or a confirmed appointment, and otherwise their last completion.
+macro_rules! select_with_active_until {
+    ($select:literal, $clauses:literal, $($argument:expr),+ $(,)?) => {
+        sqlx::query!(
+            $select + ",
+                IF(EXISTS (SELECT 1 FROM orders FORCE INDEX (orders_user)
+                           WHERE orders.user_id = patient_user_id AND pharmacy_id = professional_id
+                             AND closed_at IS NULL),
+                   TIMESTAMP '9999-01-01 00:00:00',
+                   (SELECT MAX(IF(appointments.status = 'confirmed',
+                                  TIMESTAMP '9999-01-01 00:00:00', completed_at))
+                    FROM patients STRAIGHT_JOIN appointments FORCE INDEX (appointments_patient)
+                        ON patient_id = patients.id AND doctor_id = professional_id
+                    WHERE owner_user_id = patient_user_id)
+                ) AS `active_until?: DateTime<Utc>` " + $clauses,
+            $($argument),+
+        )
+    };
+}
 
 pub async fn list_threads(
     context: &mut Context,
@@ -43,11 +64,40 @@ pub async fn lock_member_thread(
     transaction: &mut Transaction<'_>,
     user_id: Uuid,
     thread_id: Uuid,
-) -> ApiResult<Thread> {
-    sqlx::query!("SELECT id FROM threads WHERE id = ? FOR UPDATE", thread_id)
-        .fetch_optional(transaction.connection())
-        .await?;
-    get_member_thread(transaction, user_id, thread_id).await
+) -> ApiResult<LockedThread> {
+    // The peer's account is read in a subquery, which `FOR UPDATE` does not lock.
+    let row = select_with_active_until!(
+        "SELECT STRAIGHT_JOIN last_sequence AS `last_sequence!`, peer.user_id AS `peer_id!`,
+                peer.unread_count,
+                (SELECT status FROM users WHERE id = peer.user_id) AS `status!: UserStatus`",
+        "FROM threads JOIN thread_members peer FORCE INDEX (PRIMARY)
+             ON peer.thread_id = threads.id
+            AND peer.user_id = IF(patient_user_id = ?, professional_id, patient_user_id)
+         WHERE threads.id = ? AND ? IN (patient_user_id, professional_id) FOR UPDATE",
+        user_id,
+        thread_id,
+        user_id,
+    )
+    .fetch_optional(transaction.connection())
+    .await?
+    .ok_or_else(|| build_access_denied_error(RecordType::Thread))?;
+    Ok(LockedThread {
+        id: thread_id,
+        user_id,
+        peer_id: row.peer_id,
+        peer_unread_count: row.unread_count,
+        is_open: is_open(row.status, row.active_until, transaction.now()),
+        last_sequence: row.last_sequence,
+    })
+}
+
+fn is_open(
+    peer_status: UserStatus,
+    active_until: Option<DateTime<Utc>>,
+    now: DateTime<Utc>,
+) -> bool {
+    peer_status == UserStatus::Active
+        && active_until.is_some_and(|instant| now < instant + FOLLOW_UP_DURATION)
 }
 
 /// The thread with `thread_id`, or without one a page of the threads that have a message.
@@ -58,27 +108,14 @@ async fn select_threads(
     page: &PageQuery,
 ) -> ApiResult<Vec<Thread>> {
     let cursor = page.decode_time_cursor()?.unwrap_or(TimeCursor::MAX);
-    let rows = sqlx::query!(
+    let rows = select_with_active_until!(
         "SELECT STRAIGHT_JOIN threads.id AS `id!`, threads.last_sequence AS `last_sequence!`,
-                own.unread_count, own.last_message_at,
-                peer.user_id AS peer_id, peer.unread_count AS peer_unread_count,
+                own.unread_count, own.last_message_at, peer.user_id AS peer_id,
                 users.role AS `role: Role`, users.status AS `status: UserStatus`, users.name,
                 pharmacy_profiles.pharmacy_name AS `pharmacy_name?`,
                 messages.id AS `message_id?`, messages.sender_id AS `sender_id?`,
-                messages.ciphertext AS `ciphertext?`,
-                EXISTS (SELECT 1 FROM appointments FORCE INDEX (appointments_user)
-                        WHERE appointments.user_id = threads.patient_user_id
-                          AND appointments.doctor_id = threads.professional_id
-                          AND appointments.status = 'confirmed')
-                OR EXISTS (SELECT 1 FROM orders FORCE INDEX (orders_user)
-                           WHERE orders.user_id = threads.patient_user_id
-                             AND orders.pharmacy_id = threads.professional_id
-                             AND orders.closed_at IS NULL) AS `has_active_record!: bool`,
-                (SELECT MAX(completed_at) FROM appointments FORCE INDEX (appointments_user)
-                 WHERE appointments.user_id = threads.patient_user_id
-                   AND appointments.doctor_id = threads.professional_id
-                   AND appointments.status = 'completed') AS `last_completed_at?`
-         FROM thread_members own
+                messages.ciphertext AS `ciphertext?`",
+        "FROM thread_members own
          JOIN threads ON threads.id = own.thread_id
          JOIN thread_members peer ON peer.thread_id = own.thread_id AND peer.user_id <> own.user_id
          JOIN users ON users.id = peer.user_id
@@ -104,10 +141,9 @@ async fn select_threads(
     let mut threads = Vec::with_capacity(rows.len());
     for row in rows {
         let follow_up_ends_at = row
-            .last_completed_at
-            .filter(|_| !row.has_active_record)
-            .map(|completed_at| completed_at + FOLLOW_UP_DURATION);
-        let is_in_follow_up = follow_up_ends_at.is_some_and(|ends_at| context.now() < ends_at);
+            .active_until
+            .filter(|instant| *instant <= context.now())
+            .map(|instant| instant + FOLLOW_UP_DURATION);
         let last_message = match (row.message_id, row.sender_id, row.ciphertext) {
             (Some(message_id), Some(sender_id), Some(ciphertext)) => Some(MessagePreview {
                 sender_id,
@@ -123,9 +159,8 @@ async fn select_threads(
                 role: row.role,
                 name: (row.status != UserStatus::Deleted)
                     .then(|| row.pharmacy_name.unwrap_or(row.name)),
-                unread_count: row.peer_unread_count,
             },
-            is_open: row.status == UserStatus::Active && (row.has_active_record || is_in_follow_up),
+            is_open: is_open(row.status, row.active_until, context.now()),
             follow_up_ends_at,
             unread_count: row.unread_count,
             last_sequence: row.last_sequence,

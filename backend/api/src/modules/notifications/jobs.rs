@@ -29,7 +29,6 @@ impl Job for SendPush {
         else {
             return Ok(());
         };
-        let push_tokens = repository::list_push_tokens(&mut context, unread.user_id).await?;
         context.release();
 
         let text = get_text(unread.kind, unread.language)?;
@@ -41,7 +40,13 @@ impl Job for SendPush {
             title: text.title.clone(),
             body: text.body.clone(),
         };
-        Ok(call_with_timeout(state.ports.notifier.send_notification(push, &push_tokens)).await?)
+        Ok(call_with_timeout(
+            state
+                .ports
+                .notifier
+                .send_notification(push, &unread.push_tokens),
+        )
+        .await?)
     }
 }
 

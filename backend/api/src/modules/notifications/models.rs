@@ -41,4 +41,5 @@ pub struct UnreadNotification {
     pub target_id: Uuid,
     pub email: String,
     pub language: Language,
+    pub push_tokens: Vec<Uuid>,
 }

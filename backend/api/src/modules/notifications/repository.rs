@@ -85,15 +85,27 @@ pub async fn find_unread_notification(
     context: &mut Context,
     notification_id: Uuid,
 ) -> ApiResult<Option<UnreadNotification>> {
-    let query = sqlx::query_as!(
-        UnreadNotification,
-        "SELECT user_id, kind AS `kind: NotificationKind`, target_id, email,
-                language AS `language: Language`
-         FROM notifications JOIN users ON users.id = user_id
+    let rows = sqlx::query!(
+        "SELECT notifications.user_id, kind AS `kind: NotificationKind`, target_id, email,
+                language AS `language: Language`, push_token AS `push_token?`
+         FROM notifications JOIN users ON users.id = notifications.user_id
+         LEFT JOIN sessions ON sessions.user_id = users.id AND expires_at > ?
+         LEFT JOIN push_devices ON session_id = sessions.id
          WHERE notifications.id = ? AND read_at IS NULL AND status <> 'deleted'",
+        context.now(),
         notification_id,
-    );
-    Ok(query.fetch_optional(context.connection()).await?)
+    )
+    .fetch_all(context.connection())
+    .await?;
+    let push_tokens = rows.iter().filter_map(|row| row.push_token).collect();
+    Ok(rows.into_iter().next().map(|row| UnreadNotification {
+        user_id: row.user_id,
+        kind: row.kind,
+        target_id: row.target_id,
+        email: row.email,
+        language: row.language,
+        push_tokens,
+    }))
 }
 
 pub async fn set_read_at(
@@ -160,16 +172,6 @@ pub async fn upsert_push_device(
     .execute(context.connection())
     .await?;
     Ok(())
-}
-
-pub async fn list_push_tokens(context: &mut Context, user_id: Uuid) -> ApiResult<Vec<Uuid>> {
-    let query = sqlx::query_scalar!(
-        "SELECT push_token FROM push_devices JOIN sessions ON sessions.id = session_id
-         WHERE user_id = ? AND expires_at > ?",
-        user_id,
-        context.now(),
-    );
-    Ok(query.fetch_all(context.connection()).await?)
 }
 
 pub async fn list_active_admin_ids(context: &mut Context) -> ApiResult<Vec<Uuid>> {

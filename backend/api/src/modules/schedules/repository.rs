@@ -1,5 +1,5 @@
-use chrono::{DateTime, Datelike, Utc};
-use sqlx::{MySql, QueryBuilder, Row, mysql::MySqlRow};
+use chrono::{DateTime, Datelike, Days, Utc};
+use sqlx::{QueryBuilder, Row, mysql::MySqlRow};
 use uuid::Uuid;
 
 use super::{
@@ -9,9 +9,9 @@ use super::{
 };
 use crate::{
     ApiResult,
-    database::{Context, Transaction},
+    database::{Context, Transaction, push_id_list},
     modules::doctors::AppointmentMode,
-    time::to_pakistan_date,
+    time::{get_start_of_day, to_pakistan_date},
 };
 
 pub async fn list_hours(context: &mut Context, doctor_id: Uuid) -> ApiResult<Vec<HoursRow>> {
@@ -35,21 +35,26 @@ pub async fn lock_hours_unblocked_at(
     start: DateTime<Utc>,
     mode: AppointmentMode,
 ) -> ApiResult<Vec<(HoursRow, u32)>> {
+    let date = to_pakistan_date(start);
     // The previous day's hours can run past midnight.
-    let weekday = to_pakistan_date(start).weekday();
+    let weekday = date.weekday();
+    // A range on end_at would also wait for the row after it, which is another doctor's.
+    let [end_of_day, end_of_next_day] =
+        [1, 2].map(|day_count| get_start_of_day(date + Days::new(day_count)));
     let query = sqlx::query!(
         "SELECT STRAIGHT_JOIN fee AS `fee!`, weekday, start_minute, end_minute, duration_min
          FROM users payer FORCE INDEX (PRIMARY)
          JOIN doctor_profiles FORCE INDEX (PRIMARY)
-         JOIN weekly_hours ON weekly_hours.doctor_id = user_id
-         LEFT JOIN blocked_dates ON blocked_dates.doctor_id = user_id
-            AND end_at > ? AND start_at - INTERVAL duration_min MINUTE < ?
+         JOIN weekly_hours FORCE INDEX (PRIMARY) ON weekly_hours.doctor_id = user_id
+         LEFT JOIN blocked_dates FORCE INDEX (PRIMARY) ON blocked_dates.doctor_id = user_id
+            AND end_at IN (?, ?) AND start_at - INTERVAL duration_min MINUTE < ?
          WHERE payer.id = ? AND payer.status = 'active'
             AND user_id = ? AND account_status = 'active' AND weekday IN (?, ?) AND mode = ?
             AND IF(mode = 'virtual', offers_virtual, offers_clinic)
             AND blocked_dates.doctor_id IS NULL
          FOR UPDATE",
-        start,
+        end_of_day,
+        end_of_next_day,
         start,
         payer_id,
         doctor_id,
@@ -96,7 +101,7 @@ pub async fn list_bookable_hours(
          FROM weekly_hours JOIN doctor_profiles ON user_id = doctor_id
          WHERE account_status = 'active' AND IF(mode = 'virtual', offers_virtual, offers_clinic)",
     );
-    push_doctor_condition(&mut sql, doctor_ids);
+    push_id_list(sql.push(" AND doctor_id IN "), doctor_ids);
     let query = sql.build().try_map(|row: MySqlRow| {
         Ok(HoursRow {
             doctor_id: row.try_get("doctor_id")?,
@@ -127,21 +132,12 @@ pub async fn list_busy_intervals(
     sql.push(")) AND start_at > ")
         .push_bind(*range.start() - MAX_APPOINTMENT_DURATION);
     sql.push(" AND start_at < ").push_bind(latest_start);
-    push_doctor_condition(&mut sql, doctor_ids);
+    push_id_list(sql.push(" AND doctor_id IN "), doctor_ids);
     sql.push(" UNION ALL SELECT doctor_id, start_at, end_at FROM blocked_dates");
     sql.push(" WHERE end_at > ").push_bind(*range.start());
     sql.push(" AND start_at < ").push_bind(latest_start);
-    push_doctor_condition(&mut sql, doctor_ids);
+    push_id_list(sql.push(" AND doctor_id IN "), doctor_ids);
     Ok(sql.build_query_as().fetch_all(context.connection()).await?)
-}
-
-/// The checked macros cannot bind a list on MySQL. `doctor_ids` is not empty.
-fn push_doctor_condition(sql: &mut QueryBuilder<MySql>, doctor_ids: &[Uuid]) {
-    let mut values = sql.push(" AND doctor_id IN (").separated(", ");
-    for doctor_id in doctor_ids {
-        values.push_bind(*doctor_id);
-    }
-    sql.push(")");
 }
 
 pub async fn replace_hours(

@@ -84,6 +84,6 @@ pub async fn create_database(database_url: &str) -> Result<MySqlPool> {
     MIGRATOR
         .run(&pool)
         .await
-        .context("cannot migrate the database that DATABASE_URL names")?;
+        .context("cannot migrate the database; npm run dev -- --reset drops and recreates it")?;
     Ok(pool)
 }

@@ -45,6 +45,7 @@ const test = base.extend({
     const api = createTestApi(server.url);
     await use(api);
     await api.put('/dev/clock', { offsetSeconds: 0 });
+    await api.put('/dev/mailer', { isFailing: false });
   },
 
   /**

@@ -72,11 +72,11 @@ export function createPrescriptionValues({
 export function rebaseValues(values, savedPrescription) {
   let unmatchedItems = listActiveItems(savedPrescription.items);
   const items = values.items.map((item) => {
+    const sameDrugItems = unmatchedItems.filter(({ drug }) => drug === item.drug.trim());
     const savedItem =
       unmatchedItems.find(({ id }) => id === item.itemId) ??
-      unmatchedItems.find(
-        ({ drug, startDate }) => drug === item.drug.trim() && startDate === item.startDate,
-      );
+      sameDrugItems.find(({ startDate }) => startDate === item.startDate) ??
+      sameDrugItems.find(({ id }) => !values.items.some(({ itemId }) => itemId === id));
     unmatchedItems = unmatchedItems.filter((other) => other !== savedItem);
     // Only issuing ends a renewed item, so an edit must be checked against it.
     return { ...item, itemId: savedItem?.id ?? null, renewedItem: null };

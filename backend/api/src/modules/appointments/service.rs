@@ -99,6 +99,10 @@ pub fn publish_appointment_change(transaction: &mut Transaction<'_>, appointment
             appointment.id,
         );
     }
+    if appointment.report_status.is_some() {
+        let audience = Audience::Role(Role::Admin);
+        transaction.publish_change(audience, RecordType::Appointment, appointment.id);
+    }
 }
 
 pub fn build_transition_error(appointment: &Appointment, transition: &str) -> ApiError {

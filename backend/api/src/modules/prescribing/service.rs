@@ -19,6 +19,7 @@ use crate::{
     modules::{
         drugs::NameIndex,
         medications::{copy_reminder_times, discontinue_medication},
+        patients::lock_patient,
         prescriptions::{
             IssuedItem, PrescriptionContent, get_allergy_overview, get_current_content,
             insert_prescription, lock_prescription,
@@ -65,6 +66,8 @@ pub async fn update_prescription(
     id: Uuid,
     request: &UpdatePrescriptionRequest,
 ) -> ApiResult<()> {
+    // A renewal takes these two locks in the same order.
+    lock_patient(transaction, access.patient_id()).await?;
     let version = lock_prescription(transaction, id).await?.version;
     if request.version != version {
         let detail = format!(

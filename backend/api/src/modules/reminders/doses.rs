@@ -116,12 +116,11 @@ fn get_expected_dose(
 /// Excludes the days before the schedule was entered, which would otherwise count as missed, and
 /// the doses after the course was ended.
 fn list_expected_doses(medication: &Medication, date: NaiveDate) -> Vec<ScheduledDose> {
-    if date < to_pakistan_date(medication.schedule_changed_at) {
-        return Vec::new();
-    }
+    let entered_on = to_pakistan_date(medication.schedule_changed_at);
     let ended_at = medication.get_ended_at();
     let mut doses =
         medications::list_scheduled_doses(&medication.details, &medication.reminder_times, date);
+    doses.retain(|dose| to_pakistan_date(dose.scheduled_at) >= entered_on);
     doses.retain(|dose| ended_at.is_none_or(|ended_at| dose.scheduled_at < ended_at));
     doses
 }

@@ -6,8 +6,7 @@ use crate::{
     ApiError, ApiResult, RecordType,
     audit::{AuditAction, NewAuditEntry, write_audit_entry},
     database::Transaction,
-    events::Audience,
-    identity::{CurrentUser, Role},
+    identity::CurrentUser,
     modules::{
         appointments::{
             cancellation::apply_cancellation,
@@ -33,7 +32,7 @@ pub async fn report_appointment(
     id: Uuid,
     reason: ReportReason,
 ) -> ApiResult<()> {
-    let appointment = lock_own_appointment(transaction, user, id).await?;
+    let mut appointment = lock_own_appointment(transaction, user, id).await?;
     if matches!(appointment.status, Requested | Cancelled) {
         return Err(build_transition_error(&appointment, "a report"));
     }
@@ -43,7 +42,8 @@ pub async fn report_appointment(
         return Err(ApiError::conflict("report_not_allowed", detail));
     }
     repository::open_report(transaction, id, reason).await?;
-    publish_report_change(transaction, &appointment);
+    appointment.report_status = Some(ReportStatus::Open);
+    publish_appointment_change(transaction, &appointment);
     notify_admins(transaction, NotificationKind::AppointmentReported, id).await
 }
 
@@ -66,19 +66,10 @@ pub async fn resolve_report(
         apply_cancellation(transaction, &appointment, CancellationReason::ReportUpheld).await?;
     }
     repository::set_report_status(transaction, id, decision).await?;
-    publish_report_change(transaction, &appointment);
+    publish_appointment_change(transaction, &appointment);
     let entry = NewAuditEntry {
         reason: Some(reason.to_owned()),
         ..NewAuditEntry::new(admin.id, action, RecordType::Appointment, id)
     };
     write_audit_entry(transaction, entry).await
-}
-
-fn publish_report_change(transaction: &mut Transaction<'_>, appointment: &Appointment) {
-    publish_appointment_change(transaction, appointment);
-    transaction.publish_change(
-        Audience::Role(Role::Admin),
-        RecordType::Appointment,
-        appointment.id,
-    );
 }

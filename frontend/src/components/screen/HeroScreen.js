@@ -16,16 +16,22 @@ import { useBottomInset } from './useBottomInset';
 import { useRefreshControl } from './useRefreshControl';
 
 const CONTENT_OVERLAP = 52;
+const OVERSCROLL_HEIGHT = 600;
 // Keeps the action below a focused field in view.
 const KEYBOARD_CLEARANCE = 150;
 
 /** `children(scrollProps)` renders the scroll view. */
 function HeroFrame({ onRefresh, children }) {
+  const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  // The content starts under the status bar, which would cover the spinner.
-  const refreshControl = useRefreshControl(onRefresh, { progressViewOffset: insets.top });
+  const refreshControl = useRefreshControl(onRefresh, {
+    // The content starts under the status bar, which would cover the spinner.
+    progressViewOffset: insets.top,
+    tintColor: colors.onHero,
+    style: styles.refreshControl,
+  });
   const [isScrolled, setIsScrolled] = useState(false);
   const onScroll = (event) => setIsScrolled(event.nativeEvent.contentOffset.y > spacing.md);
 
@@ -44,6 +50,13 @@ function HeroContent({ hero, style, children }) {
   const insets = useSafeAreaInsets();
   return (
     <View style={style}>
+      {/* Shown when iOS overscrolls. It approximates the top edge of the diagonal gradient. */}
+      <LinearGradient
+        colors={[colors.heroStart, colors.heroEnd]}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1.4, y: 0 }}
+        style={styles.overscroll}
+      />
       <LinearGradient
         colors={[colors.heroStart, colors.heroEnd]}
         start={{ x: 0, y: 0 }}
@@ -117,6 +130,14 @@ export function HeroHeading({ caption, title, actions, children }) {
 
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
+  overscroll: {
+    position: 'absolute',
+    top: -OVERSCROLL_HEIGHT,
+    width: '100%',
+    height: OVERSCROLL_HEIGHT,
+  },
+  // iOS draws the spinner behind the content by default.
+  refreshControl: { zIndex: 1 },
   hero: {
     overflow: 'hidden',
     paddingHorizontal: spacing.lg + spacing.xs,

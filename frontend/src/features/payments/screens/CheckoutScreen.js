@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryScreen } from '@/components';
 
+import { CheckoutSkeleton } from '../components/CheckoutSkeleton';
 import { ConsultationCheckout } from '../components/ConsultationCheckout';
 import { SubscriptionCheckout } from '../components/SubscriptionCheckout';
 import { useCheckout } from '../useCheckout';
@@ -14,6 +15,7 @@ function PaymentAttempt({ paymentId }) {
       query={checkout.query}
       title={t('checkout.title')}
       offlineMessage={t('checkout.offline')}
+      skeleton={<CheckoutSkeleton />}
     >
       {(payment) =>
         payment.purpose === 'consultation' ? (

@@ -2,7 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Icon, ListCard, ListItem, Notice, Row, Text } from '@/components';
+import {
+  Icon,
+  ListCard,
+  ListItem,
+  Notice,
+  Row,
+  Skeleton,
+  SkeletonBlock,
+  Stack,
+  Text,
+} from '@/components';
 import { useOwnDoctorProfileQuery } from '@/features/doctors/api/doctorQueries';
 import { MODE_ICONS, MODE_TONES } from '@/features/doctors/labels';
 import { formatWeekday, joinDetails, joinList } from '@/i18n/format';
@@ -26,6 +36,21 @@ export function WeekOverview({ weeklyHours }) {
         {t('hours.note')}
       </Text>
     </>
+  );
+}
+
+export function WeekOverviewSkeleton() {
+  return (
+    <Skeleton>
+      <ListCard>
+        {WEEKDAYS_FROM_MONDAY.map((weekday) => (
+          <Stack key={weekday} gap="sm" style={styles.skeletonRow}>
+            <SkeletonBlock width="30%" height={16} />
+            <SkeletonBlock width="70%" />
+          </Stack>
+        ))}
+      </ListCard>
+    </Skeleton>
   );
 }
 
@@ -80,4 +105,7 @@ function UnofferedModeNotice({ weeklyHours }) {
   );
 }
 
-const styles = StyleSheet.create({ period: { marginTop: spacing.xs } });
+const styles = StyleSheet.create({
+  period: { marginTop: spacing.xs },
+  skeletonRow: { paddingVertical: spacing.lg },
+});

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, QueryView, Screen, SegmentedControl, SkeletonList } from '@/components';
+import { Button, QueryView, Screen, SegmentedControl } from '@/components';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { ROUTES } from '@/navigation/routes';
 
@@ -9,7 +9,7 @@ import { useWeeklyHoursQuery } from '../api/scheduleQueries';
 import { BlockDatesSheet } from '../components/BlockDatesSheet';
 import { BlockedDateList } from '../components/BlockedDateList';
 import { PracticeSetupCard } from '../components/PracticeSetupCard';
-import { WeekOverview } from '../components/WeekOverview';
+import { WeekOverview, WeekOverviewSkeleton } from '../components/WeekOverview';
 
 const SECTIONS = ['hours', 'blocked'];
 
@@ -52,7 +52,7 @@ export function ScheduleScreen({ navigation }) {
         <>
           {sectionControl}
           <PracticeSetupCard />
-          <QueryView query={hoursQuery} skeleton={<SkeletonList count={6} />}>
+          <QueryView query={hoursQuery} skeleton={<WeekOverviewSkeleton />}>
             {({ items }) => <WeekOverview weeklyHours={items} />}
           </QueryView>
         </>

@@ -6,6 +6,7 @@ import { useCurrentUser } from '@/services/currentUser';
 import { updatePreferences, usePreferences } from '@/services/preferences';
 
 import { hasReminders } from '../api/reminderQueries';
+import { PharmacyNotificationsSection } from '../components/PharmacyNotificationsSection';
 import { ScheduledRemindersSection } from '../components/ScheduledRemindersSection';
 import { REMINDER_KINDS } from '../reminderKinds';
 
@@ -37,6 +38,7 @@ export function ReminderSettingsScreen() {
         ))}
       </ListCard>
       {hasReminders(user) && <ScheduledRemindersSection />}
+      {user.role === 'pharmacist' && <PharmacyNotificationsSection />}
     </Screen>
   );
 }

@@ -21,9 +21,10 @@ export function DiscardChangesSheet(props) {
 
 /**
  * Asks before the back button or the back swipe leaves an edited form. While `isSubmitting`,
- * leaving waits for the outcome, so that a failed save keeps what was typed.
+ * leaving waits for the outcome, so that a failed save keeps what was typed. `sheetTexts` replace
+ * the texts of the `ConfirmSheet`.
  */
-export function UnsavedChangesGuard({ hasUnsavedChanges, isSubmitting = false }) {
+export function UnsavedChangesGuard({ hasUnsavedChanges, isSubmitting = false, ...sheetTexts }) {
   const navigation = useNavigation();
   const sheet = useDisclosure();
   const [blockedAction, setBlockedAction] = useState(null);
@@ -56,6 +57,7 @@ export function UnsavedChangesGuard({ hasUnsavedChanges, isSubmitting = false })
       onClose={keepEditing}
       onConfirm={sheet.close}
       onClosed={() => blockedAction && navigation.dispatch(blockedAction)}
+      {...sheetTexts}
     />
   );
 }

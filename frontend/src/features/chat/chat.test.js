@@ -5,6 +5,7 @@ import { navigationRef } from '@/services/navigationRef';
 import { queryClient } from '@/services/queryClient';
 import { fillField, pressButton } from '@test/actions';
 import { restartApp, setAirplaneMode, waitForSynchronization } from '@test/connection';
+import { attachFile } from '@test/files';
 import { api, openScreen, renderApp } from '@test/renderApp';
 
 import { chatKeys } from './api/chatQueries';
@@ -14,6 +15,7 @@ import {
   listMessageTexts,
   sendMessages,
 } from '../../../dev/testData/chat';
+import { SAMPLE_IMAGE } from '../../../dev/testData/files';
 
 async function openThreadAsPatient() {
   const thread = await createThread(api);
@@ -88,6 +90,16 @@ test('keeps typed text through a restart', async () => {
   await openScreen(ROUTES.THREAD, { appointmentId });
 
   expect(await screen.findByDisplayValue('Half a question')).toBeOnTheScreen();
+});
+
+test('asks before leaving a thread with an unsent photo', async () => {
+  await openThreadAsPatient();
+  await attachFile({ buttonName: 'Add a photo', source: 'Choose a photo', file: SAMPLE_IMAGE });
+  await screen.findByText('Photo ready to send');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard this photo?')).toBeOnTheScreen();
 });
 
 test('names the limit and disables Send for a message over 4,000 characters', async () => {

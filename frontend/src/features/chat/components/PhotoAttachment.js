@@ -6,7 +6,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { IconButton, ListItem } from '@/components';
+import { IconButton, ListItem, UnsavedChangesGuard } from '@/components';
 import { FilePicker } from '@/features/files/components/FilePicker';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { radius } from '@/theme';
@@ -31,26 +31,34 @@ export const AddPhotoButton = memo(function AddPhotoButton({ isDisabled, onPick 
 export const AttachedPhoto = memo(function AttachedPhoto({ photo, onChange }) {
   const { t } = useTranslation('chat');
   return (
-    <ListItem
-      isFlush
-      leading={
-        <Image
-          accessibilityLabel={t('photo')}
-          source={photo.uri}
-          cachePolicy="none"
-          style={styles.thumbnail}
-        />
-      }
-      title={t('photoReady')}
-      trailing={
-        <IconButton
-          icon={X}
-          variant="plain"
-          label={t('removePhoto')}
-          onPress={() => onChange(null)}
-        />
-      }
-    />
+    <>
+      <ListItem
+        isFlush
+        leading={
+          <Image
+            accessibilityLabel={t('photo')}
+            source={photo.uri}
+            cachePolicy="none"
+            style={styles.thumbnail}
+          />
+        }
+        title={t('photoReady')}
+        trailing={
+          <IconButton
+            icon={X}
+            variant="plain"
+            label={t('removePhoto')}
+            onPress={() => onChange(null)}
+          />
+        }
+      />
+      <UnsavedChangesGuard
+        hasUnsavedChanges
+        title={t('unsentPhoto.title')}
+        message={t('unsentPhoto.message')}
+        cancelLabel={t('unsentPhoto.keep')}
+      />
+    </>
   );
 });
 

@@ -15,6 +15,11 @@ export function updateCachedRecord(path, updateRecord) {
   );
 }
 
+/** Hides a record that a write has outdated until its refetch, which it does not wait for. */
+export function resetRecord(path) {
+  queryClient.resetQueries({ queryKey: ['record', path] });
+}
+
 /** A record that a mounted list already shows. */
 export function findListedRecord(path, id) {
   return queryClient

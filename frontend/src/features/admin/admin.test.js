@@ -1,7 +1,10 @@
+import { setIsConnected } from '@react-native-community/netinfo';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { ROUTES } from '@/navigation/routes';
+import { apiClient } from '@/services/apiClient';
 import { fillField, pressButton } from '@test/actions';
+import { setAirplaneMode } from '@test/connection';
 import { api, openScreen, renderApp } from '@test/renderApp';
 
 async function openAsAdmin(routeName, params) {
@@ -46,6 +49,35 @@ test('a suspension needs a reason', async () => {
   await pressButton('Suspend');
 
   expect(await screen.findByText("This can't be left empty")).toBeOnTheScreen();
+});
+
+describe('when the connection drops just after a suspension succeeds', () => {
+  let interceptorId;
+
+  beforeEach(async () => {
+    interceptorId = apiClient.interceptors.response.use((response) => {
+      if (response.config.url.endsWith('/suspend')) setIsConnected(false);
+      return response;
+    });
+    const { user } = await api.createPatient();
+    await openAsAdmin(ROUTES.ADMIN_USER_DETAIL, { userId: user.id });
+    await pressButton('Suspend account');
+    await fillField('Reason', 'Shared their account');
+    await pressButton('Suspend');
+    await screen.findByText('Account suspended');
+  });
+
+  afterEach(() => apiClient.interceptors.response.eject(interceptorId));
+
+  test('the sheet closes', async () => {
+    await waitFor(() => expect(screen.queryByText('Suspend this account?')).not.toBeOnTheScreen());
+  });
+
+  test('the account offers a restore after reconnection', async () => {
+    await setAirplaneMode(false);
+
+    expect(await screen.findByRole('button', { name: 'Restore account' })).toBeOnTheScreen();
+  });
 });
 
 test('a new admin needs a password of 8 characters', async () => {

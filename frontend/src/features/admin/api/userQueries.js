@@ -1,6 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
 
 import { useApiListQuery, useApiMutation, useApiQuery } from '@/services/apiHooks';
+import { resetRecord } from '@/services/recordCache';
 
 /** @param {import('@/services/apiTypes').UserSearchRequest} search */
 export function useUserSearchQuery(search) {
@@ -25,6 +26,8 @@ export function useChangeUserStatusMutation(userId) {
       data: { reason },
     }),
     recordTypes: ['user', 'verification'],
+    // The reply is empty, and only the server knows which status a restored account returns to.
+    onSuccess: () => resetRecord(`/users/${userId}`),
   });
 }
 

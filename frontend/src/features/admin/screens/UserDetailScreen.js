@@ -36,8 +36,6 @@ export function UserDetailScreen({ route }) {
 
   async function submitReason(reason) {
     await changeStatus.mutateAsync({ action, reason });
-    // Only the server knows which status a restored account returns to.
-    await query.refetch({ cancelRefetch: false });
     showToast(t(`${action}.done`));
   }
 

@@ -9,7 +9,12 @@ import { showToast } from '@/services/toasts';
 
 import { fetchCallConfiguration } from './api/callRequests';
 import { CallSession } from './CallSession';
-import { INITIAL_CALL_STATE, selectIsSendingVideo, useCallStore } from './callStore';
+import {
+  INITIAL_CALL_STATE,
+  selectIsCameraActive,
+  selectIsSendingVideo,
+  useCallStore,
+} from './callStore';
 
 // Enough to examine a face, at a bit rate that mobile data sustains.
 const VIDEO_FORMAT = { width: 640, height: 480, frameRate: 24 };
@@ -59,6 +64,11 @@ export async function startDeviceCheck(appointmentId) {
   if (!localStream?.getAudioTracks().length) endCall('noMicrophone');
 }
 
+/** Starts the device check, unless the latest call already belongs to `appointmentId`. */
+export function switchToAppointment(appointmentId) {
+  if (getState().appointmentId !== appointmentId) startDeviceCheck(appointmentId);
+}
+
 /** Releases the camera and microphone, unless the call was joined. */
 export function stopDeviceCheck() {
   if (!session) endCall(getState().endReason ?? 'left');
@@ -102,8 +112,8 @@ function startSession(configuration) {
     localStream,
     createPeerConnection: () => calls.createPeerConnection(configuration),
     getMediaState() {
-      const { isMuted, isCameraOn, isAudioOnly } = getState();
-      return { isMuted, isCameraOn, isAudioOnly };
+      const { isMuted, isAudioOnly } = getState();
+      return { isMuted, isCameraOn: selectIsCameraActive(getState()), isAudioOnly };
     },
     onChange: updateCall,
     onEnd: endCall,
@@ -124,7 +134,7 @@ export function endCall(endReason = 'left') {
   if (localStream) calls.releaseStream(localStream);
 }
 
-/** @param {{ isMuted?: boolean, isCameraOn?: boolean, isAudioOnly?: boolean }} changes */
+/** `changes` holds any of `isMuted`, `isCameraOn`, `isAudioOnly` and `isInBackground`. */
 export function setMediaState(changes) {
   updateCall(changes);
   session?.sendPresence();

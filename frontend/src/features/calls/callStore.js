@@ -15,6 +15,7 @@ export const INITIAL_CALL_STATE = {
   isFrontCamera: true,
   isMuted: false,
   isAudioOnly: false,
+  isInBackground: false,
   isSpeakerOn: true,
   isConnectionPoor: false,
   /** The other participant's `isMuted`, `isCameraOn` and `isAudioOnly`. */
@@ -38,8 +39,13 @@ export function selectIsVideoPaused(call) {
   return call.isAudioOnly || Boolean(call.peer?.isAudioOnly);
 }
 
+/** The system stops the camera of a background app, which would freeze the peer's picture. */
+export function selectIsCameraActive(call) {
+  return call.isCameraOn && !call.isInBackground;
+}
+
 export function selectIsSendingVideo(call) {
-  return call.isCameraOn && !selectIsVideoPaused(call);
+  return selectIsCameraActive(call) && !selectIsVideoPaused(call);
 }
 
 export function selectIsReceivingVideo(call) {

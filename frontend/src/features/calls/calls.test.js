@@ -5,11 +5,13 @@ import { mediaDevices } from 'react-native-webrtc';
 import { ROUTES } from '@/navigation/routes';
 import { apiClient } from '@/services/apiClient';
 import { endSession } from '@/services/session';
+import { socket } from '@/services/socket';
 import { createMediaStream } from '@test/__mocks__/react-native-webrtc';
 import { fillField, pressButton } from '@test/actions';
 import { api, openScreen, renderApp } from '@test/renderApp';
 
-import { bookAppointment } from '../../../dev/testData/appointments';
+import { endCall } from './activeCall';
+import { bookAppointment, MONDAY_SLOT } from '../../../dev/testData/appointments';
 import { createDoctor } from '../../../dev/testData/professionals';
 
 let patient;
@@ -127,6 +129,70 @@ test('a minimised call keeps its devices', async () => {
   await screen.findByText('Tap to return to the call');
 
   expect(stream.release).not.toHaveBeenCalled();
+});
+
+describe('with the app in the background', () => {
+  function setAppState(appState) {
+    const subscriptions = AppState.addEventListener.mock.calls.filter(
+      ([type]) => type === 'change',
+    );
+    return act(async () => subscriptions.forEach(([, listener]) => listener(appState)));
+  }
+
+  let videoTrack;
+
+  beforeEach(async () => {
+    AppState.addEventListener.mockClear();
+    [videoTrack] = (await openCallScreen()).getVideoTracks();
+    await enterWaitingRoom();
+  });
+
+  afterEach(() => setAppState('active'));
+
+  test('the peer is told that the camera is off', async () => {
+    const sendRequest = jest.spyOn(socket, 'sendRequest');
+
+    await setAppState('background');
+
+    const signal = expect.objectContaining({ type: 'presence', isCameraOn: false });
+    expect(sendRequest).toHaveBeenCalledWith('call:signal', expect.objectContaining({ signal }));
+    sendRequest.mockRestore();
+  });
+
+  test('video stops until the user returns', async () => {
+    await setAppState('background');
+    expect(videoTrack.enabled).toBe(false);
+
+    await setAppState('active');
+
+    expect(videoTrack.enabled).toBe(true);
+  });
+
+  test('a camera that the user turned off stays off on return', async () => {
+    await userEvent.press(screen.getByRole('switch', { name: 'Camera off' }));
+    await setAppState('background');
+
+    await setAppState('active');
+
+    expect(videoTrack.enabled).toBe(false);
+  });
+});
+
+test("starts the device check when another appointment's call ends", async () => {
+  const { id } = await bookAppointment(api, patient, await createDoctor(api), {
+    start: MONDAY_SLOT,
+  });
+  await openCallScreen();
+  await enterWaitingRoom();
+  await pressButton('Minimise call');
+  await openScreen(ROUTES.CALL, { appointmentId: id });
+  await screen.findByText("You're in another call");
+  mediaDevices.getUserMedia.mockResolvedValueOnce(createMediaStream(['audio', 'video']));
+
+  await act(async () => endCall('closed'));
+
+  expect(await screen.findByLabelText('Your video')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Join now' })).toBeEnabled();
 });
 
 test('an ended call leads back to an unsaved form', async () => {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import Video from 'lucide-react-native/icons/video';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,7 @@ import { useAppointmentQuery } from '@/features/appointments/api/appointmentQuer
 import { formatDoctorName } from '@/i18n/format';
 import { useCurrentUser } from '@/services/currentUser';
 
-import { endCall, startDeviceCheck, stopDeviceCheck } from '../activeCall';
+import { endCall, startDeviceCheck, stopDeviceCheck, switchToAppointment } from '../activeCall';
 import { selectIsJoined, useCallStore } from '../callStore';
 import { CallEnded } from '../components/CallEnded';
 import { DeviceCheck } from '../components/DeviceCheck';
@@ -19,21 +20,15 @@ function getOtherParticipant({ doctor, patient }, role) {
     : { name: doctor.name, displayName: formatDoctorName(doctor.name) };
 }
 
-function OtherCallInProgress({ appointmentId }) {
+function OtherCallInProgress() {
   const { t } = useTranslation('calls');
-
-  function leaveOtherCall() {
-    endCall();
-    startDeviceCheck(appointmentId);
-  }
-
   return (
     <Screen title={t('title')}>
       <EmptyState
         icon={Video}
         title={t('otherCall.title')}
         message={t('otherCall.message')}
-        action={{ label: t('otherCall.leave'), variant: 'danger', onPress: leaveOtherCall }}
+        action={{ label: t('otherCall.leave'), variant: 'danger', onPress: () => endCall() }}
       />
     </Screen>
   );
@@ -42,20 +37,26 @@ function OtherCallInProgress({ appointmentId }) {
 function AppointmentCall({ appointment }) {
   const appointmentId = appointment.id;
   const participant = getOtherParticipant(appointment, useCurrentUser().role);
+  const isFocused = useIsFocused();
   const call = useCallStore();
+  const isJoined = selectIsJoined(call);
+  const isOtherCall = call.appointmentId !== appointmentId;
 
   useEffect(() => {
     startDeviceCheck(appointmentId);
     return stopDeviceCheck;
   }, [appointmentId]);
 
-  if (call.status === 'ended') {
+  // After another appointment's call ends, only the focused screen may open the devices.
+  useEffect(() => {
+    if (isFocused && !isJoined) switchToAppointment(appointmentId);
+  }, [appointmentId, isFocused, isJoined]);
+
+  if (call.status === 'ended' && !isOtherCall) {
     return <CallEnded appointmentId={appointmentId} reason={call.endReason} />;
   }
-  if (!selectIsJoined(call)) return <DeviceCheck participant={participant} />;
-  if (call.appointmentId !== appointmentId) {
-    return <OtherCallInProgress appointmentId={appointmentId} />;
-  }
+  if (!isJoined) return <DeviceCheck participant={participant} />;
+  if (isOtherCall) return <OtherCallInProgress />;
   return <JoinedCall appointment={appointment} participant={participant} />;
 }
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { ROUTES } from '@/navigation/routes';
 import { fillField, pressButton } from '@test/actions';
@@ -43,6 +43,28 @@ test('saves the schedule that typed shorthand fills', async () => {
     amounts: { morning: 1, noon: 0, evening: 0, night: 2 },
   });
 });
+
+test.each([
+  ['Klaricid 500 mg', '250 mg', 'Medicine', 'Klaricid', /has a different strength/],
+  ['Panadol syrup', '500 mg', 'Medicine', 'Panadol', /doesn't fit the name or dose/],
+  ['Panadol', '2 puffs', 'Dose', '500 mg', /doesn't fit the name or dose/],
+])(
+  'clears the conflict of %s with %s when %s becomes %s',
+  async (drug, dose, label, text, error) => {
+    const patient = await api.createPatient();
+    await renderApp(patient);
+    await openScreen(ROUTES.MEDICATION_EDITOR, { patientId: patient.user.patientId });
+    await fillField('Medicine', drug);
+    await fillField('Dose', dose);
+    await fillField('Or type how often', '2+0+2');
+    await pressButton('Save medicine');
+    await screen.findByText(error);
+
+    await fillField(label, text);
+
+    await waitFor(() => expect(screen.queryByText(error)).not.toBeOnTheScreen());
+  },
+);
 
 test('offers reminder times for a prescribed medication', async () => {
   await openPrescribedMedication();

@@ -4,16 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { MAX_DRUG_NAME_LENGTH } from '../drugNames';
 import { DrugNameInput } from './DrugNameInput';
 
-/** The return key and a pressed suggestion both move to `nextField`. */
-export function DrugNameField({ form, name, nextField }) {
+/** The return key and a pressed suggestion both move to `nextField`. `onEdit` follows a change. */
+export function DrugNameField({ form, name, nextField, onEdit }) {
   const { t } = useTranslation('drugs');
   const {
     field: { ref, value, onChange },
     fieldState,
   } = useController({ control: form.control, name });
 
-  function selectName(drugName) {
+  function changeName(drugName) {
     onChange(drugName);
+    onEdit();
+  }
+
+  function selectName(drugName) {
+    changeName(drugName);
     form.setFocus(nextField);
   }
 
@@ -22,7 +27,7 @@ export function DrugNameField({ form, name, nextField }) {
       ref={ref}
       label={t('medicine')}
       value={value ?? ''}
-      onChangeText={onChange}
+      onChangeText={changeName}
       onSelect={selectName}
       onSubmitEditing={() => form.setFocus(nextField)}
       error={fieldState.error}

@@ -17,14 +17,29 @@ import { ScheduleFields } from './ScheduleFields';
  */
 export function MedicationFields({ form, namePrefix = '', drugAlerts }) {
   const { t } = useTranslation('medications');
+
+  // `dependentField` would also report the empty dose of an item that was added after a submit.
+  function revalidateDoseErrors() {
+    const invalidNames = [`${namePrefix}dose`, `${namePrefix}doseUnit`].filter(
+      (name) => form.getFieldState(name).invalid,
+    );
+    if (invalidNames.length > 0) form.trigger(invalidNames);
+  }
+
   return (
     <Stack>
-      <DrugNameField form={form} name={`${namePrefix}drug`} nextField={`${namePrefix}dose`} />
+      <DrugNameField
+        form={form}
+        name={`${namePrefix}drug`}
+        nextField={`${namePrefix}dose`}
+        onEdit={revalidateDoseErrors}
+      />
       {drugAlerts}
       <FieldRow minFieldWidth={120}>
         <TextField
           form={form}
           name={`${namePrefix}dose`}
+          dependentField={`${namePrefix}doseUnit`}
           label={t('fields.dose')}
           placeholder={isolateText(t('fields.example', { value: '500 mg' }))}
           autoCapitalize="none"

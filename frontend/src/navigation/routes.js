@@ -29,8 +29,8 @@ export const ROUTES = Object.freeze({
   DOCTOR_PROFILE_EDITOR: 'DoctorProfileEditor',
   PHARMACY_PROFILE_EDITOR: 'PharmacyProfileEditor',
   WEEKLY_HOURS_EDITOR: 'WeeklyHoursEditor', // weekday
-  DOCTOR_SEARCH: 'DoctorSearch', // specialty?, mode?
-  DOCTOR_PROFILE: 'DoctorProfile', // doctorId, mode?
+  DOCTOR_SEARCH: 'DoctorSearch', // specialty?, mode?, appointmentDraft? (patientId, reason, address)
+  DOCTOR_PROFILE: 'DoctorProfile', // doctorId, mode?, appointmentDraft?
 
   BOOKING: 'Booking', // doctorId, start?, mode?, patientId?, reason?
   RESCHEDULE: 'Reschedule', // appointmentId

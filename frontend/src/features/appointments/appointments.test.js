@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
 
 import { formatDateWithWeekday } from '@/i18n/format';
@@ -90,6 +90,51 @@ test('offers doctors of the same specialty after the doctor cancels', async () =
   await pressButton('Find another doctor');
 
   expect(await screen.findByRole('radio', { name: 'Urology' })).toBeChecked();
+});
+
+describe('after the doctor cancels, another booking keeps the family member and the reason', () => {
+  beforeAll(() => createDoctor(api, { name: 'Nadia Qizilbash' }));
+
+  beforeEach(async () => {
+    const child = await patient.post('/patients', {
+      name: 'Zara Riaz',
+      dob: '2020-03-01',
+      sex: 'female',
+    });
+    const { id } = await bookAppointment(api, patient, doctor, {
+      patientId: child.id,
+      reason: 'Palpitations',
+    });
+    await doctor.post(`/appointments/${id}/cancel`);
+    await renderApp(patient);
+    await openScreen(ROUTES.APPOINTMENT_DETAIL, { appointmentId: id });
+    await pressButton('Find another doctor');
+    await fillField('Name or specialty', 'Qizilbash');
+    await screen.findByText(/^[12] doctors?$/);
+  });
+
+  /** The iOS and Android runs share a server, so the doctor can be listed twice. */
+  async function pressFirstButton(name) {
+    await userEvent.press((await screen.findAllByRole('button', { name }))[0]);
+  }
+
+  async function expectPrefilledForm() {
+    expect(await screen.findByLabelText('Reason for the visit')).toHaveDisplayValue('Palpitations');
+    expect(await screen.findByText(/Zara Riaz/)).toBeOnTheScreen();
+  }
+
+  test('from the search results', async () => {
+    await pressFirstButton(/Book.*Nadia Qizilbash/i);
+
+    await expectPrefilledForm();
+  });
+
+  test("from the doctor's profile", async () => {
+    await pressFirstButton(/Nadia Qizilbash.*Cardiologist/);
+    await pressButton('Book a visit');
+
+    await expectPrefilledForm();
+  });
 });
 
 test('moves a visit to the chosen slot', async () => {

@@ -9,5 +9,5 @@ import { ROUTES } from '@/navigation/routes';
 export function getHomeVisitRoute(homeVisit) {
   return homeVisit?.doctorId
     ? [ROUTES.HOME_VISIT_REQUEST, homeVisit]
-    : [ROUTES.DOCTOR_SEARCH, { mode: 'home', homeVisit }];
+    : [ROUTES.DOCTOR_SEARCH, { mode: 'home', appointmentDraft: homeVisit }];
 }

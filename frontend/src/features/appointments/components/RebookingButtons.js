@@ -30,8 +30,10 @@ export function RebookingButtons({ appointment }) {
   }
 
   function openSearch() {
-    if (isHomeVisit) openDoctorAtHome({ patientId, address, reason });
-    else navigation.navigate(ROUTES.DOCTOR_SEARCH, { specialty: doctor.specialty });
+    const { specialty } = doctor;
+    const appointmentDraft = { patientId, reason };
+    if (isHomeVisit) openDoctorAtHome({ ...appointmentDraft, address });
+    else navigation.navigate(ROUTES.DOCTOR_SEARCH, { specialty, appointmentDraft });
   }
 
   return (

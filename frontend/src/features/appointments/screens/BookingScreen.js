@@ -83,7 +83,11 @@ function BookingForm({ doctor, slotsQuery, navigation, params }) {
 
   const searchAction = {
     label: t('slots.findAnotherDoctor'),
-    onPress: () => navigation.popTo(ROUTES.DOCTOR_SEARCH, { specialty: doctor.specialty }),
+    onPress: () =>
+      navigation.popTo(ROUTES.DOCTOR_SEARCH, {
+        specialty: doctor.specialty,
+        appointmentDraft: { patientId, reason: form.getValues('reason') },
+      }),
   };
   const footer = (
     <>

@@ -16,10 +16,10 @@ import { formatCity, formatSpecialist, MODE_ICONS } from '../labels';
 import { isHomeVisitOffer, listSlotModes } from '../visitModes';
 
 /**
- * `mode` is the visit mode that the patient searched for, and `homeVisit` holds the initial values
- * of a home request. Both are optional.
+ * `mode` is the visit mode that the patient searched for, and `appointmentDraft` holds the initial
+ * values of a booking or a home request. Both are optional.
  */
-export function DoctorCard({ doctor, mode, nextSlot, homeVisit }) {
+export function DoctorCard({ doctor, mode, nextSlot, appointmentDraft }) {
   const { t } = useTranslation('doctors');
   const navigation = useNavigation();
   const { isLargeText } = useTheme();
@@ -32,7 +32,11 @@ export function DoctorCard({ doctor, mode, nextSlot, homeVisit }) {
     <Card>
       <Touchable
         onPress={() =>
-          navigation.navigate(ROUTES.DOCTOR_PROFILE, { doctorId: doctor.id, mode, homeVisit })
+          navigation.navigate(ROUTES.DOCTOR_PROFILE, {
+            doctorId: doctor.id,
+            mode,
+            appointmentDraft,
+          })
         }
       >
         <Row>
@@ -62,16 +66,16 @@ export function DoctorCard({ doctor, mode, nextSlot, homeVisit }) {
           </Text>
         </Stack>
         {isHomeVisit ? (
-          <HomeVisitButton doctor={doctor} homeVisit={homeVisit} />
+          <HomeVisitButton doctor={doctor} appointmentDraft={appointmentDraft} />
         ) : (
-          <NextSlotButton doctor={doctor} slot={nextSlot} />
+          <NextSlotButton doctor={doctor} slot={nextSlot} appointmentDraft={appointmentDraft} />
         )}
       </Row>
     </Card>
   );
 }
 
-function HomeVisitButton({ doctor, homeVisit }) {
+function HomeVisitButton({ doctor, appointmentDraft }) {
   const { t } = useTranslation('doctors');
   const openDoctorAtHome = useOpenDoctorAtHome();
   return (
@@ -82,12 +86,12 @@ function HomeVisitButton({ doctor, homeVisit }) {
       icon={MODE_ICONS.home}
       label={t('card.requestVisit')}
       aria-label={t('card.requestVisitFrom', { doctor: formatDoctorName(doctor.name) })}
-      onPress={() => openDoctorAtHome({ ...homeVisit, doctorId: doctor.id })}
+      onPress={() => openDoctorAtHome({ ...appointmentDraft, doctorId: doctor.id })}
     />
   );
 }
 
-function NextSlotButton({ doctor, slot }) {
+function NextSlotButton({ doctor, slot, appointmentDraft }) {
   const { t } = useTranslation('doctors');
   const navigation = useNavigation();
   if (slot === null) return <Badge label={t('card.noSlots')} />;
@@ -103,6 +107,7 @@ function NextSlotButton({ doctor, slot }) {
       aria-label={t('card.bookSlot', { time: label, doctor: formatDoctorName(doctor.name) })}
       onPress={() =>
         navigation.navigate(ROUTES.BOOKING, {
+          ...appointmentDraft,
           doctorId: doctor.id,
           start: slot?.start,
           mode: slot?.mode,

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -15,7 +14,6 @@ import {
 } from '@/components';
 import { useOpenSlotsQuery } from '@/features/schedules/api/scheduleQueries';
 import { formatRelativeDate, formatTime } from '@/i18n/format';
-import { ROUTES } from '@/navigation/routes';
 import { spacing } from '@/theme';
 import { toPakistanDate } from '@/utils/dates';
 
@@ -29,7 +27,7 @@ function selectFirstSlots(slots, mode) {
     .slice(0, SLOT_COUNT);
 }
 
-export function NextSlotsSection({ doctorId, mode }) {
+export function NextSlotsSection({ doctorId, mode, onBook }) {
   const { t } = useTranslation('doctors');
   const query = useOpenSlotsQuery(doctorId);
   const skeleton = (
@@ -42,13 +40,13 @@ export function NextSlotsSection({ doctorId, mode }) {
     <>
       <SectionHeader title={t('profile.nextTimes')} />
       <QueryView query={query} skeleton={skeleton} isCompact>
-        {({ items }) => <SlotRow doctorId={doctorId} slots={selectFirstSlots(items, mode)} />}
+        {({ items }) => <SlotRow slots={selectFirstSlots(items, mode)} onBook={onBook} />}
       </QueryView>
     </>
   );
 }
 
-function SlotRow({ doctorId, slots }) {
+function SlotRow({ slots, onBook }) {
   const { t } = useTranslation('doctors');
   if (slots.length === 0) {
     return <Notice tone="neutral" icon={CalendarOff} message={t('profile.noTimes')} />;
@@ -56,21 +54,16 @@ function SlotRow({ doctorId, slots }) {
   return (
     <Row gap="sm" align="stretch" wrap>
       {slots.map((slot) => (
-        <SlotTile key={slot.start} doctorId={doctorId} slot={slot} />
+        <SlotTile key={slot.start} slot={slot} onBook={onBook} />
       ))}
     </Row>
   );
 }
 
-function SlotTile({ doctorId, slot: { start, mode } }) {
+function SlotTile({ slot: { start, mode }, onBook }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
-    <Card
-      gap="none"
-      style={styles.tile}
-      onPress={() => navigation.navigate(ROUTES.BOOKING, { doctorId, start, mode })}
-    >
+    <Card gap="none" style={styles.tile} onPress={() => onBook({ start, mode })}>
       <Text variant="captionMedium">{formatRelativeDate(toPakistanDate(start))}</Text>
       <Text variant="bodyStrong" color="primary" isCentered>
         {formatTime(start)}

@@ -1,19 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard, ListItem, SectionHeader } from '@/components';
 import { formatMoney, joinDetails } from '@/i18n/format';
-import { ROUTES } from '@/navigation/routes';
 
 import { formatAddress, MODE_ICONS, MODE_TONES } from '../labels';
 
-export function VisitModesSection({ doctor, onRequestHomeVisit }) {
+export function VisitModesSection({ doctor, onBook, onRequestHomeVisit }) {
   const { t } = useTranslation('doctors');
-  const navigation = useNavigation();
 
   function openMode(mode) {
     if (mode === 'home') onRequestHomeVisit();
-    else navigation.navigate(ROUTES.BOOKING, { doctorId: doctor.id, mode });
+    else onBook({ mode });
   }
 
   return (

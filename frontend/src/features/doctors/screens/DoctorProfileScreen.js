@@ -25,7 +25,7 @@ import { isHomeVisitOffer } from '../visitModes';
 
 export function DoctorProfileScreen({ navigation, route }) {
   const { t } = useTranslation('doctors');
-  const { doctorId, mode, homeVisit } = route.params;
+  const { doctorId, mode, appointmentDraft } = route.params;
   return (
     <QueryScreen
       query={useDoctorQuery(doctorId)}
@@ -33,24 +33,28 @@ export function DoctorProfileScreen({ navigation, route }) {
       skeleton={<SkeletonList count={3} bodyHeight={88} />}
     >
       {(doctor) => (
-        <DoctorProfile doctor={doctor} mode={mode} homeVisit={homeVisit} navigation={navigation} />
+        <DoctorProfile
+          doctor={doctor}
+          mode={mode}
+          appointmentDraft={appointmentDraft}
+          navigation={navigation}
+        />
       )}
     </QueryScreen>
   );
 }
 
-function DoctorProfile({ doctor, mode, homeVisit, navigation }) {
+function DoctorProfile({ doctor, mode, appointmentDraft, navigation }) {
   const { t } = useTranslation('doctors');
   const openDoctorAtHome = useOpenDoctorAtHome();
   const doctorId = doctor.id;
   const isHomeVisit = isHomeVisitOffer(doctor, mode);
-  const requestHomeVisit = () => openDoctorAtHome({ ...homeVisit, doctorId });
+  const requestHomeVisit = () => openDoctorAtHome({ ...appointmentDraft, doctorId });
+  const openBooking = (selection) =>
+    navigation.navigate(ROUTES.BOOKING, { ...appointmentDraft, doctorId, ...selection });
   const primaryAction = isHomeVisit
     ? { label: t('profile.requestHomeVisit'), onPress: requestHomeVisit }
-    : {
-        label: t('appointments:booking.title'),
-        onPress: () => navigation.navigate(ROUTES.BOOKING, { doctorId, mode }),
-      };
+    : { label: t('appointments:booking.title'), onPress: () => openBooking({ mode }) };
 
   return (
     <Screen
@@ -59,8 +63,12 @@ function DoctorProfile({ doctor, mode, homeVisit, navigation }) {
       footer={<Button size="large" {...primaryAction} />}
     >
       <DoctorSummaryCard doctor={doctor} />
-      {!isHomeVisit && <NextSlotsSection doctorId={doctorId} mode={mode} />}
-      <VisitModesSection doctor={doctor} onRequestHomeVisit={requestHomeVisit} />
+      {!isHomeVisit && <NextSlotsSection doctorId={doctorId} mode={mode} onBook={openBooking} />}
+      <VisitModesSection
+        doctor={doctor}
+        onBook={openBooking}
+        onRequestHomeVisit={requestHomeVisit}
+      />
       <SectionHeader title={t('profile.about')} />
       <Card>
         {doctor.biography !== '' && <Text variant="small">{doctor.biography}</Text>}

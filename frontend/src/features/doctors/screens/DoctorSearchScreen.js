@@ -14,7 +14,7 @@ import { DoctorFilterSheet, NO_FILTERS } from '../components/DoctorFilterSheet';
 import { SearchResultBar } from '../components/SearchResultBar';
 import { listSpecialtyOptions } from '../labels';
 
-function DoctorSearch({ initialSpecialty, initialMode, homeVisit }) {
+function DoctorSearch({ initialSpecialty, initialMode, appointmentDraft }) {
   const { t } = useTranslation('doctors');
   const initialFilters = { ...NO_FILTERS, mode: initialMode };
   const filterSheet = useDisclosure();
@@ -86,7 +86,7 @@ function DoctorSearch({ initialSpecialty, initialMode, homeVisit }) {
             doctor={doctor}
             mode={filters.mode}
             nextSlot={nextSlots[doctor.id]}
-            homeVisit={homeVisit}
+            appointmentDraft={appointmentDraft}
           />
         )}
         emptyState={{
@@ -108,13 +108,13 @@ function DoctorSearch({ initialSpecialty, initialMode, homeVisit }) {
 
 /** Returning to it with another `specialty` starts a new search. */
 export function DoctorSearchScreen({ route }) {
-  const { specialty = null, mode = null, homeVisit } = route.params ?? {};
+  const { specialty = null, mode = null, appointmentDraft } = route.params ?? {};
   return (
     <DoctorSearch
       key={specialty}
       initialSpecialty={specialty}
       initialMode={mode}
-      homeVisit={homeVisit}
+      appointmentDraft={appointmentDraft}
     />
   );
 }

@@ -13,6 +13,7 @@ import { useBottomInset } from '../screen/useBottomInset';
 import { useRefreshControl } from '../screen/useRefreshControl';
 import { Stack } from '../Stack';
 import { EmptyState } from './EmptyState';
+import { ListCell } from './ListCell';
 import { getVisibleData, QueryView } from './QueryView';
 import { SkeletonList } from './Skeleton';
 
@@ -76,6 +77,7 @@ export function QueryList({
       data={getVisibleData(query)?.items ?? []}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => <MemoizedRow element={renderItem(item, index)} />}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={ItemSeparator}
       ListHeaderComponent={
         <Stack style={header ? styles.header : styles.topGutter}>{header}</Stack>

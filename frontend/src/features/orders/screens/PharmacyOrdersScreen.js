@@ -16,6 +16,7 @@ import { NotificationPermissionBanner } from '@/features/notifications/component
 import { useOwnPharmacyQuery } from '@/features/pharmacies/api/pharmacyQueries';
 import { useNow } from '@/hooks/useNow';
 import { formatDateWithWeekday } from '@/i18n/format';
+import { ROUTES } from '@/navigation/routes';
 import { useCurrentUser } from '@/services/currentUser';
 import { toPakistanDate } from '@/utils/dates';
 
@@ -26,7 +27,7 @@ import { ORDER_STATUS_STYLES } from '../orderLabels';
 
 const ALL_OPEN = null;
 
-export function PharmacyOrdersScreen() {
+export function PharmacyOrdersScreen({ navigation }) {
   const { t } = useTranslation('orders');
   const user = useCurrentUser();
   const today = toPakistanDate(useNow());
@@ -68,6 +69,15 @@ export function PharmacyOrdersScreen() {
       emptyState={{ icon: Package, ...emptyState }}
     >
       <OrderCountTiles counts={countsQuery.data} onSelect={setStatus} />
+      {pharmacy?.openingHours === '' && (
+        <Notice
+          message={t('dashboard.setupMessage')}
+          action={{
+            label: t('dashboard.setupAction'),
+            onPress: () => navigation.navigate(ROUTES.PHARMACY_PROFILE_EDITOR),
+          }}
+        />
+      )}
       <NotificationPermissionBanner message={t('dashboard.permissionPurpose')} />
       {unacknowledgedCount > 0 && (
         <Notice

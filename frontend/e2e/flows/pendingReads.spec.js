@@ -2,7 +2,15 @@
 const { createThread } = require('../../dev/testData/chat');
 const { addDueMedication, addMedication } = require('../../dev/testData/medications');
 const { createOrder } = require('../../dev/testData/orders');
-const { getButton, getText, openScreen, pickDateTime } = require('../support/actions');
+const { createTreatedPatient } = require('../../dev/testData/patients');
+const {
+  fillField,
+  getButton,
+  getText,
+  openScreen,
+  openTab,
+  pickDateTime,
+} = require('../support/actions');
 const { sendText } = require('../support/chat');
 const { expect, test } = require('../support/fixtures');
 
@@ -51,6 +59,32 @@ test('an advanced order offers its next step', async ({ api, openApp }) => {
   await getButton(page, 'Start preparing').click();
 
   await expect(getButton(page, 'Mark ready')).toBeEnabled();
+});
+
+test('a saved note shows on its visit', async ({ api, openApp }) => {
+  const { doctor, appointmentId } = await createTreatedPatient(api);
+  const page = await openApp(doctor);
+  await openScreen(page, 'AppointmentDetail', { appointmentId });
+  await getButton(page, /^Write visit note/).click();
+  await fillField(page, 'Complaint', 'Fever for 3 days');
+  await blockReads(page, api);
+
+  await getButton(page, 'Save note').click();
+
+  await expect(page.getByRole('button', { name: 'Edit note' })).toBeVisible();
+});
+
+test('a saved urgent vital shows its warning', async ({ api, openApp }) => {
+  const page = await openApp(await api.createPatient());
+  await openTab(page, 'Health');
+  await getButton(page, 'Add a reading').click();
+  await fillField(page, 'Upper (systolic)', '70');
+  await fillField(page, 'Lower (diastolic)', '40');
+  await blockReads(page, api);
+
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByRole('alert')).toContainText('Get medical care now.');
 });
 
 test('a message that is sent while the history loads stays visible', async ({ api, openApp }) => {

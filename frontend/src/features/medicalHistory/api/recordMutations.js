@@ -1,7 +1,7 @@
 import { useApiMutation } from '@/services/apiHooks';
 
 /** Creates a record in a patient's collection or, given a `recordId`, updates it. */
-export function useSaveRecordMutation({ collection, recordType }, patientId, recordId) {
+export function useSaveRecordMutation({ collection, recordType, onSaved }, patientId, recordId) {
   const url = `/patients/${patientId}/${collection}`;
   return useApiMutation({
     buildRequest: (data) =>
@@ -9,6 +9,7 @@ export function useSaveRecordMutation({ collection, recordType }, patientId, rec
         ? { method: 'patch', url: `${url}/${recordId}`, data }
         : { method: 'post', url, data },
     recordTypes: [recordType],
+    onSuccess: onSaved,
   });
 }
 

@@ -7,6 +7,7 @@
  * @property {import('yup').Schema} schema
  * @property {(record?: object) => object} getFormValues
  * @property {(values: object) => object} [toRequest] By default the parsed values are the request.
+ * @property {(record: object) => void} [onSaved] Receives the server's reply.
  * @property {Function} Fields A component that takes `form` and `dob`.
  */
 import Trash2 from 'lucide-react-native/icons/trash-2';

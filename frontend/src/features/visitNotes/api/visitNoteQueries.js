@@ -1,4 +1,5 @@
 import { useApiMutation, useApiQuery } from '@/services/apiHooks';
+import { storeRecord } from '@/services/recordCache';
 
 export function useVisitNoteQuery(appointmentId) {
   return useApiQuery({
@@ -9,13 +10,11 @@ export function useVisitNoteQuery(appointmentId) {
 }
 
 export function useSaveVisitNoteMutation(appointmentId) {
+  const url = `/appointments/${appointmentId}/note`;
   return useApiMutation({
     /** @param {import('@/services/apiTypes').VisitNote} note */
-    buildRequest: (note) => ({
-      method: 'put',
-      url: `/appointments/${appointmentId}/note`,
-      data: note,
-    }),
+    buildRequest: (note) => ({ method: 'put', url, data: note }),
     recordTypes: ['visit_note'],
+    onSuccess: (summary) => storeRecord(url, summary),
   });
 }

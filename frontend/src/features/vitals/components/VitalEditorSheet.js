@@ -1,5 +1,6 @@
 import { RecordEditorSheet } from '@/features/medicalHistory/components/RecordEditorSheet';
 
+import { storeLatestVital } from '../api/vitalQueries';
 import { getVitalFormValues, toVitalRequest, vitalSchema } from '../vitalForm';
 import { VitalFields } from './VitalFields';
 
@@ -10,6 +11,7 @@ const EDITOR_CONFIG = {
   schema: vitalSchema,
   getFormValues: getVitalFormValues,
   toRequest: toVitalRequest,
+  onSaved: storeLatestVital,
   Fields: VitalFields,
 };
 

@@ -11,7 +11,7 @@ use crate::{
         appointments::{
             cancellation::apply_cancellation,
             models::{
-                ABSENCE_DELAY, Appointment,
+                ABSENCE_DELAY,
                 AppointmentStatus::{Cancelled, Requested},
                 CancellationReason, ReportStatus,
             },

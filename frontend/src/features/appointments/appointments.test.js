@@ -49,6 +49,16 @@ test('acceptance check 3: a paid booking is confirmed and its slot disappears', 
   expect(await listOpenStarts(await api.createPatient(), doctor)).not.toContain(MONDAY_SLOT);
 });
 
+test("states a doctor's only mode instead of offering a choice", async () => {
+  const virtualDoctor = await createDoctor(api, { modes: ['virtual'] });
+  await renderApp(patient);
+
+  await openScreen(ROUTES.BOOKING, { doctorId: virtualDoctor.user.id });
+
+  expect(await screen.findByText('Video only')).toBeOnTheScreen();
+  expect(screen.queryByRole('radio', { name: 'Video' })).not.toBeOnTheScreen();
+});
+
 describe('with an unpaid hold', () => {
   beforeEach(async () => {
     const hold = { start: MONDAY_SLOT, reason: 'Heartburn', isPaid: false };

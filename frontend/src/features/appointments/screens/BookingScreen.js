@@ -106,12 +106,17 @@ function BookingForm({ doctor, slotsQuery, navigation, params }) {
     <Screen title={t('booking.title')} offlineMessage={t('booking.offline')} footer={footer}>
       <ParticipantsCard doctor={doctor} patientId={patientId} onPatientChange={setPatientId} />
       {hold && <HeldSlotNotice hold={hold} />}
-      <SegmentedControl
-        label={t('booking.mode')}
-        options={listModeOptions(modes)}
-        value={mode}
-        onChange={setMode}
-      />
+      {modes.length === 1 && (
+        <IconText icon={MODE_ICONS[modes[0]]} text={t(`doctors:card.modes.${modes[0]}`)} />
+      )}
+      {modes.length > 1 && (
+        <SegmentedControl
+          label={t('booking.mode')}
+          options={listModeOptions(modes)}
+          value={mode}
+          onChange={setMode}
+        />
+      )}
       {mode === 'clinic' && (
         <IconText
           icon={MODE_ICONS.clinic}

@@ -140,7 +140,7 @@ describe('after the doctor cancels, another booking keeps the family member and 
   });
 
   test("from the doctor's profile", async () => {
-    await pressFirstButton(/Nadia Qizilbash.*Cardiologist/);
+    await pressFirstButton('Dr. Nadia Qizilbash');
     await pressButton('Book a visit');
 
     await expectPrefilledForm();

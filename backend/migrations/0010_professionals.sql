@@ -75,7 +75,7 @@ CREATE TABLE pharmacy_profiles (
     licence_no VARCHAR(32) NOT NULL,
     address VARCHAR(300) NOT NULL,
     city VARCHAR(32),
-    offers_delivery BOOLEAN NOT NULL DEFAULT TRUE,
+    offers_delivery BOOLEAN NOT NULL DEFAULT FALSE,
     opening_hours VARCHAR(100) NOT NULL DEFAULT '',
     -- The normalized words of the name and the address. Lower-casing can lengthen a word.
     search_text VARCHAR(1000) NOT NULL DEFAULT '',

@@ -67,8 +67,13 @@ async function createDoctor(api, options = {}) {
   return doctor;
 }
 
-function createPharmacist(api, details) {
-  return createVerifiedProfessional(api, 'pharmacist', { name: 'Asad Mahmood', ...details });
+async function createPharmacist(api, details) {
+  const pharmacist = await createVerifiedProfessional(api, 'pharmacist', {
+    name: 'Asad Mahmood',
+    ...details,
+  });
+  await pharmacist.put('/me/pharmacy-profile', { offersDelivery: true, openingHours: '' });
+  return pharmacist;
 }
 
 module.exports = {

@@ -106,7 +106,7 @@ test('books for a family member, whom the doctor then sees', async ({ api, openA
   await getOption(doctorPage, 'Upcoming').click();
   const page = await selectMondaySlot(await openApp(patient), doctor);
 
-  await getButton(page, 'Change who this visit is for').click();
+  await getButton(page, 'Change patient').click();
   await getOption(page, 'Riaz Ahmed').click();
   await payInWallet(page);
 

@@ -114,3 +114,14 @@ async fn name_typed_on_an_arabic_keyboard_is_found_in_urdu_letters() {
 
     assert_eq!(names, json!(["كريم"]));
 }
+
+#[tokio::test]
+async fn new_pharmacy_offers_no_delivery() {
+    let app = TestApp::start().await;
+    let pharmacist = create_pending_pharmacy(&app).await;
+
+    app.approve_first_submission(&pharmacist).await;
+
+    let response = pharmacist.get("/me/pharmacy-profile").await;
+    assert_eq!(response.expect_status(200)["offersDelivery"], false);
+}

@@ -43,8 +43,9 @@ impl TestApp {
             .create_account(Role::Pharmacist, UserStatus::Active)
             .await;
         sqlx::query(
-            "INSERT INTO pharmacy_profiles (user_id, pharmacy_name, licence_no, address, search_text)
-             VALUES (?, 'Sehat Pharmacy', 'DSL-4471', '3 Link Road, Model Town',
+            "INSERT INTO pharmacy_profiles
+                (user_id, pharmacy_name, licence_no, address, offers_delivery, search_text)
+             VALUES (?, 'Sehat Pharmacy', 'DSL-4471', '3 Link Road, Model Town', TRUE,
                      'sehat pharmacy 3 link road model town')",
         )
         .bind(pharmacist.id)

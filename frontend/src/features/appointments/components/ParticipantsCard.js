@@ -23,8 +23,7 @@ export function ParticipantsCard({ doctor, patientId, onPatientChange }) {
             <Button
               variant="link"
               size="small"
-              label={t('common:actions.change')}
-              aria-label={t('booking.changePatient')}
+              label={t('booking.changePatient')}
               onPress={picker.open}
             />
           }

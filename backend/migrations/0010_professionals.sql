@@ -63,7 +63,7 @@ CREATE TABLE doctor_profiles (
 
 -- The words of a doctor's verified name and their phonetic keys, alone and in pairs.
 CREATE TABLE doctor_search_terms (
-    term VARCHAR(65) NOT NULL,
+    term VARCHAR(66) NOT NULL,
     doctor_id BINARY(16) NOT NULL,
     PRIMARY KEY (term, doctor_id),
     FOREIGN KEY (doctor_id) REFERENCES users (id)

@@ -6,11 +6,13 @@ use std::collections::BTreeSet;
 
 use crate::text::split_words;
 
-/// `doctor_search_terms.term` holds two words and a space.
+/// `doctor_search_terms.term` holds a pair: its prefix, two words and a space.
 const MAX_WORD_LENGTH: usize = 32;
 const MAX_INDEXED_WORDS: usize = 8;
 /// Keeps phonetic keys apart from words, which are alphanumeric.
 const PHONETIC_KEY_PREFIX: char = '~';
+/// Keeps pairs out of the index range that a single typed word reads.
+const PAIR_PREFIX: char = '+';
 const VOWELS: &str = "aeiouاآأع";
 
 /// Matches a term that starts with one of `prefixes` or equals one of `whole_terms`.
@@ -67,7 +69,7 @@ fn list_typed_forms(word: &str) -> Vec<String> {
 fn list_pair_terms(first_parts: &[String], last_part: &str) -> Vec<String> {
     first_parts
         .iter()
-        .map(|first_part| format!("{first_part} {last_part}"))
+        .map(|first_part| format!("{PAIR_PREFIX}{first_part} {last_part}"))
         .collect()
 }
 

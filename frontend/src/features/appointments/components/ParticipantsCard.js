@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Button, Card, ListItem } from '@/components';
+import { Avatar, Button, Card, ListItem, Row } from '@/components';
 import { usePatientsQuery } from '@/features/patients/api/patientQueries';
 import { PatientPickerSheet } from '@/features/patients/components/PatientPickerSheet';
 import { useDisclosure } from '@/hooks/useDisclosure';
@@ -19,15 +19,16 @@ export function ParticipantsCard({ doctor, patientId, onPatientChange }) {
           leading={<Avatar name={doctor.name} />}
           title={formatDoctorName(doctor.name)}
           subtitle={patient && t('forPatient', { name: patient.name })}
-          trailing={
+        >
+          <Row>
             <Button
-              variant="link"
+              variant="tonal"
               size="small"
               label={t('booking.changePatient')}
               onPress={picker.open}
             />
-          }
-        />
+          </Row>
+        </ListItem>
       </Card>
       <PatientPickerSheet
         isOpen={picker.isOpen}

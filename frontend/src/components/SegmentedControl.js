@@ -57,7 +57,8 @@ const useStyles = createStyles(({ colors, isLargeText }) => ({
     justifyContent: 'center',
     gap: 6,
     minHeight: 38,
-    padding: spacing.xs,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: isLargeText ? spacing.sm : spacing.xs,
     borderRadius: radius.control - 3,
   },
   // Without it, a control with no selection looks like a line of text.

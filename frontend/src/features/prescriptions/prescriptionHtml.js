@@ -65,7 +65,7 @@ function renderAllergies({ substances, hasNoKnownAllergies }) {
 }
 
 function renderPatient(prescription) {
-  const { id, version, patient, allergies, updatedAt } = prescription;
+  const { id, version, patient, allergies } = prescription;
   const details = [formatAge(patient, 'en'), t(`common:sexes.${patient.sex}`)];
   return html`<div class="patient">
     <p><bdi class="name">${patient.name}</bdi> · ${details.join(' · ')}</p>

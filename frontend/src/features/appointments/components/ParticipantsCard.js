@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Avatar, Button, Card, ListItem, Row } from '@/components';
 import { usePatientsQuery } from '@/features/patients/api/patientQueries';
 import { PatientPickerSheet } from '@/features/patients/components/PatientPickerSheet';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { formatDoctorName } from '@/i18n/format';
+import { spacing } from '@/theme';
 
 /** The doctor of a new appointment, and the choice of whom it is for. */
 export function ParticipantsCard({ doctor, patientId, onPatientChange }) {
@@ -20,7 +22,7 @@ export function ParticipantsCard({ doctor, patientId, onPatientChange }) {
           title={formatDoctorName(doctor.name)}
           subtitle={patient && t('forPatient', { name: patient.name })}
         >
-          <Row>
+          <Row style={styles.actions}>
             <Button
               variant="tonal"
               size="small"
@@ -40,3 +42,7 @@ export function ParticipantsCard({ doctor, patientId, onPatientChange }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { marginTop: spacing.sm },
+});

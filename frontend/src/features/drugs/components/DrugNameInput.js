@@ -11,6 +11,7 @@ import { capitalizeName, describeIngredients } from '../drugNames';
 import { useDrugSuggestions } from '../useDrugSuggestions';
 
 const MAX_INLINE_DESCRIPTION_LENGTH = 14;
+const BLUR_DELAY_MS = 300;
 
 function Suggestion({ name, ingredients, onSelect }) {
   const description = describeIngredients(name, ingredients);
@@ -41,7 +42,7 @@ export function DrugNameInput({
   const [isTyping, setIsTyping] = useState(false);
   const [isFocused, setIsFocused] = useState(false);
   // The delay lets a press on a suggestion finish after the press has taken the focus.
-  const wasFocused = useDebouncedValue(isFocused);
+  const wasFocused = useDebouncedValue(isFocused, isFocused ? 0 : BLUR_DELAY_MS);
   const { ingredients, suggestions } = useDrugSuggestions(value);
   const description = describeIngredients(value, ingredients);
   const { isLargeText } = useTheme();
@@ -67,7 +68,7 @@ export function DrugNameInput({
       <Input
         label={label}
         icon={Pill}
-        placeholder={t('namePlaceholder')}
+        placeholder={isLargeText ? undefined : t('namePlaceholder')}
         value={value}
         onChangeText={changeText}
         onFocus={() => setIsFocused(true)}

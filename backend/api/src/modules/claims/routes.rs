@@ -7,7 +7,7 @@ use super::{
     repository, service,
 };
 use crate::{
-    ApiResult, AppState, RecordType,
+    ApiError, ApiResult, AppState, RecordType,
     access::authorize_patient_access,
     audit::AuditAction::{Claim, Read},
     http::{ClientIp, Created, DOCTOR, Json, PATIENT, Path, Session},
@@ -60,12 +60,16 @@ async fn claim_patient(
     Json(request): Json<ClaimRequest>,
 ) -> ApiResult<Created<Patient>> {
     service::count_claim_attempt(&mut context, &user, ip, &request).await?;
-    let claim_id = context
+    let result = context
         .run_idempotent_transaction(|transaction, claim_id| {
             service::claim_patient(transaction, &user, claim_id, &request).boxed()
         })
-        .await?;
-    let id = repository::get_claimed_patient_id(&mut context, claim_id).await?;
+        .await;
+    // A wrong code or dob is `InvalidFields`. Any other refusal is not a wrong guess.
+    if let Err(ApiError::Refused { .. }) = result {
+        service::restore_claim_attempt(&mut context, &request).await?;
+    }
+    let id = repository::get_claimed_patient_id(&mut context, result?).await?;
     let access =
         authorize_patient_access(&mut context, &user, id, Read, RecordType::Patient).await?;
     patients::get_patient(&mut context, &access)

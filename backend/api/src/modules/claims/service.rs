@@ -68,13 +68,18 @@ pub async fn count_claim_attempt(
     repository::adjust_attempt_count(context, &hash_code(&request.code), 1).await
 }
 
+/// Reverts [`count_claim_attempt`] for the code, but not for the account's entry limit.
+pub async fn restore_claim_attempt(context: &mut Context, request: &ClaimRequest) -> ApiResult<()> {
+    repository::adjust_attempt_count(context, &hash_code(&request.code), -1).await
+}
+
 pub async fn preview_claim(
     transaction: &mut Transaction<'_>,
     request: &ClaimRequest,
 ) -> ApiResult<ClaimPreview> {
     let VerifiedClaim { patient, doctor_id } = verify_claim(transaction, request).await?;
     // A correct preview on the last attempt must leave one for the claim itself.
-    repository::adjust_attempt_count(transaction, &hash_code(&request.code), -1).await?;
+    restore_claim_attempt(transaction, request).await?;
     Ok(ClaimPreview {
         name: patient.demographics.name,
         dob: patient.demographics.dob,

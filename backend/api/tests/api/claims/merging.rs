@@ -118,6 +118,20 @@ async fn merge_into_a_profile_with_another_birth_date_is_409() {
 }
 
 #[tokio::test]
+async fn refused_merges_do_not_count_as_attempts() {
+    let (app, unclaimed, _) = start_claim_app().await;
+    let adult = app.create_patient().await;
+    for _ in 0..5 {
+        let response = unclaimed.merge_as(&adult, adult.patient_id).await;
+        response.expect_problem(409, "birth_date_mismatch");
+    }
+
+    let response = unclaimed.claim_as(&adult, DOB).await;
+
+    response.expect_status(201);
+}
+
+#[tokio::test]
 async fn merge_into_another_accounts_profile_is_403() {
     let (app, unclaimed, owner) = start_claim_app().await;
     let other_account = app.create_patient().await;

@@ -1,7 +1,18 @@
 use futures_util::future::try_join_all;
 use uuid::Uuid;
 
-use crate::support::TestApp;
+use crate::support::{PDF_CONTENT, TestApp};
+
+#[tokio::test]
+async fn upload_is_503_when_the_write_fails() {
+    let app = TestApp::start().await;
+    let patient = app.create_patient().await;
+    std::fs::remove_dir(&app.file_directory).unwrap();
+
+    let response = patient.upload_file("Report", PDF_CONTENT).await;
+
+    response.expect_problem(503, "file_store_unavailable");
+}
 
 #[tokio::test]
 async fn concurrent_writes_of_one_object_leave_one_whole_content() {

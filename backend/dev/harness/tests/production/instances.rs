@@ -1,5 +1,7 @@
 //! Two instances, joined by Redis.
 
+use std::process::Command;
+
 use anyhow::Result;
 use nabz_dev::socket_client::SocketClient;
 use nabz_harness::{deployment::Instance, process::ServerProcess};
@@ -12,7 +14,7 @@ use crate::support::{Checkout, create_deployment};
 struct Cluster {
     doctor_socket: SocketClient,
     _second_instance: Instance,
-    _redis: ServerProcess,
+    redis: ServerProcess,
     checkout: Checkout,
 }
 
@@ -27,7 +29,7 @@ async fn start_cluster() -> Result<Cluster> {
     Ok(Cluster {
         doctor_socket,
         _second_instance: second_instance,
-        _redis: redis,
+        redis,
         checkout,
     })
 }
@@ -105,6 +107,27 @@ async fn sign_out_closes_the_socket_on_another_instance() -> Result<()> {
     cluster
         .checkout
         .doctor
+        .post("/auth/logout", json!({}))
+        .await
+        .expect_status(204);
+
+    assert_eq!(cluster.doctor_socket.wait_for_close().await, 4401);
+    Ok(())
+}
+
+#[tokio::test]
+async fn event_is_sent_again_after_a_failed_publish() -> Result<()> {
+    let mut cluster = start_cluster().await?;
+    cluster.doctor_socket.wait_for_event("record:changed").await;
+    // A subscriber's type is `pubsub`, so only the publishing connections close.
+    let output = Command::new("redis-cli")
+        .args(["-p", &cluster.redis.port.to_string()])
+        .args(["CLIENT", "KILL", "TYPE", "normal"])
+        .output()?;
+    assert_eq!(String::from_utf8(output.stdout)?.trim(), "2");
+
+    let doctor = &cluster.checkout.doctor;
+    doctor
         .post("/auth/logout", json!({}))
         .await
         .expect_status(204);

@@ -41,9 +41,19 @@ async function createPrescribedPatient(api, { patientDetails, ...details } = {})
   };
 }
 
+/** A prescription that renews an open-ended one from tomorrow. */
+async function createRenewal(api) {
+  const item = buildItem({ startDate: getDateAhead(-30), stopDate: null, quantity: 60 });
+  const { patient, doctor, prescription } = await createPrescribedPatient(api, { items: [item] });
+  const renewedItemId = prescription.items[0].id;
+  const items = [{ ...item, startDate: getDateAhead(1), renewedItemId }];
+  return { doctor, renewal: await issuePrescription(patient, doctor, { items }) };
+}
+
 module.exports = {
   buildItem,
   createBookedPatient,
   createPrescribedPatient,
+  createRenewal,
   issuePrescription,
 };

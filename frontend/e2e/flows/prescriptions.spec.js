@@ -3,8 +3,16 @@ const {
   buildItem,
   createBookedPatient,
   createPrescribedPatient,
+  createRenewal,
 } = require('../../dev/testData/prescriptions');
-const { fillField, getButton, getSheet, getText, openScreen } = require('../support/actions');
+const {
+  fillField,
+  getButton,
+  getSheet,
+  getText,
+  openScreen,
+  pickDateTime,
+} = require('../support/actions');
 const { expect, test } = require('../support/fixtures');
 
 async function openDetail(openApp, account, prescription) {
@@ -100,6 +108,28 @@ test('repeating an open-ended item ends the earlier one', async ({ api, openApp 
     { items: [{ stopDate: null }] },
     { items: [{ stopDate: expect.any(String) }] },
   ]);
+});
+
+test('warns of the gap when a renewal starts later', async ({ api, openApp }) => {
+  const { doctor, renewal } = await createRenewal(api);
+  const page = await openDetail(openApp, doctor, renewal);
+  await getButton(page, 'Edit').click();
+
+  await pickDateTime(page, 'Start', getDateAhead(5));
+
+  await expect(getText(page, /The patient has no doses from/)).toBeVisible();
+});
+
+test('warns that deleting a renewal does not restart the earlier item', async ({
+  api,
+  openApp,
+}) => {
+  const { doctor, renewal } = await createRenewal(api);
+  const page = await openDetail(openApp, doctor, renewal);
+
+  await getButton(page, 'Delete').click();
+
+  await expect(getText(page, /The earlier course stays ended/)).toBeVisible();
 });
 
 test('a preset fills the schedule with a dose typed in millilitres', async ({ api, openApp }) => {

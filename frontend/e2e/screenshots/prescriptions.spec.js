@@ -1,6 +1,11 @@
+const { getDateAhead } = require('../../dev/testData/appointments');
 const { createLongNamedPrescription } = require('../../dev/testData/longNamedPrescription');
-const { buildItem, createPrescribedPatient } = require('../../dev/testData/prescriptions');
-const { fillField, getButton, getText, openScreen } = require('../support/actions');
+const {
+  buildItem,
+  createPrescribedPatient,
+  createRenewal,
+} = require('../../dev/testData/prescriptions');
+const { fillField, getButton, getText, openScreen, pickDateTime } = require('../support/actions');
 const { test } = require('../support/fixtures');
 const { captureScreen } = require('../support/screenshots');
 
@@ -93,4 +98,17 @@ test("doctor's detail", async ({ api, openApp }) => {
   await getButton(page, 'Cancel').click();
   await page.getByRole('radio', { name: 'Version 1' }).click();
   await captureScreen(page, 'prescriptions-earlier-version');
+});
+
+test("a renewal's warnings", async ({ api, openApp }) => {
+  const { doctor, renewal } = await createRenewal(api);
+  const page = await openApp(doctor);
+  await openScreen(page, 'PrescriptionDetail', { prescriptionId: renewal.id });
+  await getButton(page, 'Delete').click();
+  await captureScreen(page, 'prescriptions-renewal-deletion');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Edit').click();
+  await pickDateTime(page, 'Start', getDateAhead(5));
+  await page.getByRole('button', { name: /^Review/ }).click();
+  await captureScreen(page, 'prescriptions-renewal-gap');
 });

@@ -1,7 +1,7 @@
-use nabz_dev::client::ApiResponse;
+use nabz_dev::client::{ApiClient, ApiResponse};
 use serde_json::{Value, json};
 
-use crate::support::{TestApp, patients::TestPatient};
+use crate::support::{TestApp, appointments::start_app_with_appointment, patients::TestPatient};
 
 fn build_allergy(severity: &str) -> Value {
     json!({ "substance": "Penicillin", "reaction": "Rash", "severity": severity })
@@ -16,8 +16,16 @@ async fn create_allergy(patient: &TestPatient) -> String {
 }
 
 async fn set_declaration(patient: &TestPatient, has_no_known_allergies: bool) -> ApiResponse {
+    set_declaration_as(patient, patient, has_no_known_allergies).await
+}
+
+async fn set_declaration_as(
+    author: &ApiClient,
+    patient: &TestPatient,
+    has_no_known_allergies: bool,
+) -> ApiResponse {
     let declaration = json!({ "hasNoKnownAllergies": has_no_known_allergies });
-    patient
+    author
         .put(&patient.build_path("allergy-summary"), declaration)
         .await
 }
@@ -37,7 +45,7 @@ async fn new_patient_has_allergies_not_recorded() {
 
     assert_eq!(
         summary,
-        json!({ "items": [], "hasNoKnownAllergies": false })
+        json!({ "items": [], "hasNoKnownAllergies": false, "declarationAuthorId": null })
     );
 }
 
@@ -58,6 +66,30 @@ async fn declaration_can_be_withdrawn() {
     set_declaration(&patient, true).await.expect_status(204);
 
     set_declaration(&patient, false).await.expect_status(204);
+
+    assert_eq!(get_summary(&patient).await["hasNoKnownAllergies"], false);
+}
+
+#[tokio::test]
+async fn doctor_cannot_withdraw_the_patients_declaration() {
+    let (_app, patient, doctor, _) = start_app_with_appointment().await;
+    set_declaration(&patient, true).await.expect_status(204);
+
+    let response = set_declaration_as(&doctor, &patient, false).await;
+
+    response.expect_problem(403, "access_denied");
+}
+
+#[tokio::test]
+async fn doctor_can_withdraw_their_own_declaration() {
+    let (_app, patient, doctor, _) = start_app_with_appointment().await;
+    set_declaration_as(&doctor, &patient, true)
+        .await
+        .expect_status(204);
+
+    set_declaration_as(&doctor, &patient, false)
+        .await
+        .expect_status(204);
 
     assert_eq!(get_summary(&patient).await["hasNoKnownAllergies"], false);
 }
@@ -84,7 +116,7 @@ async fn deleting_the_last_allergy_does_not_restore_an_earlier_declaration() {
 
     assert_eq!(
         get_summary(&patient).await,
-        json!({ "items": [], "hasNoKnownAllergies": false })
+        json!({ "items": [], "hasNoKnownAllergies": false, "declarationAuthorId": null })
     );
 }
 

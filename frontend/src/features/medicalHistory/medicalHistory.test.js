@@ -35,6 +35,16 @@ test("a doctor can open their own allergy entry for editing, but not the patient
   expect(screen.queryByRole('button', { name: /^Latex/ })).not.toBeOnTheScreen();
 });
 
+test("a doctor cannot withdraw the patient's declaration of no known allergies", async () => {
+  const { doctor, patientId } = await createTreatedPatient(api, { hasNoKnownAllergies: true });
+  await renderApp(doctor);
+
+  await openScreen(ROUTES.PATIENT_HISTORY, { patientId, section: 'allergies' });
+
+  await screen.findByRole('heading', { name: 'No known allergies' });
+  expect(screen.queryByRole('button', { name: "I'm not sure" })).not.toBeOnTheScreen();
+});
+
 test('the header names the patient for a doctor', async () => {
   const { doctor, patientId } = await createTreatedPatient(api);
   await renderApp(doctor);

@@ -41,6 +41,7 @@ export function createItemValues(item = {}) {
     ...createMedicationValues(item),
     itemId: item.id ?? null,
     renewedItem: item.renewedItem ?? null,
+    renewalDate: item.renewalDate ?? null,
     quantity: hasTypedQuantity ? String(item.quantity) : '',
   };
 }
@@ -79,7 +80,12 @@ export function rebaseValues(values, savedPrescription) {
       sameDrugItems.find(({ id }) => !values.items.some(({ itemId }) => itemId === id));
     unmatchedItems = unmatchedItems.filter((other) => other !== savedItem);
     // Only issuing ends a renewed item, so an edit must be checked against it.
-    return { ...item, itemId: savedItem?.id ?? null, renewedItem: null };
+    return {
+      ...item,
+      itemId: savedItem?.id ?? null,
+      renewedItem: null,
+      renewalDate: savedItem?.renewalDate ?? null,
+    };
   });
   return { ...values, version: (values.version ?? 0) + 1, items };
 }

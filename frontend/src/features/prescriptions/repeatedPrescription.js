@@ -32,6 +32,7 @@ export function createRepeatValues({ items, notes, refillCount }, today) {
     return {
       ...item,
       id: null,
+      renewalDate: null,
       renewedItem: item.stopDate ? null : { id: item.id, name: formatMedicationName(item) },
       startDate: addDaysToDate(item.startDate, offsetDays),
       stopDate: item.stopDate && addDaysToDate(item.stopDate, offsetDays),

@@ -1,6 +1,7 @@
 use garde::Validate;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
+use uuid::Uuid;
 
 use crate::access::RecordIds;
 
@@ -38,6 +39,8 @@ pub struct Allergy {
 pub struct AllergySummary {
     pub items: Vec<Allergy>,
     pub has_no_known_allergies: bool,
+    /// Who declared `hasNoKnownAllergies`. No other doctor can withdraw it.
+    pub declaration_author_id: Option<Uuid>,
 }
 
 #[derive(Deserialize, ToSchema, Validate)]

@@ -13,12 +13,19 @@ pub static ALLERGIES: RecordTable<AllergyDetails, Allergy> = RecordTable {
     build_record: |ids, details| Allergy { ids, details },
 };
 
-pub async fn has_declaration(context: &mut Context, access: &PatientAccess) -> ApiResult<bool> {
-    let query = sqlx::query!(
-        "SELECT id FROM no_allergy_declarations WHERE patient_id = ? LIMIT 1",
-        access.patient_id()
+/// A merge can leave two declarations. The author other than `user_id` is then returned.
+pub async fn find_declaration_author_id(
+    context: &mut Context,
+    patient_id: Uuid,
+    user_id: Uuid,
+) -> ApiResult<Option<Uuid>> {
+    let query = sqlx::query_scalar!(
+        "SELECT author_id FROM no_allergy_declarations WHERE patient_id = ?
+         ORDER BY author_id = ? LIMIT 1",
+        patient_id,
+        user_id,
     );
-    Ok(query.fetch_optional(context.connection()).await?.is_some())
+    Ok(query.fetch_optional(context.connection()).await?)
 }
 
 pub async fn insert_declaration(context: &mut Context, access: &PatientAccess) -> ApiResult<()> {

@@ -5,12 +5,12 @@ use uuid::Uuid;
 
 use super::{
     models::{Allergy, AllergyDeclaration, AllergyDetails, AllergySummary},
-    repository::ALLERGIES,
+    repository::{ALLERGIES, find_declaration_author_id},
     service,
 };
 use crate::{
     ApiResult, AppState, RecordType,
-    access::{RecordIds, authorize_patient_access},
+    access::{RecordIds, authorize_patient_access, authorize_record_change},
     audit::AuditAction::{Create, Delete, Read, Update},
     http::{Created, DOCTOR, Json, PATIENT, Page, PageQuery, Path, Query, Session},
 };
@@ -131,8 +131,22 @@ async fn set_allergy_declaration(
     Path(id): Path<Uuid>,
     Json(declaration): Json<AllergyDeclaration>,
 ) -> ApiResult<NoContent> {
-    let access =
-        authorize_patient_access(&mut context, &user, id, Update, RecordType::Allergy).await?;
+    let author_id = if declaration.has_no_known_allergies {
+        user.id
+    } else {
+        find_declaration_author_id(&mut context, id, user.id)
+            .await?
+            .unwrap_or(user.id)
+    };
+    let access = authorize_record_change(
+        &mut context,
+        &user,
+        id,
+        author_id,
+        Update,
+        RecordType::Allergy,
+    )
+    .await?;
     context
         .run_transaction(|transaction| {
             if declaration.has_no_known_allergies {

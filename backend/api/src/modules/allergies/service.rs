@@ -19,11 +19,16 @@ pub async fn get_allergy_summary(
     access: &PatientAccess,
 ) -> ApiResult<AllergySummary> {
     let items = ALLERGIES.list_all_records(context, access).await?;
-    let has_no_known_allergies =
-        items.is_empty() && repository::has_declaration(context, access).await?;
+    let declaration_author_id = if items.is_empty() {
+        repository::find_declaration_author_id(context, access.patient_id(), access.user_id())
+            .await?
+    } else {
+        None
+    };
     Ok(AllergySummary {
         items,
-        has_no_known_allergies,
+        has_no_known_allergies: declaration_author_id.is_some(),
+        declaration_author_id,
     })
 }
 

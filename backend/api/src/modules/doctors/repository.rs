@@ -1,9 +1,8 @@
-use serde_json::json;
-use sqlx::QueryBuilder;
+use sqlx::{QueryBuilder, types::Json};
 use uuid::Uuid;
 
 use super::{
-    enums::{AppointmentMode, City, DoctorGender, Specialty},
+    enums::{AppointmentMode, City, DoctorGender, Specialty, SpokenLanguage},
     models::{
         BookableDoctor, DoctorProfile, DoctorSummary, UpdateDoctorProfileRequest,
         calculate_average_rating, list_offered_modes,
@@ -19,8 +18,8 @@ pub async fn get_profile(context: &mut Context, doctor_id: Uuid) -> ApiResult<Do
     let row = sqlx::query!(
         "SELECT account_name, specialty AS `specialty: Specialty`, licence_no, fee, home_visit_fee,
                 offers_virtual, offers_clinic, offers_home, city AS `city: City`, clinic_address,
-                gender AS `gender: DoctorGender`, languages, experience_years, biography,
-                rating_count, rating_sum
+                gender AS `gender: DoctorGender`, experience_years, biography, rating_count,
+                rating_sum, languages AS `languages: Json<Vec<SpokenLanguage>>`
          FROM doctor_profiles WHERE user_id = ? AND account_status = 'active'",
         doctor_id,
     )
@@ -43,7 +42,7 @@ pub async fn get_profile(context: &mut Context, doctor_id: Uuid) -> ApiResult<Do
         licence_no: row.licence_no,
         gender: row.gender,
         clinic_address: row.clinic_address,
-        languages: serde_json::from_str(&row.languages).map_err(anyhow::Error::from)?,
+        languages: row.languages.0,
         biography: row.biography,
     })
 }
@@ -147,7 +146,7 @@ pub async fn update_profile(
         profile.gender,
         profile.city,
         profile.clinic_address,
-        json!(profile.languages).to_string(),
+        Json(&profile.languages),
         profile.experience_years,
         profile.biography,
         doctor_id,

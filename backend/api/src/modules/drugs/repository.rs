@@ -1,7 +1,6 @@
 use std::collections::BTreeMap;
 
-use serde::de::DeserializeOwned;
-use serde_json::json;
+use sqlx::types::Json;
 use uuid::Uuid;
 
 use super::{
@@ -10,25 +9,31 @@ use super::{
 };
 use crate::{ApiResult, database::Context};
 
-struct EditRow {
+struct EditRow<T> {
     id: Uuid,
-    details: String,
+    details: Json<T>,
 }
 
 pub async fn list_rules(
     context: &mut Context,
 ) -> ApiResult<Vec<DrugDataEntry<InteractionRuleDetails>>> {
-    let edits = sqlx::query_as!(EditRow, "SELECT id, details FROM interaction_rules")
-        .fetch_all(context.connection())
-        .await?;
-    apply_edits(&SHIPPED_RULES, edits)
+    let edits = sqlx::query_as!(
+        EditRow,
+        "SELECT id, details AS `details: _` FROM interaction_rules"
+    )
+    .fetch_all(context.connection())
+    .await?;
+    Ok(apply_edits(&SHIPPED_RULES, edits))
 }
 
 pub async fn list_brands(context: &mut Context) -> ApiResult<Vec<DrugDataEntry<DrugBrandDetails>>> {
-    let edits = sqlx::query_as!(EditRow, "SELECT id, details FROM drug_brands")
-        .fetch_all(context.connection())
-        .await?;
-    apply_edits(&SHIPPED_BRANDS, edits)
+    let edits = sqlx::query_as!(
+        EditRow,
+        "SELECT id, details AS `details: _` FROM drug_brands"
+    )
+    .fetch_all(context.connection())
+    .await?;
+    Ok(apply_edits(&SHIPPED_BRANDS, edits))
 }
 
 pub async fn upsert_rule(
@@ -39,7 +44,7 @@ pub async fn upsert_rule(
     sqlx::query!(
         "REPLACE INTO interaction_rules (id, details) VALUES (?, ?)",
         id,
-        json!(details).to_string(),
+        Json(details),
     )
     .execute(context.connection())
     .await?;
@@ -54,7 +59,7 @@ pub async fn upsert_brand(
     sqlx::query!(
         "REPLACE INTO drug_brands (id, details) VALUES (?, ?)",
         id,
-        json!(details).to_string(),
+        Json(details),
     )
     .execute(context.connection())
     .await?;
@@ -77,10 +82,10 @@ pub async fn delete_brand_edit(context: &mut Context, id: Uuid) -> ApiResult<boo
     Ok(deletion.rows_affected() > 0)
 }
 
-fn apply_edits<T: Clone + DeserializeOwned>(
+fn apply_edits<T: Clone>(
     shipped: &BTreeMap<Uuid, T>,
-    edits: Vec<EditRow>,
-) -> ApiResult<Vec<DrugDataEntry<T>>> {
+    edits: Vec<EditRow<T>>,
+) -> Vec<DrugDataEntry<T>> {
     let mut unedited = shipped.clone();
     let mut entries = Vec::new();
     for EditRow { id, details } in edits {
@@ -88,11 +93,10 @@ fn apply_edits<T: Clone + DeserializeOwned>(
             Some(_) => DrugDataOrigin::Edited,
             None => DrugDataOrigin::Added,
         };
-        let details = serde_json::from_str(&details).map_err(anyhow::Error::from)?;
         entries.push(DrugDataEntry {
             id,
             origin,
-            details,
+            details: details.0,
         });
     }
     entries.extend(unedited.into_iter().map(|(id, details)| DrugDataEntry {
@@ -100,5 +104,5 @@ fn apply_edits<T: Clone + DeserializeOwned>(
         origin: DrugDataOrigin::Shipped,
         details,
     }));
-    Ok(entries)
+    entries
 }

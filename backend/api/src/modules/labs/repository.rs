@@ -44,22 +44,28 @@ impl LabOrderRow {
     }
 }
 
+/// SQLx checks only literal SQL, so the queries share their columns through a macro.
+macro_rules! select_lab_orders {
+    ($clauses:literal, $($argument:expr),+ $(,)?) => {
+        sqlx::query_as!(
+            LabOrderRow,
+            "SELECT lab_orders.id, patient_id, doctor_id, users.name AS `doctor_name?`, author_id,
+                    result_author_id, lab_orders.status AS `status: LabOrderStatus`, ciphertext,
+                    ordered_at
+             FROM lab_orders LEFT JOIN users ON users.id = doctor_id " + $clauses,
+            $($argument),+
+        )
+    };
+}
+
 pub async fn get_lab_order_row(
     context: &mut Context,
     lab_order_id: Uuid,
 ) -> ApiResult<LabOrderRow> {
-    sqlx::query_as!(
-        LabOrderRow,
-        "SELECT lab_orders.id, patient_id, doctor_id, users.name AS `doctor_name?`, author_id,
-                result_author_id, lab_orders.status AS `status: LabOrderStatus`, ciphertext,
-                ordered_at
-         FROM lab_orders LEFT JOIN users ON users.id = doctor_id
-         WHERE lab_orders.id = ?",
-        lab_order_id,
-    )
-    .fetch_optional(context.connection())
-    .await?
-    .ok_or_else(|| ApiError::not_found(RecordType::LabOrder, lab_order_id))
+    select_lab_orders!("WHERE lab_orders.id = ?", lab_order_id,)
+        .fetch_optional(context.connection())
+        .await?
+        .ok_or_else(|| ApiError::not_found(RecordType::LabOrder, lab_order_id))
 }
 
 pub async fn lock_lab_record(
@@ -85,13 +91,8 @@ pub async fn list_lab_orders(
     page: &PageQuery,
 ) -> ApiResult<Vec<LabOrder>> {
     let cursor = page.decode_time_cursor()?.unwrap_or(TimeCursor::MAX);
-    let rows = sqlx::query_as!(
-        LabOrderRow,
-        "SELECT lab_orders.id, patient_id, doctor_id, users.name AS `doctor_name?`, author_id,
-                result_author_id, lab_orders.status AS `status: LabOrderStatus`, ciphertext,
-                ordered_at
-         FROM lab_orders LEFT JOIN users ON users.id = doctor_id
-         WHERE patient_id = ? AND (? IS NULL OR lab_orders.status = ?)
+    let rows = select_lab_orders!(
+        "WHERE patient_id = ? AND (? IS NULL OR lab_orders.status = ?)
            AND (? IS NULL OR author_id = ?)
            AND (ordered_at < ? OR (ordered_at = ? AND lab_orders.id < ?))
          ORDER BY ordered_at DESC, lab_orders.id DESC LIMIT ?",

@@ -35,32 +35,39 @@ struct SummaryRow {
     created_at: DateTime<Utc>,
 }
 
+/// SQLx checks only literal SQL, so the queries share their columns through a macro.
+macro_rules! select_summary_page {
+    ($page:expr, $condition:literal, $($argument:expr),+ $(,)?) => {{
+        let cursor = $page.decode_time_cursor()?.unwrap_or(TimeCursor::MAX);
+        sqlx::query_as!(
+            SummaryRow,
+            "SELECT orders.id, number, prescription_id, patient_id, pharmacy_id, pharmacy_name,
+                    patients.ciphertext AS patient_ciphertext, type AS `order_type: OrderType`,
+                    orders.status AS `status: OrderStatus`, prescription_version,
+                    acknowledged_version, scheduled_at, total_pkr, orders.created_at
+             FROM orders
+             JOIN patients ON patients.id = patient_id
+             LEFT JOIN pharmacy_profiles ON pharmacy_profiles.user_id = pharmacy_id
+             WHERE " + $condition + "
+               AND (orders.created_at < ? OR (orders.created_at = ? AND orders.id < ?))
+             ORDER BY orders.created_at DESC, orders.id DESC LIMIT ?",
+            $($argument),+, cursor.at, cursor.at, cursor.id, $page.fetch_limit(),
+        )
+    }};
+}
+
 pub async fn list_placed_orders(
     context: &mut Context,
     user_id: Uuid,
     status: Option<OrderStatus>,
     page: &PageQuery,
 ) -> ApiResult<Page<OrderSummary>> {
-    let cursor = page.decode_time_cursor()?.unwrap_or(TimeCursor::MAX);
-    let rows = sqlx::query_as!(
-        SummaryRow,
-        "SELECT orders.id, number, prescription_id, patient_id, pharmacy_id, pharmacy_name,
-                patients.ciphertext AS patient_ciphertext, type AS `order_type: OrderType`,
-                orders.status AS `status: OrderStatus`, prescription_version,
-                acknowledged_version, scheduled_at, total_pkr, orders.created_at
-         FROM orders
-         JOIN patients ON patients.id = patient_id
-         LEFT JOIN pharmacy_profiles ON pharmacy_profiles.user_id = pharmacy_id
-         WHERE orders.user_id = ? AND (? IS NULL OR orders.status = ?)
-           AND (orders.created_at < ? OR (orders.created_at = ? AND orders.id < ?))
-         ORDER BY orders.created_at DESC, orders.id DESC LIMIT ?",
+    let rows = select_summary_page!(
+        page,
+        "orders.user_id = ? AND (? IS NULL OR orders.status = ?)",
         user_id,
         status,
-        status,
-        cursor.at,
-        cursor.at,
-        cursor.id,
-        page.fetch_limit(),
+        status
     )
     .fetch_all(context.connection())
     .await?;
@@ -74,26 +81,12 @@ pub async fn list_pharmacy_orders(
     status: Option<OrderStatus>,
     page: &PageQuery,
 ) -> ApiResult<Page<OrderSummary>> {
-    let cursor = page.decode_time_cursor()?.unwrap_or(TimeCursor::MAX);
-    let rows = sqlx::query_as!(
-        SummaryRow,
-        "SELECT orders.id, number, prescription_id, patient_id, pharmacy_id, pharmacy_name,
-                patients.ciphertext AS patient_ciphertext, type AS `order_type: OrderType`,
-                orders.status AS `status: OrderStatus`, prescription_version,
-                acknowledged_version, scheduled_at, total_pkr, orders.created_at
-         FROM orders
-         JOIN patients ON patients.id = patient_id
-         LEFT JOIN pharmacy_profiles ON pharmacy_profiles.user_id = pharmacy_id
-         WHERE pharmacy_id = ? AND ((? IS NULL AND closed_at IS NULL) OR orders.status = ?)
-           AND (orders.created_at < ? OR (orders.created_at = ? AND orders.id < ?))
-         ORDER BY orders.created_at DESC, orders.id DESC LIMIT ?",
+    let rows = select_summary_page!(
+        page,
+        "pharmacy_id = ? AND ((? IS NULL AND closed_at IS NULL) OR orders.status = ?)",
         pharmacy_id,
         status,
-        status,
-        cursor.at,
-        cursor.at,
-        cursor.id,
-        page.fetch_limit(),
+        status
     )
     .fetch_all(context.connection())
     .await?;

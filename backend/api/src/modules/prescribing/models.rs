@@ -49,12 +49,13 @@ impl Validate for PrescriptionItemRequest {
 }
 
 impl PrescriptionItemRequest {
-    pub fn to_issued_item(&self) -> IssuedItem {
+    pub fn to_issued_item(&self, renewal_date: Option<NaiveDate>) -> IssuedItem {
         IssuedItem {
             id: self.id.unwrap_or_else(Uuid::now_v7),
             details: self.details.clone(),
             quantity: self.details.calculate_quantity().or(self.quantity),
             discontinued_at: None,
+            renewal_date,
         }
     }
 }

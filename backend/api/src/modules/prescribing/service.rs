@@ -39,7 +39,12 @@ pub async fn create_prescription(
         let detail = "appointmentId is not an appointment of this doctor with this patient";
         return Err(ApiError::invalid_field("appointmentId", "invalid", detail));
     }
-    let items = merge_items(&[], &request.items)?;
+    let mut items = merge_items(&[], &request.items)?;
+    for (requested, issued) in request.items.iter().zip(&mut items) {
+        issued.renewal_date = requested
+            .renewed_item_id
+            .and(Some(issued.details.start_date));
+    }
     let reason = &request.override_reason;
     let content = PrescriptionContent {
         items: items.clone(),
@@ -161,7 +166,8 @@ fn merge_items(
                 detail,
             ));
         }
-        items.push(item.to_issued_item());
+        let original = active.iter().find(|original| Some(original.id) == item.id);
+        items.push(item.to_issued_item(original.and_then(|original| original.renewal_date)));
     }
     items.extend(discontinued);
     if items.len() > MAX_ITEM_COUNT {

@@ -59,6 +59,7 @@ pub struct IssuedItem {
     pub details: MedicationDetails,
     pub quantity: Option<u32>,
     pub discontinued_at: Option<DateTime<Utc>>,
+    pub renewal_date: Option<NaiveDate>,
 }
 
 /// The encrypted part of a version.
@@ -82,6 +83,9 @@ pub struct PrescriptionItem {
     /// In `doseUnit`, for one fill.
     pub quantity: Option<u32>,
     pub discontinued_at: Option<DateTime<Utc>>,
+    /// For a renewal, the first day without the earlier item. An edit or a deletion of the renewal
+    /// does not restart that item.
+    pub renewal_date: Option<NaiveDate>,
     pub status: MedicationStatus,
 }
 
@@ -96,6 +100,7 @@ impl PrescriptionItem {
             details: item.details,
             quantity: item.quantity,
             discontinued_at: item.discontinued_at,
+            renewal_date: item.renewal_date,
         }
     }
 }

@@ -101,3 +101,26 @@ async fn renewal_keeps_the_patients_reminder_times() {
     let medication = patient.get(&path).await.expect_status(200);
     assert_eq!(medication["reminderTimes"]["morning"], "06:00");
 }
+
+#[tokio::test]
+async fn renewal_date_is_kept_when_an_edit_moves_the_start() {
+    let app = TestApp::start().await;
+    let fixture = create_open_ended_prescription(&app).await;
+    let renewal = fixture
+        .post_prescription(build_renewal(&fixture, "2027-03-02"))
+        .await
+        .expect_status(201);
+    let path = format!("/prescriptions/{}", renewal["id"].as_str().unwrap());
+    let item =
+        build_medication(json!({ "id": renewal["items"][0]["id"], "startDate": "2027-03-05" }));
+
+    let response = fixture
+        .doctor
+        .patch(&path, json!({ "version": 1, "items": [item] }))
+        .await;
+
+    assert_eq!(
+        response.expect_status(200)["items"][0]["renewalDate"],
+        "2027-03-02"
+    );
+}

@@ -1,4 +1,5 @@
 import { useApiMutation, useApiQuery } from '@/services/apiHooks';
+import { useCurrentUser } from '@/services/currentUser';
 import { updateCachedRecord } from '@/services/recordCache';
 
 const getSummaryPath = (patientId) => `/patients/${patientId}/allergy-summary`;
@@ -13,6 +14,7 @@ export function useAllergySummaryQuery(patientId) {
 
 export function useAllergyDeclarationMutation(patientId) {
   const path = getSummaryPath(patientId);
+  const user = useCurrentUser();
   return useApiMutation({
     buildRequest: (hasNoKnownAllergies) => ({
       method: 'put',
@@ -21,6 +23,10 @@ export function useAllergyDeclarationMutation(patientId) {
     }),
     recordTypes: ['allergy'],
     onSuccess: (_, hasNoKnownAllergies) =>
-      updateCachedRecord(path, (summary) => ({ ...summary, hasNoKnownAllergies })),
+      updateCachedRecord(path, (summary) => ({
+        ...summary,
+        hasNoKnownAllergies,
+        declarationAuthorId: hasNoKnownAllergies ? user.id : null,
+      })),
   });
 }

@@ -6,6 +6,7 @@ import { Button, EmptyState, Notice, QueryView } from '@/components';
 import { RecordCard } from '@/features/medicalHistory/components/RecordCard';
 import { RecordEditorSheet } from '@/features/medicalHistory/components/RecordEditorSheet';
 import { SectionScrollView } from '@/features/medicalHistory/components/SectionScrollView';
+import { useCanEditRecord } from '@/features/medicalHistory/useCanEditRecord';
 
 import { allergySchema, getAllergyFormValues } from '../allergyForm';
 import { AllergyFields } from './AllergyFields';
@@ -25,10 +26,14 @@ export function AllergyList({ patientId, editor }) {
   const { t } = useTranslation('allergies');
   const query = useAllergySummaryQuery(patientId);
 
-  function renderSummary({ items, hasNoKnownAllergies }) {
+  function renderSummary({ items, declarationAuthorId }) {
     if (items.length === 0)
       return (
-        <NoAllergies patientId={patientId} isDeclared={hasNoKnownAllergies} onAdd={editor.open} />
+        <NoAllergies
+          patientId={patientId}
+          declarationAuthorId={declarationAuthorId}
+          onAdd={editor.open}
+        />
       );
     return (
       <>
@@ -52,9 +57,11 @@ export function AllergyList({ patientId, editor }) {
   );
 }
 
-function NoAllergies({ patientId, isDeclared, onAdd }) {
+function NoAllergies({ patientId, declarationAuthorId, onAdd }) {
   const { t } = useTranslation('allergies');
   const setDeclaration = useAllergyDeclarationMutation(patientId);
+  const isDeclared = Boolean(declarationAuthorId);
+  const canWithdraw = useCanEditRecord(declarationAuthorId);
   const appearance = isDeclared
     ? { icon: ShieldCheck, tone: 'success', title: t('noneKnown'), message: t('noneKnownMessage') }
     : {
@@ -65,12 +72,14 @@ function NoAllergies({ patientId, isDeclared, onAdd }) {
       };
   return (
     <EmptyState action={{ label: t('editor.add'), onPress: onAdd }} {...appearance}>
-      <Button
-        variant={isDeclared ? 'link' : 'tonal'}
-        label={t(isDeclared ? 'notSure' : 'noneKnown')}
-        isLoading={setDeclaration.isPending}
-        onPress={() => setDeclaration.mutate(!isDeclared)}
-      />
+      {(!isDeclared || canWithdraw) && (
+        <Button
+          variant={isDeclared ? 'link' : 'tonal'}
+          label={t(isDeclared ? 'notSure' : 'noneKnown')}
+          isLoading={setDeclaration.isPending}
+          onPress={() => setDeclaration.mutate(!isDeclared)}
+        />
+      )}
     </EmptyState>
   );
 }

@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from '@/components';
+import { ConfirmSheet, Notice } from '@/components';
+import { formatMedicationName } from '@/features/medications/medicationText';
+import { joinList } from '@/i18n/format';
 import { showToast } from '@/services/toasts';
 
 import { useDeletePrescriptionMutation } from '../api/prescriptionQueries';
+import { listActiveItems } from '../prescriptionStatus';
 
-export function DeletePrescriptionSheet({ prescriptionId, isOpen, onClose }) {
+export function DeletePrescriptionSheet({ prescriptionId, items = [], isOpen, onClose }) {
   const { t } = useTranslation('prescriptions');
   const navigation = useNavigation();
   const mutation = useDeletePrescriptionMutation(prescriptionId, {
@@ -15,6 +18,9 @@ export function DeletePrescriptionSheet({ prescriptionId, isOpen, onClose }) {
       showToast(t('deletion.done'));
     },
   });
+  const renewalNames = listActiveItems(items)
+    .filter((item) => item.renewalDate)
+    .map(formatMedicationName);
   return (
     <ConfirmSheet
       isOpen={isOpen}
@@ -25,6 +31,10 @@ export function DeletePrescriptionSheet({ prescriptionId, isOpen, onClose }) {
       confirmLabel={t('deletion.confirm')}
       isLoading={mutation.isPending}
       onConfirm={mutation.mutate}
-    />
+    >
+      {renewalNames.length > 0 && (
+        <Notice tone="warning" message={t('deletion.renewal', { names: joinList(renewalNames) })} />
+      )}
+    </ConfirmSheet>
   );
 }

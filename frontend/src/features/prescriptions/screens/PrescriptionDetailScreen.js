@@ -71,6 +71,7 @@ export function PrescriptionDetailScreen({ navigation, route }) {
       </QueryView>
       <DeletePrescriptionSheet
         prescriptionId={prescriptionId}
+        items={prescription?.items}
         isOpen={deletionSheet.isOpen}
         onClose={deletionSheet.close}
       />

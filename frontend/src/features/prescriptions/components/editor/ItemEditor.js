@@ -11,6 +11,7 @@ import { formatDoseAmount } from '@/features/medications/medicationText';
 import { ItemAlerts } from './ItemAlerts';
 import { ItemSummary } from './ItemSummary';
 import { RemoveItemButton } from './RemoveItemButton';
+import { RenewalGapNotice } from './RenewalGapNotice';
 import { calculateItemQuantity } from '../../prescriptionForm';
 
 function selectCalculatedQuantity(item) {
@@ -64,6 +65,7 @@ export function ExpandedItem({ form, index, hasHeader, onShown, onCollapse, onRe
         namePrefix={`items.${index}.`}
         drugAlerts={<ItemAlerts form={form} index={index} canOverride />}
       />
+      <RenewalGapNotice form={form} index={index} />
       <QuantityField form={form} index={index} />
     </Card>
   );
@@ -80,6 +82,7 @@ export function CollapsedItem({ form, index, onExpand }) {
         onPress={onExpand}
       />
       <ItemAlerts form={form} index={index} />
+      <RenewalGapNotice form={form} index={index} />
     </Card>
   );
 }

@@ -9,6 +9,7 @@ import { getErrorMessage } from '@/services/apiError';
 import { ItemAlerts } from './ItemAlerts';
 import { ItemSummary } from './ItemSummary';
 import { OverrideReasonField } from './OverrideReasonField';
+import { RenewalGapNotice } from './RenewalGapNotice';
 import { useSafetyCheck } from './SafetyCheckProvider';
 
 /** `names` holds nulls when the doctor may no longer read the record. */
@@ -102,6 +103,7 @@ export function ReviewSheet({
         <Fragment key={index}>
           <ItemSummary form={form} index={index} />
           <ItemAlerts form={form} index={index} />
+          <RenewalGapNotice form={form} index={index} />
           <Divider />
         </Fragment>
       ))}

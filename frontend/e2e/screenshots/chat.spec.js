@@ -42,6 +42,16 @@ test('empty, queued and refused messages', async ({ api, openApp }) => {
   await captureScreen(page, 'chat-sign-out-warning');
 });
 
+test('a thread that closes over an unsent photo', async ({ api, openApp }) => {
+  const { patient, doctor, appointment } = await createLongNamedPrescription(api);
+  const { id: threadId } = await patient.post('/threads', { appointmentId: appointment.id });
+  const page = await openThread(await openApp(patient), threadId);
+  await attachPhoto(page);
+  await doctor.post(`/appointments/${appointment.id}/cancel`);
+  await getText(page, 'Photo not sent').waitFor();
+  await captureScreen(page, 'chat-thread-closed-photo');
+});
+
 test('empty chat list', async ({ api, openApp }) => {
   const page = await openApp(await api.createPatient());
   await page.evaluate(() => localStorage.setItem('preview:notificationPermission', 'undetermined'));

@@ -102,6 +102,16 @@ test('asks before leaving a thread with an unsent photo', async () => {
   expect(await screen.findByText('Discard this photo?')).toBeOnTheScreen();
 });
 
+test('keeps an unsent photo when the thread closes', async () => {
+  const { doctor, appointmentId } = await openThreadAsPatient();
+  await attachFile({ buttonName: 'Add a photo', source: 'Choose a photo', file: SAMPLE_IMAGE });
+  await screen.findByText('Photo ready to send');
+
+  await doctor.post(`/appointments/${appointmentId}/cancel`);
+
+  expect(await screen.findByText('Photo not sent')).toBeOnTheScreen();
+});
+
 test('names the limit and disables Send for a message over 4,000 characters', async () => {
   await openThreadAsPatient();
 

@@ -7,6 +7,7 @@ import { FieldError, IconButton, Input, Row, Stack } from '@/components';
 import { formatNumber } from '@/i18n/format';
 import { getTextStyle, MIN_TOUCH_SIZE } from '@/theme';
 
+import { ClosedThreadNotice } from './ClosedThreadNotice';
 import { AddPhotoButton, AttachedPhoto } from './PhotoAttachment';
 import { enqueueImage, enqueueText, reportStorageFailure } from '../outgoingMessages';
 import { useDraft } from '../useDraft';
@@ -20,8 +21,10 @@ const TOO_LONG_ERROR = {
   },
 };
 
-export function Composer({ threadId, onSend }) {
+/** It stays mounted while `thread` is closed, so that an unsent photo is kept. */
+export function Composer({ thread, onSend }) {
   const { t } = useTranslation('chat');
+  const threadId = thread.id;
   const [draft, setDraft] = useDraft(threadId);
   const [photo, setPhoto] = useState(null);
   const { fontScale } = useWindowDimensions();
@@ -37,10 +40,18 @@ export function Composer({ threadId, onSend }) {
     setPhoto(null);
   }
 
+  if (!thread.isOpen) {
+    return (
+      <Stack gap="sm">
+        {photo && <AttachedPhoto photo={photo} title={t('photoNotSent')} onChange={setPhoto} />}
+        <ClosedThreadNotice thread={thread} />
+      </Stack>
+    );
+  }
   return (
     <Stack gap="sm">
       {isTooLong && <FieldError error={TOO_LONG_ERROR} />}
-      {photo && <AttachedPhoto photo={photo} onChange={setPhoto} />}
+      {photo && <AttachedPhoto photo={photo} title={t('photoReady')} onChange={setPhoto} />}
       <Row gap="sm" align="flex-end">
         <AddPhotoButton isDisabled={Boolean(photo)} onPick={setPhoto} />
         <Input

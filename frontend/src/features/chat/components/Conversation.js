@@ -15,7 +15,6 @@ import { useCurrentUser } from '@/services/currentUser';
 import { createStyles, spacing } from '@/theme';
 import { getToday } from '@/utils/dates';
 
-import { ClosedThreadNotice } from './ClosedThreadNotice';
 import { Composer } from './Composer';
 import { MessageList, MessageListSkeleton } from './MessageList';
 import { useMessagesQuery } from '../api/chatQueries';
@@ -65,14 +64,7 @@ export function Conversation({ thread }) {
         )}
       </Stack>
       <View style={[styles.footer, { paddingBottom: spacing.md + bottomInset }]}>
-        {thread.isOpen ? (
-          <Composer
-            threadId={thread.id}
-            onSend={() => listRef.current?.scrollToOffset({ offset: 0 })}
-          />
-        ) : (
-          <ClosedThreadNotice thread={thread} />
-        )}
+        <Composer thread={thread} onSend={() => listRef.current?.scrollToOffset({ offset: 0 })} />
       </View>
     </>
   );

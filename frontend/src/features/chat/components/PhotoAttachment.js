@@ -28,7 +28,7 @@ export const AddPhotoButton = memo(function AddPhotoButton({ isDisabled, onPick 
 });
 
 /** Shown before sending: the system's picker returns on one tap, and a sent photo cannot be deleted. */
-export const AttachedPhoto = memo(function AttachedPhoto({ photo, onChange }) {
+export const AttachedPhoto = memo(function AttachedPhoto({ photo, title, onChange }) {
   const { t } = useTranslation('chat');
   return (
     <>
@@ -42,7 +42,7 @@ export const AttachedPhoto = memo(function AttachedPhoto({ photo, onChange }) {
             style={styles.thumbnail}
           />
         }
-        title={t('photoReady')}
+        title={title}
         trailing={
           <IconButton
             icon={X}

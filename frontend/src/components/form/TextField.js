@@ -6,6 +6,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { isolateText } from '@/i18n';
 import { spacing } from '@/theme';
@@ -15,6 +16,9 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { Field } from './Field';
 import { Input } from './Input';
+
+// Neither system's decimal keypad has a minus sign.
+const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 /**
  * The field `name` of `form`, with any `TextInput` props. `nextField` makes the return key move
@@ -65,7 +69,8 @@ export function TextField({
 }
 
 /** Holds the text as typed. `numberSchema` parses it. */
-export function NumberField(props) {
+export function NumberField({ isSigned, ...props }) {
+  if (isSigned) return <TextField keyboardType={SIGNED_KEYBOARD_TYPE} {...props} />;
   return <TextField inputMode="decimal" {...props} />;
 }
 

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { ROUTES } from '@/navigation/routes';
 import { queryClient } from '@/services/queryClient';
@@ -71,4 +72,13 @@ test("a doctor's order shows on the timeline", async () => {
   await pressButton('Order test');
 
   expect(await screen.findByText('Vitamin B12')).toBeOnTheScreen();
+});
+
+test("a range's keypad has a minus sign", async () => {
+  await renderLabList();
+
+  await pressButton('Add result');
+
+  const expectedType = Platform.select({ ios: 'numbers-and-punctuation', android: 'numeric' });
+  expect(await screen.findByLabelText('Normal from')).toHaveProp('keyboardType', expectedType);
 });

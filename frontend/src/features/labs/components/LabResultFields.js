@@ -67,6 +67,7 @@ function LabValueFields({ form, index, onRemove }) {
           form={form}
           name={`${path}.low`}
           label={t('fields.low')}
+          isSigned
           placeholder={t('common:fields.optional')}
           nextField={`${path}.high`}
           dependentField={`${path}.high`}
@@ -76,6 +77,7 @@ function LabValueFields({ form, index, onRemove }) {
           form={form}
           name={`${path}.high`}
           label={t('fields.high')}
+          isSigned
           placeholder={t('common:fields.optional')}
           fill
         />

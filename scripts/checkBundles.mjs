@@ -16,7 +16,11 @@ function exportBundles(...extraArguments) {
   const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
   execFileSync('npx', ['expo', 'export', ...platformArguments, ...extraArguments], {
     cwd: FRONTEND_DIRECTORY,
-    env: { ...process.env, EXPO_PUBLIC_API_URL: 'https://api.example.com' },
+    env: {
+      ...process.env,
+      EXPO_PUBLIC_API_URL: 'https://api.example.com',
+      EXPO_PUBLIC_SUPPORT_EMAIL: 'support@example.com',
+    },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   return Object.entries(readOutputJson('metadata.json').fileMetadata);

@@ -13,6 +13,7 @@ const expoEnvironment = {
   EXPO_NO_TELEMETRY: '1',
   EXPO_OFFLINE: '1',
   EXPO_PUBLIC_API_URL: `http://${host}:${NABZ_DEV_PORT}`,
+  EXPO_PUBLIC_SUPPORT_EMAIL: 'support@example.com',
   REACT_NATIVE_PACKAGER_HOSTNAME: host,
 };
 

@@ -16,7 +16,11 @@ const ACT_WARNING = /not wrapped in act|not configured to support act/;
 
 export const api = createTestApi(process.env.NABZ_TEST_API_URL);
 
-const adapters = { ...createDeviceAdapters(), apiUrl: api.url };
+const adapters = {
+  ...createDeviceAdapters(),
+  apiUrl: api.url,
+  supportEmail: 'support@example.com',
+};
 let consoleError;
 
 beforeEach(() => {

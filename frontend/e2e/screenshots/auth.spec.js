@@ -1,3 +1,4 @@
+const { PASSWORD } = require('../../dev/testApi');
 const { LONG_NAME } = require('../../dev/testData/administration');
 const { fillField, getButton, openTab, selectOption } = require('../support/actions');
 const { test } = require('../support/fixtures');
@@ -16,6 +17,18 @@ test('sign-in and password reset', async ({ openApp }) => {
   await getButton(page, 'Send code').click();
   await getButton(page, 'Set new password').waitFor();
   await captureScreen(page, 'auth-reset-password');
+});
+
+test('sign-in of a suspended account', async ({ api, openApp }) => {
+  const { user } = await api.createPatient();
+  const admin = await api.signInAs('admin');
+  await admin.post(`/users/${user.id}/suspend`, { reason: 'Abusive messages' });
+  const page = await openApp();
+  await fillField(page, 'Email', user.email);
+  await fillField(page, 'Password', PASSWORD);
+  await getButton(page, 'Sign in').click();
+  await page.getByRole('alert').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'auth-sign-in-suspended');
 });
 
 test('sign-up', async ({ openApp }) => {

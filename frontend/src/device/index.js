@@ -17,6 +17,7 @@ import { secureStore } from './secureStore';
 export function createDeviceAdapters() {
   return {
     apiUrl: process.env.EXPO_PUBLIC_API_URL,
+    supportEmail: process.env.EXPO_PUBLIC_SUPPORT_EMAIL,
     deviceName: modelName,
     appearance,
     backgroundTask,

@@ -16,6 +16,7 @@ export function createPreviewAdapters() {
   return {
     // A test points one exported bundle at its own server.
     apiUrl: localStorage.getItem('preview:apiUrl') ?? process.env.EXPO_PUBLIC_API_URL,
+    supportEmail: 'support@example.com',
     deviceName: 'Browser preview',
     appearance,
     backgroundTask,

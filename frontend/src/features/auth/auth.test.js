@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { fillField, pressButton } from '@test/actions';
 import { api, renderApp } from '@test/renderApp';
@@ -34,4 +35,18 @@ test('asks for the emailed code after a reset request', async () => {
   await pressButton('Send code');
 
   expect(await screen.findByLabelText('6-digit code')).toBeOnTheScreen();
+});
+
+test('a suspended user can write to support', async () => {
+  const { user } = await api.createPatient();
+  const admin = await api.signInAs('admin');
+  await admin.post(`/users/${user.id}/suspend`, { reason: 'Abusive messages' });
+  await renderApp();
+  await fillField('Email', user.email);
+  await fillField('Password', PASSWORD);
+  await pressButton('Sign in');
+
+  await pressButton('support@example.com');
+
+  expect(Linking.openURL).toHaveBeenCalledWith('mailto:support@example.com');
 });

@@ -5,6 +5,7 @@ import { api, renderApp } from '@test/renderApp';
 
 import { MORE_SECTIONS_BY_ROLE } from './moreLinks';
 import { bookAppointment } from '../../../dev/testData/appointments';
+import { createOrder } from '../../../dev/testData/orders';
 import { createDoctor } from '../../../dev/testData/professionals';
 
 async function arrangeAppointment() {
@@ -19,6 +20,16 @@ test("the patient's home names the doctor of the next visit", async () => {
   await renderApp((await arrangeAppointment()).patient);
 
   expect(await screen.findByText('Dr. Noor Fatima')).toBeOnTheScreen();
+});
+
+test("the patient's home shows the status of an open order", async () => {
+  const { patient, order } = await createOrder(api);
+
+  await renderApp(patient);
+
+  expect(
+    await screen.findByText(new RegExp(`^Order ${order.number}.+Received$`)),
+  ).toBeOnTheScreen();
 });
 
 test("the doctor's home shows the allergy of the next patient", async () => {

@@ -1,6 +1,6 @@
 import { MarkdownIt } from 'react-native-markdown-display';
 
-import { isWebLink } from '@/services/webLinks';
+import { isWebLink } from '@/services/links';
 
 const WORDS_PER_MINUTE = 200;
 

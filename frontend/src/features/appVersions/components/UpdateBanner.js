@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components';
 import { updatePreferences, usePreferences } from '@/services/preferences';
-import { openWebLink } from '@/services/webLinks';
+import { openWebLink } from '@/services/links';
 
 import { useAppVersionQuery } from '../api/appVersionQueries';
 import { getInstalledVersion, getStoreUrl, getUpdateStatus } from '../updateStatus';

@@ -6,7 +6,7 @@ import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button, Card, DetailRow, EmergencyNotice, EmptyState, Notice } from '@/components';
-import { openWebLink } from '@/services/webLinks';
+import { openWebLink } from '@/services/links';
 import { createStyles, spacing, useTheme } from '@/theme';
 
 import { getInstalledVersion, getStoreUrl } from '../updateStatus';

@@ -17,13 +17,13 @@ import {
 } from '@/components';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { ROUTES } from '@/navigation/routes';
-import { getErrorMessage } from '@/services/apiError';
 import { useSession } from '@/services/session';
 import { createStyles, radius, spacing } from '@/theme';
 import { emailSchema, yup } from '@/utils/schemas';
 
 import { useSignInMutation } from '../api/authQueries';
 import { LanguageSwitch } from '../components/LanguageSwitch';
+import { SignInErrorNotice } from '../components/SignInErrorNotice';
 
 const schema = yup.object({ email: emailSchema, password: yup.string().required() });
 
@@ -66,7 +66,7 @@ export function SignInScreen({ navigation }) {
         <EmailField form={form} autoComplete="username" nextField="password" />
         <Stack gap="sm">
           <PasswordField form={form} returnKeyType="go" onSubmitEditing={form.submit} />
-          {signIn.error && <Notice tone="danger" message={getErrorMessage(signIn.error)} />}
+          {signIn.error && <SignInErrorNotice error={signIn.error} />}
           <Row justify="flex-end">
             <Button
               variant="link"

@@ -1,3 +1,4 @@
+import Mail from 'lucide-react-native/icons/mail';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +7,9 @@ import { getInstalledVersion } from '@/features/appVersions/updateStatus';
 import { SignOutButton } from '@/features/auth/components/SignOutButton';
 import { formatUserName } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
+import { getAdapters } from '@/services/adapters';
 import { useCurrentUser } from '@/services/currentUser';
+import { openSupportEmail } from '@/services/links';
 
 import { MORE_SECTIONS_BY_ROLE } from '../moreLinks';
 
@@ -42,6 +45,13 @@ export function MoreScreen({ navigation }) {
           </ListCard>
         </Fragment>
       ))}
+      <ListCard>
+        <ListItem icon={Mail} tone="success" title={t('more.support')} onPress={openSupportEmail}>
+          <Text variant="small" color="secondary" numberOfLines={1} ellipsizeMode="middle">
+            {getAdapters().supportEmail}
+          </Text>
+        </ListItem>
+      </ListCard>
       <SignOutButton />
       <Text variant="caption" color="secondary" isCentered>
         {t('more.version', { version: getInstalledVersion() })}

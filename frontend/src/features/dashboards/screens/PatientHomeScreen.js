@@ -15,6 +15,7 @@ import { UnreadChatsCard } from '@/features/chat/components/UnreadChatsCard';
 import { useOpenDoctorAtHome } from '@/features/homeVisits/useOpenDoctorAtHome';
 import { NotificationBell } from '@/features/notifications/components/NotificationBell';
 import { NotificationPermissionBanner } from '@/features/notifications/components/NotificationPermissionBanner';
+import { OpenOrdersCard } from '@/features/orders/components/OpenOrdersCard';
 import { ProfileSwitcher } from '@/features/patients/components/ProfileSwitcher';
 import { TodaysDosesSection } from '@/features/reminders/components/TodaysDosesSection';
 import { useNow } from '@/hooks/useNow';
@@ -77,6 +78,7 @@ export function PatientHomeScreen({ navigation }) {
       <NextAppointmentCard patientId={patientId} />
       <ShortcutRow shortcuts={CARE_SHORTCUTS} onPress={openShortcut} />
       <UnreadChatsCard />
+      <OpenOrdersCard patientId={patientId} />
       <TodaysDosesSection patientId={patientId} />
       <NotificationPermissionBanner />
       <SectionHeader title={t('healthTools')} />

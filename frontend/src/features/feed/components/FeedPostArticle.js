@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Divider, Icon, ListCard, ListItem, Stack, Text } from '@/components';
 import { formatDate, joinDetails } from '@/i18n/format';
-import { isWebLink, openWebLink } from '@/services/webLinks';
+import { isWebLink, openWebLink } from '@/services/links';
 import { toPakistanDate } from '@/utils/dates';
 
 import { estimateReadingMinutes, formatSource } from '../markdown';

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import Markdown, { hasParents } from 'react-native-markdown-display';
 
 import { Row, Stack, Text } from '@/components';
-import { openWebLink } from '@/services/webLinks';
+import { openWebLink } from '@/services/links';
 import { createStyles, radius, spacing } from '@/theme';
 
 import { markdownParser } from '../markdown';

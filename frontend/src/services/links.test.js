@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
 
-import { openWebLink } from './webLinks';
+import { openWebLink } from './links';
 
 beforeEach(() => Linking.openURL.mockClear());
 

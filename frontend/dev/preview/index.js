@@ -11,11 +11,13 @@ import { queryClient } from '@/services/queryClient';
 import { createPreviewAdapters } from './adapters';
 import { useDirection } from './adapters/layoutDirection';
 import { setFontScale } from './fontScale';
+import { installLeftEdgeScrollOffsets } from './rtlScrolling';
 
 const adapters = createPreviewAdapters();
 
 // Hides inactive tabs, as on a phone.
 enableScreens();
+installLeftEdgeScrollOffsets();
 
 // The screenshot command opens screens and switches language through these.
 globalThis.nabzPreview = { navigationRef, queryClient, setFontScale, updatePreferences };

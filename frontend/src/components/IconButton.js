@@ -7,7 +7,10 @@ import { CountBadge } from './CountBadge';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-/** A round button with the variants of `Button`. `label` is what a screen reader says. */
+/**
+ * A round button with the variants of `Button`. `label` is what a screen reader says.
+ * `isFlush` aligns the icon, and not the touch area, with the end of a row.
+ */
 export function IconButton({
   icon,
   label,
@@ -16,24 +19,21 @@ export function IconButton({
   size = MIN_TOUCH_SIZE,
   count = 0,
   isDirectional,
+  isFlush,
   ...props
 }) {
   const { colors } = useTheme();
   const { background, foreground } = BUTTON_VARIANTS[variant];
+  const iconSize = Math.round(size * 0.46);
   const shape = { width: size, height: size, backgroundColor: colors[background] };
   return (
     <Touchable
       aria-label={label}
       onPress={() => onPress()}
-      style={[styles.button, shape]}
+      style={[styles.button, shape, isFlush && { marginEnd: (iconSize - size) / 2 }]}
       {...props}
     >
-      <Icon
-        icon={icon}
-        color={foreground}
-        size={Math.round(size * 0.46)}
-        isDirectional={isDirectional}
-      />
+      <Icon icon={icon} color={foreground} size={iconSize} isDirectional={isDirectional} />
       <CountBadge count={count} style={styles.count} />
     </Touchable>
   );

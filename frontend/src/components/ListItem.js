@@ -16,6 +16,7 @@ import { Touchable } from './Touchable';
  */
 export function ListItem({
   title,
+  titleProps,
   subtitle,
   icon,
   tone,
@@ -37,7 +38,9 @@ export function ListItem({
     >
       {icon ? !isLargeText && <IconCircle icon={icon} tone={tone} /> : leading}
       <Stack gap="none" fill style={leading ? styles.textsAfterLeading : styles.texts}>
-        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="bodyStrong" {...titleProps}>
+          {title}
+        </Text>
         {Boolean(subtitle) && (
           <Text variant="small" color="secondary">
             {subtitle}

@@ -46,7 +46,7 @@ export { QueryList } from './states/QueryList';
 export { getVisibleData, QueryView } from './states/QueryView';
 export { Skeleton, SkeletonBlock, SkeletonForm, SkeletonList } from './states/Skeleton';
 export { SwitchRow } from './SwitchRow';
-export { Text } from './Text';
+export { MaxFontScaleContext, Text } from './Text';
 export { Touchable } from './Touchable';
 export { useIosAnnouncement } from './useIosAnnouncement';
 export { useRevealSelectedItem } from './useRevealSelectedItem';

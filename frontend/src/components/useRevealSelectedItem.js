@@ -32,7 +32,7 @@ export function useRevealSelectedItem(selectedValue) {
     if (value !== pressedValue.current) revealSelectedItem();
     pressedValue.current = undefined;
   });
-  useEffect(() => handleSelection(selectedValue), [selectedValue]);
+  useEffect(() => handleSelection(selectedValue), [selectedValue, windowWidth]);
 
   return { scrollViewRef, recordLayout, recordPress };
 }

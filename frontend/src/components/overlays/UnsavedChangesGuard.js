@@ -21,10 +21,16 @@ export function DiscardChangesSheet(props) {
 
 /**
  * Asks before the back button or the back swipe leaves an edited form. While `isSubmitting`,
- * leaving waits for the outcome, so that a failed save keeps what was typed. `sheetTexts` replace
- * the texts of the `ConfirmSheet`.
+ * leaving waits for the outcome, so that a failed save keeps what was typed. It does not ask on the
+ * way to `exemptRouteName`, which receives the changes. `sheetTexts` replace the texts
+ * of the `ConfirmSheet`.
  */
-export function UnsavedChangesGuard({ hasUnsavedChanges, isSubmitting = false, ...sheetTexts }) {
+export function UnsavedChangesGuard({
+  hasUnsavedChanges,
+  isSubmitting = false,
+  exemptRouteName,
+  ...sheetTexts
+}) {
   const navigation = useNavigation();
   const sheet = useDisclosure();
   const [blockedAction, setBlockedAction] = useState(null);
@@ -33,6 +39,8 @@ export function UnsavedChangesGuard({ hasUnsavedChanges, isSubmitting = false, .
   usePreventRemove(hasUnsavedChanges || isSubmitting, ({ data }) => {
     if (isSubmitting) {
       deferredAction.current = data.action;
+    } else if (exemptRouteName && data.action.payload?.name === exemptRouteName) {
+      navigation.dispatch(data.action);
     } else {
       setBlockedAction(data.action);
       sheet.open();

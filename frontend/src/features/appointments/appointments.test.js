@@ -182,3 +182,14 @@ test('tells a doctor that cancelling refunds the patient', async () => {
     await screen.findByText('The patient will be told, and refunded Rs 2,000 in full.'),
   ).toBeOnTheScreen();
 });
+
+test('leaves for another doctor without asking to discard the typed reason', async () => {
+  const doctorWithoutHours = await createDoctor(api, { hours: [] });
+  await renderApp(patient);
+  await openScreen(ROUTES.BOOKING, { doctorId: doctorWithoutHours.user.id });
+  await fillField('Reason for the visit', 'Palpitations');
+
+  await pressButton('Find another doctor');
+
+  expect(await screen.findByLabelText('Name or specialty')).toBeOnTheScreen();
+});

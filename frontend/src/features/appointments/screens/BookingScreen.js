@@ -18,7 +18,7 @@ import {
 } from '@/components';
 import { useDoctorQuery } from '@/features/doctors/api/doctorQueries';
 import { formatAddress, listModeOptions, MODE_ICONS } from '@/features/doctors/labels';
-import { listSlotModes } from '@/features/doctors/visitModes';
+import { listSlotModes } from '@/features/doctors/appointmentModes';
 import { useOpenSlotsQuery } from '@/features/schedules/api/scheduleQueries';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { formatDateTime } from '@/i18n/format';
@@ -57,6 +57,7 @@ function UnsavedReasonGuard({ form, hold }) {
     <UnsavedChangesGuard
       hasUnsavedChanges={form.hasUnsavedChanges && reason.trim() !== hold?.reason}
       isSubmitting={form.isSubmitting}
+      exemptRouteName={ROUTES.DOCTOR_SEARCH}
     />
   );
 }

@@ -13,7 +13,7 @@ import { ROUTES } from '@/navigation/routes';
 import { spacing, useTheme } from '@/theme';
 
 import { formatCity, formatSpecialist, MODE_ICONS } from '../labels';
-import { isHomeVisitOffer, listSlotModes } from '../visitModes';
+import { isHomeVisitOffer, listSlotModes } from '../appointmentModes';
 
 /**
  * `mode` is the visit mode that the patient searched for, and `appointmentDraft` holds the initial

@@ -20,8 +20,8 @@ import { invalidateRecordTypes } from '@/services/queryClient';
 import { useDoctorQuery } from '../api/doctorQueries';
 import { DoctorSummaryCard } from '../components/DoctorSummaryCard';
 import { NextSlotsSection } from '../components/NextSlotsSection';
-import { VisitModesSection } from '../components/VisitModesSection';
-import { isHomeVisitOffer } from '../visitModes';
+import { AppointmentModesSection } from '../components/AppointmentModesSection';
+import { isHomeVisitOffer } from '../appointmentModes';
 
 export function DoctorProfileScreen({ navigation, route }) {
   const { t } = useTranslation('doctors');
@@ -64,7 +64,7 @@ function DoctorProfile({ doctor, mode, appointmentDraft, navigation }) {
     >
       <DoctorSummaryCard doctor={doctor} />
       {!isHomeVisit && <NextSlotsSection doctorId={doctorId} mode={mode} onBook={openBooking} />}
-      <VisitModesSection
+      <AppointmentModesSection
         doctor={doctor}
         onBook={openBooking}
         onRequestHomeVisit={requestHomeVisit}

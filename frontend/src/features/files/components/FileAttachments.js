@@ -90,6 +90,7 @@ export function FileAttachments({ value, onChange, maxCount = 10, onBusyChange, 
                 <IconButton
                   icon={X}
                   variant="plain"
+                  isFlush
                   label={t('removeFile', { name: file.label })}
                   onPress={() => removeFile(file.id)}
                 />

@@ -112,6 +112,7 @@ function PatientFileCard({ file, onEdit }) {
     <IconButton
       icon={Pencil}
       variant="plain"
+      isFlush
       label={t('editFile', { name: file.label })}
       onPress={() => onEdit(file)}
     />

@@ -30,6 +30,7 @@ export function UploadRow({ upload, onRetry, onRemove }) {
       <IconButton
         icon={X}
         variant="plain"
+        isFlush
         label={t('cancelUpload', { name })}
         onPress={() => onRemove(upload)}
       />

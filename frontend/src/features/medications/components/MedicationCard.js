@@ -50,13 +50,13 @@ function EndOfCourseNote({ medication }) {
  */
 export function MedicationCard({ medication, isExpanded, onPress, children }) {
   const { t } = useTranslation('medications');
-  const { needsFullWidth } = useDrugNameLayout(medication.drug);
+  const { needsFullWidth, maxFontScale } = useDrugNameLayout(medication.drug);
   const { status, directions } = medication;
   return (
     <Card onPress={onPress}>
       <Stack gap="none">
         <Row gap="xs" align="flex-start" justify="space-between" wrap={needsFullWidth}>
-          <Text variant="bodyStrong" fill={!needsFullWidth}>
+          <Text variant="bodyStrong" fill={!needsFullWidth} maxFontSizeMultiplier={maxFontScale}>
             {formatMedicationName(medication)}
           </Text>
           {Boolean(status) && (

@@ -9,12 +9,13 @@ import { useDrugNameLayout } from '../useDrugNameLayout';
 
 /** A `ListItem` named after `medication`. `detail` is beside the name, or below a long one. */
 export function MedicationListItem({ medication, icon = Pill, detail, children, ...props }) {
-  const { isStacked, needsFullWidth } = useDrugNameLayout(medication.drug);
+  const { isStacked, needsFullWidth, maxFontScale } = useDrugNameLayout(medication.drug);
   const isDetailBelow = isStacked && Boolean(detail);
   return (
     <ListItem
       icon={!needsFullWidth && icon}
       title={formatMedicationName(medication)}
+      titleProps={{ maxFontSizeMultiplier: maxFontScale }}
       trailing={!isDetailBelow && detail}
       {...props}
     >

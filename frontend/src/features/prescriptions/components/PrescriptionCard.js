@@ -16,7 +16,7 @@ const MAX_VISIBLE_ITEM_COUNT = 4;
 
 function ItemRow({ item }) {
   const { t } = useTranslation('medications');
-  const { needsFullWidth } = useDrugNameLayout(item.drug);
+  const { needsFullWidth, maxFontScale } = useDrugNameLayout(item.drug);
   const status = (
     <Text variant="caption" color="secondary">
       {t(`statuses.${item.status}`)}
@@ -26,7 +26,9 @@ function ItemRow({ item }) {
     <Row gap="sm">
       <Icon icon={Pill} size={16} color={item.status === 'stopped' ? 'secondary' : 'primary'} />
       <Stack gap="none" fill>
-        <Text variant="smallMedium">{formatMedicationName(item)}</Text>
+        <Text variant="smallMedium" maxFontSizeMultiplier={maxFontScale}>
+          {formatMedicationName(item)}
+        </Text>
         {needsFullWidth && status}
       </Stack>
       {!needsFullWidth && status}

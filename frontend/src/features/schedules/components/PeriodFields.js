@@ -15,7 +15,7 @@ import {
   Stack,
 } from '@/components';
 import { listModeOptions } from '@/features/doctors/labels';
-import { SLOT_MODES } from '@/features/doctors/visitModes';
+import { SLOT_MODES } from '@/features/doctors/appointmentModes';
 
 import { formatPeriod } from '../formatSchedule';
 import { countSlots, isOvernight } from '../weeklyHours';

@@ -16,7 +16,7 @@ import {
   UnsavedChangesGuard,
 } from '@/components';
 import { useOwnDoctorProfileQuery } from '@/features/doctors/api/doctorQueries';
-import { listSlotModes } from '@/features/doctors/visitModes';
+import { listSlotModes } from '@/features/doctors/appointmentModes';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { formatWeekday } from '@/i18n/format';
 import { showToast } from '@/services/toasts';

@@ -5,7 +5,7 @@ import { formatMoney, joinDetails } from '@/i18n/format';
 
 import { formatAddress, MODE_ICONS, MODE_TONES } from '../labels';
 
-export function VisitModesSection({ doctor, onBook, onRequestHomeVisit }) {
+export function AppointmentModesSection({ doctor, onBook, onRequestHomeVisit }) {
   const { t } = useTranslation('doctors');
 
   function openMode(mode) {

@@ -1,0 +1,11 @@
+/**
+ * A phone measures a horizontal scroll offset from the left edge. In a right-to-left layout, a
+ * browser measures it from the right edge. react-native-web scrolls through `Element.scroll`.
+ */
+export function installLeftEdgeScrollOffsets() {
+  Element.prototype.scroll = function scroll(options) {
+    const isRtl = getComputedStyle(this).direction === 'rtl';
+    const origin = isRtl ? this.scrollWidth - this.clientWidth : 0;
+    this.scrollTo({ ...options, left: options.left - origin });
+  };
+}

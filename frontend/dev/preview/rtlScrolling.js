@@ -3,9 +3,10 @@
  * browser measures it from the right edge. react-native-web scrolls through `Element.scroll`.
  */
 export function installLeftEdgeScrollOffsets() {
-  Element.prototype.scroll = function scroll(options) {
+  const { scroll } = Element.prototype;
+  Element.prototype.scroll = function scrollFromLeftEdge(options) {
     const isRtl = getComputedStyle(this).direction === 'rtl';
     const origin = isRtl ? this.scrollWidth - this.clientWidth : 0;
-    this.scrollTo({ ...options, left: options.left - origin });
+    scroll.call(this, { ...options, left: options.left - origin });
   };
 }

@@ -129,7 +129,7 @@ test('warns that deleting a renewal does not restart the earlier item', async ({
 
   await getButton(page, 'Delete').click();
 
-  await expect(getText(page, /The earlier course stays ended/)).toBeVisible();
+  await expect(getText(page, /The earlier course won't restart/)).toBeVisible();
 });
 
 test('a preset fills the schedule with a dose typed in millilitres', async ({ api, openApp }) => {

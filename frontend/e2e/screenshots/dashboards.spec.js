@@ -16,6 +16,8 @@ test("patient's home and More", async ({ api, openApp }) => {
   await captureScreen(page, 'home-patient');
   await openTab(page, 'More');
   await captureScreen(page, 'more-patient');
+  await getButton(page, 'Sign out').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'more-patient-end');
 });
 
 test("new patient's home", async ({ api, openApp }) => {

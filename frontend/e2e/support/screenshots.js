@@ -51,6 +51,10 @@ async function checkAccessibility(page, name) {
   expect.soft(findings, `accessibility of ${name}`).toEqual([]);
 }
 
+function waitForQueries(page) {
+  return page.waitForFunction(() => globalThis.nabzPreview.queryClient.isFetching() === 0);
+}
+
 function setPreferences(page, changes) {
   return page.evaluate((values) => globalThis.nabzPreview.updatePreferences(values), changes);
 }
@@ -61,7 +65,7 @@ function setPreferences(page, changes) {
  */
 async function captureScreen(page, name) {
   const viewport = page.viewportSize();
-  await page.waitForFunction(() => globalThis.nabzPreview.queryClient.isFetching() === 0);
+  await waitForQueries(page);
   const light = await takeScreenshot(page);
   await checkAccessibility(page, name);
   await setPreferences(page, { theme: 'dark' });
@@ -77,4 +81,11 @@ async function captureScreen(page, name) {
   writeSideBySide(name, [light, dark, urdu, narrow, largeText]);
 }
 
-module.exports = { captureScreen, checkAccessibility, takeScreenshot, writeSideBySide };
+module.exports = {
+  captureScreen,
+  checkAccessibility,
+  setPreferences,
+  takeScreenshot,
+  waitForQueries,
+  writeSideBySide,
+};

@@ -1,30 +1,27 @@
-import { Button, Row, Stack, Text } from '@/components';
+import { Button, MaxFontScaleContext, Row, Stack, Text } from '@/components';
 import { formatMoney } from '@/i18n/format';
 import { createStyles } from '@/theme';
 
-// A wider price would make the button's label break inside a word on a narrow phone.
-const MAX_PRICE_FONT_SCALE = 1.5;
+// At a larger scale, the label and the caption wrap, and the bar hides the screen's content.
+const MAX_BAR_FONT_SCALE = 1.3;
 
 /** A price beside a screen's pinned action. It also takes the props of `Button`. */
 export function PriceBar({ amountPkr, caption, ...buttonProps }) {
   const styles = useStyles();
   return (
-    <Row>
-      <Stack gap="none" style={styles.price}>
-        <Text
-          variant="heading"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={MAX_PRICE_FONT_SCALE}
-        >
-          {formatMoney(amountPkr)}
-        </Text>
-        <Text variant="caption" color="secondary" maxFontSizeMultiplier={MAX_PRICE_FONT_SCALE}>
-          {caption}
-        </Text>
-      </Stack>
-      <Button size="large" fill {...buttonProps} />
-    </Row>
+    <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+      <Row>
+        <Stack gap="none" style={styles.price}>
+          <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit>
+            {formatMoney(amountPkr)}
+          </Text>
+          <Text variant="caption" color="secondary">
+            {caption}
+          </Text>
+        </Stack>
+        <Button size="large" fill {...buttonProps} />
+      </Row>
+    </MaxFontScaleContext>
   );
 }
 

@@ -5,7 +5,7 @@ use axum::Router;
 use nabz_api::{
     AppState, Config,
     config::TurnConfig,
-    database::{MIGRATOR, connect_pool},
+    database::{DEFAULT_MAX_CONNECTIONS, MIGRATOR, connect_pool},
     http::SERVER_TIME_HEADER,
     ports::{InProcessEventBus, LocalFileStore, Ports},
     server::build_router,
@@ -80,7 +80,7 @@ pub async fn create_database(database_url: &str) -> Result<MySqlPool> {
             .await
             .context("cannot create the database that DATABASE_URL names")?;
     }
-    let pool = connect_pool(database_url).await?;
+    let pool = connect_pool(database_url, DEFAULT_MAX_CONNECTIONS).await?;
     MIGRATOR
         .run(&pool)
         .await

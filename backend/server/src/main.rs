@@ -3,9 +3,11 @@ mod commands;
 mod settings;
 mod telemetry;
 
-use std::process::ExitCode;
+use std::{num::NonZero, process::ExitCode, thread::available_parallelism};
 
-use clap::Parser;
+use anyhow::Result;
+use clap::{Parser, Subcommand};
+use tokio::runtime;
 
 use commands::{create_admin, migrate, rotate_key, serve};
 
@@ -15,6 +17,15 @@ static ALLOCATOR: mimalloc::MiMalloc = mimalloc::MiMalloc;
 /// The Nabz server. Every option can be set through the environment variable shown beside it.
 #[derive(Parser)]
 #[command(version)]
+struct Options {
+    /// The threads that handle requests. By default, half of the cores and at least two.
+    #[arg(long, env, global = true)]
+    worker_threads: Option<NonZero<usize>>,
+    #[command(subcommand)]
+    command: Command,
+}
+
+#[derive(Subcommand)]
 enum Command {
     /// Serve the API until SIGTERM or SIGINT.
     Serve(Box<serve::Settings>),
@@ -26,15 +37,30 @@ enum Command {
     RotateKey(Box<rotate_key::Settings>),
 }
 
-#[tokio::main]
-async fn main() -> ExitCode {
-    let result = match Command::parse() {
-        Command::Serve(settings) => serve::run_command(*settings).await,
-        Command::Migrate(settings) => migrate::run_command(settings).await,
-        Command::CreateAdmin(settings) => create_admin::run_command(settings).await,
-        Command::RotateKey(settings) => rotate_key::run_command(*settings).await,
-    };
-    match result {
+/// Leaves cores to password hashing and to a MySQL on the same machine. With a thread on every
+/// core, they preempt one another and throughput falls.
+fn calculate_default_worker_count() -> usize {
+    (available_parallelism().map_or(1, NonZero::get) / 2).max(2)
+}
+
+fn run_command(options: Options) -> Result<()> {
+    let worker_count = options
+        .worker_threads
+        .map_or_else(calculate_default_worker_count, NonZero::get);
+    let runtime = runtime::Builder::new_multi_thread()
+        .worker_threads(worker_count)
+        .enable_all()
+        .build()?;
+    match options.command {
+        Command::Serve(settings) => runtime.block_on(serve::run_command(*settings)),
+        Command::Migrate(settings) => runtime.block_on(migrate::run_command(settings)),
+        Command::CreateAdmin(settings) => runtime.block_on(create_admin::run_command(settings)),
+        Command::RotateKey(settings) => runtime.block_on(rotate_key::run_command(*settings)),
+    }
+}
+
+fn main() -> ExitCode {
+    match run_command(Options::parse()) {
         Ok(()) => ExitCode::SUCCESS,
         Err(error) => {
             eprintln!("error: {error:#}");

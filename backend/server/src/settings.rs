@@ -4,9 +4,9 @@
 use std::{collections::BTreeSet, path::PathBuf, sync::Arc};
 
 use anyhow::{Context, Result, ensure};
-use clap::Args;
+use clap::{Args, value_parser};
 use nabz_api::{
-    database::connect_pool,
+    database::{DEFAULT_MAX_CONNECTIONS, connect_pool},
     encryption::Keyring,
     ports::{FileStore, LocalFileStore},
 };
@@ -23,11 +23,14 @@ pub struct DatabaseSettings {
     /// mysql://user:password@host:port/database
     #[arg(long, env, hide_env_values = true)]
     database_url: String,
+    /// The size of this instance's connection pool.
+    #[arg(long, env, default_value_t = DEFAULT_MAX_CONNECTIONS, value_parser = value_parser!(u32).range(2..))]
+    database_max_connections: u32,
 }
 
 impl DatabaseSettings {
     pub async fn connect_pool(&self) -> Result<MySqlPool> {
-        connect_pool(&self.database_url)
+        connect_pool(&self.database_url, self.database_max_connections)
             .await
             .context("cannot connect to DATABASE_URL")
     }

@@ -18,7 +18,8 @@ impl Context {
         Ok(Self {
             state: state.clone(),
             idempotency_key: None,
-            connection: state.pool.acquire().await?,
+            // The future can open a connection, so it is large, and every handler would embed it.
+            connection: Box::pin(state.pool.acquire()).await?,
         })
     }
 

@@ -17,15 +17,15 @@ pub use transaction::Transaction;
 
 pub static MIGRATOR: Migrator = sqlx::migrate!("../migrations");
 
-const MAX_CONNECTIONS: u32 = 32;
+pub const DEFAULT_MAX_CONNECTIONS: u32 = 32;
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(5);
 const MAX_IDLE_WITHOUT_PING: Duration = Duration::from_secs(1);
 /// After a failover, an idle connection may never answer.
 const PING_TIMEOUT: Duration = Duration::from_millis(250);
 
-pub async fn connect_pool(database_url: &str) -> sqlx::Result<MySqlPool> {
+pub async fn connect_pool(database_url: &str, max_connections: u32) -> sqlx::Result<MySqlPool> {
     MySqlPoolOptions::new()
-        .max_connections(MAX_CONNECTIONS)
+        .max_connections(max_connections)
         .acquire_timeout(ACQUIRE_TIMEOUT)
         // The pool pings on release, so a recently used connection needs no second ping.
         .test_before_acquire(false)

@@ -5,10 +5,10 @@ use axum::{
     body::{Body, Bytes},
     extract::{DefaultBodyLimit, FromRequest, MatchedPath, Request, State},
     http::{HeaderName, HeaderValue, Method, StatusCode, header},
-    middleware::{Next, from_fn, from_fn_with_state},
+    middleware::{Next, from_fn_with_state},
     response::Response,
 };
-use tower_http::{set_header::SetResponseHeaderLayer, timeout::RequestBodyTimeoutLayer};
+use tower_http::{set_header::SetResponseHeaderLayer, timeout::TimeoutBody};
 use tracing::Instrument;
 
 use crate::{ApiError, ApiResult, AppState, database::IdempotencyKey};
@@ -21,15 +21,15 @@ const REQUEST_TIMEOUT: Duration = Duration::from_secs(15);
 const UPLOAD_TIMEOUT: Duration = Duration::from_mins(10);
 const BODY_IDLE_TIMEOUT: Duration = Duration::from_secs(30);
 
-/// A request passes through `outer_layers` and then `inner_layers`, each from first to last. They
-/// are grouped because every `Router::layer` call adds a boxed service that each request clones.
+/// A request passes through `layers` from first to last. They are one tuple, because every
+/// `Router::layer` call adds a boxed service that each request clones.
 pub fn apply_middleware(router: Router<AppState>, state: &AppState) -> Router {
     let clock_state = state.clone();
     let server_time_layer =
         SetResponseHeaderLayer::overriding(SERVER_TIME_HEADER, move |_: &Response| {
             Some(HeaderValue::from(clock_state.now().timestamp_millis()))
         });
-    let outer_layers = (
+    let layers = (
         from_fn_with_state(state.clone(), log_request),
         server_time_layer,
         SetResponseHeaderLayer::overriding(
@@ -41,11 +41,7 @@ pub fn apply_middleware(router: Router<AppState>, state: &AppState) -> Router {
             HeaderValue::from_static("nosniff"),
         ),
         DefaultBodyLimit::max(MAX_JSON_BODY_BYTES),
-        RequestBodyTimeoutLayer::new(BODY_IDLE_TIMEOUT),
-    );
-    let inner_layers = (
         from_fn_with_state(state.clone(), run_to_completion),
-        from_fn(buffer_request_body),
     );
     router
         .fallback(async || {
@@ -62,8 +58,7 @@ pub fn apply_middleware(router: Router<AppState>, state: &AppState) -> Router {
                 "the route does not accept this method",
             )
         })
-        .layer(inner_layers)
-        .layer(outer_layers)
+        .layer(layers)
         .with_state(state.clone())
 }
 
@@ -103,9 +98,11 @@ async fn run_to_completion(
     } else {
         REQUEST_TIMEOUT
     };
-    let task = state.tasks.spawn(next.run(request).in_current_span());
+    let task = state
+        .tasks
+        .spawn(run_with_buffered_body(request, next).in_current_span());
     match tokio::time::timeout(timeout, task).await {
-        Ok(result) => result.map_err(|panic| ApiError::Internal(panic.into())),
+        Ok(result) => result.map_err(|panic| ApiError::Internal(panic.into()))?,
         Err(_) => Err(ApiError::new(
             StatusCode::SERVICE_UNAVAILABLE,
             "timeout",
@@ -115,9 +112,10 @@ async fn run_to_completion(
 }
 
 /// Reads the body before the handler takes a database connection, so a slow client holds none.
-async fn buffer_request_body(request: Request, next: Next) -> ApiResult<Response> {
+async fn run_with_buffered_body(request: Request, next: Next) -> ApiResult<Response> {
     let is_streamed = is_upload(&request) || request.method() == Method::GET;
-    let (mut parts, mut body) = request.into_parts();
+    let (mut parts, body) = request.into_parts();
+    let mut body = Body::new(TimeoutBody::new(BODY_IDLE_TIMEOUT, body));
     let mut bytes = Bytes::new();
     if !is_streamed {
         bytes = read_body(Request::from_parts(parts.clone(), body)).await?;

@@ -69,37 +69,65 @@ impl VersionRow {
     }
 }
 
-/// Newest first, without deleted prescriptions. The row comparison is a filter and not an index
-/// range: a patient has few prescriptions, and planning a range costs more than skipping them.
+/// SQLx checks only literal SQL, so the queries share their columns through a macro.
+macro_rules! select_versions {
+    ($($clause:literal)+; $($argument:expr),+ $(,)?) => {
+        sqlx::query_as!(
+            VersionRow,
+            "SELECT /*+ NO_RANGE_OPTIMIZATION(p) */
+                    p.id, patient_id, doctor_id, appointment_id, p.version AS latest_version,
+                    p.created_at, deleted_at, fill_count, open_order_id, v.id AS version_id,
+                    v.version, v.created_at AS updated_at, ciphertext"
+                $(+ " " + $clause)+,
+            $($argument),+
+        )
+    };
+}
+
+macro_rules! fetch_page_rows {
+    ($context:expr, $access:expr, $page:expr $(, $conditions:literal, $($argument:expr),+)?) => {
+        select_versions!(
+            "FROM prescriptions p FORCE INDEX (prescriptions_patient)
+             STRAIGHT_JOIN prescription_versions v ON v.id = p.current_version_id
+             WHERE p.patient_id = ? AND p.deleted_at IS NULL"
+            $($conditions)?
+            "ORDER BY p.created_at DESC, p.id DESC LIMIT ?";
+            $access.patient_id(), $($($argument,)+)? $page.fetch_limit()
+        )
+        .fetch_all($context.connection())
+        .await?
+    };
+}
+
+/// Newest first, without deleted prescriptions. A patient has few, so planning costs more than
+/// reading: the cursor is a filter and not an index range, and unused filters are left out.
 pub async fn list_prescriptions(
     context: &mut Context,
     access: &PatientAccess,
     filter: &PrescriptionFilter,
     page: &PageQuery,
 ) -> ApiResult<Page<Prescription>> {
-    let cursor = page.decode_time_cursor()?.unwrap_or(TimeCursor::MAX);
-    let rows = sqlx::query_as!(
-        VersionRow,
-        "SELECT p.id, patient_id, doctor_id, appointment_id, p.version AS latest_version,
-                p.created_at, deleted_at, fill_count, open_order_id, v.id AS version_id, v.version,
-                v.created_at AS updated_at, ciphertext
-         FROM prescriptions p FORCE INDEX (prescriptions_patient)
-         STRAIGHT_JOIN prescription_versions v ON v.id = p.current_version_id
-         WHERE p.patient_id = ? AND p.deleted_at IS NULL
-           AND p.doctor_id = COALESCE(?, p.doctor_id) AND p.doctor_id = COALESCE(?, p.doctor_id)
-           AND p.appointment_id <=> COALESCE(?, p.appointment_id)
-           AND (p.created_at, p.id) < (?, ?)
-         ORDER BY p.created_at DESC, p.id DESC LIMIT ?",
-        access.patient_id(),
-        access.author_filter(),
-        filter.doctor_id,
-        filter.appointment_id,
-        cursor.at,
-        cursor.id,
-        page.fetch_limit(),
-    )
-    .fetch_all(context.connection())
-    .await?;
+    let (author_id, cursor) = (access.author_filter(), page.decode_time_cursor()?);
+    let rows = match (author_id, filter.doctor_id, filter.appointment_id, cursor) {
+        (None, None, None, None) => fetch_page_rows!(context, access, page),
+        (author_id, doctor_id, appointment_id, cursor) => {
+            let cursor = cursor.unwrap_or(TimeCursor::MAX);
+            fetch_page_rows!(
+                context,
+                access,
+                page,
+                "AND p.doctor_id = COALESCE(?, p.doctor_id)
+                 AND p.doctor_id = COALESCE(?, p.doctor_id)
+                 AND p.appointment_id <=> COALESCE(?, p.appointment_id)
+                 AND (p.created_at, p.id) < (?, ?)",
+                author_id,
+                doctor_id,
+                appointment_id,
+                cursor.at,
+                cursor.id
+            )
+        }
+    };
     Page::from_rows(rows, page, |row| TimeCursor::new(row.created_at, row.id))
         .try_map(|row| Ok(row.decrypt(context)?.prescription))
 }
@@ -111,13 +139,9 @@ pub async fn get_stored_version(
     id: Uuid,
     version: Option<u32>,
 ) -> ApiResult<StoredVersion> {
-    sqlx::query_as!(
-        VersionRow,
-        "SELECT p.id, patient_id, doctor_id, appointment_id, p.version AS latest_version,
-                p.created_at, deleted_at, fill_count, open_order_id, v.id AS version_id, v.version,
-                v.created_at AS updated_at, ciphertext
-         FROM prescriptions p JOIN prescription_versions v ON v.prescription_id = p.id
-         WHERE p.id = ? AND p.patient_id = ? AND v.version = COALESCE(?, p.version)",
+    select_versions!(
+        "FROM prescriptions p JOIN prescription_versions v ON v.prescription_id = p.id
+         WHERE p.id = ? AND p.patient_id = ? AND v.version = COALESCE(?, p.version)";
         id,
         access.patient_id(),
         version,

@@ -41,8 +41,10 @@ pub async fn lock_hours_unblocked_at(
     // A range on end_at would also wait for the row after it, which is another doctor's.
     let [end_of_day, end_of_next_day] =
         [1, 2].map(|day_count| get_start_of_day(date + Days::new(day_count)));
+    // NO_BNL: building a hash join for two rows costs a fifth of the statement.
     let query = sqlx::query!(
-        "SELECT STRAIGHT_JOIN fee AS `fee!`, weekday, start_minute, end_minute, duration_min
+        "SELECT /*+ NO_BNL(blocked_dates) */ STRAIGHT_JOIN
+                fee AS `fee!`, weekday, start_minute, end_minute, duration_min
          FROM users payer FORCE INDEX (PRIMARY)
          JOIN doctor_profiles FORCE INDEX (PRIMARY)
          JOIN weekly_hours FORCE INDEX (PRIMARY) ON weekly_hours.doctor_id = user_id

@@ -142,6 +142,7 @@ fn assign_ids_to_changed_drugs(
             && !names.is_same_drug(&original.details.drug, &item.details.drug)
         {
             item.id = Uuid::now_v7();
+            item.renewal_date = None;
         }
     }
 }

@@ -102,25 +102,30 @@ async fn renewal_keeps_the_patients_reminder_times() {
     assert_eq!(medication["reminderTimes"]["morning"], "06:00");
 }
 
-#[tokio::test]
-async fn renewal_date_is_kept_when_an_edit_moves_the_start() {
+/// Renews from 2 March, edits the renewal with `fields`, and returns its item.
+async fn edit_renewal(mut fields: Value) -> Value {
     let app = TestApp::start().await;
     let fixture = create_open_ended_prescription(&app).await;
     let renewal = fixture
         .post_prescription(build_renewal(&fixture, "2027-03-02"))
         .await
         .expect_status(201);
+    fields["id"] = renewal["items"][0]["id"].clone();
     let path = format!("/prescriptions/{}", renewal["id"].as_str().unwrap());
-    let item =
-        build_medication(json!({ "id": renewal["items"][0]["id"], "startDate": "2027-03-05" }));
+    let edit = json!({ "version": 1, "items": [build_medication(fields)] });
+    fixture.doctor.patch(&path, edit).await.expect_status(200)["items"][0].clone()
+}
 
-    let response = fixture
-        .doctor
-        .patch(&path, json!({ "version": 1, "items": [item] }))
-        .await;
+#[tokio::test]
+async fn renewal_date_is_kept_when_an_edit_moves_the_start() {
+    let edited_item = edit_renewal(json!({ "startDate": "2027-03-05" })).await;
 
-    assert_eq!(
-        response.expect_status(200)["items"][0]["renewalDate"],
-        "2027-03-02"
-    );
+    assert_eq!(edited_item["renewalDate"], "2027-03-02");
+}
+
+#[tokio::test]
+async fn item_that_changes_its_drug_is_no_longer_a_renewal() {
+    let edited_item = edit_renewal(json!({ "drug": "Losartan" })).await;
+
+    assert_eq!(edited_item["renewalDate"], Value::Null);
 }

@@ -4,7 +4,10 @@ use std::process::Command;
 
 use anyhow::Result;
 use nabz_dev::socket_client::SocketClient;
-use nabz_harness::{deployment::Instance, process::ServerProcess};
+use nabz_harness::{
+    deployment::Instance,
+    process::{ServerProcess, wait_until},
+};
 use serde_json::json;
 use uuid::Uuid;
 
@@ -119,6 +122,13 @@ async fn sign_out_closes_the_socket_on_another_instance() -> Result<()> {
 async fn event_is_sent_again_after_a_failed_publish() -> Result<()> {
     let mut cluster = start_cluster().await?;
     cluster.doctor_socket.wait_for_event("record:changed").await;
+    // A push that ran later would be the failed publish.
+    let pool = cluster.checkout.deployment.connect_pool().await?;
+    wait_until("the pushes are sent", async || {
+        let query = sqlx::query("SELECT 1 FROM outbox_jobs WHERE kind = 'send_push'");
+        Ok(query.fetch_optional(&pool).await?.is_none())
+    })
+    .await?;
     // A subscriber's type is `pubsub`, so only the publishing connections close.
     let output = Command::new("redis-cli")
         .args(["-p", &cluster.redis.port.to_string()])

@@ -43,7 +43,7 @@ function AppointmentDetail({ appointment, onRefresh }) {
     if (actions.canPay) {
       return (
         <>
-          <PaymentTerms start={appointment.start} />
+          <PaymentTerms start={appointment.start} isPinned />
           <PayButton appointment={appointment} size="large" />
         </>
       );

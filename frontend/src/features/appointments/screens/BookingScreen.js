@@ -92,7 +92,7 @@ function BookingForm({ doctor, slotsQuery, navigation, params }) {
   };
   const footer = (
     <>
-      {slot && <PaymentTerms start={slot.start} />}
+      {slot && <PaymentTerms start={slot.start} isPinned />}
       <PriceBar
         amountPkr={doctor.fee}
         caption={slot ? formatDateTime(slot.start) : t('slots.choose')}

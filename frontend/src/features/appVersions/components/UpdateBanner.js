@@ -2,8 +2,8 @@ import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components';
-import { updatePreferences, usePreferences } from '@/services/preferences';
 import { openWebLink } from '@/services/links';
+import { updatePreferences, usePreferences } from '@/services/preferences';
 
 import { useAppVersionQuery } from '../api/appVersionQueries';
 import { getInstalledVersion, getStoreUrl, getUpdateStatus } from '../updateStatus';

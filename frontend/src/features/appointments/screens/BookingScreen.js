@@ -17,8 +17,8 @@ import {
   UnsavedChangesGuard,
 } from '@/components';
 import { useDoctorQuery } from '@/features/doctors/api/doctorQueries';
-import { formatAddress, listModeOptions, MODE_ICONS } from '@/features/doctors/labels';
 import { listSlotModes } from '@/features/doctors/appointmentModes';
+import { formatAddress, listModeOptions, MODE_ICONS } from '@/features/doctors/labels';
 import { useOpenSlotsQuery } from '@/features/schedules/api/scheduleQueries';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { formatDateTime } from '@/i18n/format';

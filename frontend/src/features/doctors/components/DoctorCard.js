@@ -12,8 +12,8 @@ import { formatDoctorName, formatMoney, joinDetails } from '@/i18n/format';
 import { ROUTES } from '@/navigation/routes';
 import { spacing, useTheme } from '@/theme';
 
-import { formatCity, formatSpecialist, MODE_ICONS } from '../labels';
 import { isHomeVisitOffer, listSlotModes } from '../appointmentModes';
+import { formatCity, formatSpecialist, MODE_ICONS } from '../labels';
 
 /**
  * `mode` is the visit mode that the patient searched for, and `appointmentDraft` holds the initial

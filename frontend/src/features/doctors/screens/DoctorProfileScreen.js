@@ -18,10 +18,10 @@ import { ROUTES } from '@/navigation/routes';
 import { invalidateRecordTypes } from '@/services/queryClient';
 
 import { useDoctorQuery } from '../api/doctorQueries';
+import { isHomeVisitOffer } from '../appointmentModes';
+import { AppointmentModesSection } from '../components/AppointmentModesSection';
 import { DoctorSummaryCard } from '../components/DoctorSummaryCard';
 import { NextSlotsSection } from '../components/NextSlotsSection';
-import { AppointmentModesSection } from '../components/AppointmentModesSection';
-import { isHomeVisitOffer } from '../appointmentModes';
 
 export function DoctorProfileScreen({ navigation, route }) {
   const { t } = useTranslation('doctors');

@@ -14,8 +14,8 @@ import {
   Row,
   Stack,
 } from '@/components';
-import { listModeOptions } from '@/features/doctors/labels';
 import { SLOT_MODES } from '@/features/doctors/appointmentModes';
+import { listModeOptions } from '@/features/doctors/labels';
 
 import { formatPeriod } from '../formatSchedule';
 import { countSlots, isOvernight } from '../weeklyHours';

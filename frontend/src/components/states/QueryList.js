@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
+import { useNextPageRequest } from '@/hooks/useNextPageRequest';
 import { spacing } from '@/theme';
 
 import { Button } from '../Button';
@@ -60,16 +61,10 @@ export function QueryList({
   const { height } = useWindowDimensions();
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(query.refetch);
+  const requestNextPage = useNextPageRequest(query);
   const listRef = useRef(null);
   useScrollToTop(listRef);
   const emptyContent = <EmptyState isCompact={isCompact} {...emptyState} />;
-
-  async function loadNextPage() {
-    if (!query.hasNextPage) return;
-    // Fetching a page would cancel a running refetch and leave the loaded rows stale.
-    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
-    query.fetchNextPage({ cancelRefetch: false });
-  }
 
   return (
     <FlashList
@@ -94,7 +89,7 @@ export function QueryList({
           <NextPageStatus query={query} />
         </View>
       }
-      onEndReached={loadNextPage}
+      onEndReached={requestNextPage}
       refreshControl={refreshControl}
       // A new first row must come into view, not be inserted above it.
       maintainVisibleContentPosition={{ disabled: true }}

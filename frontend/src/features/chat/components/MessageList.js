@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { Badge, Button, Row, Skeleton, SkeletonBlock, Stack } from '@/components';
+import { useNextPageRequest } from '@/hooks/useNextPageRequest';
 import { formatRelativeDate } from '@/i18n/format';
 import { spacing } from '@/theme';
 
@@ -27,10 +28,7 @@ function renderRow({ item: { message, status, date, isFirstOfDay } }) {
 /** Inverted, so it opens at the newest message and stays there when the keyboard opens. */
 export function MessageList({ ref, rows, query }) {
   const { t } = useTranslation('chat');
-
-  function loadOlderMessages() {
-    if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
-  }
+  const requestNextPage = useNextPageRequest(query);
 
   const loadOlderButton = (
     <Button
@@ -38,7 +36,7 @@ export function MessageList({ ref, rows, query }) {
       size="small"
       label={t('loadOlder')}
       isLoading={query.isFetchingNextPage}
-      onPress={loadOlderMessages}
+      onPress={query.isFetchNextPageError ? query.fetchNextPage : requestNextPage}
     />
   );
   return (
@@ -48,7 +46,7 @@ export function MessageList({ ref, rows, query }) {
       data={rows}
       renderItem={renderRow}
       ListFooterComponent={query.hasNextPage ? loadOlderButton : null}
-      onEndReached={loadOlderMessages}
+      onEndReached={requestNextPage}
       onEndReachedThreshold={1}
       initialNumToRender={14}
       windowSize={7}

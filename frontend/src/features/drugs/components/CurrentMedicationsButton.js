@@ -14,11 +14,13 @@ export function CurrentMedicationsButton({ onLoad }) {
   const patientId = useActivePatientId();
   const { data: patient } = usePatientQuery(patientId);
   const query = useMedicationsQuery(patientId, { status: 'ongoing', limit: 100 });
+  // TanStack Query renders again only for the properties that a render has read.
+  const { data: medications, isPaused } = query;
   const isFamilyMember = patient?.isAccountHolder === false;
 
   async function loadNames() {
-    if (!query.data && query.isPaused) return showToast(t('errors:network'), 'danger');
-    const { data, error } = query.data ? query : await query.refetch();
+    if (!medications && isPaused) return showToast(t('errors:network'), 'danger');
+    const { data, error } = medications ? query : await query.refetch();
     if (!data) return showToast(getErrorMessage(error), 'danger');
     if (data.items.length === 0) return showToast(t('checker.noCurrent'), 'info');
     return onLoad(data.items.map((medication) => medication.drug));

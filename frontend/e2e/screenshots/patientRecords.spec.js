@@ -93,3 +93,14 @@ test('an empty access log', async ({ api, openApp }) => {
   await openScreen(page, 'RecordAccessLog');
   await captureScreen(page, 'access-log-empty');
 });
+
+test('a negative lab result', async ({ api, openApp }) => {
+  const page = await openApp(await api.createPatient());
+  await openScreen(page, 'LabOrders');
+  await getButton(page, 'Add result').first().click();
+  await fillField(page, 'Result', '-3.1');
+  await fillField(page, 'Normal from', '-2');
+  await fillField(page, 'Normal up to', '2');
+  await getButton(page, 'Add a value').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'labs-result-editor-negative');
+});

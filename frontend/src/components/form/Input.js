@@ -16,6 +16,8 @@ import { useControlStyle } from './useControlStyle';
 
 // Digits have no direction, so an Urdu screen would show `0300 1234567` as `1234567 0300`.
 const LEFT_TO_RIGHT_MODES = ['decimal', 'email', 'numeric', 'tel', 'url'];
+// Likewise `-2` or `<5` in a field of any mode.
+const DIGITS_AND_SIGNS = /^[\d .,<>+-]+$/;
 
 /** A controlled text box without a label. A form uses `TextField`. */
 export function Input({
@@ -38,6 +40,8 @@ export function Input({
   // Unlike Text, a TextInput does not mirror its alignment. A paragraph follows its own script.
   const isRightAligned =
     inputProps.multiline && inputProps.value ? hasUrduLetter(inputProps.value) : isRtl;
+  const isLeftToRight =
+    LEFT_TO_RIGHT_MODES.includes(inputProps.inputMode) || DIGITS_AND_SIGNS.test(inputProps.value);
   const textAlign = isRightAligned ? 'right' : 'left';
 
   return (
@@ -61,7 +65,7 @@ export function Input({
           styles.input,
           { fontFamily, fontSize, textAlign },
           inputProps.multiline && styles.multiline,
-          LEFT_TO_RIGHT_MODES.includes(inputProps.inputMode) && LEFT_TO_RIGHT_STYLE,
+          isLeftToRight && LEFT_TO_RIGHT_STYLE,
           inputStyle,
         ]}
         {...inputProps}

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { isolateText } from '@/i18n';
-import { LEFT_TO_RIGHT_STYLE, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -70,10 +70,7 @@ export function TextField({
 
 /** Holds the text as typed. `numberSchema` parses it. */
 export function NumberField({ isSigned, ...props }) {
-  if (isSigned)
-    return (
-      <TextField keyboardType={SIGNED_KEYBOARD_TYPE} inputStyle={LEFT_TO_RIGHT_STYLE} {...props} />
-    );
+  if (isSigned) return <TextField keyboardType={SIGNED_KEYBOARD_TYPE} {...props} />;
   return <TextField inputMode="decimal" {...props} />;
 }
 

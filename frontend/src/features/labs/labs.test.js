@@ -82,3 +82,15 @@ test("a range's keypad has a minus sign", async () => {
   const expectedType = Platform.select({ ios: 'numbers-and-punctuation', android: 'numeric' });
   expect(await screen.findByLabelText('Normal from')).toHaveProp('keyboardType', expectedType);
 });
+
+test.each(['Result', 'Normal from'])(
+  'a negative number in %s is laid out left to right',
+  async (label) => {
+    await renderLabList();
+    await pressButton('Add result');
+
+    await fillField(label, '-2');
+
+    expect(screen.getByLabelText(label)).toHaveStyle({ writingDirection: 'ltr' });
+  },
+);
